@@ -1,0 +1,16 @@
+import { create } from "zustand";
+
+/**
+ * Only `services/sessionService` writes this store.
+ *
+ * - `status`: "restoring", "signedOut", "unbound" (signed in, access code needed) or "active".
+ * - `profile`: the last response of `GET /me`; never null while `status` is "active".
+ * - `endReason`: the error code that ended the previous session, or null after Sign out.
+ */
+export const useSessionStore = create(() => ({
+	status: "restoring",
+	token: null,
+	deviceId: null,
+	profile: null,
+	endReason: null,
+}));
