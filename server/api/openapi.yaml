@@ -345,3 +345,856 @@ components:
         created_at:
           type: string
           format: date-time
+    NullableDecimal:
+      type: string
+      nullable: true
+      pattern: ^-?\d+(\.\d+)?$
+      x-go-type: decimal.Decimal
+      x-go-type-import:
+        path: github.com/shopspring/decimal
+    Unit:
+      description: The unit in which an item's stock is held.
+      type: string
+      enum:
+        - kg
+        - l
+        - pcs
+    Pack:
+      type: object
+      required:
+        - name
+        - factor
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        factor:
+          description: Stock units in one pack.
+          $ref: "#/components/schemas/Decimal"
+    Nutrition:
+      description: Values per 100 g unless the field that holds them says otherwise.
+        Null is a missing value.
+      type: object
+      properties:
+        kcal:
+          $ref: "#/components/schemas/NullableDecimal"
+        protein:
+          $ref: "#/components/schemas/NullableDecimal"
+        fat:
+          $ref: "#/components/schemas/NullableDecimal"
+        carbs:
+          $ref: "#/components/schemas/NullableDecimal"
+    ItemInput:
+      type: object
+      required:
+        - name
+        - unit
+      properties:
+        id:
+          description: Chosen by the phone on creation. It stays valid as an alias if the
+            item already exists.
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 300
+        unit:
+          $ref: "#/components/schemas/Unit"
+        category:
+          type: string
+          maxLength: 100
+          x-go-type-skip-optional-pointer: true
+        packs:
+          type: array
+          maxItems: 20
+          items:
+            $ref: "#/components/schemas/Pack"
+          x-go-type-skip-optional-pointer: true
+        nutrition:
+          $ref: "#/components/schemas/Nutrition"
+        unit_weight:
+          $ref: "#/components/schemas/NullableDecimal"
+        min_stock:
+          $ref: "#/components/schemas/NullableDecimal"
+        marked:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        is_archived:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+    Item:
+      description: >
+        `unit_weight` is kilograms per litre or piece, for nutrition. An item
+        with an `external_id`
+
+        belongs to the inventory control system, which owns its name, unit,
+        category and packs.
+      type: object
+      required:
+        - id
+        - name
+        - unit
+        - category
+        - packs
+        - nutrition
+        - unit_weight
+        - min_stock
+        - marked
+        - is_archived
+        - external_id
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        unit:
+          $ref: "#/components/schemas/Unit"
+        category:
+          type: string
+        packs:
+          type: array
+          items:
+            $ref: "#/components/schemas/Pack"
+        nutrition:
+          $ref: "#/components/schemas/Nutrition"
+        unit_weight:
+          $ref: "#/components/schemas/NullableDecimal"
+        min_stock:
+          $ref: "#/components/schemas/NullableDecimal"
+        marked:
+          type: boolean
+        is_archived:
+          type: boolean
+        external_id:
+          type: string
+          nullable: true
+    ItemList:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Item"
+        next_cursor:
+          type: string
+          nullable: true
+    SupplierInput:
+      type: object
+      required:
+        - name
+      properties:
+        id:
+          description: Chosen by the phone on creation. It stays valid as an alias if the
+            supplier already exists.
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 300
+        tax_id:
+          description: ИНН of 10 or 12 digits, or empty.
+          type: string
+          maxLength: 30
+          x-go-type-skip-optional-pointer: true
+        is_archived:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+    Supplier:
+      type: object
+      required:
+        - id
+        - name
+        - tax_id
+        - is_archived
+        - external_id
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        tax_id:
+          type: string
+        is_archived:
+          type: boolean
+        external_id:
+          type: string
+          nullable: true
+    SupplierList:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Supplier"
+        next_cursor:
+          type: string
+          nullable: true
+    DocumentType:
+      type: string
+      enum:
+        - receipt
+        - cash_purchase
+        - direct_note
+        - transfer
+        - consumption
+        - production
+        - stocktake
+    DocumentState:
+      type: string
+      enum:
+        - draft
+        - posted
+        - cancelled
+    DocumentSource:
+      type: string
+      enum:
+        - photo
+        - edi
+        - qr
+        - voice
+        - scanner
+        - assistant
+        - manual
+    PostingStatus:
+      type: string
+      enum:
+        - idle
+        - pending
+        - unknown
+        - failed
+    ConsumptionReason:
+      type: string
+      nullable: true
+      enum:
+        - kitchen_use
+        - sales
+        - spoilage
+        - staff_meal
+        - breakage
+    LineKind:
+      description: Lines of a production are `output`, `ingredient` or `trim_loss`;
+        all others are `goods`.
+      type: string
+      enum:
+        - goods
+        - output
+        - ingredient
+        - trim_loss
+      x-go-type-skip-optional-pointer: true
+    LineRegion:
+      description: Where a line was read on an attachment, in fractions of the upright page.
+      type: object
+      nullable: true
+      required:
+        - attachment_id
+        - x
+        - y
+        - width
+        - height
+      properties:
+        attachment_id:
+          type: string
+          format: uuid
+        x:
+          type: number
+        y:
+          type: number
+        width:
+          type: number
+        height:
+          type: number
+    DocumentLine:
+      description: >
+        `qty`, `accepted_qty` and `price` are in `unit`, which is the item's
+        unit when empty and may
+
+        be `g`, `ml`, a pack's name or the supplier's word. `factor` is stock
+        units per `unit`: the
+
+        server resolves a null one, and null in a response is an unknown
+        conversion. `amount` includes
+
+        VAT; a null `vat_rate` is "without VAT". `printed_vat` replaces the
+        formula for this line.
+
+        The server computes `vat`, `stock_qty`, `stock_amount`, `stock_vat` and
+        `claim_amount` and
+
+        ignores them in requests; the `stock_` fields are the accepted part, in
+        the item's unit.
+      type: object
+      required:
+        - id
+        - qty
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/LineKind"
+        item_id:
+          type: string
+          format: uuid
+          nullable: true
+          x-omitempty: false
+        raw_text:
+          type: string
+          maxLength: 2000
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: false
+        qty:
+          $ref: "#/components/schemas/Decimal"
+        qty_expr:
+          type: string
+          maxLength: 2000
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: false
+        unit:
+          type: string
+          maxLength: 255
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: false
+        factor:
+          $ref: "#/components/schemas/LineDecimal"
+        price:
+          $ref: "#/components/schemas/LineDecimal"
+        amount:
+          $ref: "#/components/schemas/LineDecimal"
+        vat_rate:
+          $ref: "#/components/schemas/LineDecimal"
+        printed_vat:
+          $ref: "#/components/schemas/NullableDecimal"
+        accepted_qty:
+          $ref: "#/components/schemas/NullableDecimal"
+        shortage_reason:
+          type: string
+          maxLength: 500
+          x-go-type-skip-optional-pointer: true
+        article:
+          type: string
+          maxLength: 255
+          x-go-type-skip-optional-pointer: true
+        gtin:
+          type: string
+          maxLength: 14
+          x-go-type-skip-optional-pointer: true
+        confidence:
+          type: number
+          nullable: true
+          minimum: 0
+          maximum: 1
+          x-omitempty: false
+        is_verified:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: false
+        region:
+          $ref: "#/components/schemas/LineRegion"
+        suggested_item_ids:
+          type: array
+          maxItems: 10
+          items:
+            type: string
+            format: uuid
+          x-go-type-skip-optional-pointer: true
+        vat:
+          $ref: "#/components/schemas/ComputedDecimal"
+        stock_qty:
+          $ref: "#/components/schemas/LineDecimal"
+        stock_amount:
+          $ref: "#/components/schemas/ComputedDecimal"
+        stock_vat:
+          $ref: "#/components/schemas/ComputedDecimal"
+        claim_amount:
+          $ref: "#/components/schemas/ComputedDecimal"
+    LineDecimal:
+      description: Optional in requests; null or a value in responses.
+      type: string
+      nullable: true
+      pattern: ^-?\d+(\.\d+)?$
+      x-omitempty: false
+      x-go-type: decimal.Decimal
+      x-go-type-import:
+        path: github.com/shopspring/decimal
+    ComputedDecimal:
+      description: Ignored in requests; always present in responses.
+      type: string
+      pattern: ^-?\d+(\.\d+)?$
+      x-go-type-skip-optional-pointer: true
+      x-go-type: decimal.Decimal
+      x-go-type-import:
+        path: github.com/shopspring/decimal
+    DocumentInput:
+      description: >
+        The whole draft. Receipts, cash purchases, direct notes and stocktakes
+        use `store_to_id`,
+
+        consumption uses `store_from_id`, transfers and production use both. A
+        fetched document is a
+
+        valid input. A production without lines gets them from `recipe_id` and
+        `portions`.
+      type: object
+      required:
+        - type
+        - date
+      properties:
+        operation_id:
+          type: string
+          format: uuid
+        version:
+          description: The version that this edit is based on. Absent on creation.
+          type: integer
+          nullable: true
+        type:
+          $ref: "#/components/schemas/DocumentType"
+        source:
+          $ref: "#/components/schemas/DocumentSource"
+        date:
+          type: string
+          format: date
+        occurred_at:
+          type: string
+          format: date-time
+          nullable: true
+        is_time_defaulted:
+          description: When true, `occurred_at` is ignored and follows `date`.
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        created_at:
+          description: When the draft was started on the phone. Read on creation only.
+          type: string
+          format: date-time
+        number:
+          type: string
+          maxLength: 1000
+          x-go-type-skip-optional-pointer: true
+        supplier_id:
+          type: string
+          format: uuid
+          nullable: true
+        store_from_id:
+          type: string
+          format: uuid
+          nullable: true
+        store_to_id:
+          type: string
+          format: uuid
+          nullable: true
+        reason:
+          $ref: "#/components/schemas/ConsumptionReason"
+        recipe_id:
+          type: string
+          format: uuid
+          nullable: true
+        portions:
+          $ref: "#/components/schemas/NullableDecimal"
+        comment:
+          type: string
+          maxLength: 2000
+          x-go-type-skip-optional-pointer: true
+        printed_total:
+          $ref: "#/components/schemas/NullableDecimal"
+        printed_vat:
+          $ref: "#/components/schemas/NullableDecimal"
+        attachment_ids:
+          description: Added to the document's attachments; originals are never detached.
+          type: array
+          maxItems: 100
+          items:
+            type: string
+            format: uuid
+          x-go-type-skip-optional-pointer: true
+        lines:
+          type: array
+          items:
+            $ref: "#/components/schemas/DocumentLine"
+          x-go-type-skip-optional-pointer: true
+    DocumentSummary:
+      type: object
+      required:
+        - id
+        - facility_id
+        - location_id
+        - type
+        - state
+        - source
+        - section
+        - version
+        - number
+        - date
+        - occurred_at
+        - is_time_defaulted
+        - supplier_id
+        - store_from_id
+        - store_to_id
+        - reason
+        - recipe_id
+        - portions
+        - comment
+        - total
+        - vat
+        - printed_total
+        - printed_vat
+        - has_total_mismatch
+        - has_vat_mismatch
+        - claim_total
+        - line_count
+        - unmapped_line_count
+        - attachment_ids
+        - posting_status
+        - posting_error
+        - external_id
+        - created_by
+        - created_at
+        - updated_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        facility_id:
+          type: string
+          format: uuid
+        location_id:
+          type: string
+          format: uuid
+        type:
+          $ref: "#/components/schemas/DocumentType"
+        state:
+          $ref: "#/components/schemas/DocumentState"
+        source:
+          $ref: "#/components/schemas/DocumentSource"
+        section:
+          $ref: "#/components/schemas/Section"
+        version:
+          type: integer
+        number:
+          type: string
+        date:
+          type: string
+          format: date
+        occurred_at:
+          type: string
+          format: date-time
+        is_time_defaulted:
+          type: boolean
+        supplier_id:
+          type: string
+          format: uuid
+          nullable: true
+        store_from_id:
+          type: string
+          format: uuid
+          nullable: true
+        store_to_id:
+          type: string
+          format: uuid
+          nullable: true
+        reason:
+          $ref: "#/components/schemas/ConsumptionReason"
+        recipe_id:
+          type: string
+          format: uuid
+          nullable: true
+        portions:
+          $ref: "#/components/schemas/NullableDecimal"
+        comment:
+          type: string
+        total:
+          $ref: "#/components/schemas/Decimal"
+        vat:
+          $ref: "#/components/schemas/Decimal"
+        printed_total:
+          $ref: "#/components/schemas/NullableDecimal"
+        printed_vat:
+          $ref: "#/components/schemas/NullableDecimal"
+        has_total_mismatch:
+          type: boolean
+        has_vat_mismatch:
+          type: boolean
+        claim_total:
+          $ref: "#/components/schemas/Decimal"
+        line_count:
+          type: integer
+        unmapped_line_count:
+          description: Lines without an item or with an unknown conversion. They block
+            posting.
+          type: integer
+        attachment_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        posting_status:
+          $ref: "#/components/schemas/PostingStatus"
+        posting_error:
+          type: string
+          nullable: true
+        external_id:
+          type: string
+          nullable: true
+        created_by:
+          type: string
+          format: uuid
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+        updated_at:
+          type: string
+          format: date-time
+    Document:
+      allOf:
+        - $ref: "#/components/schemas/DocumentSummary"
+        - type: object
+          required:
+            - lines
+            - duplicate_of_id
+          properties:
+            duplicate_of_id:
+              description: A posted or earlier delivery with the same supplier, number and
+                date.
+              type: string
+              format: uuid
+              nullable: true
+            lines:
+              type: array
+              items:
+                $ref: "#/components/schemas/DocumentLine"
+    DocumentList:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/DocumentSummary"
+        next_cursor:
+          type: string
+          nullable: true
+    DocumentEvent:
+      type: object
+      required:
+        - action
+        - employee_name
+        - created_at
+        - details
+      properties:
+        action:
+          type: string
+          example: document.posted
+        employee_name:
+          type: string
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+        details:
+          type: object
+          additionalProperties: true
+    DocumentHistory:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/DocumentEvent"
+    HomeCounters:
+      description: What awaits the employee at the device's location, within the
+        employee's sections.
+      type: object
+      required:
+        - draft_documents
+        - open_stocktakes
+        - unsigned_edi_documents
+      properties:
+        draft_documents:
+          type: integer
+        open_stocktakes:
+          type: integer
+        unsigned_edi_documents:
+          type: integer
+    RecipeStatus:
+      type: string
+      enum:
+        - proposed
+        - active
+    RecipeLineInput:
+      description: Quantities are in the item's unit, for the card's whole `output_qty`.
+      type: object
+      required:
+        - item_id
+        - gross_qty
+        - net_qty
+      properties:
+        item_id:
+          type: string
+          format: uuid
+        gross_qty:
+          $ref: "#/components/schemas/Decimal"
+        net_qty:
+          $ref: "#/components/schemas/Decimal"
+    RecipeInput:
+      type: object
+      required:
+        - dish_item_id
+        - output_qty
+        - lines
+      properties:
+        version:
+          description: The version that this edit is based on. Absent on creation.
+          type: integer
+        dish_item_id:
+          type: string
+          format: uuid
+        output_qty:
+          $ref: "#/components/schemas/Decimal"
+        instructions:
+          type: string
+          maxLength: 4000
+          x-go-type-skip-optional-pointer: true
+        lines:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items:
+            $ref: "#/components/schemas/RecipeLineInput"
+    RecipeLine:
+      type: object
+      required:
+        - item_id
+        - item_name
+        - unit
+        - gross_qty
+        - net_qty
+        - cost
+        - recipe_id
+      properties:
+        item_id:
+          type: string
+          format: uuid
+        item_name:
+          type: string
+        unit:
+          $ref: "#/components/schemas/Unit"
+        gross_qty:
+          $ref: "#/components/schemas/Decimal"
+        net_qty:
+          $ref: "#/components/schemas/Decimal"
+        cost:
+          $ref: "#/components/schemas/NullableDecimal"
+        recipe_id:
+          description: The ingredient's own active card.
+          type: string
+          format: uuid
+          nullable: true
+    Recipe:
+      description: >
+        A portion is one unit of the dish item. `kcal`, `protein`, `fat` and
+        `carbs` are per portion,
+
+        and null when an ingredient lacks the value. Costs sum the ingredients
+        whose cost is known.
+      type: object
+      required:
+        - id
+        - version
+        - status
+        - dish_item_id
+        - dish_name
+        - category
+        - unit
+        - output_qty
+        - instructions
+        - lines
+        - cost
+        - cost_per_portion
+        - items_without_cost
+        - kcal
+        - protein
+        - fat
+        - carbs
+        - nutrition_per_100g
+        - items_without_nutrition
+        - external_id
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        status:
+          $ref: "#/components/schemas/RecipeStatus"
+        dish_item_id:
+          type: string
+          format: uuid
+        dish_name:
+          type: string
+        category:
+          type: string
+        unit:
+          $ref: "#/components/schemas/Unit"
+        output_qty:
+          $ref: "#/components/schemas/Decimal"
+        instructions:
+          type: string
+        lines:
+          type: array
+          items:
+            $ref: "#/components/schemas/RecipeLine"
+        cost:
+          $ref: "#/components/schemas/Decimal"
+        cost_per_portion:
+          $ref: "#/components/schemas/Decimal"
+        items_without_cost:
+          description: Names of the ingredients, at any depth, that have no cost.
+          type: array
+          items:
+            type: string
+        kcal:
+          $ref: "#/components/schemas/NullableDecimal"
+        protein:
+          $ref: "#/components/schemas/NullableDecimal"
+        fat:
+          $ref: "#/components/schemas/NullableDecimal"
+        carbs:
+          $ref: "#/components/schemas/NullableDecimal"
+        nutrition_per_100g:
+          $ref: "#/components/schemas/Nutrition"
+        items_without_nutrition:
+          description: Names of the ingredients, at any depth, that lack a value or a unit
+            weight.
+          type: array
+          items:
+            type: string
+        external_id:
+          type: string
+          nullable: true
+    RecipeList:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Recipe"
+        next_cursor:
+          type: string
+          nullable: true

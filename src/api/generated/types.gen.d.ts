@@ -114,6 +114,325 @@ export type AuditEntry = {
     };
     created_at: string;
 };
+export type NullableDecimal = string | null;
+/**
+ * The unit in which an item's stock is held.
+ */
+export type Unit = 'kg' | 'l' | 'pcs';
+export type Pack = {
+    name: string;
+    factor: Decimal;
+};
+/**
+ * Values per 100 g unless the field that holds them says otherwise. Null is a missing value.
+ */
+export type Nutrition = {
+    kcal?: NullableDecimal;
+    protein?: NullableDecimal;
+    fat?: NullableDecimal;
+    carbs?: NullableDecimal;
+};
+export type ItemInput = {
+    /**
+     * Chosen by the phone on creation. It stays valid as an alias if the item already exists.
+     */
+    id?: string;
+    name: string;
+    unit: Unit;
+    category?: string;
+    packs?: Array<Pack>;
+    nutrition?: Nutrition;
+    unit_weight?: NullableDecimal;
+    min_stock?: NullableDecimal;
+    marked?: boolean;
+    is_archived?: boolean;
+};
+/**
+ * `unit_weight` is kilograms per litre or piece, for nutrition. An item with an `external_id`
+ * belongs to the inventory control system, which owns its name, unit, category and packs.
+ *
+ */
+export type Item = {
+    id: string;
+    name: string;
+    unit: Unit;
+    category: string;
+    packs: Array<Pack>;
+    nutrition: Nutrition;
+    unit_weight: NullableDecimal;
+    min_stock: NullableDecimal;
+    marked: boolean;
+    is_archived: boolean;
+    external_id: string | null;
+};
+export type ItemList = {
+    items: Array<Item>;
+    next_cursor: string | null;
+};
+export type SupplierInput = {
+    /**
+     * Chosen by the phone on creation. It stays valid as an alias if the supplier already exists.
+     */
+    id?: string;
+    name: string;
+    /**
+     * ИНН of 10 or 12 digits, or empty.
+     */
+    tax_id?: string;
+    is_archived?: boolean;
+};
+export type Supplier = {
+    id: string;
+    name: string;
+    tax_id: string;
+    is_archived: boolean;
+    external_id: string | null;
+};
+export type SupplierList = {
+    items: Array<Supplier>;
+    next_cursor: string | null;
+};
+export type DocumentType = 'receipt' | 'cash_purchase' | 'direct_note' | 'transfer' | 'consumption' | 'production' | 'stocktake';
+export type DocumentState = 'draft' | 'posted' | 'cancelled';
+export type DocumentSource = 'photo' | 'edi' | 'qr' | 'voice' | 'scanner' | 'assistant' | 'manual';
+export type PostingStatus = 'idle' | 'pending' | 'unknown' | 'failed';
+export type ConsumptionReason = 'kitchen_use' | 'sales' | 'spoilage' | 'staff_meal' | 'breakage';
+/**
+ * Lines of a production are `output`, `ingredient` or `trim_loss`; all others are `goods`.
+ */
+export type LineKind = 'goods' | 'output' | 'ingredient' | 'trim_loss';
+/**
+ * Where a line was read on an attachment, in fractions of the upright page.
+ */
+export type LineRegion = {
+    attachment_id: string;
+    x: number;
+    y: number;
+    width: number;
+    height: number;
+} | null;
+/**
+ * `qty`, `accepted_qty` and `price` are in `unit`, which is the item's unit when empty and may
+ * be `g`, `ml`, a pack's name or the supplier's word. `factor` is stock units per `unit`: the
+ * server resolves a null one, and null in a response is an unknown conversion. `amount` includes
+ * VAT; a null `vat_rate` is "without VAT". `printed_vat` replaces the formula for this line.
+ * The server computes `vat`, `stock_qty`, `stock_amount`, `stock_vat` and `claim_amount` and
+ * ignores them in requests; the `stock_` fields are the accepted part, in the item's unit.
+ *
+ */
+export type DocumentLine = {
+    id: string;
+    kind?: LineKind;
+    item_id?: string | null;
+    raw_text?: string;
+    qty: Decimal;
+    qty_expr?: string;
+    unit?: string;
+    factor?: LineDecimal;
+    price?: LineDecimal;
+    amount?: LineDecimal;
+    vat_rate?: LineDecimal;
+    printed_vat?: NullableDecimal;
+    accepted_qty?: NullableDecimal;
+    shortage_reason?: string;
+    article?: string;
+    gtin?: string;
+    confidence?: number | null;
+    is_verified?: boolean;
+    region?: LineRegion;
+    suggested_item_ids?: Array<string>;
+    vat?: ComputedDecimal;
+    stock_qty?: LineDecimal;
+    stock_amount?: ComputedDecimal;
+    stock_vat?: ComputedDecimal;
+    claim_amount?: ComputedDecimal;
+};
+/**
+ * Optional in requests; null or a value in responses.
+ */
+export type LineDecimal = string | null;
+/**
+ * Ignored in requests; always present in responses.
+ */
+export type ComputedDecimal = string;
+/**
+ * The whole draft. Receipts, cash purchases, direct notes and stocktakes use `store_to_id`,
+ * consumption uses `store_from_id`, transfers and production use both. A fetched document is a
+ * valid input. A production without lines gets them from `recipe_id` and `portions`.
+ *
+ */
+export type DocumentInput = {
+    operation_id?: string;
+    /**
+     * The version that this edit is based on. Absent on creation.
+     */
+    version?: number | null;
+    type: DocumentType;
+    source?: DocumentSource;
+    date: string;
+    occurred_at?: string | null;
+    /**
+     * When true, `occurred_at` is ignored and follows `date`.
+     */
+    is_time_defaulted?: boolean;
+    /**
+     * When the draft was started on the phone. Read on creation only.
+     */
+    created_at?: string;
+    number?: string;
+    supplier_id?: string | null;
+    store_from_id?: string | null;
+    store_to_id?: string | null;
+    reason?: ConsumptionReason;
+    recipe_id?: string | null;
+    portions?: NullableDecimal;
+    comment?: string;
+    printed_total?: NullableDecimal;
+    printed_vat?: NullableDecimal;
+    /**
+     * Added to the document's attachments; originals are never detached.
+     */
+    attachment_ids?: Array<string>;
+    lines?: Array<DocumentLine>;
+};
+export type DocumentSummary = {
+    id: string;
+    facility_id: string;
+    location_id: string;
+    type: DocumentType;
+    state: DocumentState;
+    source: DocumentSource;
+    section: Section;
+    version: number;
+    number: string;
+    date: string;
+    occurred_at: string;
+    is_time_defaulted: boolean;
+    supplier_id: string | null;
+    store_from_id: string | null;
+    store_to_id: string | null;
+    reason: ConsumptionReason;
+    recipe_id: string | null;
+    portions: NullableDecimal;
+    comment: string;
+    total: Decimal;
+    vat: Decimal;
+    printed_total: NullableDecimal;
+    printed_vat: NullableDecimal;
+    has_total_mismatch: boolean;
+    has_vat_mismatch: boolean;
+    claim_total: Decimal;
+    line_count: number;
+    /**
+     * Lines without an item or with an unknown conversion. They block posting.
+     */
+    unmapped_line_count: number;
+    attachment_ids: Array<string>;
+    posting_status: PostingStatus;
+    posting_error: string | null;
+    external_id: string | null;
+    created_by: string | null;
+    created_at: string;
+    updated_at: string;
+};
+export type Document = DocumentSummary & {
+    /**
+     * A posted or earlier delivery with the same supplier, number and date.
+     */
+    duplicate_of_id: string | null;
+    lines: Array<DocumentLine>;
+};
+export type DocumentList = {
+    items: Array<DocumentSummary>;
+    next_cursor: string | null;
+};
+export type DocumentEvent = {
+    action: string;
+    employee_name: string | null;
+    created_at: string;
+    details: {
+        [key: string]: unknown;
+    };
+};
+export type DocumentHistory = {
+    items: Array<DocumentEvent>;
+};
+/**
+ * What awaits the employee at the device's location, within the employee's sections.
+ */
+export type HomeCounters = {
+    draft_documents: number;
+    open_stocktakes: number;
+    unsigned_edi_documents: number;
+};
+export type RecipeStatus = 'proposed' | 'active';
+/**
+ * Quantities are in the item's unit, for the card's whole `output_qty`.
+ */
+export type RecipeLineInput = {
+    item_id: string;
+    gross_qty: Decimal;
+    net_qty: Decimal;
+};
+export type RecipeInput = {
+    /**
+     * The version that this edit is based on. Absent on creation.
+     */
+    version?: number;
+    dish_item_id: string;
+    output_qty: Decimal;
+    instructions?: string;
+    lines: Array<RecipeLineInput>;
+};
+export type RecipeLine = {
+    item_id: string;
+    item_name: string;
+    unit: Unit;
+    gross_qty: Decimal;
+    net_qty: Decimal;
+    cost: NullableDecimal;
+    /**
+     * The ingredient's own active card.
+     */
+    recipe_id: string | null;
+};
+/**
+ * A portion is one unit of the dish item. `kcal`, `protein`, `fat` and `carbs` are per portion,
+ * and null when an ingredient lacks the value. Costs sum the ingredients whose cost is known.
+ *
+ */
+export type Recipe = {
+    id: string;
+    version: number;
+    status: RecipeStatus;
+    dish_item_id: string;
+    dish_name: string;
+    category: string;
+    unit: Unit;
+    output_qty: Decimal;
+    instructions: string;
+    lines: Array<RecipeLine>;
+    cost: Decimal;
+    cost_per_portion: Decimal;
+    /**
+     * Names of the ingredients, at any depth, that have no cost.
+     */
+    items_without_cost: Array<string>;
+    kcal: NullableDecimal;
+    protein: NullableDecimal;
+    fat: NullableDecimal;
+    carbs: NullableDecimal;
+    nutrition_per_100g: Nutrition;
+    /**
+     * Names of the ingredients, at any depth, that lack a value or a unit weight.
+     */
+    items_without_nutrition: Array<string>;
+    external_id: string | null;
+};
+export type RecipeList = {
+    items: Array<Recipe>;
+    next_cursor: string | null;
+};
 export type Id = string;
 /**
  * The `next_cursor` of the previous page.

@@ -16,13 +16,13 @@ export declare const zRole: z.ZodEnum<{
     accountant: "accountant";
 }>;
 export declare const zSection: z.ZodEnum<{
-    photo_bill: "photo_bill";
-    cash_receipts: "cash_receipts";
+    edi: "edi";
+    assistant: "assistant";
     direct_note: "direct_note";
     stocktake: "stocktake";
-    edi: "edi";
+    photo_bill: "photo_bill";
+    cash_receipts: "cash_receipts";
     warehouse_documents: "warehouse_documents";
-    assistant: "assistant";
     analytics: "analytics";
     barcode_links: "barcode_links";
     catalog: "catalog";
@@ -50,13 +50,13 @@ export declare const zEmployee: z.ZodObject<{
         accountant: "accountant";
     }>;
     sections: z.ZodArray<z.ZodEnum<{
-        photo_bill: "photo_bill";
-        cash_receipts: "cash_receipts";
+        edi: "edi";
+        assistant: "assistant";
         direct_note: "direct_note";
         stocktake: "stocktake";
-        edi: "edi";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
         warehouse_documents: "warehouse_documents";
-        assistant: "assistant";
         analytics: "analytics";
         barcode_links: "barcode_links";
         catalog: "catalog";
@@ -118,13 +118,13 @@ export declare const zProfile: z.ZodObject<{
             accountant: "accountant";
         }>;
         sections: z.ZodArray<z.ZodEnum<{
-            photo_bill: "photo_bill";
-            cash_receipts: "cash_receipts";
+            edi: "edi";
+            assistant: "assistant";
             direct_note: "direct_note";
             stocktake: "stocktake";
-            edi: "edi";
+            photo_bill: "photo_bill";
+            cash_receipts: "cash_receipts";
             warehouse_documents: "warehouse_documents";
-            assistant: "assistant";
             analytics: "analytics";
             barcode_links: "barcode_links";
             catalog: "catalog";
@@ -176,13 +176,13 @@ export declare const zSession: z.ZodObject<{
                 accountant: "accountant";
             }>;
             sections: z.ZodArray<z.ZodEnum<{
-                photo_bill: "photo_bill";
-                cash_receipts: "cash_receipts";
+                edi: "edi";
+                assistant: "assistant";
                 direct_note: "direct_note";
                 stocktake: "stocktake";
-                edi: "edi";
+                photo_bill: "photo_bill";
+                cash_receipts: "cash_receipts";
                 warehouse_documents: "warehouse_documents";
-                assistant: "assistant";
                 analytics: "analytics";
                 barcode_links: "barcode_links";
                 catalog: "catalog";
@@ -246,6 +246,768 @@ export declare const zAuditEntry: z.ZodObject<{
     employee_name: z.ZodNullable<z.ZodString>;
     details: z.ZodRecord<z.ZodString, z.ZodUnknown>;
     created_at: z.ZodISODateTime;
+}, z.core.$strip>;
+export declare const zNullableDecimal: z.ZodNullable<z.ZodString>;
+/**
+ * The unit in which an item's stock is held.
+ */
+export declare const zUnit: z.ZodEnum<{
+    kg: "kg";
+    l: "l";
+    pcs: "pcs";
+}>;
+export declare const zPack: z.ZodObject<{
+    name: z.ZodString;
+    factor: z.ZodString;
+}, z.core.$strip>;
+/**
+ * Values per 100 g unless the field that holds them says otherwise. Null is a missing value.
+ */
+export declare const zNutrition: z.ZodObject<{
+    kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+}, z.core.$strip>;
+export declare const zItemInput: z.ZodObject<{
+    id: z.ZodOptional<z.ZodUUID>;
+    name: z.ZodString;
+    unit: z.ZodEnum<{
+        kg: "kg";
+        l: "l";
+        pcs: "pcs";
+    }>;
+    category: z.ZodOptional<z.ZodString>;
+    packs: z.ZodOptional<z.ZodArray<z.ZodObject<{
+        name: z.ZodString;
+        factor: z.ZodString;
+    }, z.core.$strip>>>;
+    nutrition: z.ZodOptional<z.ZodObject<{
+        kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    }, z.core.$strip>>;
+    unit_weight: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    min_stock: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    marked: z.ZodOptional<z.ZodBoolean>;
+    is_archived: z.ZodOptional<z.ZodBoolean>;
+}, z.core.$strip>;
+/**
+ * `unit_weight` is kilograms per litre or piece, for nutrition. An item with an `external_id`
+ * belongs to the inventory control system, which owns its name, unit, category and packs.
+ *
+ */
+export declare const zItem: z.ZodObject<{
+    id: z.ZodUUID;
+    name: z.ZodString;
+    unit: z.ZodEnum<{
+        kg: "kg";
+        l: "l";
+        pcs: "pcs";
+    }>;
+    category: z.ZodString;
+    packs: z.ZodArray<z.ZodObject<{
+        name: z.ZodString;
+        factor: z.ZodString;
+    }, z.core.$strip>>;
+    nutrition: z.ZodObject<{
+        kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    }, z.core.$strip>;
+    unit_weight: z.ZodNullable<z.ZodString>;
+    min_stock: z.ZodNullable<z.ZodString>;
+    marked: z.ZodBoolean;
+    is_archived: z.ZodBoolean;
+    external_id: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zItemList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        name: z.ZodString;
+        unit: z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>;
+        category: z.ZodString;
+        packs: z.ZodArray<z.ZodObject<{
+            name: z.ZodString;
+            factor: z.ZodString;
+        }, z.core.$strip>>;
+        nutrition: z.ZodObject<{
+            kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        }, z.core.$strip>;
+        unit_weight: z.ZodNullable<z.ZodString>;
+        min_stock: z.ZodNullable<z.ZodString>;
+        marked: z.ZodBoolean;
+        is_archived: z.ZodBoolean;
+        external_id: z.ZodNullable<z.ZodString>;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zSupplierInput: z.ZodObject<{
+    id: z.ZodOptional<z.ZodUUID>;
+    name: z.ZodString;
+    tax_id: z.ZodOptional<z.ZodString>;
+    is_archived: z.ZodOptional<z.ZodBoolean>;
+}, z.core.$strip>;
+export declare const zSupplier: z.ZodObject<{
+    id: z.ZodUUID;
+    name: z.ZodString;
+    tax_id: z.ZodString;
+    is_archived: z.ZodBoolean;
+    external_id: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zSupplierList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        name: z.ZodString;
+        tax_id: z.ZodString;
+        is_archived: z.ZodBoolean;
+        external_id: z.ZodNullable<z.ZodString>;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zDocumentType: z.ZodEnum<{
+    receipt: "receipt";
+    cash_purchase: "cash_purchase";
+    direct_note: "direct_note";
+    transfer: "transfer";
+    consumption: "consumption";
+    production: "production";
+    stocktake: "stocktake";
+}>;
+export declare const zDocumentState: z.ZodEnum<{
+    draft: "draft";
+    posted: "posted";
+    cancelled: "cancelled";
+}>;
+export declare const zDocumentSource: z.ZodEnum<{
+    photo: "photo";
+    edi: "edi";
+    qr: "qr";
+    voice: "voice";
+    scanner: "scanner";
+    assistant: "assistant";
+    manual: "manual";
+}>;
+export declare const zPostingStatus: z.ZodEnum<{
+    unknown: "unknown";
+    idle: "idle";
+    pending: "pending";
+    failed: "failed";
+}>;
+export declare const zConsumptionReason: z.ZodEnum<{
+    kitchen_use: "kitchen_use";
+    sales: "sales";
+    spoilage: "spoilage";
+    staff_meal: "staff_meal";
+    breakage: "breakage";
+}>;
+/**
+ * Lines of a production are `output`, `ingredient` or `trim_loss`; all others are `goods`.
+ */
+export declare const zLineKind: z.ZodEnum<{
+    goods: "goods";
+    output: "output";
+    ingredient: "ingredient";
+    trim_loss: "trim_loss";
+}>;
+/**
+ * Where a line was read on an attachment, in fractions of the upright page.
+ */
+export declare const zLineRegion: z.ZodNullable<z.ZodObject<{
+    attachment_id: z.ZodUUID;
+    x: z.ZodNumber;
+    y: z.ZodNumber;
+    width: z.ZodNumber;
+    height: z.ZodNumber;
+}, z.core.$strip>>;
+/**
+ * Optional in requests; null or a value in responses.
+ */
+export declare const zLineDecimal: z.ZodNullable<z.ZodString>;
+/**
+ * Ignored in requests; always present in responses.
+ */
+export declare const zComputedDecimal: z.ZodString;
+/**
+ * `qty`, `accepted_qty` and `price` are in `unit`, which is the item's unit when empty and may
+ * be `g`, `ml`, a pack's name or the supplier's word. `factor` is stock units per `unit`: the
+ * server resolves a null one, and null in a response is an unknown conversion. `amount` includes
+ * VAT; a null `vat_rate` is "without VAT". `printed_vat` replaces the formula for this line.
+ * The server computes `vat`, `stock_qty`, `stock_amount`, `stock_vat` and `claim_amount` and
+ * ignores them in requests; the `stock_` fields are the accepted part, in the item's unit.
+ *
+ */
+export declare const zDocumentLine: z.ZodObject<{
+    id: z.ZodUUID;
+    kind: z.ZodOptional<z.ZodEnum<{
+        goods: "goods";
+        output: "output";
+        ingredient: "ingredient";
+        trim_loss: "trim_loss";
+    }>>;
+    item_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+    raw_text: z.ZodOptional<z.ZodString>;
+    qty: z.ZodString;
+    qty_expr: z.ZodOptional<z.ZodString>;
+    unit: z.ZodOptional<z.ZodString>;
+    factor: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    price: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    amount: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    vat_rate: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    accepted_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    shortage_reason: z.ZodOptional<z.ZodString>;
+    article: z.ZodOptional<z.ZodString>;
+    gtin: z.ZodOptional<z.ZodString>;
+    confidence: z.ZodOptional<z.ZodNullable<z.ZodNumber>>;
+    is_verified: z.ZodOptional<z.ZodBoolean>;
+    region: z.ZodOptional<z.ZodNullable<z.ZodObject<{
+        attachment_id: z.ZodUUID;
+        x: z.ZodNumber;
+        y: z.ZodNumber;
+        width: z.ZodNumber;
+        height: z.ZodNumber;
+    }, z.core.$strip>>>;
+    suggested_item_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+    vat: z.ZodOptional<z.ZodString>;
+    stock_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    stock_amount: z.ZodOptional<z.ZodString>;
+    stock_vat: z.ZodOptional<z.ZodString>;
+    claim_amount: z.ZodOptional<z.ZodString>;
+}, z.core.$strip>;
+/**
+ * The whole draft. Receipts, cash purchases, direct notes and stocktakes use `store_to_id`,
+ * consumption uses `store_from_id`, transfers and production use both. A fetched document is a
+ * valid input. A production without lines gets them from `recipe_id` and `portions`.
+ *
+ */
+export declare const zDocumentInput: z.ZodObject<{
+    operation_id: z.ZodOptional<z.ZodUUID>;
+    version: z.ZodOptional<z.ZodNullable<z.ZodInt>>;
+    type: z.ZodEnum<{
+        receipt: "receipt";
+        cash_purchase: "cash_purchase";
+        direct_note: "direct_note";
+        transfer: "transfer";
+        consumption: "consumption";
+        production: "production";
+        stocktake: "stocktake";
+    }>;
+    source: z.ZodOptional<z.ZodEnum<{
+        photo: "photo";
+        edi: "edi";
+        qr: "qr";
+        voice: "voice";
+        scanner: "scanner";
+        assistant: "assistant";
+        manual: "manual";
+    }>>;
+    date: z.ZodISODate;
+    occurred_at: z.ZodOptional<z.ZodNullable<z.ZodISODateTime>>;
+    is_time_defaulted: z.ZodOptional<z.ZodBoolean>;
+    created_at: z.ZodOptional<z.ZodISODateTime>;
+    number: z.ZodOptional<z.ZodString>;
+    supplier_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+    store_from_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+    store_to_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+    reason: z.ZodOptional<z.ZodEnum<{
+        kitchen_use: "kitchen_use";
+        sales: "sales";
+        spoilage: "spoilage";
+        staff_meal: "staff_meal";
+        breakage: "breakage";
+    }>>;
+    recipe_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+    portions: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    comment: z.ZodOptional<z.ZodString>;
+    printed_total: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    attachment_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+    lines: z.ZodOptional<z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodOptional<z.ZodEnum<{
+            goods: "goods";
+            output: "output";
+            ingredient: "ingredient";
+            trim_loss: "trim_loss";
+        }>>;
+        item_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+        raw_text: z.ZodOptional<z.ZodString>;
+        qty: z.ZodString;
+        qty_expr: z.ZodOptional<z.ZodString>;
+        unit: z.ZodOptional<z.ZodString>;
+        factor: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        price: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        amount: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        vat_rate: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        accepted_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        shortage_reason: z.ZodOptional<z.ZodString>;
+        article: z.ZodOptional<z.ZodString>;
+        gtin: z.ZodOptional<z.ZodString>;
+        confidence: z.ZodOptional<z.ZodNullable<z.ZodNumber>>;
+        is_verified: z.ZodOptional<z.ZodBoolean>;
+        region: z.ZodOptional<z.ZodNullable<z.ZodObject<{
+            attachment_id: z.ZodUUID;
+            x: z.ZodNumber;
+            y: z.ZodNumber;
+            width: z.ZodNumber;
+            height: z.ZodNumber;
+        }, z.core.$strip>>>;
+        suggested_item_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+        vat: z.ZodOptional<z.ZodString>;
+        stock_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        stock_amount: z.ZodOptional<z.ZodString>;
+        stock_vat: z.ZodOptional<z.ZodString>;
+        claim_amount: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>>;
+}, z.core.$strip>;
+export declare const zDocumentSummary: z.ZodObject<{
+    id: z.ZodUUID;
+    facility_id: z.ZodUUID;
+    location_id: z.ZodUUID;
+    type: z.ZodEnum<{
+        receipt: "receipt";
+        cash_purchase: "cash_purchase";
+        direct_note: "direct_note";
+        transfer: "transfer";
+        consumption: "consumption";
+        production: "production";
+        stocktake: "stocktake";
+    }>;
+    state: z.ZodEnum<{
+        draft: "draft";
+        posted: "posted";
+        cancelled: "cancelled";
+    }>;
+    source: z.ZodEnum<{
+        photo: "photo";
+        edi: "edi";
+        qr: "qr";
+        voice: "voice";
+        scanner: "scanner";
+        assistant: "assistant";
+        manual: "manual";
+    }>;
+    section: z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>;
+    version: z.ZodInt;
+    number: z.ZodString;
+    date: z.ZodISODate;
+    occurred_at: z.ZodISODateTime;
+    is_time_defaulted: z.ZodBoolean;
+    supplier_id: z.ZodNullable<z.ZodUUID>;
+    store_from_id: z.ZodNullable<z.ZodUUID>;
+    store_to_id: z.ZodNullable<z.ZodUUID>;
+    reason: z.ZodEnum<{
+        kitchen_use: "kitchen_use";
+        sales: "sales";
+        spoilage: "spoilage";
+        staff_meal: "staff_meal";
+        breakage: "breakage";
+    }>;
+    recipe_id: z.ZodNullable<z.ZodUUID>;
+    portions: z.ZodNullable<z.ZodString>;
+    comment: z.ZodString;
+    total: z.ZodString;
+    vat: z.ZodString;
+    printed_total: z.ZodNullable<z.ZodString>;
+    printed_vat: z.ZodNullable<z.ZodString>;
+    has_total_mismatch: z.ZodBoolean;
+    has_vat_mismatch: z.ZodBoolean;
+    claim_total: z.ZodString;
+    line_count: z.ZodInt;
+    unmapped_line_count: z.ZodInt;
+    attachment_ids: z.ZodArray<z.ZodUUID>;
+    posting_status: z.ZodEnum<{
+        unknown: "unknown";
+        idle: "idle";
+        pending: "pending";
+        failed: "failed";
+    }>;
+    posting_error: z.ZodNullable<z.ZodString>;
+    external_id: z.ZodNullable<z.ZodString>;
+    created_by: z.ZodNullable<z.ZodUUID>;
+    created_at: z.ZodISODateTime;
+    updated_at: z.ZodISODateTime;
+}, z.core.$strip>;
+export declare const zDocument: z.ZodIntersection<z.ZodObject<{
+    id: z.ZodUUID;
+    facility_id: z.ZodUUID;
+    location_id: z.ZodUUID;
+    type: z.ZodEnum<{
+        receipt: "receipt";
+        cash_purchase: "cash_purchase";
+        direct_note: "direct_note";
+        transfer: "transfer";
+        consumption: "consumption";
+        production: "production";
+        stocktake: "stocktake";
+    }>;
+    state: z.ZodEnum<{
+        draft: "draft";
+        posted: "posted";
+        cancelled: "cancelled";
+    }>;
+    source: z.ZodEnum<{
+        photo: "photo";
+        edi: "edi";
+        qr: "qr";
+        voice: "voice";
+        scanner: "scanner";
+        assistant: "assistant";
+        manual: "manual";
+    }>;
+    section: z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>;
+    version: z.ZodInt;
+    number: z.ZodString;
+    date: z.ZodISODate;
+    occurred_at: z.ZodISODateTime;
+    is_time_defaulted: z.ZodBoolean;
+    supplier_id: z.ZodNullable<z.ZodUUID>;
+    store_from_id: z.ZodNullable<z.ZodUUID>;
+    store_to_id: z.ZodNullable<z.ZodUUID>;
+    reason: z.ZodEnum<{
+        kitchen_use: "kitchen_use";
+        sales: "sales";
+        spoilage: "spoilage";
+        staff_meal: "staff_meal";
+        breakage: "breakage";
+    }>;
+    recipe_id: z.ZodNullable<z.ZodUUID>;
+    portions: z.ZodNullable<z.ZodString>;
+    comment: z.ZodString;
+    total: z.ZodString;
+    vat: z.ZodString;
+    printed_total: z.ZodNullable<z.ZodString>;
+    printed_vat: z.ZodNullable<z.ZodString>;
+    has_total_mismatch: z.ZodBoolean;
+    has_vat_mismatch: z.ZodBoolean;
+    claim_total: z.ZodString;
+    line_count: z.ZodInt;
+    unmapped_line_count: z.ZodInt;
+    attachment_ids: z.ZodArray<z.ZodUUID>;
+    posting_status: z.ZodEnum<{
+        unknown: "unknown";
+        idle: "idle";
+        pending: "pending";
+        failed: "failed";
+    }>;
+    posting_error: z.ZodNullable<z.ZodString>;
+    external_id: z.ZodNullable<z.ZodString>;
+    created_by: z.ZodNullable<z.ZodUUID>;
+    created_at: z.ZodISODateTime;
+    updated_at: z.ZodISODateTime;
+}, z.core.$strip>, z.ZodObject<{
+    duplicate_of_id: z.ZodNullable<z.ZodUUID>;
+    lines: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodOptional<z.ZodEnum<{
+            goods: "goods";
+            output: "output";
+            ingredient: "ingredient";
+            trim_loss: "trim_loss";
+        }>>;
+        item_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+        raw_text: z.ZodOptional<z.ZodString>;
+        qty: z.ZodString;
+        qty_expr: z.ZodOptional<z.ZodString>;
+        unit: z.ZodOptional<z.ZodString>;
+        factor: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        price: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        amount: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        vat_rate: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        accepted_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        shortage_reason: z.ZodOptional<z.ZodString>;
+        article: z.ZodOptional<z.ZodString>;
+        gtin: z.ZodOptional<z.ZodString>;
+        confidence: z.ZodOptional<z.ZodNullable<z.ZodNumber>>;
+        is_verified: z.ZodOptional<z.ZodBoolean>;
+        region: z.ZodOptional<z.ZodNullable<z.ZodObject<{
+            attachment_id: z.ZodUUID;
+            x: z.ZodNumber;
+            y: z.ZodNumber;
+            width: z.ZodNumber;
+            height: z.ZodNumber;
+        }, z.core.$strip>>>;
+        suggested_item_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+        vat: z.ZodOptional<z.ZodString>;
+        stock_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        stock_amount: z.ZodOptional<z.ZodString>;
+        stock_vat: z.ZodOptional<z.ZodString>;
+        claim_amount: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+}, z.core.$strip>>;
+export declare const zDocumentList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        facility_id: z.ZodUUID;
+        location_id: z.ZodUUID;
+        type: z.ZodEnum<{
+            receipt: "receipt";
+            cash_purchase: "cash_purchase";
+            direct_note: "direct_note";
+            transfer: "transfer";
+            consumption: "consumption";
+            production: "production";
+            stocktake: "stocktake";
+        }>;
+        state: z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>;
+        source: z.ZodEnum<{
+            photo: "photo";
+            edi: "edi";
+            qr: "qr";
+            voice: "voice";
+            scanner: "scanner";
+            assistant: "assistant";
+            manual: "manual";
+        }>;
+        section: z.ZodEnum<{
+            edi: "edi";
+            assistant: "assistant";
+            direct_note: "direct_note";
+            stocktake: "stocktake";
+            photo_bill: "photo_bill";
+            cash_receipts: "cash_receipts";
+            warehouse_documents: "warehouse_documents";
+            analytics: "analytics";
+            barcode_links: "barcode_links";
+            catalog: "catalog";
+        }>;
+        version: z.ZodInt;
+        number: z.ZodString;
+        date: z.ZodISODate;
+        occurred_at: z.ZodISODateTime;
+        is_time_defaulted: z.ZodBoolean;
+        supplier_id: z.ZodNullable<z.ZodUUID>;
+        store_from_id: z.ZodNullable<z.ZodUUID>;
+        store_to_id: z.ZodNullable<z.ZodUUID>;
+        reason: z.ZodEnum<{
+            kitchen_use: "kitchen_use";
+            sales: "sales";
+            spoilage: "spoilage";
+            staff_meal: "staff_meal";
+            breakage: "breakage";
+        }>;
+        recipe_id: z.ZodNullable<z.ZodUUID>;
+        portions: z.ZodNullable<z.ZodString>;
+        comment: z.ZodString;
+        total: z.ZodString;
+        vat: z.ZodString;
+        printed_total: z.ZodNullable<z.ZodString>;
+        printed_vat: z.ZodNullable<z.ZodString>;
+        has_total_mismatch: z.ZodBoolean;
+        has_vat_mismatch: z.ZodBoolean;
+        claim_total: z.ZodString;
+        line_count: z.ZodInt;
+        unmapped_line_count: z.ZodInt;
+        attachment_ids: z.ZodArray<z.ZodUUID>;
+        posting_status: z.ZodEnum<{
+            unknown: "unknown";
+            idle: "idle";
+            pending: "pending";
+            failed: "failed";
+        }>;
+        posting_error: z.ZodNullable<z.ZodString>;
+        external_id: z.ZodNullable<z.ZodString>;
+        created_by: z.ZodNullable<z.ZodUUID>;
+        created_at: z.ZodISODateTime;
+        updated_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zDocumentEvent: z.ZodObject<{
+    action: z.ZodString;
+    employee_name: z.ZodNullable<z.ZodString>;
+    created_at: z.ZodISODateTime;
+    details: z.ZodRecord<z.ZodString, z.ZodUnknown>;
+}, z.core.$strip>;
+export declare const zDocumentHistory: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        action: z.ZodString;
+        employee_name: z.ZodNullable<z.ZodString>;
+        created_at: z.ZodISODateTime;
+        details: z.ZodRecord<z.ZodString, z.ZodUnknown>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+/**
+ * What awaits the employee at the device's location, within the employee's sections.
+ */
+export declare const zHomeCounters: z.ZodObject<{
+    draft_documents: z.ZodInt;
+    open_stocktakes: z.ZodInt;
+    unsigned_edi_documents: z.ZodInt;
+}, z.core.$strip>;
+export declare const zRecipeStatus: z.ZodEnum<{
+    proposed: "proposed";
+    active: "active";
+}>;
+/**
+ * Quantities are in the item's unit, for the card's whole `output_qty`.
+ */
+export declare const zRecipeLineInput: z.ZodObject<{
+    item_id: z.ZodUUID;
+    gross_qty: z.ZodString;
+    net_qty: z.ZodString;
+}, z.core.$strip>;
+export declare const zRecipeInput: z.ZodObject<{
+    version: z.ZodOptional<z.ZodInt>;
+    dish_item_id: z.ZodUUID;
+    output_qty: z.ZodString;
+    instructions: z.ZodOptional<z.ZodString>;
+    lines: z.ZodArray<z.ZodObject<{
+        item_id: z.ZodUUID;
+        gross_qty: z.ZodString;
+        net_qty: z.ZodString;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zRecipeLine: z.ZodObject<{
+    item_id: z.ZodUUID;
+    item_name: z.ZodString;
+    unit: z.ZodEnum<{
+        kg: "kg";
+        l: "l";
+        pcs: "pcs";
+    }>;
+    gross_qty: z.ZodString;
+    net_qty: z.ZodString;
+    cost: z.ZodNullable<z.ZodString>;
+    recipe_id: z.ZodNullable<z.ZodUUID>;
+}, z.core.$strip>;
+/**
+ * A portion is one unit of the dish item. `kcal`, `protein`, `fat` and `carbs` are per portion,
+ * and null when an ingredient lacks the value. Costs sum the ingredients whose cost is known.
+ *
+ */
+export declare const zRecipe: z.ZodObject<{
+    id: z.ZodUUID;
+    version: z.ZodInt;
+    status: z.ZodEnum<{
+        proposed: "proposed";
+        active: "active";
+    }>;
+    dish_item_id: z.ZodUUID;
+    dish_name: z.ZodString;
+    category: z.ZodString;
+    unit: z.ZodEnum<{
+        kg: "kg";
+        l: "l";
+        pcs: "pcs";
+    }>;
+    output_qty: z.ZodString;
+    instructions: z.ZodString;
+    lines: z.ZodArray<z.ZodObject<{
+        item_id: z.ZodUUID;
+        item_name: z.ZodString;
+        unit: z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>;
+        gross_qty: z.ZodString;
+        net_qty: z.ZodString;
+        cost: z.ZodNullable<z.ZodString>;
+        recipe_id: z.ZodNullable<z.ZodUUID>;
+    }, z.core.$strip>>;
+    cost: z.ZodString;
+    cost_per_portion: z.ZodString;
+    items_without_cost: z.ZodArray<z.ZodString>;
+    kcal: z.ZodNullable<z.ZodString>;
+    protein: z.ZodNullable<z.ZodString>;
+    fat: z.ZodNullable<z.ZodString>;
+    carbs: z.ZodNullable<z.ZodString>;
+    nutrition_per_100g: z.ZodObject<{
+        kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    }, z.core.$strip>;
+    items_without_nutrition: z.ZodArray<z.ZodString>;
+    external_id: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zRecipeList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        version: z.ZodInt;
+        status: z.ZodEnum<{
+            proposed: "proposed";
+            active: "active";
+        }>;
+        dish_item_id: z.ZodUUID;
+        dish_name: z.ZodString;
+        category: z.ZodString;
+        unit: z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>;
+        output_qty: z.ZodString;
+        instructions: z.ZodString;
+        lines: z.ZodArray<z.ZodObject<{
+            item_id: z.ZodUUID;
+            item_name: z.ZodString;
+            unit: z.ZodEnum<{
+                kg: "kg";
+                l: "l";
+                pcs: "pcs";
+            }>;
+            gross_qty: z.ZodString;
+            net_qty: z.ZodString;
+            cost: z.ZodNullable<z.ZodString>;
+            recipe_id: z.ZodNullable<z.ZodUUID>;
+        }, z.core.$strip>>;
+        cost: z.ZodString;
+        cost_per_portion: z.ZodString;
+        items_without_cost: z.ZodArray<z.ZodString>;
+        kcal: z.ZodNullable<z.ZodString>;
+        protein: z.ZodNullable<z.ZodString>;
+        fat: z.ZodNullable<z.ZodString>;
+        carbs: z.ZodNullable<z.ZodString>;
+        nutrition_per_100g: z.ZodObject<{
+            kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        }, z.core.$strip>;
+        items_without_nutrition: z.ZodArray<z.ZodString>;
+        external_id: z.ZodNullable<z.ZodString>;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
 }, z.core.$strip>;
 export declare const zId: z.ZodUUID;
 /**
