@@ -1,0 +1,15 @@
+import { useShallow } from "zustand/react/shallow";
+
+import { useOutboxStore } from "../src/stores/useOutboxStore";
+
+/** Returns `{ enqueue(kind, subjectId, payload), discard(subjectId), retry(id), flush() }`. */
+export function useOutbox() {
+	return useOutboxStore((state) => state.outbox);
+}
+
+/** Returns the waiting and refused operations of the given kinds, oldest first. */
+export function useQueuedOperations(...kinds) {
+	return useOutboxStore(
+		useShallow((state) => state.operations.filter(({ op }) => kinds.includes(op))),
+	);
+}

@@ -1,0 +1,90 @@
+import { hydrate } from "@tanstack/react-query";
+
+import { createMutex } from "../../utils/async";
+import { createChunkedStorage } from "../chunkedStorage";
+
+const KEY_PREFIX = "cache:";
+const MAX_TOTAL_LENGTH = 8_000_000;
+const MAX_ENTRY_COUNT = 400;
+
+/**
+ * Restores `ownerId`'s queries into `queryClient`, then stores each result under its own key.
+ * Above the limits the oldest results are evicted, those with `meta.isPinned` last. A query with
+ * `meta.isTransient` is not stored. Returns the function that stops storing.
+ */
+export async function persistQueries({
+	queryClient,
+	storage,
+	ownerId,
+	maxTotalLength = MAX_TOTAL_LENGTH,
+}) {
+	const entries = createChunkedStorage(storage);
+	const ownerPrefix = `${KEY_PREFIX}${ownerId}:`;
+	const runExclusive = createMutex();
+	const index = new Map();
+
+	function indexEntry(key, entry) {
+		index.set(key, {
+			length: JSON.stringify(entry).length,
+			updatedAt: entry.state.dataUpdatedAt,
+			isPinned: Boolean(entry.meta?.isPinned),
+		});
+	}
+
+	async function removeEntry(key) {
+		index.delete(key);
+		await entries.removeEntry(key);
+	}
+
+	async function evictEntries() {
+		const candidates = [...index].sort(
+			([, first], [, second]) =>
+				first.isPinned - second.isPinned || first.updatedAt - second.updatedAt,
+		);
+		let totalLength = candidates.reduce((sum, [, { length }]) => sum + length, 0);
+		for (const [key, { length }] of candidates) {
+			if (totalLength <= maxTotalLength && index.size <= MAX_ENTRY_COUNT) return;
+			totalLength -= length;
+			await removeEntry(key);
+		}
+	}
+
+	async function storeQuery({ queryKey, queryHash, meta, state }) {
+		const key = ownerPrefix + queryHash;
+		// A restored result is stale whatever its age: events were missed while the app was closed.
+		const storedState = { ...state, fetchStatus: "idle", error: null, isInvalidated: true };
+		const entry = { queryKey, queryHash, meta, state: storedState };
+		indexEntry(key, entry);
+		await evictEntries();
+		if (index.has(key)) await entries.writeEntry(key, entry);
+	}
+
+	// The cache is only a copy: a storage failure costs a refetch and must not stop the app.
+	const runTask = (task) => runExclusive(task).catch(() => {});
+
+	await runTask(async () => {
+		const queries = [];
+		for (const [key, entry] of await entries.readEntries(KEY_PREFIX)) {
+			if (key.startsWith(ownerPrefix)) {
+				indexEntry(key, entry);
+				queries.push(entry);
+			} else {
+				await entries.removeEntry(key);
+			}
+		}
+		hydrate(queryClient, { queries, mutations: [] });
+	});
+
+	return queryClient.getQueryCache().subscribe(({ type, action, query }) => {
+		if (query.meta?.isTransient) return;
+		if (type === "updated" && action.type === "success") runTask(() => storeQuery(query));
+	});
+}
+
+export async function clearPersistedQueries(storage) {
+	const entries = createChunkedStorage(storage);
+	const keys = await storage.getAllKeys();
+	for (const key of keys.filter((candidate) => candidate.startsWith(KEY_PREFIX))) {
+		await entries.removeEntry(key);
+	}
+}

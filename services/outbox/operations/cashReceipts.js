@@ -1,0 +1,2 @@
+/** @type {Record<string, import("../outbox").Handler>} */
+export const cashReceiptsOperations = {};

@@ -1,0 +1,41 @@
+import { ROUTES } from "../../../constants/routes";
+import { deleteDocument, saveDocument } from "../../../src/api/generated";
+import { formatDocumentTitle } from "../../../utils/documents";
+import { cacheDocument, uncacheDocument } from "../../cache/documentQueries";
+
+export const SAVE_DOCUMENT = "save_document";
+export const DELETE_DOCUMENT = "delete_document";
+
+export const documentsOperations = {
+	[SAVE_DOCUMENT]: {
+		isVersioned: true,
+		supersedes: [SAVE_DOCUMENT],
+		async send({ subject_id, operation_id, payload }) {
+			const body = { ...payload, operation_id };
+			return (await saveDocument({ path: { id: subject_id }, body })).data;
+		},
+		onSuccess: (document, _operation, { queryClient }) => cacheDocument(queryClient, document),
+		describe: ({ subject_id, payload }, t) => ({
+			title: formatDocumentTitle(payload, t),
+			subtitle: t("documents:lineCount", { count: payload.lines.length }),
+			route: [ROUTES.documentEditor, { id: subject_id }],
+		}),
+	},
+	[DELETE_DOCUMENT]: {
+		supersedes: [SAVE_DOCUMENT],
+		async send({ subject_id }) {
+			try {
+				await deleteDocument({ path: { id: subject_id } });
+			} catch (error) {
+				// The draft was never sent, or is deleted already.
+				if (error.status !== 404) throw error;
+			}
+		},
+		onSuccess: (_result, { subject_id }, { queryClient }) =>
+			uncacheDocument(queryClient, subject_id),
+		describe: ({ op, payload }, t) => ({
+			title: formatDocumentTitle(payload, t),
+			subtitle: t(`sync:kinds.${op}`),
+		}),
+	},
+};
