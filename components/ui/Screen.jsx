@@ -1,0 +1,145 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { NavigationContext } from "@react-navigation/native";
+import { LinearGradient } from "expo-linear-gradient";
+import { useContext } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SPACING } from "../../constants/theme";
+import { IconButton } from "./Button";
+import { Inline, Stack } from "./Layout";
+import { Text } from "./Text";
+import { createThemedStyles, useTheme } from "./theme";
+import { useRefreshControl } from "./useRefreshControl";
+
+function useIsTabScreen() {
+	return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
+// The tab bar already keeps clear of the home indicator.
+function useBottomInset() {
+	const { bottom } = useSafeAreaInsets();
+	return useIsTabScreen() ? 0 : bottom;
+}
+
+/**
+ * The frame of every screen. From the top: the header, a fixed `toolbar`, `children` with side
+ * padding and gaps, and a fixed `footer` (usually an ActionBar) that stays above the keyboard.
+ * Pass `isScrollable={false}` when `children` hold a list. `onBack` replaces going back, and
+ * `onClose` shows a cross instead of the arrow.
+ */
+export function Screen({
+	toolbar,
+	footer,
+	isScrollable = true,
+	hasGlow,
+	onRefresh,
+	contentStyle,
+	children,
+	...headerProps
+}) {
+	const styles = useStyles();
+	const { colors } = useTheme();
+	const { top } = useSafeAreaInsets();
+	const bottomInset = useBottomInset();
+	const refreshControl = useRefreshControl(onRefresh);
+	const paddingBottom = (footer ? 0 : bottomInset) + (isScrollable ? SPACING.lg : 0);
+	const contentStyles = [styles.content, { paddingBottom }, contentStyle];
+	return (
+		<KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: top }]}>
+			{hasGlow && <LinearGradient colors={[colors.glow, colors.background]} style={styles.glow} />}
+			<Header {...headerProps} />
+			{toolbar ? <Stack style={styles.toolbar}>{toolbar}</Stack> : null}
+			{isScrollable ? (
+				<ScrollView
+					keyboardShouldPersistTaps="handled"
+					refreshControl={refreshControl}
+					contentContainerStyle={contentStyles}
+				>
+					{children}
+				</ScrollView>
+			) : (
+				<View style={[contentStyles, styles.fill]}>{children}</View>
+			)}
+			{footer}
+		</KeyboardAvoidingView>
+	);
+}
+
+function Header({ title, subtitle, overline, headerRight, onBack, onClose }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const navigation = useContext(NavigationContext);
+	const isTabScreen = useIsTabScreen();
+	const goBack = !isTabScreen && navigation?.canGoBack() ? () => navigation.goBack() : undefined;
+	const onLeave = onClose ?? onBack ?? goBack;
+	return (
+		<Inline gap="xs" style={[styles.header, onLeave && styles.headerWithButton]}>
+			{onLeave && (
+				<IconButton
+					icon={onClose ? "close" : "chevron-back"}
+					label={t(onClose ? "actions.close" : "actions.back")}
+					onPress={onLeave}
+					style={styles.leaveButton}
+				/>
+			)}
+			<View style={styles.fill}>
+				{overline ? (
+					<Text variant="caption" color="secondary">
+						{overline}
+					</Text>
+				) : null}
+				{title ? (
+					<Text role="heading" variant={onLeave ? "heading" : "title"} numberOfLines={2}>
+						{title}
+					</Text>
+				) : null}
+				{subtitle ? (
+					<Text variant="caption" color="secondary" numberOfLines={2}>
+						{subtitle}
+					</Text>
+				) : null}
+			</View>
+			{headerRight}
+		</Inline>
+	);
+}
+
+/** The bar under a screen: an optional `summary` with its `total`, then `children` in a column. */
+export function ActionBar({ summary, total, children }) {
+	const styles = useStyles();
+	const paddingBottom = Math.max(useBottomInset(), SPACING.md);
+	return (
+		<Stack style={[styles.actionBar, { paddingBottom }]}>
+			{summary || total ? (
+				<Inline>
+					<Text variant="caption" color="secondary" style={styles.fill}>
+						{summary}
+					</Text>
+					<Text variant="heading" isNumeric>
+						{total}
+					</Text>
+				</Inline>
+			) : null}
+			{children}
+		</Stack>
+	);
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+	screen: { flex: 1, backgroundColor: colors.background },
+	glow: { position: "absolute", top: 0, left: 0, right: 0, height: 260 },
+	fill: { flex: 1 },
+	header: { minHeight: 68, paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: 10 },
+	headerWithButton: { paddingLeft: SPACING.xs },
+	leaveButton: { marginRight: -SPACING.xs },
+	toolbar: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+	content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+	actionBar: {
+		paddingHorizontal: SPACING.lg,
+		paddingTop: SPACING.md,
+		borderTopWidth: 1,
+		borderColor: colors.border,
+		backgroundColor: colors.card,
+	},
+}));

@@ -1,0 +1,33 @@
+import accounts from "./accounts.json";
+import administration from "./administration.json";
+import analytics from "./analytics.json";
+import assistant from "./assistant.json";
+import barcodes from "./barcodes.json";
+import cashReceipts from "./cashReceipts.json";
+import catalog from "./catalog.json";
+import common from "./common.json";
+import documents from "./documents.json";
+import edi from "./edi.json";
+import home from "./home.json";
+import photoBill from "./photoBill.json";
+import recipes from "./recipes.json";
+import stocktake from "./stocktake.json";
+import sync from "./sync.json";
+
+export default {
+	accounts,
+	administration,
+	analytics,
+	assistant,
+	barcodes,
+	cashReceipts,
+	catalog,
+	common,
+	documents,
+	edi,
+	home,
+	photoBill,
+	recipes,
+	stocktake,
+	sync,
+};

@@ -1,0 +1,108 @@
+import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { enGB } from "date-fns/locale/en-GB";
+import { ru } from "date-fns/locale/ru";
+import { parseISO } from "date-fns/parseISO";
+import {
+	formatDecimal,
+	formatDecimalInput,
+	MISSING_VALUE,
+	NO_BREAK_SPACE,
+} from "../../utils/formatNumber";
+
+const DATE_LOCALES = { en: enGB, ru };
+const DAY_PATTERN = "yyyy-MM-dd";
+const MINUTE_MS = 60_000;
+
+function createNumberFormatters({ language, t }) {
+	function appendSuffix(text, suffix) {
+		return suffix && text !== MISSING_VALUE ? text + NO_BREAK_SPACE + suffix : text;
+	}
+	const formatNumber = (value, options) => formatDecimal(value, language, options);
+	const formatMoney = (value, options) =>
+		formatNumber(value, { digits: 2, isFixed: true, ...options });
+	const formatUnit = (unit) => (unit ? t(`common:units.${unit}`, { defaultValue: unit }) : "");
+
+	return {
+		formatNumber,
+		formatMoney,
+		formatUnit,
+		formatCurrency: (value, options) => appendSuffix(formatMoney(value, options), "₽"),
+		formatQuantity: (value, unit, options) =>
+			appendSuffix(formatNumber(value, options), formatUnit(unit)),
+		formatPercent(value, options) {
+			const text = formatNumber(value, { digits: 1, ...options });
+			return text === MISSING_VALUE ? text : `${text}%`;
+		},
+		formatDecimalInput: (value) => formatDecimalInput(value, language),
+	};
+}
+
+function createDateFormatters({ language, timeZone, t }) {
+	const options = { locale: DATE_LOCALES[language] };
+
+	function formatWithPattern(value, pattern) {
+		if (!value) {
+			return MISSING_VALUE;
+		}
+		const isCalendarDay = typeof value === "string" && value.length === DAY_PATTERN.length;
+		return isCalendarDay
+			? format(parseISO(value), pattern, options)
+			: formatInTimeZone(new Date(value), timeZone, pattern, options);
+	}
+	const getDay = (value) => formatWithPattern(value, DAY_PATTERN);
+	const getToday = () => getDay(Date.now());
+	const formatDate = (value) => formatWithPattern(value, "d MMM yyyy");
+	const formatShortDate = (value) => formatWithPattern(value, "d MMM");
+	const formatTime = (value) => formatWithPattern(value, "HH:mm");
+
+	function formatRelativeDay(value) {
+		const [today, day] = [getToday(), getDay(value)];
+		const dayCount = differenceInCalendarDays(parseISO(today), parseISO(day));
+		if (dayCount === 0 || dayCount === 1) {
+			return t(dayCount === 0 ? "common:time.today" : "common:time.yesterday");
+		}
+		return today.slice(0, 4) === day.slice(0, 4) ? formatShortDate(value) : formatDate(value);
+	}
+
+	function formatAge(value) {
+		const minuteCount = Math.floor((Date.now() - new Date(value).getTime()) / MINUTE_MS);
+		if (minuteCount < 1) {
+			return t("common:time.justNow");
+		}
+		if (minuteCount < 60) {
+			return t("common:time.minutesAgo", { count: minuteCount });
+		}
+		const hourCount = Math.floor(minuteCount / 60);
+		return hourCount < 24
+			? t("common:time.hoursAgo", { count: hourCount })
+			: t("common:time.daysAgo", { count: Math.floor(hourCount / 24) });
+	}
+
+	return {
+		getDay,
+		getToday,
+		formatWithPattern,
+		formatDate,
+		formatShortDate,
+		formatTime,
+		formatRelativeDay,
+		formatAge,
+		formatDateTime: (value) =>
+			value ? `${formatRelativeDay(value)}, ${formatTime(value)}` : MISSING_VALUE,
+	};
+}
+
+/**
+ * Numbers are decimal strings, with the options of `formatDecimal`. A date is a calendar day
+ * ("2027-01-11"), or an instant (timestamp, milliseconds or Date) that is shown in `timeZone`.
+ */
+export function createFormatters({ language, timeZone, t }) {
+	return {
+		language,
+		timeZone,
+		...createNumberFormatters({ language, t }),
+		...createDateFormatters({ language, timeZone, t }),
+	};
+}
