@@ -1029,6 +1029,59 @@ components:
           type: integer
         unsigned_edi_documents:
           type: integer
+    CountOrder:
+      description: Whether the goods moved before or after that day's count; the
+        answer to `count_order_required`.
+      type: string
+      enum:
+        - before
+        - after
+    PostingRequest:
+      type: object
+      properties:
+        operation_id:
+          description: A repeated id returns the first successful result and changes
+            nothing.
+          type: string
+          format: uuid
+        version:
+          description: The version that the user saw. Another one is a `version_conflict`.
+          type: integer
+        confirm_negative_stock:
+          description: A manager's answer to `negative_stock`.
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        count_order:
+          $ref: "#/components/schemas/CountOrder"
+    StockDeficit:
+      description: An element of the `deficits` parameter of the `negative_stock` problem.
+      type: object
+      required:
+        - store_id
+        - store_name
+        - item_id
+        - item_name
+        - unit
+        - deficit_qty
+        - occurred_at
+      properties:
+        store_id:
+          type: string
+          format: uuid
+        store_name:
+          type: string
+        item_id:
+          type: string
+          format: uuid
+        item_name:
+          type: string
+        unit:
+          type: string
+        deficit_qty:
+          $ref: "#/components/schemas/Decimal"
+        occurred_at:
+          type: string
+          format: date-time
     RecipeStatus:
       type: string
       enum:
@@ -1197,4 +1250,53 @@ components:
             $ref: "#/components/schemas/Recipe"
         next_cursor:
           type: string
+          nullable: true
+    StockBalance:
+      type: object
+      required:
+        - store_id
+        - item_id
+        - qty
+        - avg_cost
+        - stock_value
+        - has_no_cost
+      properties:
+        store_id:
+          type: string
+          format: uuid
+        item_id:
+          type: string
+          format: uuid
+        qty:
+          $ref: "#/components/schemas/Decimal"
+        avg_cost:
+          $ref: "#/components/schemas/Decimal"
+        stock_value:
+          $ref: "#/components/schemas/Decimal"
+        has_no_cost:
+          description: The stock is valued at zero because the item was never received.
+          type: boolean
+    StockList:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/StockBalance"
+        next_cursor:
+          type: string
+          nullable: true
+    LockDate:
+      type: object
+      required:
+        - lock_date
+      properties:
+        lock_date:
+          description: The last closed day in the facility's time zone; null if every day
+            is open.
+          type: string
+          format: date
           nullable: true

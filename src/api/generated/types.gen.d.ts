@@ -365,6 +365,37 @@ export type HomeCounters = {
     open_stocktakes: number;
     unsigned_edi_documents: number;
 };
+/**
+ * Whether the goods moved before or after that day's count; the answer to `count_order_required`.
+ */
+export type CountOrder = 'before' | 'after';
+export type PostingRequest = {
+    /**
+     * A repeated id returns the first successful result and changes nothing.
+     */
+    operation_id?: string;
+    /**
+     * The version that the user saw. Another one is a `version_conflict`.
+     */
+    version?: number;
+    /**
+     * A manager's answer to `negative_stock`.
+     */
+    confirm_negative_stock?: boolean;
+    count_order?: CountOrder;
+};
+/**
+ * An element of the `deficits` parameter of the `negative_stock` problem.
+ */
+export type StockDeficit = {
+    store_id: string;
+    store_name: string;
+    item_id: string;
+    item_name: string;
+    unit: string;
+    deficit_qty: Decimal;
+    occurred_at: string;
+};
 export type RecipeStatus = 'proposed' | 'active';
 /**
  * Quantities are in the item's unit, for the card's whole `output_qty`.
@@ -432,6 +463,27 @@ export type Recipe = {
 export type RecipeList = {
     items: Array<Recipe>;
     next_cursor: string | null;
+};
+export type StockBalance = {
+    store_id: string;
+    item_id: string;
+    qty: Decimal;
+    avg_cost: Decimal;
+    stock_value: Decimal;
+    /**
+     * The stock is valued at zero because the item was never received.
+     */
+    has_no_cost: boolean;
+};
+export type StockList = {
+    items: Array<StockBalance>;
+    next_cursor: string | null;
+};
+export type LockDate = {
+    /**
+     * The last closed day in the facility's time zone; null if every day is open.
+     */
+    lock_date: string | null;
 };
 export type Id = string;
 /**

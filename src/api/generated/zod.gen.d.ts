@@ -873,6 +873,34 @@ export declare const zHomeCounters: z.ZodObject<{
     open_stocktakes: z.ZodInt;
     unsigned_edi_documents: z.ZodInt;
 }, z.core.$strip>;
+/**
+ * Whether the goods moved before or after that day's count; the answer to `count_order_required`.
+ */
+export declare const zCountOrder: z.ZodEnum<{
+    before: "before";
+    after: "after";
+}>;
+export declare const zPostingRequest: z.ZodObject<{
+    operation_id: z.ZodOptional<z.ZodUUID>;
+    version: z.ZodOptional<z.ZodInt>;
+    confirm_negative_stock: z.ZodOptional<z.ZodBoolean>;
+    count_order: z.ZodOptional<z.ZodEnum<{
+        before: "before";
+        after: "after";
+    }>>;
+}, z.core.$strip>;
+/**
+ * An element of the `deficits` parameter of the `negative_stock` problem.
+ */
+export declare const zStockDeficit: z.ZodObject<{
+    store_id: z.ZodUUID;
+    store_name: z.ZodString;
+    item_id: z.ZodUUID;
+    item_name: z.ZodString;
+    unit: z.ZodString;
+    deficit_qty: z.ZodString;
+    occurred_at: z.ZodISODateTime;
+}, z.core.$strip>;
 export declare const zRecipeStatus: z.ZodEnum<{
     proposed: "proposed";
     active: "active";
@@ -1008,6 +1036,28 @@ export declare const zRecipeList: z.ZodObject<{
         external_id: z.ZodNullable<z.ZodString>;
     }, z.core.$strip>>;
     next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zStockBalance: z.ZodObject<{
+    store_id: z.ZodUUID;
+    item_id: z.ZodUUID;
+    qty: z.ZodString;
+    avg_cost: z.ZodString;
+    stock_value: z.ZodString;
+    has_no_cost: z.ZodBoolean;
+}, z.core.$strip>;
+export declare const zStockList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        store_id: z.ZodUUID;
+        item_id: z.ZodUUID;
+        qty: z.ZodString;
+        avg_cost: z.ZodString;
+        stock_value: z.ZodString;
+        has_no_cost: z.ZodBoolean;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zLockDate: z.ZodObject<{
+    lock_date: z.ZodNullable<z.ZodISODate>;
 }, z.core.$strip>;
 export declare const zId: z.ZodUUID;
 /**

@@ -1,0 +1,113 @@
+package ledger
+
+import (
+	"context"
+	"fmt"
+	"math"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/shopspring/decimal"
+
+	"zapas/internal/database"
+)
+
+// Count is the counted total of one item in a stocktake.
+type Count struct {
+	ItemID uuid.UUID
+	Qty    decimal.Decimal
+	// FirstCountedAt and CountedAt are the times of the item's first and last entries.
+	FirstCountedAt time.Time
+	CountedAt      time.Time
+}
+
+// Variance compares a Count with the book at its CountedAt.
+type Variance struct {
+	ItemID  uuid.UUID
+	BookQty decimal.Decimal
+	// Qty is counted − book, and Value its cost: negative for a shortage.
+	Qty   decimal.Decimal
+	Value decimal.Decimal
+	// HasMoved reports another movement between the item's first and last entries.
+	HasMoved  bool
+	HasNoCost bool
+}
+
+// ToMovement returns the absolute movement that posts count in storeID.
+func (count Count) ToMovement(storeID uuid.UUID) Movement {
+	return Movement{Key: Key{StoreID: storeID, ItemID: count.ItemID}, Kind: KindCount, OccurredAt: count.CountedAt, Qty: count.Qty}
+}
+
+// ComputeVariances returns one Variance per count, in the same order: what the
+// ledger holds if documentID is posted, and otherwise what posting would give.
+func ComputeVariances(ctx context.Context, querier database.Querier, facilityID, storeID, documentID uuid.UUID, counts []Count) ([]Variance, error) {
+	books, err := loadCountBooks(ctx, querier, facilityID, storeID, documentID, counts)
+	if err != nil {
+		return nil, err
+	}
+	var unpricedItemIDs []uuid.UUID
+	for index, book := range books {
+		if !book.before.lastCost.Valid {
+			unpricedItemIDs = append(unpricedItemIDs, counts[index].ItemID)
+		}
+	}
+	prices := priceHistory{}
+	if err := prices.load(ctx, querier, facilityID, unpricedItemIDs); err != nil {
+		return nil, err
+	}
+
+	variances := make([]Variance, len(counts))
+	for index, book := range books {
+		count := counts[index]
+		result := moveAtCurrentCost(book.before, count.Qty.Sub(book.before.qty), func() decimal.NullDecimal {
+			return prices.findFallback(count.ItemID, position{unixMicro: count.CountedAt.UnixMicro(), postingOrder: book.postingOrder})
+		})
+		if book.postedValue.Valid {
+			result.value = book.postedValue.Decimal
+		}
+		variances[index] = Variance{
+			ItemID: count.ItemID, BookQty: book.before.qty, Qty: result.qty, Value: result.value,
+			HasMoved: book.hasMoved, HasNoCost: result.hasNoCost && result.value.IsZero(),
+		}
+	}
+	return variances, nil
+}
+
+// countBook is what the ledger holds around one Count.
+type countBook struct {
+	postingOrder int64
+	before       balance
+	hasMoved     bool
+	postedValue  decimal.NullDecimal
+}
+
+func loadCountBooks(ctx context.Context, querier database.Querier, facilityID, storeID, documentID uuid.UUID, counts []Count) ([]countBook, error) {
+	// A document that was never posted would come after every other at the same instant.
+	rows, _ := querier.Query(ctx, `
+		SELECT p.posting_order, coalesce(m.balance_qty, 0), coalesce(m.balance_value + m.deferred_balance_value, 0), m.last_cost,
+			coalesce((SELECT true FROM movements WHERE balance_id = b.id AND posting_order <> p.posting_order AND qty <> 0
+				AND occurred_at > u.first_counted_at AND occurred_at <= u.counted_at LIMIT 1), false),
+			(SELECT value FROM movements WHERE balance_id = b.id AND occurred_at = u.counted_at
+				AND document_id = $3::uuid LIMIT 1)
+		FROM (SELECT coalesce(min(posting_order), $4) AS posting_order FROM ledger_postings
+			WHERE facility_id = $1 AND source_key = $3::uuid::text) p
+		CROSS JOIN unnest($5::uuid[], $6::timestamptz[], $7::timestamptz[]) WITH ORDINALITY AS u (item_id, first_counted_at, counted_at, index)
+		LEFT JOIN balances b ON b.facility_id = $1 AND b.store_id = $2 AND b.item_id = u.item_id
+		LEFT JOIN LATERAL (
+			SELECT * FROM movements WHERE balance_id = b.id AND (occurred_at, posting_order) < (u.counted_at, p.posting_order)
+			ORDER BY `+reverseLedgerOrder+` LIMIT 1) m ON true
+		ORDER BY u.index`,
+		facilityID, storeID, documentID, int64(math.MaxInt64),
+		mapSlice(counts, func(count Count) uuid.UUID { return count.ItemID }),
+		mapSlice(counts, func(count Count) time.Time { return count.FirstCountedAt }),
+		mapSlice(counts, func(count Count) time.Time { return count.CountedAt }))
+	books, err := pgx.CollectRows(rows, func(row pgx.CollectableRow) (book countBook, err error) {
+		err = row.Scan(&book.postingOrder, &book.before.qty, &book.before.value, &book.before.lastCost, &book.hasMoved, &book.postedValue)
+		return book, err
+	})
+	if err != nil {
+		return nil, fmt.Errorf("read book quantities of stocktake %s: %w", documentID, err)
+	}
+	return books, nil
+}

@@ -1,0 +1,99 @@
+package ledger
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"zapas/api"
+	"zapas/internal/audit"
+	"zapas/internal/auth"
+	"zapas/internal/database"
+	"zapas/internal/live"
+	"zapas/internal/problem"
+)
+
+// ErrLockDateInFuture refuses a lock date after today.
+var ErrLockDateInFuture = problem.Invalid("lock_date_in_future", "lock_date is after today")
+
+// GetLockDate returns the last closed day, or nil if every day is open.
+func GetLockDate(ctx context.Context, querier database.Querier, facilityID uuid.UUID) (*time.Time, error) {
+	var lockDate *time.Time
+	if err := querier.QueryRow(ctx, `SELECT lock_date FROM facilities WHERE id = $1`, facilityID).Scan(&lockDate); err != nil {
+		return nil, fmt.Errorf("read lock date of facility %s: %w", facilityID, err)
+	}
+	return lockDate, nil
+}
+
+// SetLockDate closes the days up to lockDate, a calendar date; nil opens all of
+// them. Differences that were deferred return to the days that it opens.
+func SetLockDate(ctx context.Context, querier database.Querier, principal auth.Principal, lockDate *time.Time) error {
+	if err := principal.RequireRole(api.RoleManager, api.RoleAccountant); err != nil {
+		return err
+	}
+	if lockDate != nil && lockDate.Format(time.DateOnly) > time.Now().In(principal.TimeZone).Format(time.DateOnly) {
+		return ErrLockDateInFuture
+	}
+	return pgx.BeginFunc(ctx, querier, func(tx pgx.Tx) error {
+		w, err := Lock(ctx, tx, principal.FacilityID)
+		if err != nil {
+			return err
+		}
+		previousLockedUntil := w.lockedUntil
+
+		batch := &pgx.Batch{}
+		batch.Queue(`UPDATE facilities SET lock_date = $2 WHERE id = $1`, w.facilityID, lockDate)
+		audit.Queue(batch, principal, "facility.lock_date_set", w.facilityID,
+			audit.Details{"lock_date": formatDate(lockDate), "previous_lock_date": formatDate(w.lockDate)})
+		live.Queue(batch, live.Event{Resource: "lock_date", FacilityID: w.facilityID})
+		live.Queue(batch, live.Event{Resource: live.ResourceProfile, FacilityID: w.facilityID})
+		w.queueLockDateRead(batch)
+		if err := tx.SendBatch(ctx, batch).Close(); err != nil {
+			return fmt.Errorf("set lock date of facility %s: %w", w.facilityID, err)
+		}
+		if w.lockedUntil.Before(previousLockedUntil) {
+			return w.rebookOpenedDays(ctx)
+		}
+		return nil
+	})
+}
+
+func formatDate(date *time.Time) *string {
+	if date == nil {
+		return nil
+	}
+	return new(date.Format(time.DateOnly))
+}
+
+func (w *Writer) queueLockDateRead(batch *pgx.Batch) {
+	batch.Queue(`SELECT lock_date, (lock_date + 1)::timestamp AT TIME ZONE timezone FROM facilities WHERE id = $1`, w.facilityID).
+		QueryRow(func(row pgx.Row) error {
+			var lockedUntil *time.Time
+			err := row.Scan(&w.lockDate, &lockedUntil)
+			w.lockedUntil = time.Time{}
+			if lockedUntil != nil {
+				w.lockedUntil = *lockedUntil
+			}
+			return err
+		})
+}
+
+// rebookOpenedDays replays the balances that have a deferred difference on an open day.
+func (w *Writer) rebookOpenedDays(ctx context.Context) error {
+	starts := startTimes{}
+	rows, _ := w.tx.Query(ctx, `
+		SELECT DISTINCT balance_id, $2::timestamptz FROM movements
+		WHERE facility_id = $1 AND occurred_at >= $2
+			AND (kind = 'revaluation' OR deferred_value <> 0 OR deferred_balance_value <> 0)`, w.facilityID, w.lockedUntil)
+	if err := starts.includeRows(rows); err != nil {
+		return fmt.Errorf("find deferred differences: %w", err)
+	}
+	r := newReplay()
+	if err := w.replayFrom(ctx, r, starts); err != nil {
+		return err
+	}
+	return w.save(ctx, r)
+}
