@@ -2,8 +2,6 @@ package ledger
 
 import (
 	"github.com/shopspring/decimal"
-
-	"zapas/internal/amount"
 )
 
 // balance is the state of one Key between two movements.
@@ -89,7 +87,7 @@ func moveAtCurrentCost(before balance, qty decimal.Decimal, findFallback fallbac
 		cost = findFallback()
 	}
 	if !unpricedQty.IsZero() {
-		value = value.Add(amount.RoundMoney(unpricedQty.Mul(cost.Decimal)))
+		value = value.Add(unpricedQty.Mul(cost.Decimal).Round(2))
 	}
 
 	result := outcome{qty: qty, value: value, balance: balance{before.qty.Add(qty), before.value.Add(value), before.lastCost}}

@@ -32,6 +32,8 @@ func scanEntries(rows pgx.Rows, visit func(*entry)) error {
 	}, func() error {
 		e.position.unixMicro = e.OccurredAt.UnixMicro()
 		visit(new(e))
+		// Scanning NULL clears only the Valid field of a NullDecimal.
+		e = entry{}
 		return nil
 	})
 	return err

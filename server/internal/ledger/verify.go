@@ -31,6 +31,7 @@ func Verify(ctx context.Context, querier database.Querier, facilityID uuid.UUID)
 	rows, _ = querier.Query(ctx, `SELECT store_id, item_id, qty, value, last_cost FROM balances WHERE facility_id = $1`, facilityID)
 	_, err = pgx.ForEachRow(rows, []any{&key.StoreID, &key.ItemID, &stored.qty, &stored.value, &stored.lastCost}, func() error {
 		v.checkBalance(key, stored)
+		stored = balance{}
 		return nil
 	})
 	if err != nil {
