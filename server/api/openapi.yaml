@@ -681,14 +681,17 @@ components:
           type: string
           maxLength: 500
           x-go-type-skip-optional-pointer: true
+          x-omitempty: false
         article:
           type: string
           maxLength: 255
           x-go-type-skip-optional-pointer: true
+          x-omitempty: false
         gtin:
           type: string
           maxLength: 14
           x-go-type-skip-optional-pointer: true
+          x-omitempty: false
         confidence:
           type: number
           nullable: true
@@ -985,26 +988,6 @@ components:
         next_cursor:
           type: string
           nullable: true
-    DocumentEvent:
-      type: object
-      required:
-        - action
-        - employee_name
-        - created_at
-        - details
-      properties:
-        action:
-          type: string
-          example: document.posted
-        employee_name:
-          type: string
-          nullable: true
-        created_at:
-          type: string
-          format: date-time
-        details:
-          type: object
-          additionalProperties: true
     DocumentHistory:
       type: object
       required:
@@ -1013,7 +996,7 @@ components:
         items:
           type: array
           items:
-            $ref: "#/components/schemas/DocumentEvent"
+            $ref: "#/components/schemas/AuditEntry"
     HomeCounters:
       description: What awaits the employee at the device's location, within the
         employee's sections.

@@ -47,6 +47,8 @@ CREATE TABLE item_mappings (
     supplier_id uuid NOT NULL,
     key text NOT NULL,
     item_id uuid NOT NULL REFERENCES items,
+    -- A line that arrives in printed_unit becomes unit with factor. factor is null for a standard conversion.
+    printed_unit text NOT NULL,
     unit text NOT NULL,
     factor numeric,
     PRIMARY KEY (facility_id, supplier_id, key)

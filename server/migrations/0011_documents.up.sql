@@ -64,9 +64,9 @@ CREATE TABLE document_lines (
     vat_rate numeric,
     printed_vat numeric,
     accepted_qty numeric,
-    shortage_reason text,
-    article text,
-    gtin text,
+    shortage_reason text NOT NULL DEFAULT '',
+    article text NOT NULL DEFAULT '',
+    gtin text NOT NULL DEFAULT '',
     confidence real,
     is_verified boolean NOT NULL DEFAULT false,
     region jsonb,
@@ -90,9 +90,9 @@ CREATE TABLE document_operations (
     facility_id uuid NOT NULL,
     operation_id uuid NOT NULL,
     document_id uuid NOT NULL,
-    result bytea NOT NULL,
+    result json COMPRESSION lz4 NOT NULL,
     created_at timestamptz NOT NULL DEFAULT now(),
-    PRIMARY KEY (facility_id, operation_id)
+    PRIMARY KEY (document_id, operation_id)
 );
 
 CREATE TABLE document_counters (

@@ -74,9 +74,22 @@ components:
         vat_rate: { $ref: "#/components/schemas/LineDecimal" }
         printed_vat: { $ref: "#/components/schemas/NullableDecimal" }
         accepted_qty: { $ref: "#/components/schemas/NullableDecimal" }
-        shortage_reason: { type: string, maxLength: 500, x-go-type-skip-optional-pointer: true }
-        article: { type: string, maxLength: 255, x-go-type-skip-optional-pointer: true }
-        gtin: { type: string, maxLength: 14, x-go-type-skip-optional-pointer: true }
+        shortage_reason:
+          {
+            type: string,
+            maxLength: 500,
+            x-go-type-skip-optional-pointer: true,
+            x-omitempty: false,
+          }
+        article:
+          {
+            type: string,
+            maxLength: 255,
+            x-go-type-skip-optional-pointer: true,
+            x-omitempty: false,
+          }
+        gtin:
+          { type: string, maxLength: 14, x-go-type-skip-optional-pointer: true, x-omitempty: false }
         confidence: { type: number, nullable: true, minimum: 0, maximum: 1, x-omitempty: false }
         is_verified: { type: boolean, x-go-type-skip-optional-pointer: true, x-omitempty: false }
         region: { $ref: "#/components/schemas/LineRegion" }
@@ -252,18 +265,10 @@ components:
           type: array
           items: { $ref: "#/components/schemas/DocumentSummary" }
         next_cursor: { type: string, nullable: true }
-    DocumentEvent:
-      type: object
-      required: [action, employee_name, created_at, details]
-      properties:
-        action: { type: string, example: document.posted }
-        employee_name: { type: string, nullable: true }
-        created_at: { type: string, format: date-time }
-        details: { type: object, additionalProperties: true }
     DocumentHistory:
       type: object
       required: [items]
       properties:
         items:
           type: array
-          items: { $ref: "#/components/schemas/DocumentEvent" }
+          items: { $ref: "#/components/schemas/AuditEntry" }

@@ -346,16 +346,8 @@ export type DocumentList = {
     items: Array<DocumentSummary>;
     next_cursor: string | null;
 };
-export type DocumentEvent = {
-    action: string;
-    employee_name: string | null;
-    created_at: string;
-    details: {
-        [key: string]: unknown;
-    };
-};
 export type DocumentHistory = {
-    items: Array<DocumentEvent>;
+    items: Array<AuditEntry>;
 };
 /**
  * What awaits the employee at the device's location, within the employee's sections.

@@ -851,18 +851,15 @@ export declare const zDocumentList: z.ZodObject<{
     }, z.core.$strip>>;
     next_cursor: z.ZodNullable<z.ZodString>;
 }, z.core.$strip>;
-export declare const zDocumentEvent: z.ZodObject<{
-    action: z.ZodString;
-    employee_name: z.ZodNullable<z.ZodString>;
-    created_at: z.ZodISODateTime;
-    details: z.ZodRecord<z.ZodString, z.ZodUnknown>;
-}, z.core.$strip>;
 export declare const zDocumentHistory: z.ZodObject<{
     items: z.ZodArray<z.ZodObject<{
+        id: z.ZodCoercedBigInt<unknown>;
         action: z.ZodString;
+        entity_id: z.ZodUUID;
+        employee_id: z.ZodNullable<z.ZodUUID>;
         employee_name: z.ZodNullable<z.ZodString>;
-        created_at: z.ZodISODateTime;
         details: z.ZodRecord<z.ZodString, z.ZodUnknown>;
+        created_at: z.ZodISODateTime;
     }, z.core.$strip>>;
 }, z.core.$strip>;
 /**

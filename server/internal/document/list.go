@@ -1,0 +1,138 @@
+package document
+
+import (
+	"context"
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"zapas/api"
+	"zapas/internal/auth"
+	"zapas/internal/catalog"
+	"zapas/internal/database"
+	"zapas/internal/problem"
+)
+
+const defaultPageSize = 50
+
+// Filter selects documents. A zero field does not restrict.
+type Filter struct {
+	Type       *api.DocumentType
+	State      *api.DocumentState
+	SupplierID *uuid.UUID
+	StoreID    *uuid.UUID
+	ItemID     *uuid.UUID
+	// From and To are inclusive calendar days of the movement time, in the facility's time zone.
+	From, To *time.Time
+	// Search is part of a number, a comment, a supplier's name or an item's name.
+	Search string
+}
+
+const searchCondition = `(
+	strpos(coalesce(d.number_key, upper(d.number)), @number_key) > 0
+	OR strpos(lower(d.number || ' ' || d.comment), @search) > 0
+	OR d.supplier_id IN (SELECT id FROM suppliers WHERE facility_id = @facility_id AND strpos(name_key, @search) > 0)
+	OR (SELECT true FROM document_lines l WHERE l.document_id = d.id
+		AND l.item_id IN (SELECT id FROM items WHERE facility_id = @facility_id AND strpos(name_key, @search) > 0) LIMIT 1))`
+
+// List returns a page of the documents that principal may read, latest movement first.
+func List(ctx context.Context, db database.Querier, principal auth.Principal, filter Filter, cursor *string, limit *int) (api.DocumentList, error) {
+	pageSize := defaultPageSize
+	if limit != nil {
+		pageSize = *limit
+	}
+	conditions, arguments := buildConditions(principal, filter)
+	arguments["limit"] = pageSize + 1
+	if cursor != nil {
+		occurredAt, id, err := parseCursor(*cursor)
+		if err != nil {
+			return api.DocumentList{}, problem.InvalidField("cursor", "format")
+		}
+		conditions += ` AND (d.occurred_at, d.id) < (@cursor_time, @cursor_id)`
+		arguments["cursor_time"], arguments["cursor_id"] = occurredAt, id
+	}
+
+	rows, _ := db.Query(ctx, `
+		SELECT to_json(d) FROM documents d WHERE `+conditions+` ORDER BY d.occurred_at DESC, d.id DESC LIMIT @limit`, arguments)
+	documents, err := pgx.CollectRows(rows, pgx.RowTo[api.DocumentSummary])
+	if err != nil {
+		return api.DocumentList{}, fmt.Errorf("list documents: %w", err)
+	}
+	for index := range documents {
+		summary := &documents[index]
+		summary.OccurredAt, summary.CreatedAt, summary.UpdatedAt = summary.OccurredAt.UTC(), summary.CreatedAt.UTC(), summary.UpdatedAt.UTC()
+	}
+	if len(documents) <= pageSize {
+		return api.DocumentList{Items: documents}, nil
+	}
+	last := documents[pageSize-1]
+	nextCursor := last.OccurredAt.Format(time.RFC3339Nano) + "_" + last.ID.String()
+	return api.DocumentList{Items: documents[:pageSize], NextCursor: &nextCursor}, nil
+}
+
+// buildConditions includes only the conditions in use, so that each combination has its own plan.
+func buildConditions(principal auth.Principal, filter Filter) (string, pgx.NamedArgs) {
+	conditions := []string{`d.facility_id = @facility_id AND d.location_id = @location_id`}
+	arguments := pgx.NamedArgs{"facility_id": principal.FacilityID, "location_id": principal.LocationID}
+	addCondition := func(condition, name string, value any) {
+		conditions = append(conditions, condition)
+		arguments[name] = value
+	}
+	getDayStart := func(day time.Time) time.Time {
+		return time.Date(day.Year(), day.Month(), day.Day(), 0, 0, 0, 0, principal.TimeZone)
+	}
+
+	if !principal.HasSection(api.SectionWarehouseDocuments) {
+		addCondition(`d.section = ANY (@sections)`, "sections", principal.Sections)
+	}
+	if filter.Type != nil {
+		addCondition(`d.type = @type`, "type", filter.Type)
+	}
+	if filter.State != nil {
+		addCondition(`d.state = @state`, "state", filter.State)
+	}
+	if filter.SupplierID != nil {
+		addCondition(`d.supplier_id = @supplier_id`, "supplier_id", filter.SupplierID)
+	}
+	if filter.StoreID != nil {
+		addCondition(`@store_id IN (d.store_from_id, d.store_to_id)`, "store_id", filter.StoreID)
+	}
+	if filter.ItemID != nil {
+		addCondition(`EXISTS (SELECT FROM document_lines l WHERE l.document_id = d.id AND l.item_id = @item_id)`, "item_id", filter.ItemID)
+	}
+	if filter.From != nil {
+		addCondition(`d.occurred_at >= @from`, "from", getDayStart(*filter.From))
+	}
+	if filter.To != nil {
+		addCondition(`d.occurred_at < @until`, "until", getDayStart(filter.To.AddDate(0, 0, 1)))
+	}
+	if search := catalog.GetNameKey(filter.Search); search != "" {
+		addCondition(searchCondition, "search", search)
+		arguments["number_key"] = GetNumberKey(search)
+	}
+	return strings.Join(conditions, " AND "), arguments
+}
+
+func parseCursor(cursor string) (occurredAt time.Time, id uuid.UUID, err error) {
+	timeText, idText, _ := strings.Cut(cursor, "_")
+	if occurredAt, err = time.Parse(time.RFC3339Nano, timeText); err != nil {
+		return occurredAt, id, err
+	}
+	id, err = uuid.Parse(idText)
+	return occurredAt, id, err
+}
+
+// CountDrafts returns how many drafts principal may read, with stocktakes counted apart.
+func CountDrafts(ctx context.Context, db database.Querier, principal auth.Principal) (documentCount, stocktakeCount int, err error) {
+	conditions, arguments := buildConditions(principal, Filter{})
+	err = db.QueryRow(ctx, `
+		SELECT count(*) FILTER (WHERE d.type <> 'stocktake'), count(*) FILTER (WHERE d.type = 'stocktake')
+		FROM documents d WHERE d.state = 'draft' AND `+conditions, arguments).Scan(&documentCount, &stocktakeCount)
+	if err != nil {
+		return 0, 0, fmt.Errorf("count drafts: %w", err)
+	}
+	return documentCount, stocktakeCount, nil
+}
