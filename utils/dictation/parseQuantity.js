@@ -1,0 +1,176 @@
+import Big from "big.js";
+
+const SIGNS = { plus: 1, and: 1, minus: -1 };
+const PRODUCT_TYPES = new Set(["times", "of", "at", "on"]);
+
+const isMeasure = (token) => token?.type === "unit" || token?.type === "pack";
+export const isSmallUnit = (measure) => measure?.type === "unit" && Number(measure.factor) < 1;
+/** Kilograms, litres and their parts, as opposed to pieces and packs. */
+export const isContinuousUnit = (measure) => measure?.type === "unit" && measure.unit !== "pcs";
+
+/**
+ * Parses tokens as a sum of products and returns its terms, `{ sign, factors: [{ value, measure }] }`,
+ * or null if a token is left over. `stockUnit` is the item's unit, if the item is known.
+ */
+export function parseQuantity(tokens, stockUnit) {
+	const terms = [];
+	let position = 0;
+	while (position < tokens.length) {
+		let sign = null;
+		while (Object.hasOwn(SIGNS, tokens[position]?.type)) {
+			sign = sign === -1 ? sign : SIGNS[tokens[position].type];
+			position++;
+		}
+		const term = readProduct(tokens, position, stockUnit);
+		if (!term) {
+			return null;
+		}
+		const isCompoundPart = sign === null && terms.length > 0;
+		const factors = isCompoundPart ? readCompoundPart(terms.at(-1), term, stockUnit) : term.factors;
+		if (!factors) {
+			return null;
+		}
+		terms.push({ sign: sign ?? 1, factors, isCompoundPart });
+		position = term.next;
+	}
+	return terms.length > 0 ? terms.map(inheritSmallUnit) : null;
+}
+
+function readProduct(tokens, start, stockUnit) {
+	const factors = [];
+	let position = start;
+	for (;;) {
+		const factor = readFactor(tokens, position, stockUnit);
+		if (!factor) {
+			return null;
+		}
+		factors.push(...factor.factors);
+		position =
+			tokens[factor.next]?.type === "each" && factors.length > 1 ? factor.next + 1 : factor.next;
+		if (!PRODUCT_TYPES.has(tokens[position]?.type)) {
+			return { factors, next: position };
+		}
+		// «5 кг по 180» states a price, never a product.
+		if (tokens[position].type !== "times" && isContinuousUnit(factors.at(-1).measure)) {
+			return null;
+		}
+		position++;
+	}
+}
+
+function readFactor(tokens, position, stockUnit) {
+	const [first, second, third, fourth] = tokens.slice(position, position + 4);
+	if (isMeasure(first)) {
+		return {
+			factors: [{ value: Big(1).plus(first.addend ?? 0), measure: first }],
+			next: position + 1,
+		};
+	}
+	if (first?.type !== "number") {
+		return null;
+	}
+	if (isMeasure(second)) {
+		const value = (isSmallUnit(second) && first.groupedValue) || first.value;
+		const isPackSize = isContinuousUnit(second) && third?.type === "pack";
+		return {
+			factors: [{ value: value.plus(second.addend ?? 0), measure: second }],
+			next: position + (isPackSize ? 3 : 2),
+		};
+	}
+	// "Two 5 kg bags".
+	if (second?.type === "number" && isContinuousUnit(third) && fourth?.type === "pack") {
+		const factors = [
+			{ value: first.value, measure: fourth },
+			{ value: second.value, measure: third },
+		];
+		return { factors, next: position + 4 };
+	}
+	const joined = joinNumbers(first, second, third, fourth, stockUnit);
+	if (joined) {
+		const number = { type: "number", value: joined.value };
+		const factor = readFactor([number, ...tokens.slice(position + joined.length)], 0, stockUnit);
+		return { factors: factor.factors, next: position + joined.length - 1 + factor.next };
+	}
+	return { factors: [{ value: first.value, measure: null }], next: position + 1 };
+}
+
+/** Joins two numbers that are spoken as one: «два и пять», "1 200 pcs", "two fifty grams". */
+function joinNumbers(first, second, third, fourth, stockUnit) {
+	if (!isInteger(first)) {
+		return null;
+	}
+	if (
+		second?.text === "и" &&
+		isInteger(third) &&
+		third.value.lt(10) &&
+		stockUnit !== "pcs" &&
+		!isSmallUnit(fourth)
+	) {
+		return { value: first.value.plus(third.value.div(10)), length: 3 };
+	}
+	const isCounted = isMeasure(third)
+		? third.unit === "pcs" || isSmallUnit(third)
+		: stockUnit === "pcs";
+	const value = isCounted && joinDigitGroups(first, second);
+	return value ? { value, length: 2 } : null;
+}
+
+/** Returns 2115 for "2 115" and «две сто пятнадцать», 450 for "four fifty", otherwise null. */
+export function joinDigitGroups(first, second) {
+	if (!isInteger(first) || !isInteger(second)) {
+		return null;
+	}
+	const isThousands = second.isSpelled
+		? second.value.gte(100) && second.value.lt(1000)
+		: second.text?.length === 3;
+	if (isThousands && (first.value.lt(100) || second.value.eq(0))) {
+		return first.value.times(1000).plus(second.value);
+	}
+	const isHundreds =
+		/^[a-z]/.test(first.text) &&
+		first.value.lt(100) &&
+		second.value.gte(10) &&
+		second.value.lt(100);
+	return isHundreds ? first.value.times(100).plus(second.value) : null;
+}
+
+const isInteger = (token) => token?.type === "number" && token.value.mod(1).eq(0);
+
+/** Returns the factors of a term that follows another without an operator, or null if it cannot. */
+function readCompoundPart(previous, { factors }, stockUnit) {
+	const whole = previous.factors.at(-1);
+	const [part] = factors;
+	if (whole.measure?.type === "pack" || (previous.factors.length > 1 && part.measure)) {
+		return part.measure ? factors : null;
+	}
+	const unit = whole.measure?.unit ?? stockUnit;
+	if (unit === "pcs" || isSmallUnit(whole.measure) || factors.length > 1) {
+		return null;
+	}
+	if (part.measure) {
+		return isSmallUnit(part.measure) ? factors : null;
+	}
+	// «Два килограмма триста» and «два триста».
+	const isGrams =
+		part.value.gte(whole.measure ? 10 : 100) && part.value.lt(1000) && whole.value.mod(1).eq(0);
+	return isGrams ? [{ value: part.value, measure: { type: "unit", unit, factor: "0.001" } }] : null;
+}
+
+/** In "200 plus 300 grams" both terms are grams; in "2 plus 300 grams" the first is not. */
+function inheritSmallUnit(term, position, terms) {
+	const last = term.factors.at(-1);
+	if (last.measure || term.factors.length > 1) {
+		return term;
+	}
+	const getMeasure = (other) => other.factors.at(-1).measure;
+	const before = terms.slice(0, position).map(getMeasure).filter(Boolean).at(-1);
+	const after = terms.slice(position + 1).find(getMeasure);
+	const measure =
+		(isSmallUnit(before) && last.value.gte(10) && before) ||
+		(after &&
+			!after.isCompoundPart &&
+			isSmallUnit(getMeasure(after)) &&
+			last.value.gte(50) &&
+			getMeasure(after));
+	return measure ? { ...term, factors: [{ value: last.value, measure }] } : term;
+}

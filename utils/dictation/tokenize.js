@@ -1,0 +1,114 @@
+import Big from "big.js";
+import { LEXICON, MAX_PHRASE_WORD_COUNT, PHRASE_STARTS } from "./lexicon.js";
+
+const LEXEME_PATTERN =
+	/\d+\/\d+|\d+(?:[.,]\d+|[\u00a0\u202f]\d{3}(?!\d))*|[a-zà-öø-ÿа-я]+(?:'[a-z]+)?|[½¼¾]|[-–—−+×*@&%₽/.,;:!?\n]/g;
+const FRACTION_SIGNS = { "½": "1/2", "¼": "1/4", "¾": "3/4" };
+const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
+const PUNCTUATION = /^[.,;:!?\n]$/;
+const DASH = /^[-–—]$/;
+
+/**
+ * Splits text into typed tokens. `start` and `end` are offsets in `text.normalize()`.
+ * `language` decides only whether "1,250" is 1250 (en) or 1.25 (ru).
+ */
+export function tokenize(text, language) {
+	const normalized = text.normalize().toLowerCase().replace(/ё/g, "е").replace(/’/g, "'");
+	const lexemes = [...normalized.matchAll(LEXEME_PATTERN)].map((match) => ({
+		text: match[0],
+		start: match.index,
+		end: match.index + match[0].length,
+	}));
+
+	const tokens = [];
+	for (let index = 0; index < lexemes.length; index++) {
+		const phraseLength = getPhraseLength(lexemes, index);
+		const lexeme = joinLexemes(lexemes.slice(index, index + phraseLength));
+		index += phraseLength - 1;
+		tokens.push(...classifyLexeme(lexeme, tokens.at(-1), lexemes[index + 1], language));
+	}
+	return tokens;
+}
+
+function joinLexemes(lexemes) {
+	if (lexemes.length === 1) {
+		return lexemes[0];
+	}
+	const words = lexemes.map(({ text }) => text).filter((text) => !DASH.test(text));
+	return { text: words.join(" "), start: lexemes[0].start, end: lexemes.at(-1).end };
+}
+
+function getPhraseLength(lexemes, index) {
+	if (!PHRASE_STARTS.has(lexemes[index].text)) {
+		return 1;
+	}
+	let length = Math.min(MAX_PHRASE_WORD_COUNT, lexemes.length - index);
+	while (length > 1 && !LEXICON.has(joinLexemes(lexemes.slice(index, index + length)).text)) {
+		length--;
+	}
+	return length;
+}
+
+function classifyLexeme(lexeme, previous, next, language) {
+	const { text } = lexeme;
+	if (/^[\d½¼¾]/.test(text)) {
+		return [{ ...lexeme, ...parseDigits(FRACTION_SIGNS[text] ?? text, language) }];
+	}
+	if (DASH.test(text)) {
+		const isSubtraction = ["digits", "unit"].includes(previous?.type) && /^\d/.test(next?.text);
+		return isSubtraction ? [{ ...lexeme, type: "minus" }] : [];
+	}
+	if (PUNCTUATION.test(text)) {
+		const isAbbreviation =
+			text === "." && ["unit", "pack", "money", "scale"].includes(previous?.type);
+		return isAbbreviation ? [] : [{ ...lexeme, type: "separator" }];
+	}
+	// The adjective ending of «33%-ные».
+	if (previous?.type === "percent" && /^н?(ы[ейх]|о[ей]|ого|ая)$/.test(text)) {
+		return [];
+	}
+	const meanings = LEXICON.has(text) ? [LEXICON.get(text)] : splitCompoundWord(text);
+	return meanings.map((meaning) => ({ ...lexeme, ...meaning }));
+}
+
+/** `groupedValue` is the reading of "2.115" with a thousands separator, for money and grams. */
+function parseDigits(text, language) {
+	if (text.includes("/")) {
+		const [numerator, denominator] = text.split("/");
+		return Number(denominator) === 0
+			? { type: "word" }
+			: { type: "digits", value: Big(numerator).div(denominator), isFraction: true };
+	}
+	const digits = text.replace(/\s/g, "");
+	if (GROUPED_DIGITS.test(digits)) {
+		const groupedValue = Big(digits.replace(/[.,]/g, ""));
+		const isGrouped =
+			digits.split(/[.,]/).length > 2 || (language === "en" && digits.includes(","));
+		return {
+			type: "digits",
+			value: isGrouped ? groupedValue : Big(digits.replace(",", ".")),
+			groupedValue,
+		};
+	}
+	const decimal = digits.replace(/[.,](?=\d{3}[.,])/g, "").replace(",", ".");
+	return /^\d+(\.\d+)?$/.test(decimal) ? { type: "digits", value: Big(decimal) } : { type: "word" };
+}
+
+/** Splits «полкило» and «тридцатитрехпроцентные»; any other word is a possible item name. */
+function splitCompoundWord(text) {
+	const halved = text.startsWith("пол") && LEXICON.get(text.slice(3));
+	if (halved && ["unit", "pack", "scale"].includes(halved.type)) {
+		return [LEXICON.get("пол"), halved];
+	}
+	const percentage = text.match(/^(.*?дцати|.*?)(.*?)процентн[а-я]+$/);
+	if (percentage) {
+		const cardinals = percentage
+			.slice(1)
+			.filter(Boolean)
+			.map((part) => LEXICON.get(part));
+		if (cardinals.every((meaning) => meaning?.type === "cardinal")) {
+			return [...cardinals, { type: "percent" }];
+		}
+	}
+	return [{ type: "word" }];
+}
