@@ -1,0 +1,23 @@
+import { Camera, CameraView } from "expo-camera";
+import { toPermissionStatus } from "./permissions";
+
+/** Calls `onScan({ data, type })` for every frame that shows a code of `barcodeTypes`. */
+function ScannerView({ barcodeTypes, isTorchOn, onScan, onError, style }) {
+	return (
+		<CameraView
+			facing="back"
+			enableTorch={isTorchOn}
+			barcodeScannerSettings={{ barcodeTypes }}
+			// Android's `data` is a display value without GS1 separators.
+			onBarcodeScanned={({ raw, data, type }) => onScan({ data: raw ?? data, type })}
+			onMountError={onError}
+			style={style}
+		/>
+	);
+}
+
+export const camera = {
+	ScannerView,
+	getPermission: async () => toPermissionStatus(await Camera.getCameraPermissionsAsync()),
+	requestPermission: async () => toPermissionStatus(await Camera.requestCameraPermissionsAsync()),
+};
