@@ -7,7 +7,178 @@ servers:
   - url: /v1
 security:
   - session: []
-paths: {}
+paths:
+  /sessions:
+    post:
+      operationId: createSession
+      summary: Sign in
+      x-access:
+        public: true
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/Credentials"
+      responses:
+        "200":
+          description: The session.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Problem"
+  /sessions/current:
+    delete:
+      operationId: deleteSession
+      summary: Sign out. The device stays bound.
+      x-access:
+        unbound: true
+      responses:
+        "204":
+          description: The session has ended.
+        default:
+          $ref: "#/components/responses/Problem"
+  /devices:
+    post:
+      operationId: bindDevice
+      summary: Bind the session's device to the location of an access code
+      x-access:
+        unbound: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DeviceBinding"
+      responses:
+        "200":
+          description: The profile with its new location.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Profile"
+        default:
+          $ref: "#/components/responses/Problem"
+  /devices/current:
+    delete:
+      operationId: unbindDevice
+      summary: Unbind the session's device. The session stays valid.
+      x-access:
+        unbound: true
+      responses:
+        "204":
+          description: The device is not bound.
+        default:
+          $ref: "#/components/responses/Problem"
+  /me:
+    get:
+      operationId: getProfile
+      summary: Read the caller's employee, facility and location
+      x-access:
+        unbound: true
+      responses:
+        "200":
+          description: The profile.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Profile"
+        default:
+          $ref: "#/components/responses/Problem"
+  /stores:
+    get:
+      operationId: listStores
+      summary: List the stores of the device's location, in one page
+      x-access: {}
+      responses:
+        "200":
+          description: The stores, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StoreList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createStore
+      summary: Create a store
+      x-access:
+        admin: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/StoreInput"
+      responses:
+        "200":
+          description: The store.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Store"
+        default:
+          $ref: "#/components/responses/Problem"
+  /attachments/{id}:
+    put:
+      operationId: uploadAttachment
+      summary: Store a file of up to 25 MB. Repeating an upload with the same bytes
+        succeeds.
+      x-access: {}
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - name: section
+          in: query
+          required: true
+          description: The section that the file is for. The caller must have it.
+          schema:
+            $ref: "#/components/schemas/Section"
+        - name: file_name
+          in: query
+          required: true
+          schema:
+            type: string
+            maxLength: 255
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      responses:
+        "200":
+          description: The stored file.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Attachment"
+        default:
+          $ref: "#/components/responses/Problem"
+    get:
+      operationId: downloadAttachment
+      summary: Read a file's original bytes
+      x-access: {}
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The bytes as uploaded.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+          content:
+            "*/*":
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Problem"
 components:
   securitySchemes:
     session:
@@ -342,6 +513,31 @@ components:
         details:
           type: object
           additionalProperties: true
+        created_at:
+          type: string
+          format: date-time
+    Attachment:
+      type: object
+      required:
+        - id
+        - section
+        - file_name
+        - content_type
+        - size
+        - created_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        section:
+          $ref: "#/components/schemas/Section"
+        file_name:
+          type: string
+        content_type:
+          description: The media type detected from the bytes.
+          type: string
+        size:
+          type: integer
         created_at:
           type: string
           format: date-time

@@ -1,3 +1,97 @@
+paths:
+  /sessions:
+    post:
+      operationId: createSession
+      summary: Sign in
+      x-access: { public: true }
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/Credentials" }
+      responses:
+        "200":
+          description: The session.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Session" }
+        default: { $ref: "#/components/responses/Problem" }
+  /sessions/current:
+    delete:
+      operationId: deleteSession
+      summary: Sign out. The device stays bound.
+      x-access: { unbound: true }
+      responses:
+        "204":
+          description: The session has ended.
+        default: { $ref: "#/components/responses/Problem" }
+  /devices:
+    post:
+      operationId: bindDevice
+      summary: Bind the session's device to the location of an access code
+      x-access: { unbound: true }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/DeviceBinding" }
+      responses:
+        "200":
+          description: The profile with its new location.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Profile" }
+        default: { $ref: "#/components/responses/Problem" }
+  /devices/current:
+    delete:
+      operationId: unbindDevice
+      summary: Unbind the session's device. The session stays valid.
+      x-access: { unbound: true }
+      responses:
+        "204":
+          description: The device is not bound.
+        default: { $ref: "#/components/responses/Problem" }
+  /me:
+    get:
+      operationId: getProfile
+      summary: Read the caller's employee, facility and location
+      x-access: { unbound: true }
+      responses:
+        "200":
+          description: The profile.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Profile" }
+        default: { $ref: "#/components/responses/Problem" }
+  /stores:
+    get:
+      operationId: listStores
+      summary: List the stores of the device's location, in one page
+      x-access: {}
+      responses:
+        "200":
+          description: The stores, oldest first.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/StoreList" }
+        default: { $ref: "#/components/responses/Problem" }
+    post:
+      operationId: createStore
+      summary: Create a store
+      x-access: { admin: true }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/StoreInput" }
+      responses:
+        "200":
+          description: The store.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Store" }
+        default: { $ref: "#/components/responses/Problem" }
 components:
   schemas:
     Role:

@@ -18,12 +18,12 @@ type Details = map[string]any
 
 const insertEntry = `
 	INSERT INTO audit_log (facility_id, employee_id, action, entity_id, details)
-	VALUES ($1, nullif($2, '00000000-0000-0000-0000-000000000000'::uuid), $3, $4, coalesce($5::jsonb, '{}'))`
+	VALUES ($1, $2, $3, $4, coalesce($5::jsonb, '{}'))`
 
 // Record logs action, named "entity.past_tense_verb", in the transaction that performs it.
 // details may be nil.
 func Record(ctx context.Context, tx database.Querier, actor auth.Principal, action string, entityID uuid.UUID, details Details) error {
-	if _, err := tx.Exec(ctx, insertEntry, actor.FacilityID, actor.EmployeeID, action, entityID, details); err != nil {
+	if _, err := tx.Exec(ctx, insertEntry, actor.FacilityID, database.ToNullableID(actor.EmployeeID), action, entityID, details); err != nil {
 		return fmt.Errorf("record %s of %s: %w", action, entityID, err)
 	}
 	return nil
@@ -31,7 +31,7 @@ func Record(ctx context.Context, tx database.Querier, actor auth.Principal, acti
 
 // Queue is Record as a statement of batch.
 func Queue(batch *pgx.Batch, actor auth.Principal, action string, entityID uuid.UUID, details Details) {
-	batch.Queue(insertEntry, actor.FacilityID, actor.EmployeeID, action, entityID, details)
+	batch.Queue(insertEntry, actor.FacilityID, database.ToNullableID(actor.EmployeeID), action, entityID, details)
 }
 
 // ListHistory returns the entries of entityID, oldest first.

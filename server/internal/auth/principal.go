@@ -20,6 +20,8 @@ type Principal struct {
 	LocationID uuid.UUID
 	DeviceID   uuid.UUID
 	SessionID  uuid.UUID
+	// InstallationID is the device_id that the app sent at sign-in.
+	InstallationID string
 
 	Role     api.Role
 	Sections []api.Section

@@ -114,6 +114,17 @@ export type AuditEntry = {
     };
     created_at: string;
 };
+export type Attachment = {
+    id: string;
+    section: Section;
+    file_name: string;
+    /**
+     * The media type detected from the bytes.
+     */
+    content_type: string;
+    size: number;
+    created_at: string;
+};
 export type NullableDecimal = string | null;
 /**
  * The unit in which an item's stock is held.
@@ -483,3 +494,193 @@ export type Id = string;
  */
 export type Cursor = string;
 export type Limit = number;
+export type CreateSessionData = {
+    body: Credentials;
+    path?: never;
+    query?: never;
+    url: '/sessions';
+};
+export type CreateSessionErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type CreateSessionError = CreateSessionErrors[keyof CreateSessionErrors];
+export type CreateSessionResponses = {
+    /**
+     * The session.
+     */
+    200: Session;
+};
+export type CreateSessionResponse = CreateSessionResponses[keyof CreateSessionResponses];
+export type DeleteSessionData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/sessions/current';
+};
+export type DeleteSessionErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type DeleteSessionError = DeleteSessionErrors[keyof DeleteSessionErrors];
+export type DeleteSessionResponses = {
+    /**
+     * The session has ended.
+     */
+    204: void;
+};
+export type DeleteSessionResponse = DeleteSessionResponses[keyof DeleteSessionResponses];
+export type BindDeviceData = {
+    body: DeviceBinding;
+    path?: never;
+    query?: never;
+    url: '/devices';
+};
+export type BindDeviceErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type BindDeviceError = BindDeviceErrors[keyof BindDeviceErrors];
+export type BindDeviceResponses = {
+    /**
+     * The profile with its new location.
+     */
+    200: Profile;
+};
+export type BindDeviceResponse = BindDeviceResponses[keyof BindDeviceResponses];
+export type UnbindDeviceData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/devices/current';
+};
+export type UnbindDeviceErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type UnbindDeviceError = UnbindDeviceErrors[keyof UnbindDeviceErrors];
+export type UnbindDeviceResponses = {
+    /**
+     * The device is not bound.
+     */
+    204: void;
+};
+export type UnbindDeviceResponse = UnbindDeviceResponses[keyof UnbindDeviceResponses];
+export type GetProfileData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me';
+};
+export type GetProfileErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetProfileError = GetProfileErrors[keyof GetProfileErrors];
+export type GetProfileResponses = {
+    /**
+     * The profile.
+     */
+    200: Profile;
+};
+export type GetProfileResponse = GetProfileResponses[keyof GetProfileResponses];
+export type ListStoresData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/stores';
+};
+export type ListStoresErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListStoresError = ListStoresErrors[keyof ListStoresErrors];
+export type ListStoresResponses = {
+    /**
+     * The stores, oldest first.
+     */
+    200: StoreList;
+};
+export type ListStoresResponse = ListStoresResponses[keyof ListStoresResponses];
+export type CreateStoreData = {
+    body: StoreInput;
+    path?: never;
+    query?: never;
+    url: '/stores';
+};
+export type CreateStoreErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type CreateStoreError = CreateStoreErrors[keyof CreateStoreErrors];
+export type CreateStoreResponses = {
+    /**
+     * The store.
+     */
+    200: Store;
+};
+export type CreateStoreResponse = CreateStoreResponses[keyof CreateStoreResponses];
+export type DownloadAttachmentData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/attachments/{id}';
+};
+export type DownloadAttachmentErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type DownloadAttachmentError = DownloadAttachmentErrors[keyof DownloadAttachmentErrors];
+export type DownloadAttachmentResponses = {
+    /**
+     * The bytes as uploaded.
+     */
+    200: Blob | File;
+};
+export type DownloadAttachmentResponse = DownloadAttachmentResponses[keyof DownloadAttachmentResponses];
+export type UploadAttachmentData = {
+    body: Blob | File;
+    path: {
+        id: string;
+    };
+    query: {
+        /**
+         * The section that the file is for. The caller must have it.
+         */
+        section: Section;
+        file_name: string;
+    };
+    url: '/attachments/{id}';
+};
+export type UploadAttachmentErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type UploadAttachmentError = UploadAttachmentErrors[keyof UploadAttachmentErrors];
+export type UploadAttachmentResponses = {
+    /**
+     * The stored file.
+     */
+    200: Attachment;
+};
+export type UploadAttachmentResponse = UploadAttachmentResponses[keyof UploadAttachmentResponses];

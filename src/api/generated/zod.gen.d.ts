@@ -247,6 +247,25 @@ export declare const zAuditEntry: z.ZodObject<{
     details: z.ZodRecord<z.ZodString, z.ZodUnknown>;
     created_at: z.ZodISODateTime;
 }, z.core.$strip>;
+export declare const zAttachment: z.ZodObject<{
+    id: z.ZodUUID;
+    section: z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>;
+    file_name: z.ZodString;
+    content_type: z.ZodString;
+    size: z.ZodInt;
+    created_at: z.ZodISODateTime;
+}, z.core.$strip>;
 export declare const zNullableDecimal: z.ZodNullable<z.ZodString>;
 /**
  * The unit in which an item's stock is held.
@@ -1062,3 +1081,269 @@ export declare const zId: z.ZodUUID;
  */
 export declare const zCursor: z.ZodString;
 export declare const zLimit: z.ZodInt;
+export declare const zCreateSessionBody: z.ZodObject<{
+    email: z.ZodString;
+    password: z.ZodString;
+    device_id: z.ZodString;
+}, z.core.$strip>;
+/**
+ * The session.
+ */
+export declare const zCreateSessionResponse: z.ZodObject<{
+    token: z.ZodString;
+    expires_at: z.ZodISODateTime;
+    profile: z.ZodObject<{
+        employee: z.ZodObject<{
+            id: z.ZodUUID;
+            name: z.ZodString;
+            email: z.ZodString;
+            role: z.ZodEnum<{
+                manager: "manager";
+                merchandiser: "merchandiser";
+                accountant: "accountant";
+            }>;
+            sections: z.ZodArray<z.ZodEnum<{
+                edi: "edi";
+                assistant: "assistant";
+                direct_note: "direct_note";
+                stocktake: "stocktake";
+                photo_bill: "photo_bill";
+                cash_receipts: "cash_receipts";
+                warehouse_documents: "warehouse_documents";
+                analytics: "analytics";
+                barcode_links: "barcode_links";
+                catalog: "catalog";
+            }>>;
+            is_admin: z.ZodBoolean;
+            is_active: z.ZodBoolean;
+        }, z.core.$strip>;
+        facility: z.ZodObject<{
+            id: z.ZodUUID;
+            name: z.ZodString;
+            plan: z.ZodEnum<{
+                basic: "basic";
+                ai: "ai";
+            }>;
+            timezone: z.ZodString;
+            reclaims_vat: z.ZodBoolean;
+            lock_date: z.ZodNullable<z.ZodISODate>;
+            opens_at: z.ZodString;
+            closes_at: z.ZodString;
+            weight_barcode_layout: z.ZodObject<{
+                prefixes: z.ZodArray<z.ZodString>;
+                item_digits: z.ZodInt;
+                weight_decimals: z.ZodInt;
+            }, z.core.$strip>;
+            connections: z.ZodArray<z.ZodEnum<{
+                edi: "edi";
+                iiko: "iiko";
+                marking: "marking";
+                tax_service: "tax_service";
+            }>>;
+        }, z.core.$strip>;
+        location: z.ZodNullable<z.ZodObject<{
+            id: z.ZodUUID;
+            name: z.ZodString;
+        }, z.core.$strip>>;
+        binding_retry_after_seconds: z.ZodInt;
+    }, z.core.$strip>;
+}, z.core.$strip>;
+/**
+ * The session has ended.
+ */
+export declare const zDeleteSessionResponse: z.ZodVoid;
+export declare const zBindDeviceBody: z.ZodObject<{
+    access_code: z.ZodString;
+    name: z.ZodOptional<z.ZodString>;
+}, z.core.$strip>;
+/**
+ * The profile with its new location.
+ */
+export declare const zBindDeviceResponse: z.ZodObject<{
+    employee: z.ZodObject<{
+        id: z.ZodUUID;
+        name: z.ZodString;
+        email: z.ZodString;
+        role: z.ZodEnum<{
+            manager: "manager";
+            merchandiser: "merchandiser";
+            accountant: "accountant";
+        }>;
+        sections: z.ZodArray<z.ZodEnum<{
+            edi: "edi";
+            assistant: "assistant";
+            direct_note: "direct_note";
+            stocktake: "stocktake";
+            photo_bill: "photo_bill";
+            cash_receipts: "cash_receipts";
+            warehouse_documents: "warehouse_documents";
+            analytics: "analytics";
+            barcode_links: "barcode_links";
+            catalog: "catalog";
+        }>>;
+        is_admin: z.ZodBoolean;
+        is_active: z.ZodBoolean;
+    }, z.core.$strip>;
+    facility: z.ZodObject<{
+        id: z.ZodUUID;
+        name: z.ZodString;
+        plan: z.ZodEnum<{
+            basic: "basic";
+            ai: "ai";
+        }>;
+        timezone: z.ZodString;
+        reclaims_vat: z.ZodBoolean;
+        lock_date: z.ZodNullable<z.ZodISODate>;
+        opens_at: z.ZodString;
+        closes_at: z.ZodString;
+        weight_barcode_layout: z.ZodObject<{
+            prefixes: z.ZodArray<z.ZodString>;
+            item_digits: z.ZodInt;
+            weight_decimals: z.ZodInt;
+        }, z.core.$strip>;
+        connections: z.ZodArray<z.ZodEnum<{
+            edi: "edi";
+            iiko: "iiko";
+            marking: "marking";
+            tax_service: "tax_service";
+        }>>;
+    }, z.core.$strip>;
+    location: z.ZodNullable<z.ZodObject<{
+        id: z.ZodUUID;
+        name: z.ZodString;
+    }, z.core.$strip>>;
+    binding_retry_after_seconds: z.ZodInt;
+}, z.core.$strip>;
+/**
+ * The device is not bound.
+ */
+export declare const zUnbindDeviceResponse: z.ZodVoid;
+/**
+ * The profile.
+ */
+export declare const zGetProfileResponse: z.ZodObject<{
+    employee: z.ZodObject<{
+        id: z.ZodUUID;
+        name: z.ZodString;
+        email: z.ZodString;
+        role: z.ZodEnum<{
+            manager: "manager";
+            merchandiser: "merchandiser";
+            accountant: "accountant";
+        }>;
+        sections: z.ZodArray<z.ZodEnum<{
+            edi: "edi";
+            assistant: "assistant";
+            direct_note: "direct_note";
+            stocktake: "stocktake";
+            photo_bill: "photo_bill";
+            cash_receipts: "cash_receipts";
+            warehouse_documents: "warehouse_documents";
+            analytics: "analytics";
+            barcode_links: "barcode_links";
+            catalog: "catalog";
+        }>>;
+        is_admin: z.ZodBoolean;
+        is_active: z.ZodBoolean;
+    }, z.core.$strip>;
+    facility: z.ZodObject<{
+        id: z.ZodUUID;
+        name: z.ZodString;
+        plan: z.ZodEnum<{
+            basic: "basic";
+            ai: "ai";
+        }>;
+        timezone: z.ZodString;
+        reclaims_vat: z.ZodBoolean;
+        lock_date: z.ZodNullable<z.ZodISODate>;
+        opens_at: z.ZodString;
+        closes_at: z.ZodString;
+        weight_barcode_layout: z.ZodObject<{
+            prefixes: z.ZodArray<z.ZodString>;
+            item_digits: z.ZodInt;
+            weight_decimals: z.ZodInt;
+        }, z.core.$strip>;
+        connections: z.ZodArray<z.ZodEnum<{
+            edi: "edi";
+            iiko: "iiko";
+            marking: "marking";
+            tax_service: "tax_service";
+        }>>;
+    }, z.core.$strip>;
+    location: z.ZodNullable<z.ZodObject<{
+        id: z.ZodUUID;
+        name: z.ZodString;
+    }, z.core.$strip>>;
+    binding_retry_after_seconds: z.ZodInt;
+}, z.core.$strip>;
+/**
+ * The stores, oldest first.
+ */
+export declare const zListStoresResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        location_id: z.ZodUUID;
+        name: z.ZodString;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zCreateStoreBody: z.ZodObject<{
+    name: z.ZodString;
+    location_id: z.ZodOptional<z.ZodUUID>;
+}, z.core.$strip>;
+/**
+ * The store.
+ */
+export declare const zCreateStoreResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    location_id: z.ZodUUID;
+    name: z.ZodString;
+}, z.core.$strip>;
+export declare const zDownloadAttachmentPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The bytes as uploaded.
+ */
+export declare const zDownloadAttachmentResponse: z.ZodString;
+export declare const zUploadAttachmentBody: z.ZodString;
+export declare const zUploadAttachmentPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+export declare const zUploadAttachmentQuery: z.ZodObject<{
+    section: z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>;
+    file_name: z.ZodString;
+}, z.core.$strip>;
+/**
+ * The stored file.
+ */
+export declare const zUploadAttachmentResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    section: z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>;
+    file_name: z.ZodString;
+    content_type: z.ZodString;
+    size: z.ZodInt;
+    created_at: z.ZodISODateTime;
+}, z.core.$strip>;

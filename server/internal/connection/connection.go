@@ -1,0 +1,170 @@
+// Package connection stores each facility's settings of outside systems, and provides the only HTTP
+// client that may call them.
+package connection
+
+import (
+	"context"
+	"crypto/aes"
+	"crypto/cipher"
+	"crypto/sha256"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"net/http"
+	"net/url"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"zapas/api"
+	"zapas/internal/audit"
+	"zapas/internal/auth"
+	"zapas/internal/database"
+	"zapas/internal/live"
+	"zapas/internal/problem"
+)
+
+// ErrNotConfigured has the parameter "kind".
+var ErrNotConfigured = problem.Conflict("connection_not_configured", "the facility has no connection to this system")
+
+// Connection is one facility's account at one outside system. Its connector defines the keys of
+// Settings and Secrets.
+type Connection struct {
+	Kind     api.ConnectionKind
+	URL      string
+	Settings map[string]string
+	Secrets  Secrets
+}
+
+// Service encrypts and decrypts connections.
+type Service struct {
+	pool      *pgxpool.Pool
+	cipher    cipher.AEAD
+	allowlist Allowlist
+	// HTTPClient reaches only the origins of the allowlist, also through redirects.
+	HTTPClient *http.Client
+}
+
+// NewService derives its key from encryptionKey. After a change of key, secrets must be entered again.
+func NewService(pool *pgxpool.Pool, encryptionKey string, allowlist Allowlist) (*Service, error) {
+	key := sha256.Sum256([]byte(encryptionKey))
+	block, err := aes.NewCipher(key[:])
+	if err != nil {
+		return nil, fmt.Errorf("create AES cipher: %w", err)
+	}
+	gcm, err := cipher.NewGCMWithRandomNonce(block)
+	if err != nil {
+		return nil, fmt.Errorf("create GCM cipher: %w", err)
+	}
+	client := &http.Client{Transport: allowlistTransport{allowlist}, Timeout: requestTimeout}
+	return &Service{pool: pool, cipher: gcm, allowlist: allowlist, HTTPClient: client}, nil
+}
+
+// Save creates or replaces the connection of the actor's facility and clears its last error.
+func (s *Service) Save(ctx context.Context, actor auth.Principal, connection Connection) error {
+	if !connection.Kind.Valid() {
+		return problem.InvalidField("kind", "enum")
+	}
+	connection.URL = strings.TrimRight(strings.TrimSpace(connection.URL), "/")
+	address, err := url.Parse(connection.URL)
+	// The URL is stored and shown in plain text, so it must not carry credentials.
+	if err != nil || address.Host == "" || address.User != nil || address.RawQuery != "" {
+		return problem.InvalidField("url", "url")
+	}
+	if err := s.allowlist.Check(address); err != nil {
+		return err
+	}
+	secrets, err := json.Marshal(map[string]string(connection.Secrets))
+	if err != nil {
+		return fmt.Errorf("encode secrets: %w", err)
+	}
+	encryptedSecrets := s.cipher.Seal(nil, nil, secrets, formatAssociatedData(actor.FacilityID, connection.Kind))
+
+	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+		_, err := tx.Exec(ctx, `
+			INSERT INTO connections (facility_id, kind, url, settings, secrets)
+			VALUES ($1, $2, $3, coalesce($4::jsonb, '{}'), $5)
+			ON CONFLICT (facility_id, kind) DO UPDATE SET url = excluded.url, settings = excluded.settings,
+				secrets = excluded.secrets, last_error = NULL, updated_at = now()`,
+			actor.FacilityID, connection.Kind, connection.URL, connection.Settings, encryptedSecrets)
+		if err != nil {
+			return fmt.Errorf("save %s connection: %w", connection.Kind, err)
+		}
+		return recordChange(ctx, tx, actor, "connection.saved", audit.Details{"kind": connection.Kind, "url": connection.URL})
+	})
+}
+
+// Load returns the connection with its secrets, or ErrNotConfigured.
+func (s *Service) Load(ctx context.Context, facilityID uuid.UUID, kind api.ConnectionKind) (Connection, error) {
+	connection := Connection{Kind: kind}
+	var encryptedSecrets []byte
+	err := s.pool.QueryRow(ctx, `SELECT url, settings, secrets FROM connections WHERE facility_id = $1 AND kind = $2`,
+		facilityID, kind).Scan(&connection.URL, &connection.Settings, &encryptedSecrets)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return Connection{}, ErrNotConfigured.With("kind", kind)
+	}
+	if err != nil {
+		return Connection{}, fmt.Errorf("read %s connection: %w", kind, err)
+	}
+	secrets, err := s.cipher.Open(nil, nil, encryptedSecrets, formatAssociatedData(facilityID, kind))
+	if err != nil {
+		return Connection{}, fmt.Errorf("decrypt secrets of the %s connection with ENCRYPTION_KEY: %w", kind, err)
+	}
+	if err := json.Unmarshal(secrets, &connection.Secrets); err != nil {
+		return Connection{}, fmt.Errorf("decode secrets of the %s connection: %w", kind, err)
+	}
+	return connection, nil
+}
+
+// Delete removes the connection of the actor's facility, if it exists.
+func Delete(ctx context.Context, db database.Querier, actor auth.Principal, kind api.ConnectionKind) error {
+	return pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
+		result, err := tx.Exec(ctx, `DELETE FROM connections WHERE facility_id = $1 AND kind = $2`, actor.FacilityID, kind)
+		if err != nil {
+			return fmt.Errorf("delete %s connection: %w", kind, err)
+		}
+		if result.RowsAffected() == 0 {
+			return nil
+		}
+		return recordChange(ctx, tx, actor, "connection.deleted", audit.Details{"kind": kind})
+	})
+}
+
+// IsConfigured reports whether the facility has a connection of kind.
+func IsConfigured(ctx context.Context, db database.Querier, facilityID uuid.UUID, kind api.ConnectionKind) (bool, error) {
+	var exists bool
+	err := db.QueryRow(ctx, `SELECT EXISTS (SELECT FROM connections WHERE facility_id = $1 AND kind = $2)`, facilityID, kind).Scan(&exists)
+	if err != nil {
+		return false, fmt.Errorf("find %s connection: %w", kind, err)
+	}
+	return exists, nil
+}
+
+// RecordResult stores callError as the connection's last error, without secrets. A nil callError
+// clears it.
+func (s *Service) RecordResult(ctx context.Context, facilityID uuid.UUID, connection Connection, callError error) error {
+	var lastError *string
+	if callError != nil {
+		lastError = new(connection.Secrets.Redact(callError))
+	}
+	_, err := s.pool.Exec(ctx, `UPDATE connections SET last_error = $3, last_used_at = now() WHERE facility_id = $1 AND kind = $2`,
+		facilityID, connection.Kind, lastError)
+	if err != nil {
+		return fmt.Errorf("record result of the %s connection: %w", connection.Kind, err)
+	}
+	return nil
+}
+
+// formatAssociatedData ties a ciphertext to its row, so that it cannot be copied to another.
+func formatAssociatedData(facilityID uuid.UUID, kind api.ConnectionKind) []byte {
+	return fmt.Appendf(nil, "%s:%s", facilityID, kind)
+}
+
+func recordChange(ctx context.Context, tx pgx.Tx, actor auth.Principal, action string, details audit.Details) error {
+	if err := audit.Record(ctx, tx, actor, action, actor.FacilityID, details); err != nil {
+		return err
+	}
+	return live.Notify(ctx, tx, live.Event{Resource: live.ResourceProfile, FacilityID: actor.FacilityID})
+}

@@ -1,0 +1,119 @@
+package jobs
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"runtime"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/hibiken/asynq"
+	"github.com/jackc/pgx/v5"
+)
+
+const (
+	sweepInterval = 15 * time.Second
+	// pollInterval is the mean delay before an idle worker notices a task.
+	pollInterval = 200 * time.Millisecond
+)
+
+var errBusy = errors.New("another worker is running the job")
+
+// RunWorker executes jobs and sweeps for pending rows until ctx ends. Any number of processes may
+// run it on one database.
+func (q *Queue) RunWorker(ctx context.Context, resources Resources) error {
+	return q.runWorker(ctx, resources, kinds)
+}
+
+func (q *Queue) runWorker(ctx context.Context, resources Resources, kinds []*Kind) error {
+	handlers := asynq.NewServeMux()
+	for _, kind := range kinds {
+		handlers.HandleFunc(kind.name, func(ctx context.Context, task *asynq.Task) error {
+			return q.handleTask(ctx, resources, kind, task)
+		})
+	}
+
+	ctx, cancel := context.WithCancel(ctx)
+	var shutdowns sync.WaitGroup
+	defer shutdowns.Wait()
+	defer cancel()
+	concurrencyByQueue := map[string]int{queueInteractive: 8, queueRecognition: max(1, runtime.GOMAXPROCS(0)/2), queueBatch: 2}
+	for queue, concurrency := range concurrencyByQueue {
+		server := asynq.NewServer(q.redis, asynq.Config{
+			Queues:                   map[string]int{queue: 1},
+			Concurrency:              concurrency,
+			TaskCheckInterval:        pollInterval,
+			DelayedTaskCheckInterval: time.Second,
+			RetryDelayFunc:           func(int, error, *asynq.Task) time.Duration { return time.Second },
+			LogLevel:                 asynq.ErrorLevel,
+		})
+		if err := server.Start(handlers); err != nil {
+			return fmt.Errorf("start workers of queue %s: %w", queue, err)
+		}
+		shutdowns.Go(func() {
+			<-ctx.Done()
+			server.Shutdown()
+		})
+	}
+
+	for {
+		q.sweep(ctx, resources, kinds)
+		select {
+		case <-ctx.Done():
+			return nil
+		case <-time.After(sweepInterval):
+		}
+	}
+}
+
+// sweep enqueues every pending row. A row whose swept task is still queued is skipped.
+func (q *Queue) sweep(ctx context.Context, resources Resources, kinds []*Kind) {
+	for _, kind := range kinds {
+		ids, err := kind.listPending(ctx, resources.Pool)
+		if err == nil {
+			err = q.enqueueTasks(ctx, kind, ids, asynq.MaxRetry(0), asynq.Unique(kind.timeout+sweepInterval))
+		}
+		if err != nil && ctx.Err() == nil {
+			q.logger.ErrorContext(ctx, "sweep failed", "kind", kind.name, "error", err)
+		}
+	}
+}
+
+// handleTask logs a failure instead of returning it, because the sweep repeats unfinished rows.
+func (q *Queue) handleTask(ctx context.Context, resources Resources, kind *Kind, task *asynq.Task) error {
+	id, err := uuid.FromBytes(task.Payload())
+	if err == nil {
+		err = runExclusively(ctx, resources, kind, id)
+	}
+	if errors.Is(err, errBusy) {
+		// The row may have become pending again after the other worker read it.
+		if maxRetries, _ := asynq.GetMaxRetry(ctx); maxRetries > 0 {
+			return err
+		}
+	} else if err != nil {
+		q.logger.ErrorContext(ctx, "job failed", "kind", kind.name, "id", id, "error", err)
+	}
+	return nil
+}
+
+// runExclusively holds an advisory lock on a connection outside the pool, so that a long job takes
+// no pool connection and a crashed worker releases its locks.
+func runExclusively(ctx context.Context, resources Resources, kind *Kind, id uuid.UUID) error {
+	lockConnection, err := pgx.ConnectConfig(ctx, resources.Pool.Config().ConnConfig)
+	if err != nil {
+		return fmt.Errorf("open lock connection: %w", err)
+	}
+	defer lockConnection.Close(context.WithoutCancel(ctx))
+
+	var isLocked bool
+	err = lockConnection.QueryRow(ctx, `SELECT pg_try_advisory_lock(hashtextextended($1, 0))`, kind.name+":"+id.String()).Scan(&isLocked)
+	if err != nil {
+		return fmt.Errorf("lock job: %w", err)
+	}
+	if !isLocked {
+		return errBusy
+	}
+	return kind.run(ctx, resources, id)
+}

@@ -1,0 +1,72 @@
+// Package storage keeps files in an S3-compatible bucket.
+package storage
+
+import (
+	"bytes"
+	"context"
+	"fmt"
+	"io"
+
+	"github.com/aws/aws-sdk-go-v2/aws"
+	"github.com/aws/aws-sdk-go-v2/credentials"
+	"github.com/aws/aws-sdk-go-v2/service/s3"
+)
+
+// Config addresses an existing bucket.
+type Config struct {
+	Endpoint        string `env:"ENDPOINT,notEmpty"`
+	Region          string `env:"REGION" envDefault:"us-east-1"`
+	Bucket          string `env:"BUCKET,notEmpty"`
+	AccessKeyID     string `env:"ACCESS_KEY_ID,notEmpty"`
+	SecretAccessKey string `env:"SECRET_ACCESS_KEY,notEmpty"`
+}
+
+// Bucket stores objects by key.
+type Bucket struct {
+	client *s3.Client
+	name   string
+}
+
+// NewBucket does not contact the endpoint.
+func NewBucket(config Config) *Bucket {
+	client := s3.New(s3.Options{
+		BaseEndpoint: &config.Endpoint,
+		Region:       config.Region,
+		Credentials:  credentials.NewStaticCredentialsProvider(config.AccessKeyID, config.SecretAccessKey, ""),
+		// Path-style addresses and checksums on demand work with every S3-compatible service.
+		UsePathStyle:               true,
+		RequestChecksumCalculation: aws.RequestChecksumCalculationWhenRequired,
+		ResponseChecksumValidation: aws.ResponseChecksumValidationWhenRequired,
+	})
+	return &Bucket{client: client, name: config.Bucket}
+}
+
+// Put creates or replaces the object at key.
+func (b *Bucket) Put(ctx context.Context, key string, content []byte) error {
+	if _, err := b.client.PutObject(ctx, &s3.PutObjectInput{Bucket: &b.name, Key: &key, Body: bytes.NewReader(content)}); err != nil {
+		return fmt.Errorf("put object %s: %w", key, err)
+	}
+	return nil
+}
+
+// Get returns the content of the object at key.
+func (b *Bucket) Get(ctx context.Context, key string) ([]byte, error) {
+	object, err := b.client.GetObject(ctx, &s3.GetObjectInput{Bucket: &b.name, Key: &key})
+	if err != nil {
+		return nil, fmt.Errorf("get object %s: %w", key, err)
+	}
+	defer object.Body.Close()
+	content, err := io.ReadAll(object.Body)
+	if err != nil {
+		return nil, fmt.Errorf("read object %s: %w", key, err)
+	}
+	return content, nil
+}
+
+// Delete removes the object at key. An absent object is not an error.
+func (b *Bucket) Delete(ctx context.Context, key string) error {
+	if _, err := b.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: &b.name, Key: &key}); err != nil {
+		return fmt.Errorf("delete object %s: %w", key, err)
+	}
+	return nil
+}
