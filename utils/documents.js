@@ -138,3 +138,29 @@ export function repeatDocument(document) {
 	});
 	return { type, supplier_id, store_from_id, store_to_id, reason, recipe_id, portions, lines };
 }
+
+/** True while the inventory control system has not confirmed a Post or Cancel. */
+export function isPostingInProgress({ posting_status }) {
+	return posting_status === "pending" || posting_status === "unknown";
+}
+
+/** Mirrors the server's rule, to offer only the actions that it would accept. */
+export function canEditDocument({ role, sections }, { section = "warehouse_documents" }) {
+	return sections.includes(section) && (role !== "accountant" || section === "edi");
+}
+
+/** Returns the first field that must be filled in before `document` can be posted, if any. */
+export function findMissingField(document) {
+	const { type } = document;
+	const isMissing = {
+		supplier_id: type === "receipt" && !document.supplier_id,
+		recipe_id: type === "production" && document.lines.length === 0,
+		store_from_id: hasSourceStore(document) && !document.store_from_id,
+		store_to_id: type !== "consumption" && !document.store_to_id,
+	};
+	return Object.keys(isMissing).find((field) => isMissing[field]);
+}
+
+export function hasSourceStore({ type }) {
+	return type === "transfer" || type === "consumption" || type === "production";
+}

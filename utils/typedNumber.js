@@ -20,10 +20,3 @@ export function parseTypedNumber(text, maxDecimalPlaces) {
 	if (value.e >= MAX_INTEGER_DIGITS) return { error: "tooLarge" };
 	return { value: value.toFixed() };
 }
-
-/** Formats a decimal string for editing: no grouping, no trailing zeros. */
-export function formatTypedNumber(value, language) {
-	if (value === null || value === undefined) return "";
-	const text = new Big(value).toFixed();
-	return language === "ru" ? text.replace(".", ",") : text;
-}

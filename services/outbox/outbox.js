@@ -25,6 +25,7 @@ import {
  * @typedef {object} Handler
  * @property {(operation: Operation, context: object) => Promise<any>} send Must be idempotent.
  * @property {string[]} [supersedes] Kinds whose unsent operations on the same subject it replaces.
+ * @property {number} [sendDelayMs] Lets a burst of autosaves coalesce before one is sent.
  * @property {boolean} [isVersioned] `result.version` becomes the successor's `payload.version`.
  * @property {boolean} [canMerge] `result.id` replaces the subject's id in later operations.
  * @property {(result: any, operation: Operation, context: object) => any} [onSuccess] Runs before
@@ -52,7 +53,7 @@ export async function openOutbox({ storage, ownerId, handlers, context, createId
 	let lastId = operations.at(-1)?.id ?? 0;
 	let isOnline = false;
 	let nextFlush = null;
-	let retryTimer = null;
+	let flushTimer = null;
 	let failureCount = 0;
 	onChange(operations);
 
@@ -133,14 +134,18 @@ export async function openOutbox({ storage, ownerId, handlers, context, createId
 		}
 	}
 
+	function scheduleFlush(delay) {
+		clearTimeout(flushTimer);
+		if (isOnline) flushTimer = setTimeout(flush, delay);
+	}
+
 	/** Sends what can be sent now, and schedules a retry for the rest. Never rejects. */
 	function flush() {
 		nextFlush ??= runFlush(async () => {
 			nextFlush = null;
 			const needsRetry = await sendOperations().catch(() => true);
-			clearTimeout(retryTimer);
 			failureCount = needsRetry ? failureCount + 1 : 0;
-			if (needsRetry && isOnline) retryTimer = setTimeout(flush, computeRetryDelay(failureCount));
+			if (needsRetry) scheduleFlush(computeRetryDelay(failureCount));
 		});
 		return nextFlush;
 	}
@@ -164,7 +169,8 @@ export async function openOutbox({ storage, ownerId, handlers, context, createId
 			await saveOperation(operation);
 			for (const obsolete of superseded) await removeOperation(obsolete);
 		});
-		flush();
+		if (handlers[op].sendDelayMs) scheduleFlush(handlers[op].sendDelayMs);
+		else flush();
 	}
 
 	/** Sends a refused operation again. */
@@ -174,6 +180,25 @@ export async function openOutbox({ storage, ownerId, handlers, context, createId
 			if (operation) await saveOperation({ ...operation, is_refused: false });
 		});
 		await flush();
+	}
+
+	/** Resolves a conflict in this phone's favour: its operations now build on the server's `version`. */
+	async function overwrite(subjectId, version) {
+		await runExclusive(async () => {
+			for (const operation of operations.filter((other) => other.subject_id === subjectId)) {
+				if (!handlers[operation.op].isVersioned && operation.payload.version === undefined)
+					continue;
+				const payload = { ...operation.payload, version };
+				await saveOperation({
+					...operation,
+					payload,
+					attempts: 0,
+					is_refused: false,
+					last_error: null,
+				});
+			}
+		});
+		flush();
 	}
 
 	/** Drops every operation on `subjectId`. */
@@ -190,9 +215,9 @@ export async function openOutbox({ storage, ownerId, handlers, context, createId
 	/** While false, nothing is sent and no timer runs. */
 	function setOnline(value) {
 		isOnline = value;
-		clearTimeout(retryTimer);
+		clearTimeout(flushTimer);
 		return flush();
 	}
 
-	return { enqueue, flush, retry, discard, setOnline, getOperations: () => operations };
+	return { enqueue, flush, retry, overwrite, discard, setOnline, getOperations: () => operations };
 }

@@ -138,6 +138,21 @@ test("a corrected edit replaces the refused one", async () => {
 	expect(outbox.getOperations()).toEqual([]);
 });
 
+test("overwrite resends a conflicting edit on the server's version", async () => {
+	const respond = ({ payload }) => {
+		if (payload.version < 5) throw new ApiError({ status: 409, code: "version_conflict" });
+	};
+	const { outbox, requests } = await openTestOutbox({ respond });
+	await outbox.enqueue("save", DRAFT_ID, { version: 3, qty: "1" });
+	await outbox.setOnline(true);
+
+	await outbox.overwrite(DRAFT_ID, 5);
+	await outbox.flush();
+
+	expect(requests.at(-1).payload).toEqual({ version: 5, qty: "1" });
+	expect(outbox.getOperations()).toEqual([]);
+});
+
 test("an expired session leaves the operation waiting, not refused", async () => {
 	const respond = failSubject(DRAFT_ID, { status: 401, code: "session_expired" });
 	const { outbox } = await openTestOutbox({ respond });

@@ -14,7 +14,7 @@ export function hasPersistentFailure(operation) {
 }
 
 /** An operation depends on its own subject and on every record whose id is in its payload. */
-function dependsOnAny(operation, subjectIds) {
+export function dependsOnAny(operation, subjectIds) {
 	if (subjectIds.length === 0) return false;
 	const payloadText = JSON.stringify(operation.payload);
 	return subjectIds.some((id) => id === operation.subject_id || payloadText.includes(id));

@@ -9,6 +9,7 @@ export const DELETE_DOCUMENT = "delete_document";
 export const documentsOperations = {
 	[SAVE_DOCUMENT]: {
 		isVersioned: true,
+		sendDelayMs: 700,
 		supersedes: [SAVE_DOCUMENT],
 		async send({ subject_id, operation_id, payload }) {
 			const body = { ...payload, operation_id };
@@ -23,12 +24,12 @@ export const documentsOperations = {
 	},
 	[DELETE_DOCUMENT]: {
 		supersedes: [SAVE_DOCUMENT],
-		async send({ subject_id }) {
+		async send({ subject_id, payload }) {
 			try {
-				await deleteDocument({ path: { id: subject_id } });
+				await deleteDocument({ path: { id: subject_id }, query: { version: payload.version } });
 			} catch (error) {
 				// The draft was never sent, or is deleted already.
-				if (error.status !== 404) throw error;
+				if (error.status !== 404 && error.status !== 410) throw error;
 			}
 		},
 		onSuccess: (_result, { subject_id }, { queryClient }) =>

@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+
+import { useFormat } from "../../src/i18n/useFormat";
+import { formatDocumentTitle, isPurchase } from "../../utils/documents";
+import { Row } from "../ui";
+import DocumentPills from "./DocumentPills";
+import { DOCUMENT_ICONS } from "./documentStyle";
+
+/** A DocumentSummary in a list. `names` comes from `useDocumentNames`. */
+export default function DocumentRow({ document, names, onPress }) {
+	const { t } = useTranslation("documents");
+	const { formatMoney } = useFormat();
+	const title = formatDocumentTitle(document, t);
+	const details = names.supplier ? [title, names.route] : [names.subject, names.route];
+	const hasTotal = isPurchase(document) || Number(document.total) > 0;
+	return (
+		<Row
+			{...DOCUMENT_ICONS[document.type]}
+			title={names.supplier?.name ?? title}
+			subtitle={details.filter(Boolean).join(" · ")}
+			value={
+				hasTotal ? formatMoney(document.total) : t("lineCount", { count: document.line_count })
+			}
+			valueColor={hasTotal && document.state !== "cancelled" ? "text" : "secondary"}
+			onPress={onPress}
+		>
+			<DocumentPills document={document} />
+		</Row>
+	);
+}
