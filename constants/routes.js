@@ -1,5 +1,6 @@
 /** Route names that more than one feature uses. A feature may keep further names of its own. */
 export const ROUTES = {
+	signIn: "SignIn",
 	tabs: "Tabs",
 	home: "Home",
 	settings: "Settings",

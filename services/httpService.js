@@ -46,16 +46,14 @@ export function getApiUrl(path) {
 }
 
 /**
- * Returns the options that make a generated function send `file` as the multipart field "file":
- * `uploadAttachment({ path, ...(await createUploadOptions(adapters.files, file)) })`.
+ * Returns the options that make a generated function send the bytes of `file` as its body:
+ * `uploadAttachment({ query, ...(await createUploadOptions(adapters.files, file)) })`.
  */
 export async function createUploadOptions(filesAdapter, file) {
-	const body = new FormData();
-	body.append("file", await filesAdapter.toFormPart(file));
 	return {
-		body,
+		body: await filesAdapter.read(file),
 		bodySerializer: null,
-		headers: { "Content-Type": "multipart/form-data" },
+		headers: { "Content-Type": "application/octet-stream" },
 		timeout: UPLOAD_TIMEOUT_MS,
 	};
 }

@@ -26,17 +26,3 @@ export function formatDecimal(value, language, { digits = 3, isFixed, isSigned }
 	const sign = rounded.lt(0) ? "−" : positiveSign;
 	return sign + integer.replace(/\B(?=(\d{3})+$)/g, group) + (fraction ? decimal + fraction : "");
 }
-
-/** Returns the text that a number field starts with: no grouping and no trailing zeros. */
-export function formatDecimalInput(value, language) {
-	if (value === null || value === undefined || value === "") {
-		return "";
-	}
-	return new Big(value).toFixed().replace(".", SEPARATORS[language].decimal);
-}
-
-/** Returns the decimal string for `text` typed with a comma or a point, or null if it is none. */
-export function parseDecimal(text) {
-	const normalized = text.replace(/\s/g, "").replace(",", ".");
-	return /^(\d+\.?\d*|\.\d+)$/.test(normalized) ? new Big(normalized).toFixed() : null;
-}

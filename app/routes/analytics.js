@@ -1,1 +1,10 @@
-export default [];
+import { ROUTES } from "../../constants/routes";
+
+export default [
+	{
+		name: ROUTES.analytics,
+		path: "analytics",
+		sections: ["analytics"],
+		getComponent: () => require("../../components/screens/AnalyticsScreen").default,
+	},
+];

@@ -1,3 +1,4 @@
+import accounts from "./accounts";
 import administration from "./administration";
 import analytics from "./analytics";
 import assistant from "./assistant";
@@ -13,7 +14,7 @@ import sync from "./sync";
 
 /**
  * Every screen of the app. A route has:
- * - `name`: from ROUTES when another feature opens it. The names in TABS become tabs.
+ * - `name`: from ROUTES when another feature opens it. The names in TAB_ICONS become tabs.
  * - `path`: its deep link after `zapas://`, such as "documents/:id"; query values become params.
  * - `getComponent`: `() => require("…").default`, so that a screen loads when it first opens.
  * - `sections` (optional): the employee needs at least one of them.
@@ -22,6 +23,7 @@ import sync from "./sync";
  * - `options` (optional): React Navigation's screen options.
  */
 export const ALL_ROUTES = [
+	...accounts,
 	...administration,
 	...analytics,
 	...assistant,

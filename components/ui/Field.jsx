@@ -111,7 +111,7 @@ export function PasswordField(props) {
 	);
 }
 
-/** `value` is the text as typed: fill it with `formatDecimalInput`, read it with `parseDecimal`. */
+/** `value` is the text as typed: see `formatDecimalInput` and `parseTypedNumber`. */
 export function DecimalField(props) {
 	const styles = useStyles();
 	return <TextField inputMode="decimal" selectTextOnFocus inputStyle={styles.decimal} {...props} />;

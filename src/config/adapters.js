@@ -6,6 +6,7 @@ import { createContext, useContext } from "react";
  *
  * @typedef {object} Adapters What an entry point passes to `<App>`.
  * @property {string} apiUrl The server's origin, without `/v1`.
+ * @property {string} deviceName The name under which the administrator sees this phone.
  * @property {object} secureStore `getItem(key)`, `setItem(key, value)`, `removeItem(key)`.
  * @property {object} network `subscribe((isOnline) => {})` reports the current state and every
  * change, and returns the function that unsubscribes.
@@ -16,7 +17,7 @@ import { createContext, useContext } from "react";
  * @property {object} files
  * - `pick({ types?, multiple? })`: LocalFile[], empty when the user cancels.
  * - `persist(file)`: a LocalFile that survives a restart, until `remove(file)`.
- * - `toFormPart(file)`: the value for `FormData.append`; see `createUploadOptions`.
+ * - `read(file)`: its bytes as an ArrayBuffer; to upload them, see `createUploadOptions`.
  * - `write({ name, type, content })`: a temporary LocalFile from a string or a Uint8Array.
  * @property {object} photos `take()` and `pick({ multiple? })` return LocalFile[] of JPEGs of at
  * most 3,000 px. `take` throws an error with `code` "permission_denied" without camera access.

@@ -4,12 +4,8 @@ import { format } from "date-fns/format";
 import { enGB } from "date-fns/locale/en-GB";
 import { ru } from "date-fns/locale/ru";
 import { parseISO } from "date-fns/parseISO";
-import {
-	formatDecimal,
-	formatDecimalInput,
-	MISSING_VALUE,
-	NO_BREAK_SPACE,
-} from "../../utils/formatNumber";
+import { formatDecimal, MISSING_VALUE, NO_BREAK_SPACE } from "../../utils/formatNumber";
+import { formatTypedNumber } from "../../utils/typedNumber";
 
 const DATE_LOCALES = { en: enGB, ru };
 const DAY_PATTERN = "yyyy-MM-dd";
@@ -35,7 +31,7 @@ function createNumberFormatters({ language, t }) {
 			const text = formatNumber(value, { digits: 1, ...options });
 			return text === MISSING_VALUE ? text : `${text}%`;
 		},
-		formatDecimalInput: (value) => formatDecimalInput(value, language),
+		formatDecimalInput: (value) => formatTypedNumber(value, language),
 	};
 }
 

@@ -1,0 +1,43 @@
+import NetInfo from "@react-native-community/netinfo";
+import * as SecureStore from "expo-secure-store";
+import { Platform } from "react-native";
+import DatePicker from "./DatePicker";
+import { haptics, snackbar } from "./feedback";
+import { files, printer, sharing } from "./files";
+import { photos } from "./photos";
+import { systemSettings } from "./systemSettings";
+
+// The token must not reach another phone through a backup.
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+// By default NetInfo probes a third-party host; only the link state is used here.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+function getDeviceName() {
+	const { Manufacturer, Model, systemName, osVersion } = Platform.constants;
+	return Platform.OS === "android" ? `${Manufacturer} ${Model}` : `${systemName} ${osVersion}`;
+}
+
+/** @type {import("../../src/config/adapters").Adapters} */
+export const deviceAdapters = {
+	apiUrl: process.env.EXPO_PUBLIC_API_URL,
+	deviceName: getDeviceName(),
+	secureStore: {
+		getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN_OPTIONS),
+		setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
+		removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),
+	},
+	network: {
+		// `isConnected` is null while the state is unknown.
+		subscribe: (listener) =>
+			NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+	},
+	DatePicker,
+	files,
+	haptics,
+	photos,
+	printer,
+	sharing,
+	snackbar,
+	systemSettings,
+};
