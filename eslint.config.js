@@ -33,6 +33,7 @@ const DEPENDENCY_ZONES = [
 module.exports = defineConfig([
 	globalIgnores(["src/api/generated", "server", ".*/", "build", "dist", "android", "ios"]),
 	expoConfig,
+	{ languageOptions: { ecmaVersion: "latest" } },
 	{
 		rules: {
 			// These rules parse every imported package; Metro and Jest report the same mistakes.
@@ -46,7 +47,13 @@ module.exports = defineConfig([
 		rules: { "import/no-restricted-paths": ["error", { zones: DEPENDENCY_ZONES }] },
 	},
 	{
-		files: [...TEST_FILES, "scripts/**", "plugins/**", "*.config.{js,mjs}"],
+		files: [
+			...TEST_FILES,
+			"dev/{bench,fakeBackend}/**",
+			"scripts/**",
+			"plugins/**",
+			"*.config.{js,mjs}",
+		],
 		languageOptions: { globals: { ...globals.node, ...globals.jest } },
 	},
 	{

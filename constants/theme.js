@@ -79,7 +79,7 @@ export const LIGHT_THEME = createTheme({
 		card: "#FFFFFF",
 		elevated: "#F1F5F9",
 		highlight: "#FFFAF2",
-		glow: "#FDF1DC",
+		glow: "#FFF2DC",
 		border: "rgba(15, 23, 42, 0.10)",
 		outline: "#7C8BA1",
 		text: "#0F172A",

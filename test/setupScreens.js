@@ -1,4 +1,6 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
+import { usePreferencesStore } from "../src/stores/usePreferencesStore";
 
 jest.mock(
 	"react-native-safe-area-context",
@@ -8,3 +10,14 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock
 
 // The first render of a screen also compiles it.
 configure({ asyncUtilTimeout: 20_000 });
+
+// The fake backend has no live updates, so the socket never opens.
+globalThis.WebSocket = class {
+	send() {}
+	close() {}
+};
+
+beforeEach(async () => {
+	await AsyncStorage.clear();
+	usePreferencesStore.setState(usePreferencesStore.getInitialState());
+});

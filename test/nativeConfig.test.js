@@ -1,0 +1,72 @@
+import { execFileSync } from "node:child_process";
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join, resolve } from "node:path";
+import { EXPO_ENVIRONMENT } from "../scripts/expoEnvironment.cjs";
+
+const USAGE_KEYS = ["Camera", "Microphone", "PhotoLibrary", "SpeechRecognition"].map(
+	(resource) => `NS${resource}UsageDescription`,
+);
+
+let projectDirectory;
+
+function readProjectFile(path) {
+	return readFileSync(join(projectDirectory, path), "utf8");
+}
+
+function listGrantedPermissions() {
+	const manifest = readProjectFile("android/app/src/main/AndroidManifest.xml");
+	return [...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"[^>]*>/g)]
+		.filter(([element]) => !element.includes('tools:node="remove"'))
+		.map(([, permission]) => permission);
+}
+
+// Prebuild edits package.json, so it runs on a copy.
+beforeAll(() => {
+	projectDirectory = mkdtempSync(join(tmpdir(), "zapas-prebuild-"));
+	for (const path of ["app.json", "package.json", "assets", "plugins"]) {
+		cpSync(path, join(projectDirectory, path), { recursive: true });
+	}
+	symlinkSync(resolve("node_modules"), join(projectDirectory, "node_modules"));
+	execFileSync("npx", ["expo", "prebuild", "--no-install"], {
+		cwd: projectDirectory,
+		env: { ...process.env, ...EXPO_ENVIRONMENT, CI: "1" },
+		stdio: "pipe",
+	});
+});
+
+afterAll(() => rmSync(projectDirectory, { recursive: true, force: true }));
+
+test("Android asks only for the permissions that the features use", () => {
+	expect(listGrantedPermissions().sort()).toEqual([
+		"CAMERA",
+		"INTERNET",
+		"READ_EXTERNAL_STORAGE",
+		"RECORD_AUDIO",
+		"VIBRATE",
+		"WRITE_EXTERNAL_STORAGE",
+	]);
+});
+
+test("Android keeps the cache out of backups", () => {
+	expect(readProjectFile("android/app/src/main/AndroidManifest.xml")).toContain(
+		'android:allowBackup="false"',
+	);
+});
+
+test("Android raises the size limit of AsyncStorage", () => {
+	expect(readProjectFile("android/gradle.properties")).toContain("AsyncStorage_db_size_in_MB=64");
+});
+
+test.each(["Info.plist", "Supporting/ru.lproj/InfoPlist.strings"])(
+	"iOS explains each permission in %s",
+	(path) => {
+		expect(readProjectFile(`ios/Zapas/${path}`).match(/NS\w+UsageDescription/g)).toEqual(
+			expect.arrayContaining(USAGE_KEYS),
+		);
+	},
+);
+
+test("iOS does not ask for Face ID", () => {
+	expect(readProjectFile("ios/Zapas/Info.plist")).not.toContain("NSFaceIDUsageDescription");
+});
