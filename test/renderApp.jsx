@@ -4,7 +4,7 @@ import App from "../app/App";
 import { createFakeBackend } from "../dev/fakeBackend";
 import { restoreSession, signIn } from "../services/sessionService";
 import { useSessionStore } from "../src/stores/useSessionStore";
-import { createFakeAdapters } from "./fakeAdapters";
+import { createFakeAdapters } from "./fakes/adapters";
 
 async function startApp(adapters) {
 	const onReady = jest.fn();

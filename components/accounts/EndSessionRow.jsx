@@ -2,13 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSubmit } from "../../hooks/useSubmit";
 import { getErrorMessage } from "../../src/i18n";
-import { useOutboxStore } from "../../src/stores/useOutboxStore";
+import UnsentWorkWarning from "../sync/UnsentWorkWarning";
 import { Banner, ConfirmDialog, Row } from "../ui";
 
 /** Runs `endSession` after a confirmation that is worded by the keys under `textKey`. */
 export default function EndSessionRow({ textKey, icon, isDestructive, endSession }) {
 	const { t } = useTranslation("accounts");
-	const unsentCount = useOutboxStore((outbox) => outbox.operations.length);
 	const [isOpen, setIsOpen] = useState(false);
 	const { submit, isPending, error, clearError } = useSubmit(endSession);
 
@@ -36,9 +35,7 @@ export default function EndSessionRow({ textKey, icon, isDestructive, endSession
 				onConfirm={() => submit()}
 				onClose={handleClose}
 			>
-				{unsentCount > 0 && (
-					<Banner tone="accent" message={t("settings.unsentChanges", { count: unsentCount })} />
-				)}
+				<UnsentWorkWarning />
 				{error && <Banner tone="error" message={getErrorMessage(error)} />}
 			</ConfirmDialog>
 		</>

@@ -1,6 +1,8 @@
+import { camera } from "./camera";
 import DatePicker from "./DatePicker";
 import { files, photos, printer, sharing } from "./files";
 import { snackbar } from "./snackbar";
+import { speech } from "./speech";
 
 function subscribeToNetwork(listener) {
 	const report = () => listener(navigator.onLine);
@@ -31,9 +33,11 @@ export const standInAdapters = {
 		open: async () => snackbar.show({ text: "On a phone, the system settings open here." }),
 	},
 	DatePicker,
+	camera,
 	files,
 	photos,
 	printer,
 	sharing,
 	snackbar,
+	speech,
 };

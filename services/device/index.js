@@ -1,10 +1,12 @@
 import NetInfo from "@react-native-community/netinfo";
 import * as SecureStore from "expo-secure-store";
 import { Platform } from "react-native";
+import { camera } from "./camera";
 import DatePicker from "./DatePicker";
 import { haptics, snackbar } from "./feedback";
 import { files, printer, sharing } from "./files";
 import { photos } from "./photos";
+import { speech } from "./speech";
 import { systemSettings } from "./systemSettings";
 
 // The token must not reach another phone through a backup.
@@ -33,11 +35,13 @@ export const deviceAdapters = {
 			NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
 	},
 	DatePicker,
+	camera,
 	files,
 	haptics,
 	photos,
 	printer,
 	sharing,
 	snackbar,
+	speech,
 	systemSettings,
 };

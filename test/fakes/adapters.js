@@ -1,3 +1,6 @@
+import { createFakeCamera } from "./camera";
+import { createFakeSpeech } from "./speech";
+
 /** Returns adapters for Jest. `network.setOnline(isOnline)` reports a change of the network. */
 export function createFakeAdapters(backend) {
 	const secrets = new Map();
@@ -27,6 +30,8 @@ export function createFakeAdapters(backend) {
 		snackbar: { show: jest.fn() },
 		haptics: { tick: jest.fn(), success: jest.fn(), error: jest.fn() },
 		systemSettings: { open: jest.fn() },
+		camera: createFakeCamera(),
+		speech: createFakeSpeech(),
 		DatePicker: () => null,
 		files: {
 			pick: jest.fn(async () => []),
