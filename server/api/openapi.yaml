@@ -179,6 +179,420 @@ paths:
                 format: binary
         default:
           $ref: "#/components/responses/Problem"
+  /items:
+    get:
+      operationId: listItems
+      summary: List the facility's items by name, archived ones included
+      x-access: {}
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page, by default of 2,000.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ItemList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createItem
+      summary: Create one of the items, or return the one with the same id or name and
+        unit
+      x-access:
+        sections:
+          - catalog
+          - warehouse_documents
+          - photo_bill
+          - cash_receipts
+          - direct_note
+          - stocktake
+          - edi
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ItemInput"
+      responses:
+        "200":
+          description: The item. Its id can differ from the request's.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Item"
+        default:
+          $ref: "#/components/responses/Problem"
+  /items/{id}:
+    put:
+      operationId: updateItem
+      summary: Replace the item's editable fields
+      x-access:
+        sections:
+          - catalog
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ItemInput"
+      responses:
+        "200":
+          description: The item.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Item"
+        default:
+          $ref: "#/components/responses/Problem"
+  /suppliers:
+    get:
+      operationId: listSuppliers
+      summary: List the facility's suppliers by name, archived ones included
+      x-access: {}
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page, by default of 2,000.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SupplierList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createSupplier
+      summary: Create one of the suppliers, or return the one with the same id or tax
+        id or name
+      x-access:
+        sections:
+          - catalog
+          - warehouse_documents
+          - photo_bill
+          - cash_receipts
+          - direct_note
+          - stocktake
+          - edi
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SupplierInput"
+      responses:
+        "200":
+          description: The supplier. Its id can differ from the request's.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Supplier"
+        default:
+          $ref: "#/components/responses/Problem"
+  /suppliers/{id}:
+    put:
+      operationId: updateSupplier
+      summary: Replace the supplier's editable fields
+      x-access:
+        sections:
+          - catalog
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SupplierInput"
+      responses:
+        "200":
+          description: The supplier.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Supplier"
+        default:
+          $ref: "#/components/responses/Problem"
+  /documents:
+    get:
+      operationId: listDocuments
+      summary: List the location's documents, latest movement first
+      x-access:
+        sections:
+          - warehouse_documents
+          - photo_bill
+          - cash_receipts
+          - direct_note
+          - stocktake
+          - edi
+      parameters:
+        - name: type
+          in: query
+          schema:
+            $ref: "#/components/schemas/DocumentType"
+        - name: state
+          in: query
+          schema:
+            $ref: "#/components/schemas/DocumentState"
+        - name: search
+          in: query
+          description: Part of a number, a comment, or a supplier's or an item's name.
+          schema:
+            type: string
+            maxLength: 200
+        - name: supplier_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: store_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: item_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: from
+          in: query
+          description: The first day of movement.
+          schema:
+            type: string
+            format: date
+        - name: to
+          in: query
+          description: The last day of movement.
+          schema:
+            type: string
+            format: date
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page, by default of 50.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DocumentList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /documents/{id}:
+    get:
+      operationId: getDocument
+      summary: Get a document with its lines
+      x-access:
+        sections:
+          - warehouse_documents
+          - photo_bill
+          - cash_receipts
+          - direct_note
+          - stocktake
+          - edi
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The document.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        default:
+          $ref: "#/components/responses/Problem"
+    put:
+      operationId: saveDocument
+      summary: Create or replace a draft
+      x-access:
+        sections:
+          - warehouse_documents
+          - photo_bill
+          - cash_receipts
+          - direct_note
+          - stocktake
+          - edi
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DocumentInput"
+      responses:
+        "200":
+          description: The draft, or the first result of a repeated `operation_id`.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteDocument
+      summary: Delete a draft
+      x-access:
+        sections:
+          - warehouse_documents
+          - photo_bill
+          - cash_receipts
+          - direct_note
+          - stocktake
+          - edi
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - name: version
+          in: query
+          description: Refuses the deletion if the draft has another version.
+          schema:
+            type: integer
+      responses:
+        "204":
+          description: The draft is deleted, now or earlier.
+        default:
+          $ref: "#/components/responses/Problem"
+  /documents/{id}/history:
+    get:
+      operationId: getDocumentHistory
+      summary: List a document's audit entries
+      x-access:
+        sections:
+          - warehouse_documents
+          - photo_bill
+          - cash_receipts
+          - direct_note
+          - stocktake
+          - edi
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The entries, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DocumentHistory"
+        default:
+          $ref: "#/components/responses/Problem"
+  /home:
+    get:
+      operationId: getHome
+      summary: Count what awaits the employee
+      x-access: {}
+      responses:
+        "200":
+          description: The counters.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HomeCounters"
+        default:
+          $ref: "#/components/responses/Problem"
+  /recipes:
+    get:
+      operationId: listRecipes
+      summary: List the facility's recipe cards by dish name, in one page
+      x-access:
+        sections:
+          - catalog
+          - warehouse_documents
+          - assistant
+          - analytics
+      parameters:
+        - name: status
+          in: query
+          schema:
+            $ref: "#/components/schemas/RecipeStatus"
+      responses:
+        "200":
+          description: The cards, with the costs of the device's location.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RecipeList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /recipes/{id}:
+    get:
+      operationId: getRecipe
+      summary: Get a recipe card
+      x-access:
+        sections:
+          - catalog
+          - warehouse_documents
+          - assistant
+          - analytics
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The card.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Recipe"
+        default:
+          $ref: "#/components/responses/Problem"
+    put:
+      operationId: saveRecipe
+      summary: Create an active card or replace a card's content
+      x-access:
+        sections:
+          - catalog
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecipeInput"
+      responses:
+        "200":
+          description: The card.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Recipe"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteRecipe
+      summary: Delete a card, which needs `catalog`, or reject a proposed one
+      x-access:
+        sections:
+          - catalog
+          - assistant
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The card is deleted.
+        default:
+          $ref: "#/components/responses/Problem"
+  /recipes/{id}/approve:
+    post:
+      operationId: approveRecipe
+      summary: Activate a proposed card in place of its dish's active card
+      x-access:
+        sections:
+          - catalog
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The active card.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Recipe"
+        default:
+          $ref: "#/components/responses/Problem"
 components:
   securitySchemes:
     session:

@@ -1,3 +1,112 @@
+paths:
+  /items:
+    get:
+      operationId: listItems
+      summary: List the facility's items by name, archived ones included
+      x-access: {}
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page, by default of 2,000.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ItemList" }
+        default: { $ref: "#/components/responses/Problem" }
+    post:
+      operationId: createItem
+      summary: Create one of the items, or return the one with the same id or name and unit
+      x-access:
+        {
+          sections:
+            [catalog, warehouse_documents, photo_bill, cash_receipts, direct_note, stocktake, edi],
+        }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/ItemInput" }
+      responses:
+        "200":
+          description: The item. Its id can differ from the request's.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Item" }
+        default: { $ref: "#/components/responses/Problem" }
+  /items/{id}:
+    put:
+      operationId: updateItem
+      summary: Replace the item's editable fields
+      x-access: { sections: [catalog] }
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/ItemInput" }
+      responses:
+        "200":
+          description: The item.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Item" }
+        default: { $ref: "#/components/responses/Problem" }
+  /suppliers:
+    get:
+      operationId: listSuppliers
+      summary: List the facility's suppliers by name, archived ones included
+      x-access: {}
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page, by default of 2,000.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/SupplierList" }
+        default: { $ref: "#/components/responses/Problem" }
+    post:
+      operationId: createSupplier
+      summary: Create one of the suppliers, or return the one with the same id or tax id or name
+      x-access:
+        {
+          sections:
+            [catalog, warehouse_documents, photo_bill, cash_receipts, direct_note, stocktake, edi],
+        }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/SupplierInput" }
+      responses:
+        "200":
+          description: The supplier. Its id can differ from the request's.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Supplier" }
+        default: { $ref: "#/components/responses/Problem" }
+  /suppliers/{id}:
+    put:
+      operationId: updateSupplier
+      summary: Replace the supplier's editable fields
+      x-access: { sections: [catalog] }
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/SupplierInput" }
+      responses:
+        "200":
+          description: The supplier.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Supplier" }
+        default: { $ref: "#/components/responses/Problem" }
 components:
   schemas:
     NullableDecimal:

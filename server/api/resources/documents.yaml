@@ -1,3 +1,109 @@
+paths:
+  /documents:
+    get:
+      operationId: listDocuments
+      summary: List the location's documents, latest movement first
+      x-access:
+        { sections: [warehouse_documents, photo_bill, cash_receipts, direct_note, stocktake, edi] }
+      parameters:
+        - { name: type, in: query, schema: { $ref: "#/components/schemas/DocumentType" } }
+        - { name: state, in: query, schema: { $ref: "#/components/schemas/DocumentState" } }
+        - {
+            name: search,
+            in: query,
+            description: "Part of a number, a comment, or a supplier's or an item's name.",
+            schema: { type: string, maxLength: 200 },
+          }
+        - { name: supplier_id, in: query, schema: { type: string, format: uuid } }
+        - { name: store_id, in: query, schema: { type: string, format: uuid } }
+        - { name: item_id, in: query, schema: { type: string, format: uuid } }
+        - {
+            name: from,
+            in: query,
+            description: "The first day of movement.",
+            schema: { type: string, format: date },
+          }
+        - {
+            name: to,
+            in: query,
+            description: "The last day of movement.",
+            schema: { type: string, format: date },
+          }
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page, by default of 50.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/DocumentList" }
+        default: { $ref: "#/components/responses/Problem" }
+  /documents/{id}:
+    get:
+      operationId: getDocument
+      summary: Get a document with its lines
+      x-access:
+        { sections: [warehouse_documents, photo_bill, cash_receipts, direct_note, stocktake, edi] }
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The document.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Document" }
+        default: { $ref: "#/components/responses/Problem" }
+    put:
+      operationId: saveDocument
+      summary: Create or replace a draft
+      x-access:
+        { sections: [warehouse_documents, photo_bill, cash_receipts, direct_note, stocktake, edi] }
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/DocumentInput" }
+      responses:
+        "200":
+          description: The draft, or the first result of a repeated `operation_id`.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Document" }
+        default: { $ref: "#/components/responses/Problem" }
+    delete:
+      operationId: deleteDocument
+      summary: Delete a draft
+      x-access:
+        { sections: [warehouse_documents, photo_bill, cash_receipts, direct_note, stocktake, edi] }
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - {
+            name: version,
+            in: query,
+            description: "Refuses the deletion if the draft has another version.",
+            schema: { type: integer },
+          }
+      responses:
+        "204":
+          description: The draft is deleted, now or earlier.
+        default: { $ref: "#/components/responses/Problem" }
+  /documents/{id}/history:
+    get:
+      operationId: getDocumentHistory
+      summary: List a document's audit entries
+      x-access:
+        { sections: [warehouse_documents, photo_bill, cash_receipts, direct_note, stocktake, edi] }
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The entries, oldest first.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/DocumentHistory" }
+        default: { $ref: "#/components/responses/Problem" }
 components:
   schemas:
     DocumentType:

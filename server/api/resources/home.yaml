@@ -1,3 +1,16 @@
+paths:
+  /home:
+    get:
+      operationId: getHome
+      summary: Count what awaits the employee
+      x-access: {}
+      responses:
+        "200":
+          description: The counters.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/HomeCounters" }
+        default: { $ref: "#/components/responses/Problem" }
 components:
   schemas:
     HomeCounters:

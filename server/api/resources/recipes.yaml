@@ -1,3 +1,74 @@
+paths:
+  /recipes:
+    get:
+      operationId: listRecipes
+      summary: List the facility's recipe cards by dish name, in one page
+      x-access: { sections: [catalog, warehouse_documents, assistant, analytics] }
+      parameters:
+        - { name: status, in: query, schema: { $ref: "#/components/schemas/RecipeStatus" } }
+      responses:
+        "200":
+          description: The cards, with the costs of the device's location.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/RecipeList" }
+        default: { $ref: "#/components/responses/Problem" }
+  /recipes/{id}:
+    get:
+      operationId: getRecipe
+      summary: Get a recipe card
+      x-access: { sections: [catalog, warehouse_documents, assistant, analytics] }
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The card.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Recipe" }
+        default: { $ref: "#/components/responses/Problem" }
+    put:
+      operationId: saveRecipe
+      summary: Create an active card or replace a card's content
+      x-access: { sections: [catalog] }
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/RecipeInput" }
+      responses:
+        "200":
+          description: The card.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Recipe" }
+        default: { $ref: "#/components/responses/Problem" }
+    delete:
+      operationId: deleteRecipe
+      summary: Delete a card, which needs `catalog`, or reject a proposed one
+      x-access: { sections: [catalog, assistant] }
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The card is deleted.
+        default: { $ref: "#/components/responses/Problem" }
+  /recipes/{id}/approve:
+    post:
+      operationId: approveRecipe
+      summary: Activate a proposed card in place of its dish's active card
+      x-access: { sections: [catalog] }
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The active card.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Recipe" }
+        default: { $ref: "#/components/responses/Problem" }
 components:
   schemas:
     RecipeStatus:

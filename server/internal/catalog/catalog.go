@@ -10,6 +10,8 @@ import (
 	"github.com/jackc/pgx/v5"
 	"golang.org/x/text/unicode/norm"
 
+	"zapas/api"
+	"zapas/internal/auth"
 	"zapas/internal/database"
 	"zapas/internal/problem"
 )
@@ -19,6 +21,15 @@ const DefaultPageSize = 2000
 
 // ErrExternallyOwned refuses a change to a field that the inventory control system owns.
 var ErrExternallyOwned = problem.Conflict("externally_owned", "the inventory control system owns this record")
+
+// CheckCreate returns problem.ErrForbidden for an accountant who neither receives electronic
+// documents nor edits the catalogue.
+func CheckCreate(principal auth.Principal) error {
+	if principal.Role == api.RoleAccountant {
+		return principal.RequireSection(api.SectionEdi, api.SectionCatalog)
+	}
+	return nil
+}
 
 // GetNameKey returns name without differences of case, spacing and ё/е. It fills name_key.
 func GetNameKey(name string) string {

@@ -109,7 +109,9 @@ func CreateItem(ctx context.Context, tx database.Querier, facilityID uuid.UUID, 
 	}
 	if existing != nil {
 		existing.IsArchived = false
-		existing.Packs = mergePacks(existing.Packs, item.Packs)
+		if existing.ExternalID == nil {
+			existing.Packs = mergePacks(existing.Packs, item.Packs)
+		}
 		item = *existing
 	}
 	if err := writeItem(ctx, tx, facilityID, item); err != nil {

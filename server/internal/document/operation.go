@@ -56,9 +56,11 @@ func QueueOperation(batch *pgx.Batch, operationID *uuid.UUID, result api.Documen
 	}
 }
 
-// DeleteExpiredOperations deletes the stored results that are older than operationRetention.
-func DeleteExpiredOperations(ctx context.Context, db database.Querier) error {
-	if _, err := db.Exec(ctx, `DELETE FROM document_operations WHERE created_at < $1`, time.Now().Add(-operationRetention)); err != nil {
+// DeleteExpiredOperations deletes the facility's stored results that are older than operationRetention.
+func DeleteExpiredOperations(ctx context.Context, db database.Querier, facilityID uuid.UUID) error {
+	_, err := db.Exec(ctx, `DELETE FROM document_operations WHERE facility_id = $1 AND created_at < $2`,
+		facilityID, time.Now().Add(-operationRetention))
+	if err != nil {
 		return fmt.Errorf("delete expired operations: %w", err)
 	}
 	return nil

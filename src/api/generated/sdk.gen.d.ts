@@ -1,5 +1,5 @@
 import type { Client, Options as Options2, TDataShape } from './client';
-import type { BindDeviceData, BindDeviceErrors, BindDeviceResponses, CreateSessionData, CreateSessionErrors, CreateSessionResponses, CreateStoreData, CreateStoreErrors, CreateStoreResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DownloadAttachmentData, DownloadAttachmentErrors, DownloadAttachmentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, ListStoresData, ListStoresErrors, ListStoresResponses, UnbindDeviceData, UnbindDeviceErrors, UnbindDeviceResponses, UploadAttachmentData, UploadAttachmentErrors, UploadAttachmentResponses } from './types.gen';
+import type { ApproveRecipeData, ApproveRecipeErrors, ApproveRecipeResponses, BindDeviceData, BindDeviceErrors, BindDeviceResponses, CreateItemData, CreateItemErrors, CreateItemResponses, CreateSessionData, CreateSessionErrors, CreateSessionResponses, CreateStoreData, CreateStoreErrors, CreateStoreResponses, CreateSupplierData, CreateSupplierErrors, CreateSupplierResponses, DeleteDocumentData, DeleteDocumentErrors, DeleteDocumentResponses, DeleteRecipeData, DeleteRecipeErrors, DeleteRecipeResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DownloadAttachmentData, DownloadAttachmentErrors, DownloadAttachmentResponses, GetDocumentData, GetDocumentErrors, GetDocumentHistoryData, GetDocumentHistoryErrors, GetDocumentHistoryResponses, GetDocumentResponses, GetHomeData, GetHomeErrors, GetHomeResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetRecipeData, GetRecipeErrors, GetRecipeResponses, ListDocumentsData, ListDocumentsErrors, ListDocumentsResponses, ListItemsData, ListItemsErrors, ListItemsResponses, ListRecipesData, ListRecipesErrors, ListRecipesResponses, ListStoresData, ListStoresErrors, ListStoresResponses, ListSuppliersData, ListSuppliersErrors, ListSuppliersResponses, SaveDocumentData, SaveDocumentErrors, SaveDocumentResponses, SaveRecipeData, SaveRecipeErrors, SaveRecipeResponses, UnbindDeviceData, UnbindDeviceErrors, UnbindDeviceResponses, UpdateItemData, UpdateItemErrors, UpdateItemResponses, UpdateSupplierData, UpdateSupplierErrors, UpdateSupplierResponses, UploadAttachmentData, UploadAttachmentErrors, UploadAttachmentResponses } from './types.gen';
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
      * You can provide a client instance returned by `createClient()` instead of
@@ -49,3 +49,71 @@ export declare const downloadAttachment: <ThrowOnError extends boolean = true>(o
  * Store a file of up to 25 MB. Repeating an upload with the same bytes succeeds.
  */
 export declare const uploadAttachment: <ThrowOnError extends boolean = true>(options: Options<UploadAttachmentData, ThrowOnError>) => import("./client").RequestResult<UploadAttachmentResponses, UploadAttachmentErrors, ThrowOnError>;
+/**
+ * List the facility's items by name, archived ones included
+ */
+export declare const listItems: <ThrowOnError extends boolean = true>(options?: Options<ListItemsData, ThrowOnError>) => import("./client").RequestResult<ListItemsResponses, ListItemsErrors, ThrowOnError>;
+/**
+ * Create one of the items, or return the one with the same id or name and unit
+ */
+export declare const createItem: <ThrowOnError extends boolean = true>(options: Options<CreateItemData, ThrowOnError>) => import("./client").RequestResult<CreateItemResponses, CreateItemErrors, ThrowOnError>;
+/**
+ * Replace the item's editable fields
+ */
+export declare const updateItem: <ThrowOnError extends boolean = true>(options: Options<UpdateItemData, ThrowOnError>) => import("./client").RequestResult<UpdateItemResponses, UpdateItemErrors, ThrowOnError>;
+/**
+ * List the facility's suppliers by name, archived ones included
+ */
+export declare const listSuppliers: <ThrowOnError extends boolean = true>(options?: Options<ListSuppliersData, ThrowOnError>) => import("./client").RequestResult<ListSuppliersResponses, ListSuppliersErrors, ThrowOnError>;
+/**
+ * Create one of the suppliers, or return the one with the same id or tax id or name
+ */
+export declare const createSupplier: <ThrowOnError extends boolean = true>(options: Options<CreateSupplierData, ThrowOnError>) => import("./client").RequestResult<CreateSupplierResponses, CreateSupplierErrors, ThrowOnError>;
+/**
+ * Replace the supplier's editable fields
+ */
+export declare const updateSupplier: <ThrowOnError extends boolean = true>(options: Options<UpdateSupplierData, ThrowOnError>) => import("./client").RequestResult<UpdateSupplierResponses, UpdateSupplierErrors, ThrowOnError>;
+/**
+ * List the location's documents, latest movement first
+ */
+export declare const listDocuments: <ThrowOnError extends boolean = true>(options?: Options<ListDocumentsData, ThrowOnError>) => import("./client").RequestResult<ListDocumentsResponses, ListDocumentsErrors, ThrowOnError>;
+/**
+ * Delete a draft
+ */
+export declare const deleteDocument: <ThrowOnError extends boolean = true>(options: Options<DeleteDocumentData, ThrowOnError>) => import("./client").RequestResult<DeleteDocumentResponses, DeleteDocumentErrors, ThrowOnError>;
+/**
+ * Get a document with its lines
+ */
+export declare const getDocument: <ThrowOnError extends boolean = true>(options: Options<GetDocumentData, ThrowOnError>) => import("./client").RequestResult<GetDocumentResponses, GetDocumentErrors, ThrowOnError>;
+/**
+ * Create or replace a draft
+ */
+export declare const saveDocument: <ThrowOnError extends boolean = true>(options: Options<SaveDocumentData, ThrowOnError>) => import("./client").RequestResult<SaveDocumentResponses, SaveDocumentErrors, ThrowOnError>;
+/**
+ * List a document's audit entries
+ */
+export declare const getDocumentHistory: <ThrowOnError extends boolean = true>(options: Options<GetDocumentHistoryData, ThrowOnError>) => import("./client").RequestResult<GetDocumentHistoryResponses, GetDocumentHistoryErrors, ThrowOnError>;
+/**
+ * Count what awaits the employee
+ */
+export declare const getHome: <ThrowOnError extends boolean = true>(options?: Options<GetHomeData, ThrowOnError>) => import("./client").RequestResult<GetHomeResponses, GetHomeErrors, ThrowOnError>;
+/**
+ * List the facility's recipe cards by dish name, in one page
+ */
+export declare const listRecipes: <ThrowOnError extends boolean = true>(options?: Options<ListRecipesData, ThrowOnError>) => import("./client").RequestResult<ListRecipesResponses, ListRecipesErrors, ThrowOnError>;
+/**
+ * Delete a card, which needs `catalog`, or reject a proposed one
+ */
+export declare const deleteRecipe: <ThrowOnError extends boolean = true>(options: Options<DeleteRecipeData, ThrowOnError>) => import("./client").RequestResult<DeleteRecipeResponses, DeleteRecipeErrors, ThrowOnError>;
+/**
+ * Get a recipe card
+ */
+export declare const getRecipe: <ThrowOnError extends boolean = true>(options: Options<GetRecipeData, ThrowOnError>) => import("./client").RequestResult<GetRecipeResponses, GetRecipeErrors, ThrowOnError>;
+/**
+ * Create an active card or replace a card's content
+ */
+export declare const saveRecipe: <ThrowOnError extends boolean = true>(options: Options<SaveRecipeData, ThrowOnError>) => import("./client").RequestResult<SaveRecipeResponses, SaveRecipeErrors, ThrowOnError>;
+/**
+ * Activate a proposed card in place of its dish's active card
+ */
+export declare const approveRecipe: <ThrowOnError extends boolean = true>(options: Options<ApproveRecipeData, ThrowOnError>) => import("./client").RequestResult<ApproveRecipeResponses, ApproveRecipeErrors, ThrowOnError>;

@@ -684,3 +684,405 @@ export type UploadAttachmentResponses = {
     200: Attachment;
 };
 export type UploadAttachmentResponse = UploadAttachmentResponses[keyof UploadAttachmentResponses];
+export type ListItemsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * The `next_cursor` of the previous page.
+         */
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/items';
+};
+export type ListItemsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListItemsError = ListItemsErrors[keyof ListItemsErrors];
+export type ListItemsResponses = {
+    /**
+     * A page, by default of 2,000.
+     */
+    200: ItemList;
+};
+export type ListItemsResponse = ListItemsResponses[keyof ListItemsResponses];
+export type CreateItemData = {
+    body: ItemInput;
+    path?: never;
+    query?: never;
+    url: '/items';
+};
+export type CreateItemErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type CreateItemError = CreateItemErrors[keyof CreateItemErrors];
+export type CreateItemResponses = {
+    /**
+     * The item. Its id can differ from the request's.
+     */
+    200: Item;
+};
+export type CreateItemResponse = CreateItemResponses[keyof CreateItemResponses];
+export type UpdateItemData = {
+    body: ItemInput;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/items/{id}';
+};
+export type UpdateItemErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type UpdateItemError = UpdateItemErrors[keyof UpdateItemErrors];
+export type UpdateItemResponses = {
+    /**
+     * The item.
+     */
+    200: Item;
+};
+export type UpdateItemResponse = UpdateItemResponses[keyof UpdateItemResponses];
+export type ListSuppliersData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * The `next_cursor` of the previous page.
+         */
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/suppliers';
+};
+export type ListSuppliersErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListSuppliersError = ListSuppliersErrors[keyof ListSuppliersErrors];
+export type ListSuppliersResponses = {
+    /**
+     * A page, by default of 2,000.
+     */
+    200: SupplierList;
+};
+export type ListSuppliersResponse = ListSuppliersResponses[keyof ListSuppliersResponses];
+export type CreateSupplierData = {
+    body: SupplierInput;
+    path?: never;
+    query?: never;
+    url: '/suppliers';
+};
+export type CreateSupplierErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type CreateSupplierError = CreateSupplierErrors[keyof CreateSupplierErrors];
+export type CreateSupplierResponses = {
+    /**
+     * The supplier. Its id can differ from the request's.
+     */
+    200: Supplier;
+};
+export type CreateSupplierResponse = CreateSupplierResponses[keyof CreateSupplierResponses];
+export type UpdateSupplierData = {
+    body: SupplierInput;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/suppliers/{id}';
+};
+export type UpdateSupplierErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type UpdateSupplierError = UpdateSupplierErrors[keyof UpdateSupplierErrors];
+export type UpdateSupplierResponses = {
+    /**
+     * The supplier.
+     */
+    200: Supplier;
+};
+export type UpdateSupplierResponse = UpdateSupplierResponses[keyof UpdateSupplierResponses];
+export type ListDocumentsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        type?: DocumentType;
+        state?: DocumentState;
+        /**
+         * Part of a number, a comment, or a supplier's or an item's name.
+         */
+        search?: string;
+        supplier_id?: string;
+        store_id?: string;
+        item_id?: string;
+        /**
+         * The first day of movement.
+         */
+        from?: string;
+        /**
+         * The last day of movement.
+         */
+        to?: string;
+        /**
+         * The `next_cursor` of the previous page.
+         */
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/documents';
+};
+export type ListDocumentsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListDocumentsError = ListDocumentsErrors[keyof ListDocumentsErrors];
+export type ListDocumentsResponses = {
+    /**
+     * A page, by default of 50.
+     */
+    200: DocumentList;
+};
+export type ListDocumentsResponse = ListDocumentsResponses[keyof ListDocumentsResponses];
+export type DeleteDocumentData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: {
+        /**
+         * Refuses the deletion if the draft has another version.
+         */
+        version?: number;
+    };
+    url: '/documents/{id}';
+};
+export type DeleteDocumentErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type DeleteDocumentError = DeleteDocumentErrors[keyof DeleteDocumentErrors];
+export type DeleteDocumentResponses = {
+    /**
+     * The draft is deleted, now or earlier.
+     */
+    204: void;
+};
+export type DeleteDocumentResponse = DeleteDocumentResponses[keyof DeleteDocumentResponses];
+export type GetDocumentData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/documents/{id}';
+};
+export type GetDocumentErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetDocumentError = GetDocumentErrors[keyof GetDocumentErrors];
+export type GetDocumentResponses = {
+    /**
+     * The document.
+     */
+    200: Document;
+};
+export type GetDocumentResponse = GetDocumentResponses[keyof GetDocumentResponses];
+export type SaveDocumentData = {
+    body: DocumentInput;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/documents/{id}';
+};
+export type SaveDocumentErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type SaveDocumentError = SaveDocumentErrors[keyof SaveDocumentErrors];
+export type SaveDocumentResponses = {
+    /**
+     * The draft, or the first result of a repeated `operation_id`.
+     */
+    200: Document;
+};
+export type SaveDocumentResponse = SaveDocumentResponses[keyof SaveDocumentResponses];
+export type GetDocumentHistoryData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/documents/{id}/history';
+};
+export type GetDocumentHistoryErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetDocumentHistoryError = GetDocumentHistoryErrors[keyof GetDocumentHistoryErrors];
+export type GetDocumentHistoryResponses = {
+    /**
+     * The entries, oldest first.
+     */
+    200: DocumentHistory;
+};
+export type GetDocumentHistoryResponse = GetDocumentHistoryResponses[keyof GetDocumentHistoryResponses];
+export type GetHomeData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/home';
+};
+export type GetHomeErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetHomeError = GetHomeErrors[keyof GetHomeErrors];
+export type GetHomeResponses = {
+    /**
+     * The counters.
+     */
+    200: HomeCounters;
+};
+export type GetHomeResponse = GetHomeResponses[keyof GetHomeResponses];
+export type ListRecipesData = {
+    body?: never;
+    path?: never;
+    query?: {
+        status?: RecipeStatus;
+    };
+    url: '/recipes';
+};
+export type ListRecipesErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListRecipesError = ListRecipesErrors[keyof ListRecipesErrors];
+export type ListRecipesResponses = {
+    /**
+     * The cards, with the costs of the device's location.
+     */
+    200: RecipeList;
+};
+export type ListRecipesResponse = ListRecipesResponses[keyof ListRecipesResponses];
+export type DeleteRecipeData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/recipes/{id}';
+};
+export type DeleteRecipeErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type DeleteRecipeError = DeleteRecipeErrors[keyof DeleteRecipeErrors];
+export type DeleteRecipeResponses = {
+    /**
+     * The card is deleted.
+     */
+    204: void;
+};
+export type DeleteRecipeResponse = DeleteRecipeResponses[keyof DeleteRecipeResponses];
+export type GetRecipeData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/recipes/{id}';
+};
+export type GetRecipeErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetRecipeError = GetRecipeErrors[keyof GetRecipeErrors];
+export type GetRecipeResponses = {
+    /**
+     * The card.
+     */
+    200: Recipe;
+};
+export type GetRecipeResponse = GetRecipeResponses[keyof GetRecipeResponses];
+export type SaveRecipeData = {
+    body: RecipeInput;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/recipes/{id}';
+};
+export type SaveRecipeErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type SaveRecipeError = SaveRecipeErrors[keyof SaveRecipeErrors];
+export type SaveRecipeResponses = {
+    /**
+     * The card.
+     */
+    200: Recipe;
+};
+export type SaveRecipeResponse = SaveRecipeResponses[keyof SaveRecipeResponses];
+export type ApproveRecipeData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/recipes/{id}/approve';
+};
+export type ApproveRecipeErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ApproveRecipeError = ApproveRecipeErrors[keyof ApproveRecipeErrors];
+export type ApproveRecipeResponses = {
+    /**
+     * The active card.
+     */
+    200: Recipe;
+};
+export type ApproveRecipeResponse = ApproveRecipeResponses[keyof ApproveRecipeResponses];

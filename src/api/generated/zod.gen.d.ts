@@ -1347,3 +1347,904 @@ export declare const zUploadAttachmentResponse: z.ZodObject<{
     size: z.ZodInt;
     created_at: z.ZodISODateTime;
 }, z.core.$strip>;
+export declare const zListItemsQuery: z.ZodObject<{
+    cursor: z.ZodOptional<z.ZodString>;
+    limit: z.ZodOptional<z.ZodInt>;
+}, z.core.$strip>;
+/**
+ * A page, by default of 2,000.
+ */
+export declare const zListItemsResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        name: z.ZodString;
+        unit: z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>;
+        category: z.ZodString;
+        packs: z.ZodArray<z.ZodObject<{
+            name: z.ZodString;
+            factor: z.ZodString;
+        }, z.core.$strip>>;
+        nutrition: z.ZodObject<{
+            kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        }, z.core.$strip>;
+        unit_weight: z.ZodNullable<z.ZodString>;
+        min_stock: z.ZodNullable<z.ZodString>;
+        marked: z.ZodBoolean;
+        is_archived: z.ZodBoolean;
+        external_id: z.ZodNullable<z.ZodString>;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zCreateItemBody: z.ZodObject<{
+    id: z.ZodOptional<z.ZodUUID>;
+    name: z.ZodString;
+    unit: z.ZodEnum<{
+        kg: "kg";
+        l: "l";
+        pcs: "pcs";
+    }>;
+    category: z.ZodOptional<z.ZodString>;
+    packs: z.ZodOptional<z.ZodArray<z.ZodObject<{
+        name: z.ZodString;
+        factor: z.ZodString;
+    }, z.core.$strip>>>;
+    nutrition: z.ZodOptional<z.ZodObject<{
+        kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    }, z.core.$strip>>;
+    unit_weight: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    min_stock: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    marked: z.ZodOptional<z.ZodBoolean>;
+    is_archived: z.ZodOptional<z.ZodBoolean>;
+}, z.core.$strip>;
+/**
+ * The item. Its id can differ from the request's.
+ */
+export declare const zCreateItemResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    name: z.ZodString;
+    unit: z.ZodEnum<{
+        kg: "kg";
+        l: "l";
+        pcs: "pcs";
+    }>;
+    category: z.ZodString;
+    packs: z.ZodArray<z.ZodObject<{
+        name: z.ZodString;
+        factor: z.ZodString;
+    }, z.core.$strip>>;
+    nutrition: z.ZodObject<{
+        kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    }, z.core.$strip>;
+    unit_weight: z.ZodNullable<z.ZodString>;
+    min_stock: z.ZodNullable<z.ZodString>;
+    marked: z.ZodBoolean;
+    is_archived: z.ZodBoolean;
+    external_id: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zUpdateItemBody: z.ZodObject<{
+    id: z.ZodOptional<z.ZodUUID>;
+    name: z.ZodString;
+    unit: z.ZodEnum<{
+        kg: "kg";
+        l: "l";
+        pcs: "pcs";
+    }>;
+    category: z.ZodOptional<z.ZodString>;
+    packs: z.ZodOptional<z.ZodArray<z.ZodObject<{
+        name: z.ZodString;
+        factor: z.ZodString;
+    }, z.core.$strip>>>;
+    nutrition: z.ZodOptional<z.ZodObject<{
+        kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    }, z.core.$strip>>;
+    unit_weight: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    min_stock: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    marked: z.ZodOptional<z.ZodBoolean>;
+    is_archived: z.ZodOptional<z.ZodBoolean>;
+}, z.core.$strip>;
+export declare const zUpdateItemPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The item.
+ */
+export declare const zUpdateItemResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    name: z.ZodString;
+    unit: z.ZodEnum<{
+        kg: "kg";
+        l: "l";
+        pcs: "pcs";
+    }>;
+    category: z.ZodString;
+    packs: z.ZodArray<z.ZodObject<{
+        name: z.ZodString;
+        factor: z.ZodString;
+    }, z.core.$strip>>;
+    nutrition: z.ZodObject<{
+        kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    }, z.core.$strip>;
+    unit_weight: z.ZodNullable<z.ZodString>;
+    min_stock: z.ZodNullable<z.ZodString>;
+    marked: z.ZodBoolean;
+    is_archived: z.ZodBoolean;
+    external_id: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zListSuppliersQuery: z.ZodObject<{
+    cursor: z.ZodOptional<z.ZodString>;
+    limit: z.ZodOptional<z.ZodInt>;
+}, z.core.$strip>;
+/**
+ * A page, by default of 2,000.
+ */
+export declare const zListSuppliersResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        name: z.ZodString;
+        tax_id: z.ZodString;
+        is_archived: z.ZodBoolean;
+        external_id: z.ZodNullable<z.ZodString>;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zCreateSupplierBody: z.ZodObject<{
+    id: z.ZodOptional<z.ZodUUID>;
+    name: z.ZodString;
+    tax_id: z.ZodOptional<z.ZodString>;
+    is_archived: z.ZodOptional<z.ZodBoolean>;
+}, z.core.$strip>;
+/**
+ * The supplier. Its id can differ from the request's.
+ */
+export declare const zCreateSupplierResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    name: z.ZodString;
+    tax_id: z.ZodString;
+    is_archived: z.ZodBoolean;
+    external_id: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zUpdateSupplierBody: z.ZodObject<{
+    id: z.ZodOptional<z.ZodUUID>;
+    name: z.ZodString;
+    tax_id: z.ZodOptional<z.ZodString>;
+    is_archived: z.ZodOptional<z.ZodBoolean>;
+}, z.core.$strip>;
+export declare const zUpdateSupplierPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The supplier.
+ */
+export declare const zUpdateSupplierResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    name: z.ZodString;
+    tax_id: z.ZodString;
+    is_archived: z.ZodBoolean;
+    external_id: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zListDocumentsQuery: z.ZodObject<{
+    type: z.ZodOptional<z.ZodEnum<{
+        receipt: "receipt";
+        cash_purchase: "cash_purchase";
+        direct_note: "direct_note";
+        transfer: "transfer";
+        consumption: "consumption";
+        production: "production";
+        stocktake: "stocktake";
+    }>>;
+    state: z.ZodOptional<z.ZodEnum<{
+        draft: "draft";
+        posted: "posted";
+        cancelled: "cancelled";
+    }>>;
+    search: z.ZodOptional<z.ZodString>;
+    supplier_id: z.ZodOptional<z.ZodUUID>;
+    store_id: z.ZodOptional<z.ZodUUID>;
+    item_id: z.ZodOptional<z.ZodUUID>;
+    from: z.ZodOptional<z.ZodISODate>;
+    to: z.ZodOptional<z.ZodISODate>;
+    cursor: z.ZodOptional<z.ZodString>;
+    limit: z.ZodOptional<z.ZodInt>;
+}, z.core.$strip>;
+/**
+ * A page, by default of 50.
+ */
+export declare const zListDocumentsResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        facility_id: z.ZodUUID;
+        location_id: z.ZodUUID;
+        type: z.ZodEnum<{
+            receipt: "receipt";
+            cash_purchase: "cash_purchase";
+            direct_note: "direct_note";
+            transfer: "transfer";
+            consumption: "consumption";
+            production: "production";
+            stocktake: "stocktake";
+        }>;
+        state: z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>;
+        source: z.ZodEnum<{
+            photo: "photo";
+            edi: "edi";
+            qr: "qr";
+            voice: "voice";
+            scanner: "scanner";
+            assistant: "assistant";
+            manual: "manual";
+        }>;
+        section: z.ZodEnum<{
+            edi: "edi";
+            assistant: "assistant";
+            direct_note: "direct_note";
+            stocktake: "stocktake";
+            photo_bill: "photo_bill";
+            cash_receipts: "cash_receipts";
+            warehouse_documents: "warehouse_documents";
+            analytics: "analytics";
+            barcode_links: "barcode_links";
+            catalog: "catalog";
+        }>;
+        version: z.ZodInt;
+        number: z.ZodString;
+        date: z.ZodISODate;
+        occurred_at: z.ZodISODateTime;
+        is_time_defaulted: z.ZodBoolean;
+        supplier_id: z.ZodNullable<z.ZodUUID>;
+        store_from_id: z.ZodNullable<z.ZodUUID>;
+        store_to_id: z.ZodNullable<z.ZodUUID>;
+        reason: z.ZodEnum<{
+            kitchen_use: "kitchen_use";
+            sales: "sales";
+            spoilage: "spoilage";
+            staff_meal: "staff_meal";
+            breakage: "breakage";
+        }>;
+        recipe_id: z.ZodNullable<z.ZodUUID>;
+        portions: z.ZodNullable<z.ZodString>;
+        comment: z.ZodString;
+        total: z.ZodString;
+        vat: z.ZodString;
+        printed_total: z.ZodNullable<z.ZodString>;
+        printed_vat: z.ZodNullable<z.ZodString>;
+        has_total_mismatch: z.ZodBoolean;
+        has_vat_mismatch: z.ZodBoolean;
+        claim_total: z.ZodString;
+        line_count: z.ZodInt;
+        unmapped_line_count: z.ZodInt;
+        attachment_ids: z.ZodArray<z.ZodUUID>;
+        posting_status: z.ZodEnum<{
+            unknown: "unknown";
+            idle: "idle";
+            pending: "pending";
+            failed: "failed";
+        }>;
+        posting_error: z.ZodNullable<z.ZodString>;
+        external_id: z.ZodNullable<z.ZodString>;
+        created_by: z.ZodNullable<z.ZodUUID>;
+        created_at: z.ZodISODateTime;
+        updated_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zDeleteDocumentPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+export declare const zDeleteDocumentQuery: z.ZodObject<{
+    version: z.ZodOptional<z.ZodInt>;
+}, z.core.$strip>;
+/**
+ * The draft is deleted, now or earlier.
+ */
+export declare const zDeleteDocumentResponse: z.ZodVoid;
+export declare const zGetDocumentPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The document.
+ */
+export declare const zGetDocumentResponse: z.ZodIntersection<z.ZodObject<{
+    id: z.ZodUUID;
+    facility_id: z.ZodUUID;
+    location_id: z.ZodUUID;
+    type: z.ZodEnum<{
+        receipt: "receipt";
+        cash_purchase: "cash_purchase";
+        direct_note: "direct_note";
+        transfer: "transfer";
+        consumption: "consumption";
+        production: "production";
+        stocktake: "stocktake";
+    }>;
+    state: z.ZodEnum<{
+        draft: "draft";
+        posted: "posted";
+        cancelled: "cancelled";
+    }>;
+    source: z.ZodEnum<{
+        photo: "photo";
+        edi: "edi";
+        qr: "qr";
+        voice: "voice";
+        scanner: "scanner";
+        assistant: "assistant";
+        manual: "manual";
+    }>;
+    section: z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>;
+    version: z.ZodInt;
+    number: z.ZodString;
+    date: z.ZodISODate;
+    occurred_at: z.ZodISODateTime;
+    is_time_defaulted: z.ZodBoolean;
+    supplier_id: z.ZodNullable<z.ZodUUID>;
+    store_from_id: z.ZodNullable<z.ZodUUID>;
+    store_to_id: z.ZodNullable<z.ZodUUID>;
+    reason: z.ZodEnum<{
+        kitchen_use: "kitchen_use";
+        sales: "sales";
+        spoilage: "spoilage";
+        staff_meal: "staff_meal";
+        breakage: "breakage";
+    }>;
+    recipe_id: z.ZodNullable<z.ZodUUID>;
+    portions: z.ZodNullable<z.ZodString>;
+    comment: z.ZodString;
+    total: z.ZodString;
+    vat: z.ZodString;
+    printed_total: z.ZodNullable<z.ZodString>;
+    printed_vat: z.ZodNullable<z.ZodString>;
+    has_total_mismatch: z.ZodBoolean;
+    has_vat_mismatch: z.ZodBoolean;
+    claim_total: z.ZodString;
+    line_count: z.ZodInt;
+    unmapped_line_count: z.ZodInt;
+    attachment_ids: z.ZodArray<z.ZodUUID>;
+    posting_status: z.ZodEnum<{
+        unknown: "unknown";
+        idle: "idle";
+        pending: "pending";
+        failed: "failed";
+    }>;
+    posting_error: z.ZodNullable<z.ZodString>;
+    external_id: z.ZodNullable<z.ZodString>;
+    created_by: z.ZodNullable<z.ZodUUID>;
+    created_at: z.ZodISODateTime;
+    updated_at: z.ZodISODateTime;
+}, z.core.$strip>, z.ZodObject<{
+    duplicate_of_id: z.ZodNullable<z.ZodUUID>;
+    lines: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodOptional<z.ZodEnum<{
+            goods: "goods";
+            output: "output";
+            ingredient: "ingredient";
+            trim_loss: "trim_loss";
+        }>>;
+        item_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+        raw_text: z.ZodOptional<z.ZodString>;
+        qty: z.ZodString;
+        qty_expr: z.ZodOptional<z.ZodString>;
+        unit: z.ZodOptional<z.ZodString>;
+        factor: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        price: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        amount: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        vat_rate: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        accepted_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        shortage_reason: z.ZodOptional<z.ZodString>;
+        article: z.ZodOptional<z.ZodString>;
+        gtin: z.ZodOptional<z.ZodString>;
+        confidence: z.ZodOptional<z.ZodNullable<z.ZodNumber>>;
+        is_verified: z.ZodOptional<z.ZodBoolean>;
+        region: z.ZodOptional<z.ZodNullable<z.ZodObject<{
+            attachment_id: z.ZodUUID;
+            x: z.ZodNumber;
+            y: z.ZodNumber;
+            width: z.ZodNumber;
+            height: z.ZodNumber;
+        }, z.core.$strip>>>;
+        suggested_item_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+        vat: z.ZodOptional<z.ZodString>;
+        stock_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        stock_amount: z.ZodOptional<z.ZodString>;
+        stock_vat: z.ZodOptional<z.ZodString>;
+        claim_amount: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+}, z.core.$strip>>;
+export declare const zSaveDocumentBody: z.ZodObject<{
+    operation_id: z.ZodOptional<z.ZodUUID>;
+    version: z.ZodOptional<z.ZodNullable<z.ZodInt>>;
+    type: z.ZodEnum<{
+        receipt: "receipt";
+        cash_purchase: "cash_purchase";
+        direct_note: "direct_note";
+        transfer: "transfer";
+        consumption: "consumption";
+        production: "production";
+        stocktake: "stocktake";
+    }>;
+    source: z.ZodOptional<z.ZodEnum<{
+        photo: "photo";
+        edi: "edi";
+        qr: "qr";
+        voice: "voice";
+        scanner: "scanner";
+        assistant: "assistant";
+        manual: "manual";
+    }>>;
+    date: z.ZodISODate;
+    occurred_at: z.ZodOptional<z.ZodNullable<z.ZodISODateTime>>;
+    is_time_defaulted: z.ZodOptional<z.ZodBoolean>;
+    created_at: z.ZodOptional<z.ZodISODateTime>;
+    number: z.ZodOptional<z.ZodString>;
+    supplier_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+    store_from_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+    store_to_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+    reason: z.ZodOptional<z.ZodEnum<{
+        kitchen_use: "kitchen_use";
+        sales: "sales";
+        spoilage: "spoilage";
+        staff_meal: "staff_meal";
+        breakage: "breakage";
+    }>>;
+    recipe_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+    portions: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    comment: z.ZodOptional<z.ZodString>;
+    printed_total: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    attachment_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+    lines: z.ZodOptional<z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodOptional<z.ZodEnum<{
+            goods: "goods";
+            output: "output";
+            ingredient: "ingredient";
+            trim_loss: "trim_loss";
+        }>>;
+        item_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+        raw_text: z.ZodOptional<z.ZodString>;
+        qty: z.ZodString;
+        qty_expr: z.ZodOptional<z.ZodString>;
+        unit: z.ZodOptional<z.ZodString>;
+        factor: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        price: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        amount: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        vat_rate: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        accepted_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        shortage_reason: z.ZodOptional<z.ZodString>;
+        article: z.ZodOptional<z.ZodString>;
+        gtin: z.ZodOptional<z.ZodString>;
+        confidence: z.ZodOptional<z.ZodNullable<z.ZodNumber>>;
+        is_verified: z.ZodOptional<z.ZodBoolean>;
+        region: z.ZodOptional<z.ZodNullable<z.ZodObject<{
+            attachment_id: z.ZodUUID;
+            x: z.ZodNumber;
+            y: z.ZodNumber;
+            width: z.ZodNumber;
+            height: z.ZodNumber;
+        }, z.core.$strip>>>;
+        suggested_item_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+        vat: z.ZodOptional<z.ZodString>;
+        stock_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        stock_amount: z.ZodOptional<z.ZodString>;
+        stock_vat: z.ZodOptional<z.ZodString>;
+        claim_amount: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>>;
+}, z.core.$strip>;
+export declare const zSaveDocumentPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The draft, or the first result of a repeated `operation_id`.
+ */
+export declare const zSaveDocumentResponse: z.ZodIntersection<z.ZodObject<{
+    id: z.ZodUUID;
+    facility_id: z.ZodUUID;
+    location_id: z.ZodUUID;
+    type: z.ZodEnum<{
+        receipt: "receipt";
+        cash_purchase: "cash_purchase";
+        direct_note: "direct_note";
+        transfer: "transfer";
+        consumption: "consumption";
+        production: "production";
+        stocktake: "stocktake";
+    }>;
+    state: z.ZodEnum<{
+        draft: "draft";
+        posted: "posted";
+        cancelled: "cancelled";
+    }>;
+    source: z.ZodEnum<{
+        photo: "photo";
+        edi: "edi";
+        qr: "qr";
+        voice: "voice";
+        scanner: "scanner";
+        assistant: "assistant";
+        manual: "manual";
+    }>;
+    section: z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>;
+    version: z.ZodInt;
+    number: z.ZodString;
+    date: z.ZodISODate;
+    occurred_at: z.ZodISODateTime;
+    is_time_defaulted: z.ZodBoolean;
+    supplier_id: z.ZodNullable<z.ZodUUID>;
+    store_from_id: z.ZodNullable<z.ZodUUID>;
+    store_to_id: z.ZodNullable<z.ZodUUID>;
+    reason: z.ZodEnum<{
+        kitchen_use: "kitchen_use";
+        sales: "sales";
+        spoilage: "spoilage";
+        staff_meal: "staff_meal";
+        breakage: "breakage";
+    }>;
+    recipe_id: z.ZodNullable<z.ZodUUID>;
+    portions: z.ZodNullable<z.ZodString>;
+    comment: z.ZodString;
+    total: z.ZodString;
+    vat: z.ZodString;
+    printed_total: z.ZodNullable<z.ZodString>;
+    printed_vat: z.ZodNullable<z.ZodString>;
+    has_total_mismatch: z.ZodBoolean;
+    has_vat_mismatch: z.ZodBoolean;
+    claim_total: z.ZodString;
+    line_count: z.ZodInt;
+    unmapped_line_count: z.ZodInt;
+    attachment_ids: z.ZodArray<z.ZodUUID>;
+    posting_status: z.ZodEnum<{
+        unknown: "unknown";
+        idle: "idle";
+        pending: "pending";
+        failed: "failed";
+    }>;
+    posting_error: z.ZodNullable<z.ZodString>;
+    external_id: z.ZodNullable<z.ZodString>;
+    created_by: z.ZodNullable<z.ZodUUID>;
+    created_at: z.ZodISODateTime;
+    updated_at: z.ZodISODateTime;
+}, z.core.$strip>, z.ZodObject<{
+    duplicate_of_id: z.ZodNullable<z.ZodUUID>;
+    lines: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodOptional<z.ZodEnum<{
+            goods: "goods";
+            output: "output";
+            ingredient: "ingredient";
+            trim_loss: "trim_loss";
+        }>>;
+        item_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+        raw_text: z.ZodOptional<z.ZodString>;
+        qty: z.ZodString;
+        qty_expr: z.ZodOptional<z.ZodString>;
+        unit: z.ZodOptional<z.ZodString>;
+        factor: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        price: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        amount: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        vat_rate: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        accepted_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        shortage_reason: z.ZodOptional<z.ZodString>;
+        article: z.ZodOptional<z.ZodString>;
+        gtin: z.ZodOptional<z.ZodString>;
+        confidence: z.ZodOptional<z.ZodNullable<z.ZodNumber>>;
+        is_verified: z.ZodOptional<z.ZodBoolean>;
+        region: z.ZodOptional<z.ZodNullable<z.ZodObject<{
+            attachment_id: z.ZodUUID;
+            x: z.ZodNumber;
+            y: z.ZodNumber;
+            width: z.ZodNumber;
+            height: z.ZodNumber;
+        }, z.core.$strip>>>;
+        suggested_item_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+        vat: z.ZodOptional<z.ZodString>;
+        stock_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        stock_amount: z.ZodOptional<z.ZodString>;
+        stock_vat: z.ZodOptional<z.ZodString>;
+        claim_amount: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+}, z.core.$strip>>;
+export declare const zGetDocumentHistoryPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The entries, oldest first.
+ */
+export declare const zGetDocumentHistoryResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodCoercedBigInt<unknown>;
+        action: z.ZodString;
+        entity_id: z.ZodUUID;
+        employee_id: z.ZodNullable<z.ZodUUID>;
+        employee_name: z.ZodNullable<z.ZodString>;
+        details: z.ZodRecord<z.ZodString, z.ZodUnknown>;
+        created_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+/**
+ * The counters.
+ */
+export declare const zGetHomeResponse: z.ZodObject<{
+    draft_documents: z.ZodInt;
+    open_stocktakes: z.ZodInt;
+    unsigned_edi_documents: z.ZodInt;
+}, z.core.$strip>;
+export declare const zListRecipesQuery: z.ZodObject<{
+    status: z.ZodOptional<z.ZodEnum<{
+        proposed: "proposed";
+        active: "active";
+    }>>;
+}, z.core.$strip>;
+/**
+ * The cards, with the costs of the device's location.
+ */
+export declare const zListRecipesResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        version: z.ZodInt;
+        status: z.ZodEnum<{
+            proposed: "proposed";
+            active: "active";
+        }>;
+        dish_item_id: z.ZodUUID;
+        dish_name: z.ZodString;
+        category: z.ZodString;
+        unit: z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>;
+        output_qty: z.ZodString;
+        instructions: z.ZodString;
+        lines: z.ZodArray<z.ZodObject<{
+            item_id: z.ZodUUID;
+            item_name: z.ZodString;
+            unit: z.ZodEnum<{
+                kg: "kg";
+                l: "l";
+                pcs: "pcs";
+            }>;
+            gross_qty: z.ZodString;
+            net_qty: z.ZodString;
+            cost: z.ZodNullable<z.ZodString>;
+            recipe_id: z.ZodNullable<z.ZodUUID>;
+        }, z.core.$strip>>;
+        cost: z.ZodString;
+        cost_per_portion: z.ZodString;
+        items_without_cost: z.ZodArray<z.ZodString>;
+        kcal: z.ZodNullable<z.ZodString>;
+        protein: z.ZodNullable<z.ZodString>;
+        fat: z.ZodNullable<z.ZodString>;
+        carbs: z.ZodNullable<z.ZodString>;
+        nutrition_per_100g: z.ZodObject<{
+            kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        }, z.core.$strip>;
+        items_without_nutrition: z.ZodArray<z.ZodString>;
+        external_id: z.ZodNullable<z.ZodString>;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zDeleteRecipePath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The card is deleted.
+ */
+export declare const zDeleteRecipeResponse: z.ZodVoid;
+export declare const zGetRecipePath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The card.
+ */
+export declare const zGetRecipeResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    version: z.ZodInt;
+    status: z.ZodEnum<{
+        proposed: "proposed";
+        active: "active";
+    }>;
+    dish_item_id: z.ZodUUID;
+    dish_name: z.ZodString;
+    category: z.ZodString;
+    unit: z.ZodEnum<{
+        kg: "kg";
+        l: "l";
+        pcs: "pcs";
+    }>;
+    output_qty: z.ZodString;
+    instructions: z.ZodString;
+    lines: z.ZodArray<z.ZodObject<{
+        item_id: z.ZodUUID;
+        item_name: z.ZodString;
+        unit: z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>;
+        gross_qty: z.ZodString;
+        net_qty: z.ZodString;
+        cost: z.ZodNullable<z.ZodString>;
+        recipe_id: z.ZodNullable<z.ZodUUID>;
+    }, z.core.$strip>>;
+    cost: z.ZodString;
+    cost_per_portion: z.ZodString;
+    items_without_cost: z.ZodArray<z.ZodString>;
+    kcal: z.ZodNullable<z.ZodString>;
+    protein: z.ZodNullable<z.ZodString>;
+    fat: z.ZodNullable<z.ZodString>;
+    carbs: z.ZodNullable<z.ZodString>;
+    nutrition_per_100g: z.ZodObject<{
+        kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    }, z.core.$strip>;
+    items_without_nutrition: z.ZodArray<z.ZodString>;
+    external_id: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zSaveRecipeBody: z.ZodObject<{
+    version: z.ZodOptional<z.ZodInt>;
+    dish_item_id: z.ZodUUID;
+    output_qty: z.ZodString;
+    instructions: z.ZodOptional<z.ZodString>;
+    lines: z.ZodArray<z.ZodObject<{
+        item_id: z.ZodUUID;
+        gross_qty: z.ZodString;
+        net_qty: z.ZodString;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zSaveRecipePath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The card.
+ */
+export declare const zSaveRecipeResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    version: z.ZodInt;
+    status: z.ZodEnum<{
+        proposed: "proposed";
+        active: "active";
+    }>;
+    dish_item_id: z.ZodUUID;
+    dish_name: z.ZodString;
+    category: z.ZodString;
+    unit: z.ZodEnum<{
+        kg: "kg";
+        l: "l";
+        pcs: "pcs";
+    }>;
+    output_qty: z.ZodString;
+    instructions: z.ZodString;
+    lines: z.ZodArray<z.ZodObject<{
+        item_id: z.ZodUUID;
+        item_name: z.ZodString;
+        unit: z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>;
+        gross_qty: z.ZodString;
+        net_qty: z.ZodString;
+        cost: z.ZodNullable<z.ZodString>;
+        recipe_id: z.ZodNullable<z.ZodUUID>;
+    }, z.core.$strip>>;
+    cost: z.ZodString;
+    cost_per_portion: z.ZodString;
+    items_without_cost: z.ZodArray<z.ZodString>;
+    kcal: z.ZodNullable<z.ZodString>;
+    protein: z.ZodNullable<z.ZodString>;
+    fat: z.ZodNullable<z.ZodString>;
+    carbs: z.ZodNullable<z.ZodString>;
+    nutrition_per_100g: z.ZodObject<{
+        kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    }, z.core.$strip>;
+    items_without_nutrition: z.ZodArray<z.ZodString>;
+    external_id: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zApproveRecipePath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The active card.
+ */
+export declare const zApproveRecipeResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    version: z.ZodInt;
+    status: z.ZodEnum<{
+        proposed: "proposed";
+        active: "active";
+    }>;
+    dish_item_id: z.ZodUUID;
+    dish_name: z.ZodString;
+    category: z.ZodString;
+    unit: z.ZodEnum<{
+        kg: "kg";
+        l: "l";
+        pcs: "pcs";
+    }>;
+    output_qty: z.ZodString;
+    instructions: z.ZodString;
+    lines: z.ZodArray<z.ZodObject<{
+        item_id: z.ZodUUID;
+        item_name: z.ZodString;
+        unit: z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>;
+        gross_qty: z.ZodString;
+        net_qty: z.ZodString;
+        cost: z.ZodNullable<z.ZodString>;
+        recipe_id: z.ZodNullable<z.ZodUUID>;
+    }, z.core.$strip>>;
+    cost: z.ZodString;
+    cost_per_portion: z.ZodString;
+    items_without_cost: z.ZodArray<z.ZodString>;
+    kcal: z.ZodNullable<z.ZodString>;
+    protein: z.ZodNullable<z.ZodString>;
+    fat: z.ZodNullable<z.ZodString>;
+    carbs: z.ZodNullable<z.ZodString>;
+    nutrition_per_100g: z.ZodObject<{
+        kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    }, z.core.$strip>;
+    items_without_nutrition: z.ZodArray<z.ZodString>;
+    external_id: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;

@@ -1,0 +1,16 @@
+package httpapi
+
+import (
+	"context"
+
+	"zapas/api"
+	"zapas/internal/document"
+)
+
+func (s *Server) GetHome(ctx context.Context, _ api.GetHomeRequestObject) (api.GetHomeResponseObject, error) {
+	principal := getPrincipal(ctx)
+	var counters api.HomeCounters
+	var err error
+	counters.DraftDocuments, counters.OpenStocktakes, err = document.CountDrafts(ctx, s.pool, principal)
+	return api.GetHome200JSONResponse(counters), err
+}
