@@ -64,6 +64,7 @@ CREATE TABLE movements (
     deferred_balance_value numeric NOT NULL,
     uses_fallback boolean NOT NULL,
     has_no_cost boolean NOT NULL,
+    is_estimated boolean NOT NULL,
     PRIMARY KEY (balance_id, occurred_at, posting_order, line_index)
 ) WITH (fillfactor = 90);
 CREATE INDEX movements_posting ON movements (posting_order);
@@ -71,4 +72,4 @@ CREATE INDEX movements_period ON movements (facility_id, occurred_at);
 CREATE INDEX movements_purchases ON movements (facility_id, item_id, occurred_at)
     INCLUDE (store_id, supplier_id, document_id, qty, purchase_amount) WHERE kind = 'receipt';
 CREATE INDEX movements_fallbacks ON movements (facility_id, item_id, occurred_at) WHERE uses_fallback;
-CREATE INDEX movements_counts ON movements (balance_id, occurred_at) WHERE kind = 'count';
+CREATE INDEX movements_counts ON movements (facility_id, occurred_at) WHERE kind = 'count';

@@ -2,6 +2,8 @@ package ledger
 
 import (
 	"github.com/shopspring/decimal"
+
+	"zapas/internal/amount"
 )
 
 // balance is the state of one Key between two movements.
@@ -87,7 +89,7 @@ func moveAtCurrentCost(before balance, qty decimal.Decimal, findFallback fallbac
 		cost = findFallback()
 	}
 	if !unpricedQty.IsZero() {
-		value = value.Add(unpricedQty.Mul(cost.Decimal).Round(2))
+		value = value.Add(amount.RoundMoney(unpricedQty.Mul(cost.Decimal)))
 	}
 
 	result := outcome{qty: qty, value: value, balance: balance{before.qty.Add(qty), before.value.Add(value), before.lastCost}}
@@ -129,9 +131,9 @@ func receive(before balance, qty, value decimal.Decimal) outcome {
 }
 
 func prorate(value, partQty, totalQty decimal.Decimal) decimal.Decimal {
-	return value.Mul(partQty).DivRound(totalQty, 2)
+	return value.Mul(partQty).DivRound(totalQty, amount.MoneyPlaces)
 }
 
 func divideCost(value, qty decimal.Decimal) decimal.Decimal {
-	return value.DivRound(qty, 4)
+	return value.DivRound(qty, amount.PricePlaces)
 }

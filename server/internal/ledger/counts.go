@@ -32,6 +32,8 @@ type Variance struct {
 	// HasMoved reports another movement between the item's first and last entries.
 	HasMoved  bool
 	HasNoCost bool
+	// IsEstimated reports that BookQty includes an assumed share of that day's sales.
+	IsEstimated bool
 }
 
 // ToMovement returns the absolute movement that posts count in storeID.
@@ -68,7 +70,7 @@ func ComputeVariances(ctx context.Context, querier database.Querier, facilityID,
 		}
 		variances[index] = Variance{
 			ItemID: count.ItemID, BookQty: book.before.qty, Qty: result.qty, Value: result.value,
-			HasMoved: book.hasMoved, HasNoCost: result.hasNoCost && result.value.IsZero(),
+			HasMoved: book.hasMoved, IsEstimated: book.isEstimated, HasNoCost: result.hasNoCost && result.value.IsZero(),
 		}
 	}
 	return variances, nil
@@ -79,6 +81,7 @@ type countBook struct {
 	postingOrder int64
 	before       balance
 	hasMoved     bool
+	isEstimated  bool
 	postedValue  decimal.NullDecimal
 }
 
@@ -86,7 +89,8 @@ func loadCountBooks(ctx context.Context, querier database.Querier, facilityID, s
 	// A document that was never posted would come after every other at the same instant.
 	rows, _ := querier.Query(ctx, `
 		SELECT p.posting_order, coalesce(m.balance_qty, 0), coalesce(m.balance_value + m.deferred_balance_value, 0), m.last_cost,
-			coalesce((SELECT true FROM movements WHERE balance_id = b.id AND posting_order <> p.posting_order AND qty <> 0
+			coalesce(m.is_estimated, false),
+			coalesce((SELECT true FROM movements WHERE balance_id = b.id AND posting_order <> p.posting_order AND qty <> 0 AND NOT is_estimated
 				AND occurred_at > u.first_counted_at AND occurred_at <= u.counted_at LIMIT 1), false),
 			(SELECT value FROM movements WHERE balance_id = b.id AND occurred_at = u.counted_at
 				AND document_id = $3::uuid LIMIT 1)
@@ -103,11 +107,34 @@ func loadCountBooks(ctx context.Context, querier database.Querier, facilityID, s
 		mapSlice(counts, func(count Count) time.Time { return count.FirstCountedAt }),
 		mapSlice(counts, func(count Count) time.Time { return count.CountedAt }))
 	books, err := pgx.CollectRows(rows, func(row pgx.CollectableRow) (book countBook, err error) {
-		err = row.Scan(&book.postingOrder, &book.before.qty, &book.before.value, &book.before.lastCost, &book.hasMoved, &book.postedValue)
+		err = row.Scan(&book.postingOrder, &book.before.qty, &book.before.value, &book.before.lastCost, &book.isEstimated, &book.hasMoved, &book.postedValue)
 		return book, err
 	})
 	if err != nil {
 		return nil, fmt.Errorf("read book quantities of stocktake %s: %w", documentID, err)
 	}
 	return books, nil
+}
+
+// CountTime says when a stocktake counted one balance.
+type CountTime struct {
+	Key
+	DocumentID uuid.UUID
+	CountedAt  time.Time
+}
+
+// ListCountTimes returns the posted counts, in [from, until), of the balances that movements change.
+func ListCountTimes(ctx context.Context, querier database.Querier, facilityID uuid.UUID, movements []Movement, from, until time.Time) ([]CountTime, error) {
+	rows, _ := querier.Query(ctx, `
+		SELECT DISTINCT store_id, item_id, document_id, occurred_at AS counted_at FROM movements
+		WHERE facility_id = $1 AND kind = 'count' AND occurred_at >= $2 AND occurred_at < $3 AND document_id IS NOT NULL
+			AND (store_id, item_id) IN (SELECT * FROM unnest($4::uuid[], $5::uuid[]))`,
+		facilityID, from, until,
+		mapSlice(movements, func(movement Movement) uuid.UUID { return movement.StoreID }),
+		mapSlice(movements, func(movement Movement) uuid.UUID { return movement.ItemID }))
+	counts, err := pgx.CollectRows(rows, pgx.RowToStructByName[CountTime])
+	if err != nil {
+		return nil, fmt.Errorf("list counts from %s: %w", from, err)
+	}
+	return counts, nil
 }

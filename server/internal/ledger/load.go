@@ -85,3 +85,16 @@ func (r *replay) loadTimelines(ctx context.Context, querier database.Querier, fa
 	}
 	return nil
 }
+
+// ListDocumentMovements returns what is posted for documentID, without the fields that only serve reports.
+func ListDocumentMovements(ctx context.Context, querier database.Querier, facilityID, documentID uuid.UUID) ([]Movement, error) {
+	var movements []Movement
+	rows, _ := querier.Query(ctx, `
+		SELECT `+entryColumns+` FROM movements m
+		WHERE posting_order = (SELECT posting_order FROM ledger_postings WHERE facility_id = $1 AND source_key = $2)
+		ORDER BY line_index`, facilityID, documentID.String())
+	if err := scanEntries(rows, func(e *entry) { movements = append(movements, e.Movement) }); err != nil {
+		return nil, fmt.Errorf("list movements of document %s: %w", documentID, err)
+	}
+	return movements, nil
+}

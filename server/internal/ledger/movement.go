@@ -58,7 +58,13 @@ type Movement struct {
 	Reason         *string
 	SupplierID     *uuid.UUID
 	PurchaseAmount decimal.NullDecimal
+	// IsEstimated marks the share of a day's sales that is assumed to precede a
+	// count. It occurs EstimateGap before that count.
+	IsEstimated bool
 }
+
+// EstimateGap is the smallest step of ledger time.
+const EstimateGap = time.Microsecond
 
 // Posting is the complete set of movements of one source. Applying it replaces
 // the earlier movements of that source, so an empty Movements cancels them.

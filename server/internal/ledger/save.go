@@ -102,10 +102,10 @@ func (w *Writer) queueInsert(batch *pgx.Batch, entries []*entry) {
 	batch.Queue(`
 		INSERT INTO movements (facility_id, `+keyColumns+`, `+figureColumns+`,
 			store_id, item_id, document_id, supplier_id, kind, reason, purchase_amount,
-			stated_qty, stated_value, target_balance_id, target_line_index)
+			stated_qty, stated_value, target_balance_id, target_line_index, is_estimated)
 		SELECT $1, * FROM unnest(`+figureArrays+`,
 			$18::uuid[], $19::uuid[], $20::uuid[], $21::uuid[], $22::text[], $23::text[], $24::numeric[],
-			$25::numeric[], $26::numeric[], $27::bigint[], $28::integer[])`,
+			$25::numeric[], $26::numeric[], $27::bigint[], $28::integer[], $29::boolean[])`,
 		append(w.getFigureArguments(entries),
 			mapSlice(entries, func(e *entry) uuid.UUID { return e.StoreID }),
 			mapSlice(entries, func(e *entry) uuid.UUID { return e.ItemID }),
@@ -118,6 +118,7 @@ func (w *Writer) queueInsert(batch *pgx.Batch, entries []*entry) {
 			mapSlice(entries, func(e *entry) decimal.NullDecimal { return e.Value }),
 			mapSlice(entries, func(e *entry) *int64 { return e.targetBalanceID }),
 			mapSlice(entries, func(e *entry) *int { return e.TargetIndex }),
+			mapSlice(entries, func(e *entry) bool { return e.IsEstimated }),
 		)...)
 }
 

@@ -30,15 +30,21 @@ type Writer struct {
 // can flow into any balance, so the rows that a change needs are not known in
 // advance. Call Lock before locking documents, to keep one lock order.
 func Lock(ctx context.Context, tx pgx.Tx, facilityID uuid.UUID) (*Writer, error) {
-	writer := &Writer{tx: tx, facilityID: facilityID}
 	batch := &pgx.Batch{}
-	batch.Queue(`SELECT pg_advisory_xact_lock(hashtextextended('ledger:' || $1::uuid, 0))`, facilityID)
-	// A separate statement, so that its snapshot is taken after the wait for the lock.
-	writer.queueLockDateRead(batch)
+	writer := QueueLock(batch, tx, facilityID)
 	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return nil, fmt.Errorf("lock ledger of facility %s: %w", facilityID, err)
 	}
 	return writer, nil
+}
+
+// QueueLock is Lock as statements of batch. The result is usable after batch has run in tx.
+func QueueLock(batch *pgx.Batch, tx pgx.Tx, facilityID uuid.UUID) *Writer {
+	writer := &Writer{tx: tx, facilityID: facilityID}
+	batch.Queue(`SELECT pg_advisory_xact_lock(hashtextextended('ledger:' || $1::uuid, 0))`, facilityID)
+	// A separate statement, so that its snapshot is taken after the wait for the lock.
+	writer.queueLockDateRead(batch)
+	return writer
 }
 
 // CheckOpen returns ErrPeriodLocked if occurredAt is on or before the lock date.
