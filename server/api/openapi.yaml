@@ -493,6 +493,64 @@ paths:
                 $ref: "#/components/schemas/HomeCounters"
         default:
           $ref: "#/components/responses/Problem"
+  /documents/{id}/post:
+    post:
+      operationId: postDocument
+      description: Posts a draft, or a cancelled document again. docs/ledger.md lists
+        the refusals.
+      x-access:
+        sections:
+          - warehouse_documents
+          - photo_bill
+          - cash_receipts
+          - direct_note
+          - stocktake
+          - edi
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PostingRequest"
+      responses:
+        "200":
+          description: The posted document.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        default:
+          $ref: "#/components/responses/Problem"
+  /documents/{id}/cancel:
+    post:
+      operationId: cancelDocument
+      x-access:
+        roles:
+          - manager
+        sections:
+          - warehouse_documents
+          - photo_bill
+          - cash_receipts
+          - direct_note
+          - stocktake
+          - edi
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PostingRequest"
+      responses:
+        "200":
+          description: The cancelled document.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        default:
+          $ref: "#/components/responses/Problem"
   /recipes:
     get:
       operationId: listRecipes
@@ -591,6 +649,75 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Recipe"
+        default:
+          $ref: "#/components/responses/Problem"
+  /stock:
+    get:
+      operationId: listStock
+      description: Balances of the stores of the device's location, ordered by store
+        and item id.
+      x-access: {}
+      parameters:
+        - name: store_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: item_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: at
+          in: query
+          description: Count only the movements up to and including this instant.
+          schema:
+            type: string
+            format: date-time
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of balances.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StockList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /lock-date:
+    get:
+      operationId: getLockDate
+      x-access: {}
+      responses:
+        "200":
+          description: The facility's lock date.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LockDate"
+        default:
+          $ref: "#/components/responses/Problem"
+    put:
+      operationId: setLockDate
+      description: Refused with `lock_date_in_future` for a day after today.
+      x-access:
+        roles:
+          - manager
+          - accountant
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LockDate"
+      responses:
+        "200":
+          description: The new lock date.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LockDate"
         default:
           $ref: "#/components/responses/Problem"
 components:

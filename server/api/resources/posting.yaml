@@ -31,3 +31,42 @@ components:
         unit: { type: string }
         deficit_qty: { $ref: "#/components/schemas/Decimal" }
         occurred_at: { type: string, format: date-time }
+paths:
+  /documents/{id}/post:
+    post:
+      operationId: postDocument
+      description: Posts a draft, or a cancelled document again. docs/ledger.md lists the refusals.
+      x-access:
+        sections: [warehouse_documents, photo_bill, cash_receipts, direct_note, stocktake, edi]
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/PostingRequest" }
+      responses:
+        "200":
+          description: The posted document.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Document" }
+        default: { $ref: "#/components/responses/Problem" }
+  /documents/{id}/cancel:
+    post:
+      operationId: cancelDocument
+      x-access:
+        roles: [manager]
+        sections: [warehouse_documents, photo_bill, cash_receipts, direct_note, stocktake, edi]
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/PostingRequest" }
+      responses:
+        "200":
+          description: The cancelled document.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Document" }
+        default: { $ref: "#/components/responses/Problem" }

@@ -29,3 +29,52 @@ components:
           type: string
           format: date
           nullable: true
+paths:
+  /stock:
+    get:
+      operationId: listStock
+      description: Balances of the stores of the device's location, ordered by store and item id.
+      x-access: {}
+      parameters:
+        - { name: store_id, in: query, schema: { type: string, format: uuid } }
+        - { name: item_id, in: query, schema: { type: string, format: uuid } }
+        - name: at
+          in: query
+          description: Count only the movements up to and including this instant.
+          schema: { type: string, format: date-time }
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of balances.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/StockList" }
+        default: { $ref: "#/components/responses/Problem" }
+  /lock-date:
+    get:
+      operationId: getLockDate
+      x-access: {}
+      responses:
+        "200":
+          description: The facility's lock date.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/LockDate" }
+        default: { $ref: "#/components/responses/Problem" }
+    put:
+      operationId: setLockDate
+      description: Refused with `lock_date_in_future` for a day after today.
+      x-access: { roles: [manager, accountant] }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/LockDate" }
+      responses:
+        "200":
+          description: The new lock date.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/LockDate" }
+        default: { $ref: "#/components/responses/Problem" }

@@ -1,5 +1,5 @@
 import type { Client, Options as Options2, TDataShape } from './client';
-import type { ApproveRecipeData, ApproveRecipeErrors, ApproveRecipeResponses, BindDeviceData, BindDeviceErrors, BindDeviceResponses, CreateItemData, CreateItemErrors, CreateItemResponses, CreateSessionData, CreateSessionErrors, CreateSessionResponses, CreateStoreData, CreateStoreErrors, CreateStoreResponses, CreateSupplierData, CreateSupplierErrors, CreateSupplierResponses, DeleteDocumentData, DeleteDocumentErrors, DeleteDocumentResponses, DeleteRecipeData, DeleteRecipeErrors, DeleteRecipeResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DownloadAttachmentData, DownloadAttachmentErrors, DownloadAttachmentResponses, GetDocumentData, GetDocumentErrors, GetDocumentHistoryData, GetDocumentHistoryErrors, GetDocumentHistoryResponses, GetDocumentResponses, GetHomeData, GetHomeErrors, GetHomeResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetRecipeData, GetRecipeErrors, GetRecipeResponses, ListDocumentsData, ListDocumentsErrors, ListDocumentsResponses, ListItemsData, ListItemsErrors, ListItemsResponses, ListRecipesData, ListRecipesErrors, ListRecipesResponses, ListStoresData, ListStoresErrors, ListStoresResponses, ListSuppliersData, ListSuppliersErrors, ListSuppliersResponses, SaveDocumentData, SaveDocumentErrors, SaveDocumentResponses, SaveRecipeData, SaveRecipeErrors, SaveRecipeResponses, UnbindDeviceData, UnbindDeviceErrors, UnbindDeviceResponses, UpdateItemData, UpdateItemErrors, UpdateItemResponses, UpdateSupplierData, UpdateSupplierErrors, UpdateSupplierResponses, UploadAttachmentData, UploadAttachmentErrors, UploadAttachmentResponses } from './types.gen';
+import type { ApproveRecipeData, ApproveRecipeErrors, ApproveRecipeResponses, BindDeviceData, BindDeviceErrors, BindDeviceResponses, CancelDocumentData, CancelDocumentErrors, CancelDocumentResponses, CreateItemData, CreateItemErrors, CreateItemResponses, CreateSessionData, CreateSessionErrors, CreateSessionResponses, CreateStoreData, CreateStoreErrors, CreateStoreResponses, CreateSupplierData, CreateSupplierErrors, CreateSupplierResponses, DeleteDocumentData, DeleteDocumentErrors, DeleteDocumentResponses, DeleteRecipeData, DeleteRecipeErrors, DeleteRecipeResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DownloadAttachmentData, DownloadAttachmentErrors, DownloadAttachmentResponses, GetDocumentData, GetDocumentErrors, GetDocumentHistoryData, GetDocumentHistoryErrors, GetDocumentHistoryResponses, GetDocumentResponses, GetHomeData, GetHomeErrors, GetHomeResponses, GetLockDateData, GetLockDateErrors, GetLockDateResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetRecipeData, GetRecipeErrors, GetRecipeResponses, ListDocumentsData, ListDocumentsErrors, ListDocumentsResponses, ListItemsData, ListItemsErrors, ListItemsResponses, ListRecipesData, ListRecipesErrors, ListRecipesResponses, ListStockData, ListStockErrors, ListStockResponses, ListStoresData, ListStoresErrors, ListStoresResponses, ListSuppliersData, ListSuppliersErrors, ListSuppliersResponses, PostDocumentData, PostDocumentErrors, PostDocumentResponses, SaveDocumentData, SaveDocumentErrors, SaveDocumentResponses, SaveRecipeData, SaveRecipeErrors, SaveRecipeResponses, SetLockDateData, SetLockDateErrors, SetLockDateResponses, UnbindDeviceData, UnbindDeviceErrors, UnbindDeviceResponses, UpdateItemData, UpdateItemErrors, UpdateItemResponses, UpdateSupplierData, UpdateSupplierErrors, UpdateSupplierResponses, UploadAttachmentData, UploadAttachmentErrors, UploadAttachmentResponses } from './types.gen';
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
      * You can provide a client instance returned by `createClient()` instead of
@@ -98,6 +98,11 @@ export declare const getDocumentHistory: <ThrowOnError extends boolean = true>(o
  */
 export declare const getHome: <ThrowOnError extends boolean = true>(options?: Options<GetHomeData, ThrowOnError>) => import("./client").RequestResult<GetHomeResponses, GetHomeErrors, ThrowOnError>;
 /**
+ * Posts a draft, or a cancelled document again. docs/ledger.md lists the refusals.
+ */
+export declare const postDocument: <ThrowOnError extends boolean = true>(options: Options<PostDocumentData, ThrowOnError>) => import("./client").RequestResult<PostDocumentResponses, PostDocumentErrors, ThrowOnError>;
+export declare const cancelDocument: <ThrowOnError extends boolean = true>(options: Options<CancelDocumentData, ThrowOnError>) => import("./client").RequestResult<CancelDocumentResponses, CancelDocumentErrors, ThrowOnError>;
+/**
  * List the facility's recipe cards by dish name, in one page
  */
 export declare const listRecipes: <ThrowOnError extends boolean = true>(options?: Options<ListRecipesData, ThrowOnError>) => import("./client").RequestResult<ListRecipesResponses, ListRecipesErrors, ThrowOnError>;
@@ -117,3 +122,12 @@ export declare const saveRecipe: <ThrowOnError extends boolean = true>(options: 
  * Activate a proposed card in place of its dish's active card
  */
 export declare const approveRecipe: <ThrowOnError extends boolean = true>(options: Options<ApproveRecipeData, ThrowOnError>) => import("./client").RequestResult<ApproveRecipeResponses, ApproveRecipeErrors, ThrowOnError>;
+/**
+ * Balances of the stores of the device's location, ordered by store and item id.
+ */
+export declare const listStock: <ThrowOnError extends boolean = true>(options?: Options<ListStockData, ThrowOnError>) => import("./client").RequestResult<ListStockResponses, ListStockErrors, ThrowOnError>;
+export declare const getLockDate: <ThrowOnError extends boolean = true>(options?: Options<GetLockDateData, ThrowOnError>) => import("./client").RequestResult<GetLockDateResponses, GetLockDateErrors, ThrowOnError>;
+/**
+ * Refused with `lock_date_in_future` for a day after today.
+ */
+export declare const setLockDate: <ThrowOnError extends boolean = true>(options: Options<SetLockDateData, ThrowOnError>) => import("./client").RequestResult<SetLockDateResponses, SetLockDateErrors, ThrowOnError>;

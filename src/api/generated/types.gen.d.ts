@@ -976,6 +976,50 @@ export type GetHomeResponses = {
     200: HomeCounters;
 };
 export type GetHomeResponse = GetHomeResponses[keyof GetHomeResponses];
+export type PostDocumentData = {
+    body?: PostingRequest;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/documents/{id}/post';
+};
+export type PostDocumentErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type PostDocumentError = PostDocumentErrors[keyof PostDocumentErrors];
+export type PostDocumentResponses = {
+    /**
+     * The posted document.
+     */
+    200: Document;
+};
+export type PostDocumentResponse = PostDocumentResponses[keyof PostDocumentResponses];
+export type CancelDocumentData = {
+    body?: PostingRequest;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/documents/{id}/cancel';
+};
+export type CancelDocumentErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type CancelDocumentError = CancelDocumentErrors[keyof CancelDocumentErrors];
+export type CancelDocumentResponses = {
+    /**
+     * The cancelled document.
+     */
+    200: Document;
+};
+export type CancelDocumentResponse = CancelDocumentResponses[keyof CancelDocumentResponses];
 export type ListRecipesData = {
     body?: never;
     path?: never;
@@ -1086,3 +1130,75 @@ export type ApproveRecipeResponses = {
     200: Recipe;
 };
 export type ApproveRecipeResponse = ApproveRecipeResponses[keyof ApproveRecipeResponses];
+export type ListStockData = {
+    body?: never;
+    path?: never;
+    query?: {
+        store_id?: string;
+        item_id?: string;
+        /**
+         * Count only the movements up to and including this instant.
+         */
+        at?: string;
+        /**
+         * The `next_cursor` of the previous page.
+         */
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/stock';
+};
+export type ListStockErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListStockError = ListStockErrors[keyof ListStockErrors];
+export type ListStockResponses = {
+    /**
+     * One page of balances.
+     */
+    200: StockList;
+};
+export type ListStockResponse = ListStockResponses[keyof ListStockResponses];
+export type GetLockDateData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/lock-date';
+};
+export type GetLockDateErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetLockDateError = GetLockDateErrors[keyof GetLockDateErrors];
+export type GetLockDateResponses = {
+    /**
+     * The facility's lock date.
+     */
+    200: LockDate;
+};
+export type GetLockDateResponse = GetLockDateResponses[keyof GetLockDateResponses];
+export type SetLockDateData = {
+    body: LockDate;
+    path?: never;
+    query?: never;
+    url: '/lock-date';
+};
+export type SetLockDateErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type SetLockDateError = SetLockDateErrors[keyof SetLockDateErrors];
+export type SetLockDateResponses = {
+    /**
+     * The new lock date.
+     */
+    200: LockDate;
+};
+export type SetLockDateResponse = SetLockDateResponses[keyof SetLockDateResponses];

@@ -2016,6 +2016,274 @@ export declare const zGetHomeResponse: z.ZodObject<{
     open_stocktakes: z.ZodInt;
     unsigned_edi_documents: z.ZodInt;
 }, z.core.$strip>;
+export declare const zPostDocumentBody: z.ZodObject<{
+    operation_id: z.ZodOptional<z.ZodUUID>;
+    version: z.ZodOptional<z.ZodInt>;
+    confirm_negative_stock: z.ZodOptional<z.ZodBoolean>;
+    count_order: z.ZodOptional<z.ZodEnum<{
+        before: "before";
+        after: "after";
+    }>>;
+}, z.core.$strip>;
+export declare const zPostDocumentPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The posted document.
+ */
+export declare const zPostDocumentResponse: z.ZodIntersection<z.ZodObject<{
+    id: z.ZodUUID;
+    facility_id: z.ZodUUID;
+    location_id: z.ZodUUID;
+    type: z.ZodEnum<{
+        receipt: "receipt";
+        cash_purchase: "cash_purchase";
+        direct_note: "direct_note";
+        transfer: "transfer";
+        consumption: "consumption";
+        production: "production";
+        stocktake: "stocktake";
+    }>;
+    state: z.ZodEnum<{
+        draft: "draft";
+        posted: "posted";
+        cancelled: "cancelled";
+    }>;
+    source: z.ZodEnum<{
+        photo: "photo";
+        edi: "edi";
+        qr: "qr";
+        voice: "voice";
+        scanner: "scanner";
+        assistant: "assistant";
+        manual: "manual";
+    }>;
+    section: z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>;
+    version: z.ZodInt;
+    number: z.ZodString;
+    date: z.ZodISODate;
+    occurred_at: z.ZodISODateTime;
+    is_time_defaulted: z.ZodBoolean;
+    supplier_id: z.ZodNullable<z.ZodUUID>;
+    store_from_id: z.ZodNullable<z.ZodUUID>;
+    store_to_id: z.ZodNullable<z.ZodUUID>;
+    reason: z.ZodEnum<{
+        kitchen_use: "kitchen_use";
+        sales: "sales";
+        spoilage: "spoilage";
+        staff_meal: "staff_meal";
+        breakage: "breakage";
+    }>;
+    recipe_id: z.ZodNullable<z.ZodUUID>;
+    portions: z.ZodNullable<z.ZodString>;
+    comment: z.ZodString;
+    total: z.ZodString;
+    vat: z.ZodString;
+    printed_total: z.ZodNullable<z.ZodString>;
+    printed_vat: z.ZodNullable<z.ZodString>;
+    has_total_mismatch: z.ZodBoolean;
+    has_vat_mismatch: z.ZodBoolean;
+    claim_total: z.ZodString;
+    line_count: z.ZodInt;
+    unmapped_line_count: z.ZodInt;
+    attachment_ids: z.ZodArray<z.ZodUUID>;
+    posting_status: z.ZodEnum<{
+        unknown: "unknown";
+        idle: "idle";
+        pending: "pending";
+        failed: "failed";
+    }>;
+    posting_error: z.ZodNullable<z.ZodString>;
+    external_id: z.ZodNullable<z.ZodString>;
+    created_by: z.ZodNullable<z.ZodUUID>;
+    created_at: z.ZodISODateTime;
+    updated_at: z.ZodISODateTime;
+}, z.core.$strip>, z.ZodObject<{
+    duplicate_of_id: z.ZodNullable<z.ZodUUID>;
+    lines: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodOptional<z.ZodEnum<{
+            goods: "goods";
+            output: "output";
+            ingredient: "ingredient";
+            trim_loss: "trim_loss";
+        }>>;
+        item_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+        raw_text: z.ZodOptional<z.ZodString>;
+        qty: z.ZodString;
+        qty_expr: z.ZodOptional<z.ZodString>;
+        unit: z.ZodOptional<z.ZodString>;
+        factor: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        price: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        amount: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        vat_rate: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        accepted_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        shortage_reason: z.ZodOptional<z.ZodString>;
+        article: z.ZodOptional<z.ZodString>;
+        gtin: z.ZodOptional<z.ZodString>;
+        confidence: z.ZodOptional<z.ZodNullable<z.ZodNumber>>;
+        is_verified: z.ZodOptional<z.ZodBoolean>;
+        region: z.ZodOptional<z.ZodNullable<z.ZodObject<{
+            attachment_id: z.ZodUUID;
+            x: z.ZodNumber;
+            y: z.ZodNumber;
+            width: z.ZodNumber;
+            height: z.ZodNumber;
+        }, z.core.$strip>>>;
+        suggested_item_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+        vat: z.ZodOptional<z.ZodString>;
+        stock_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        stock_amount: z.ZodOptional<z.ZodString>;
+        stock_vat: z.ZodOptional<z.ZodString>;
+        claim_amount: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+}, z.core.$strip>>;
+export declare const zCancelDocumentBody: z.ZodObject<{
+    operation_id: z.ZodOptional<z.ZodUUID>;
+    version: z.ZodOptional<z.ZodInt>;
+    confirm_negative_stock: z.ZodOptional<z.ZodBoolean>;
+    count_order: z.ZodOptional<z.ZodEnum<{
+        before: "before";
+        after: "after";
+    }>>;
+}, z.core.$strip>;
+export declare const zCancelDocumentPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The cancelled document.
+ */
+export declare const zCancelDocumentResponse: z.ZodIntersection<z.ZodObject<{
+    id: z.ZodUUID;
+    facility_id: z.ZodUUID;
+    location_id: z.ZodUUID;
+    type: z.ZodEnum<{
+        receipt: "receipt";
+        cash_purchase: "cash_purchase";
+        direct_note: "direct_note";
+        transfer: "transfer";
+        consumption: "consumption";
+        production: "production";
+        stocktake: "stocktake";
+    }>;
+    state: z.ZodEnum<{
+        draft: "draft";
+        posted: "posted";
+        cancelled: "cancelled";
+    }>;
+    source: z.ZodEnum<{
+        photo: "photo";
+        edi: "edi";
+        qr: "qr";
+        voice: "voice";
+        scanner: "scanner";
+        assistant: "assistant";
+        manual: "manual";
+    }>;
+    section: z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>;
+    version: z.ZodInt;
+    number: z.ZodString;
+    date: z.ZodISODate;
+    occurred_at: z.ZodISODateTime;
+    is_time_defaulted: z.ZodBoolean;
+    supplier_id: z.ZodNullable<z.ZodUUID>;
+    store_from_id: z.ZodNullable<z.ZodUUID>;
+    store_to_id: z.ZodNullable<z.ZodUUID>;
+    reason: z.ZodEnum<{
+        kitchen_use: "kitchen_use";
+        sales: "sales";
+        spoilage: "spoilage";
+        staff_meal: "staff_meal";
+        breakage: "breakage";
+    }>;
+    recipe_id: z.ZodNullable<z.ZodUUID>;
+    portions: z.ZodNullable<z.ZodString>;
+    comment: z.ZodString;
+    total: z.ZodString;
+    vat: z.ZodString;
+    printed_total: z.ZodNullable<z.ZodString>;
+    printed_vat: z.ZodNullable<z.ZodString>;
+    has_total_mismatch: z.ZodBoolean;
+    has_vat_mismatch: z.ZodBoolean;
+    claim_total: z.ZodString;
+    line_count: z.ZodInt;
+    unmapped_line_count: z.ZodInt;
+    attachment_ids: z.ZodArray<z.ZodUUID>;
+    posting_status: z.ZodEnum<{
+        unknown: "unknown";
+        idle: "idle";
+        pending: "pending";
+        failed: "failed";
+    }>;
+    posting_error: z.ZodNullable<z.ZodString>;
+    external_id: z.ZodNullable<z.ZodString>;
+    created_by: z.ZodNullable<z.ZodUUID>;
+    created_at: z.ZodISODateTime;
+    updated_at: z.ZodISODateTime;
+}, z.core.$strip>, z.ZodObject<{
+    duplicate_of_id: z.ZodNullable<z.ZodUUID>;
+    lines: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodOptional<z.ZodEnum<{
+            goods: "goods";
+            output: "output";
+            ingredient: "ingredient";
+            trim_loss: "trim_loss";
+        }>>;
+        item_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+        raw_text: z.ZodOptional<z.ZodString>;
+        qty: z.ZodString;
+        qty_expr: z.ZodOptional<z.ZodString>;
+        unit: z.ZodOptional<z.ZodString>;
+        factor: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        price: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        amount: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        vat_rate: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        accepted_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        shortage_reason: z.ZodOptional<z.ZodString>;
+        article: z.ZodOptional<z.ZodString>;
+        gtin: z.ZodOptional<z.ZodString>;
+        confidence: z.ZodOptional<z.ZodNullable<z.ZodNumber>>;
+        is_verified: z.ZodOptional<z.ZodBoolean>;
+        region: z.ZodOptional<z.ZodNullable<z.ZodObject<{
+            attachment_id: z.ZodUUID;
+            x: z.ZodNumber;
+            y: z.ZodNumber;
+            width: z.ZodNumber;
+            height: z.ZodNumber;
+        }, z.core.$strip>>>;
+        suggested_item_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+        vat: z.ZodOptional<z.ZodString>;
+        stock_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        stock_amount: z.ZodOptional<z.ZodString>;
+        stock_vat: z.ZodOptional<z.ZodString>;
+        claim_amount: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+}, z.core.$strip>>;
 export declare const zListRecipesQuery: z.ZodObject<{
     status: z.ZodOptional<z.ZodEnum<{
         proposed: "proposed";
@@ -2247,4 +2515,40 @@ export declare const zApproveRecipeResponse: z.ZodObject<{
     }, z.core.$strip>;
     items_without_nutrition: z.ZodArray<z.ZodString>;
     external_id: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zListStockQuery: z.ZodObject<{
+    store_id: z.ZodOptional<z.ZodUUID>;
+    item_id: z.ZodOptional<z.ZodUUID>;
+    at: z.ZodOptional<z.ZodISODateTime>;
+    cursor: z.ZodOptional<z.ZodString>;
+    limit: z.ZodOptional<z.ZodInt>;
+}, z.core.$strip>;
+/**
+ * One page of balances.
+ */
+export declare const zListStockResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        store_id: z.ZodUUID;
+        item_id: z.ZodUUID;
+        qty: z.ZodString;
+        avg_cost: z.ZodString;
+        stock_value: z.ZodString;
+        has_no_cost: z.ZodBoolean;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+/**
+ * The facility's lock date.
+ */
+export declare const zGetLockDateResponse: z.ZodObject<{
+    lock_date: z.ZodNullable<z.ZodISODate>;
+}, z.core.$strip>;
+export declare const zSetLockDateBody: z.ZodObject<{
+    lock_date: z.ZodNullable<z.ZodISODate>;
+}, z.core.$strip>;
+/**
+ * The new lock date.
+ */
+export declare const zSetLockDateResponse: z.ZodObject<{
+    lock_date: z.ZodNullable<z.ZodISODate>;
 }, z.core.$strip>;
