@@ -57,8 +57,8 @@ module.exports = defineConfig([
 		languageOptions: { globals: { ...globals.node, ...globals.jest } },
 	},
 	{
-		// Playwright fixtures call a function named `use`.
+		// Playwright fixtures call a function named `use` and must destructure their first argument.
 		files: ["test/e2e/**", "test/screenshots/**"],
-		rules: { "react-hooks/rules-of-hooks": "off" },
+		rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
 	},
 ]);

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { SPACING } from "../../constants/theme";
 import { useHomeCounters } from "../../hooks/useHomeCounters";
 import { useCanOpenRoute } from "../../src/config/routeAccess";
 import { useFormat } from "../../src/i18n/useFormat";
@@ -44,11 +43,7 @@ export default function HomeScreen({ navigation }) {
 			hasGlow
 			overline={capitalize(formatWithPattern(getToday(), "EEEE, d MMMM"))}
 			title={location.name}
-			headerRight={
-				<View style={styles.syncPill}>
-					<SyncPill />
-				</View>
-			}
+			headerRight={<SyncPill />}
 			onRefresh={refetch}
 		>
 			<SyncBanner />
@@ -82,6 +77,5 @@ export default function HomeScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-	syncPill: { marginRight: SPACING.md },
 	tiles: { gap: 10 },
 });

@@ -1,0 +1,101 @@
+import { execFile, spawn } from "node:child_process";
+import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { copyFile, mkdir, mkdtemp, open, rm } from "node:fs/promises";
+import { createServer } from "node:http";
+import { tmpdir } from "node:os";
+import { join, resolve } from "node:path";
+import { promisify } from "node:util";
+import sirv from "sirv";
+import { EXPO_ENVIRONMENT } from "../../../scripts/expoEnvironment.cjs";
+import { findFreePort, waitUntilReady } from "../../../scripts/servers.cjs";
+
+const BUILD_DIRECTORY = resolve("build");
+const SERVER_PROGRAM = join(BUILD_DIRECTORY, "dev-server");
+const SERVER_LOG = join(BUILD_DIRECTORY, "dev-server.log");
+const ADMIN_DATABASE_URL = process.env.TEST_DATABASE_URL ?? "postgres:///postgres";
+
+const runCommand = promisify(execFile);
+
+async function startApp(cleanups) {
+	const directory = join(BUILD_DIRECTORY, "preview");
+	await runCommand(
+		"npx",
+		[
+			...["expo", "export:embed", "--platform", "web", "--entry-file", "dev/index.js"],
+			...["--dev", "false", "--minify", "false", "--assets-dest", directory],
+			...["--bundle-output", join(directory, "dev/index.bundle")],
+		],
+		{ env: { ...process.env, ...EXPO_ENVIRONMENT } },
+	);
+	await copyFile("dev/public/index.html", join(directory, "index.html"));
+	const server = createServer(sirv(directory, { single: true, ignores: false }));
+	await once(server.listen(0, "127.0.0.1"), "listening");
+	cleanups.push(() => server.close().closeAllConnections());
+	process.env.E2E_APP_URL = `http://127.0.0.1:${server.address().port}`;
+}
+
+async function startServer(cleanups, { hasDemoData }) {
+	await runCommand("go", ["-C", "server", "build", "-o", SERVER_PROGRAM, "./dev"]);
+
+	const databaseName = `zapas_e2e_${randomUUID().slice(0, 8)}`;
+	const databaseUrl = Object.assign(new URL(ADMIN_DATABASE_URL), { pathname: databaseName });
+	const dataDirectory = await mkdtemp(join(tmpdir(), "zapas-e2e-"));
+	cleanups.push(
+		() => rm(dataDirectory, { recursive: true, force: true }),
+		() =>
+			runCommand("psql", [
+				ADMIN_DATABASE_URL,
+				"-c",
+				`DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`,
+			]),
+	);
+
+	const port = await findFreePort();
+	const log = await open(SERVER_LOG, "w");
+	const server = spawn(SERVER_PROGRAM, {
+		cwd: "server",
+		env: {
+			...process.env,
+			PORT: String(port),
+			DATABASE_URL: databaseUrl.href,
+			DATA_DIRECTORY: dataDirectory,
+			SKIP_DEMO_DATA: hasDemoData ? "" : "1",
+		},
+		stdio: ["ignore", log.fd, log.fd],
+	});
+	const exit = once(server, "exit");
+	cleanups.push(async () => {
+		server.kill();
+		await exit;
+		await log.close();
+	});
+
+	const url = `http://127.0.0.1:${port}`;
+	await waitUntilReady(`${url}/healthz`, server).catch((cause) => {
+		throw new Error(`The server did not start; see ${SERVER_LOG}`, { cause });
+	});
+	process.env.E2E_API_URL = url;
+}
+
+/** Starts whichever of the app and the server E2E_APP_URL and E2E_API_URL do not already name. */
+export default async function setUpServers({ metadata }) {
+	const cleanups = [];
+	async function tearDown() {
+		for (const cleanup of cleanups.reverse()) {
+			await cleanup();
+		}
+	}
+
+	await mkdir(BUILD_DIRECTORY, { recursive: true });
+	const results = await Promise.allSettled([
+		process.env.E2E_APP_URL ?? startApp(cleanups),
+		process.env.E2E_API_URL ?? startServer(cleanups, metadata),
+	]);
+	const failure = results.find(({ status }) => status === "rejected");
+	if (failure) {
+		await tearDown();
+		throw failure.reason;
+	}
+	return tearDown;
+}

@@ -1,0 +1,74 @@
+import { test as base, expect } from "@playwright/test";
+import { connectApi, createFacility, getSession } from "./api";
+
+export { connectApi, createFacility, expect };
+
+async function createStorageState(account) {
+	const { token, profile } = await getSession(account);
+	const entries = {
+		"session.token": token,
+		"session.deviceId": account.device_id,
+		"session.profile": JSON.stringify(profile),
+	};
+	const localStorage = Object.entries(entries).map(([name, value]) => ({ name, value }));
+	return { cookies: [], origins: [{ origin: process.env.E2E_APP_URL, localStorage }] };
+}
+
+/** Cuts or restores the network of one phone. As on a phone, the app itself still loads. */
+export async function setOffline(page, isOffline) {
+	const context = page.context();
+	const appFiles = `${process.env.E2E_APP_URL}/**`;
+	if (isOffline) {
+		await context.route(appFiles, async (route) =>
+			route.fulfill({ response: await route.fetch() }),
+		);
+	} else {
+		await context.unroute(appFiles);
+	}
+	await context.setOffline(isOffline);
+}
+
+/** Presses `locator`, which opens a file or photo picker, and picks `files`. */
+export async function chooseFiles(locator, files) {
+	const [chooser] = await Promise.all([
+		locator.page().waitForEvent("filechooser"),
+		locator.click(),
+	]);
+	await chooser.setFiles(files);
+}
+
+export const test = base.extend({
+	/** The body of `POST /dev/facilities`; set it with `test.use`. */
+	facilityOptions: [{}, { option: true }],
+
+	/** A new facility, as `{ manager, merchandiser, accountant }`. */
+	facility: async ({ facilityOptions }, use) => use(await createFacility(facilityOptions)),
+
+	/** API calls as the manager of `facility`. */
+	api: async ({ facility }, use) => use(connectApi(facility.manager)),
+
+	/**
+	 * `openPhone(account, path?)` returns the page of a separate phone that is signed in, or of a
+	 * fresh installation when `account` is null. An uncaught error on any phone fails the test.
+	 */
+	openPhone: async ({ browser }, use) => {
+		const contexts = [];
+		const pageErrors = [];
+		await use(async (account, path = "/") => {
+			const context = await browser.newContext({
+				baseURL: process.env.E2E_APP_URL,
+				storageState: account ? await createStorageState(account) : undefined,
+				// A page that setOffline has served no longer counts as loopback.
+				permissions: ["local-network-access"],
+			});
+			contexts.push(context);
+			context.on("weberror", (webError) => pageErrors.push(webError.error().stack));
+			await context.addInitScript((url) => (globalThis.zapasApiUrl = url), process.env.E2E_API_URL);
+			const page = await context.newPage();
+			await page.goto(path);
+			return page;
+		});
+		await Promise.all(contexts.map((context) => context.close()));
+		expect(pageErrors, "uncaught errors in the app").toEqual([]);
+	},
+});
