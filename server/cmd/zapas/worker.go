@@ -1,0 +1,25 @@
+package main
+
+import (
+	"context"
+
+	"zapas/internal/application"
+)
+
+func init() {
+	commands["worker"] = command{summary: "Run background jobs", run: runWorker}
+}
+
+func runWorker(ctx context.Context, arguments []string) error {
+	if err := refuseArguments(arguments); err != nil {
+		return err
+	}
+	dependencies, _, err := openApplication(ctx)
+	if err != nil {
+		return err
+	}
+	defer dependencies.Close()
+
+	dependencies.RunsWorker = true
+	return application.Run(ctx, dependencies)
+}

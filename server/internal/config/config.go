@@ -1,0 +1,56 @@
+// Package config reads the server's settings from the environment.
+package config
+
+import (
+	"fmt"
+	"log/slog"
+
+	"github.com/caarlos0/env/v11"
+
+	"zapas/internal/storage"
+)
+
+const minSecretLength = 32
+
+// Database is all that the migrate command needs.
+type Database struct {
+	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
+}
+
+// Config is the settings of the server and the worker. No secret has a default.
+type Config struct {
+	Database
+	RedisURL string         `env:"REDIS_URL,notEmpty"`
+	Storage  storage.Config `envPrefix:"S3_"`
+	// SMTPURL is empty if the server sends no mail.
+	SMTPURL  string `env:"SMTP_URL"`
+	MailFrom string `env:"MAIL_FROM"`
+
+	// SessionSecret signs tokens and hashes access codes.
+	SessionSecret Secret `env:"SESSION_SECRET,notEmpty"`
+	// EncryptionKey encrypts the secrets of connections.
+	EncryptionKey Secret `env:"ENCRYPTION_KEY,notEmpty"`
+	// AllowedOrigins lists the outside systems that connections may call. See connection.Allowlist.
+	AllowedOrigins []string `env:"ALLOWED_ORIGINS"`
+
+	Host     string     `env:"HOST" envDefault:"127.0.0.1"`
+	Port     string     `env:"PORT" envDefault:"8080"`
+	LogLevel slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+}
+
+// Secret is a key that is too long to guess.
+type Secret string
+
+// UnmarshalText refuses a short secret.
+func (s *Secret) UnmarshalText(text []byte) error {
+	if len(text) < minSecretLength {
+		return fmt.Errorf("the secret has %d characters and needs at least %d", len(text), minSecretLength)
+	}
+	*s = Secret(text)
+	return nil
+}
+
+// Load reads Config or Database. Its error names every variable that is missing or invalid.
+func Load[Settings Config | Database]() (Settings, error) {
+	return env.ParseAs[Settings]()
+}
