@@ -1,6 +1,7 @@
 import Big from "big.js";
 import { randomUUID } from "expo-crypto";
 
+import vocabulary from "../server/internal/vocabulary/vocabulary.json";
 import { computeTotals, isPresent, scaleIngredient } from "./amounts";
 
 export const PURCHASE_TYPES = ["receipt", "cash_purchase", "direct_note"];
@@ -11,6 +12,7 @@ export const DOCUMENT_TYPES = [
 	"production",
 	"stocktake",
 ];
+export const CREATABLE_TYPES = ["receipt", "transfer", "consumption", "production"];
 export const CONSUMPTION_REASONS = ["kitchen_use", "spoilage", "staff_meal", "breakage", "sales"];
 export const MAX_LINE_COUNT = 2000;
 
@@ -35,6 +37,7 @@ const INPUT_FIELDS = [
 	"attachment_ids",
 ];
 const SUBUNITS = { kg: "g", l: "ml" };
+const MEASURES = [...vocabulary.ru.units, ...vocabulary.en.units];
 
 export const isPurchase = (document) => PURCHASE_TYPES.includes(document.type);
 export const isLineUnmapped = (line) => !line.item_id || !isPresent(line.factor);
@@ -55,10 +58,19 @@ export function listItemUnits(item) {
 	];
 }
 
-/** Returns the stock units of `item` in one `unit`, or null if the user must say. */
+/** Returns the stock units of `item` in one `unit` that is a measure, such as «гр.», or null. */
+export function findMeasureFactor(item, unit) {
+	const word = (unit || item.unit).toLowerCase().replace(/\.$/, "");
+	return (
+		MEASURES.find((measure) => measure.unit === item.unit && measure.words.includes(word))
+			?.factor ?? null
+	);
+}
+
+/** Returns the stock units of `item` in one `unit`, a measure or a pack, or null if the user must say. */
 export function findFactor(item, unit) {
-	const name = (unit || item.unit).toLowerCase();
-	return listItemUnits(item).find((option) => option.unit.toLowerCase() === name)?.factor ?? null;
+	const findPack = () => item.packs.find(({ name }) => name.toLowerCase() === unit.toLowerCase());
+	return findMeasureFactor(item, unit) ?? findPack()?.factor ?? null;
 }
 
 /** Returns a line of `item` in its stock unit; `fields` override. */

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { useItems, useStock } from "../../hooks/useCatalog";
 import { useFormat } from "../../src/i18n/useFormat";
-import { findFactor, listItemUnits } from "../../utils/documents";
+import { findFactor, findMeasureFactor, listItemUnits } from "../../utils/documents";
 import { changeLineFigure, createLineForm, parseLineForm } from "../../utils/lineForm";
 import {
 	Button,
@@ -195,11 +195,12 @@ function UnitFields({ item, line, form, factorProps, onChange }) {
 	const { t } = useTranslation("documents");
 	const { formatUnit, formatQuantity, formatDecimalInput } = useFormat();
 	const options = listItemUnits(item);
-	if (line.unit && findFactor(item, line.unit) === null) {
-		options.unshift({ unit: line.unit, factor: line.item_id === item.id ? line.factor : null });
+	if (line.unit && !options.some(({ unit }) => unit === line.unit)) {
+		const factor = line.item_id === item.id ? line.factor : findFactor(item, line.unit);
+		options.unshift({ unit: line.unit, factor });
 	}
-	const selectedUnit = (form.unit || item.unit).toLowerCase();
-	const isPack = (unit) => ![item.unit, "g", "ml"].includes(unit);
+	const selectedUnit = form.unit || item.unit;
+	const isPack = (unit) => findMeasureFactor(item, unit) === null;
 	const formatOption = ({ unit, factor }) =>
 		isPack(unit) && factor
 			? `${formatUnit(unit)} · ${formatQuantity(factor, item.unit)}`
@@ -212,7 +213,7 @@ function UnitFields({ item, line, form, factorProps, onChange }) {
 						<Chip
 							key={option.unit}
 							label={formatOption(option)}
-							isSelected={option.unit.toLowerCase() === selectedUnit}
+							isSelected={option.unit === selectedUnit}
 							onPress={() =>
 								onChange({ unit: option.unit, factor: formatDecimalInput(option.factor) })
 							}
@@ -220,7 +221,7 @@ function UnitFields({ item, line, form, factorProps, onChange }) {
 					))}
 				</ChipBar>
 			)}
-			{(isPack(selectedUnit) || findFactor(item, form.unit) === null) && (
+			{isPack(selectedUnit) && (
 				<DecimalField
 					label={t("line.factor", { unit: formatUnit(form.unit) })}
 					suffix={formatUnit(item.unit)}

@@ -6,6 +6,18 @@ import { cacheDocument, uncacheDocument } from "../../cache/documentQueries";
 export const SAVE_DOCUMENT = "save_document";
 export const DELETE_DOCUMENT = "delete_document";
 
+const CONFLICT_CODES = [
+	"version_conflict",
+	"invalid_document_state",
+	"posting_in_progress",
+	"document_deleted",
+];
+
+/** Reports whether `operation` is a draft edit that was refused because of a colleague's change. */
+export function isEditConflict({ op, last_error }) {
+	return op === SAVE_DOCUMENT && CONFLICT_CODES.includes(last_error?.code);
+}
+
 export const documentsOperations = {
 	[SAVE_DOCUMENT]: {
 		isVersioned: true,

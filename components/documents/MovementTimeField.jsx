@@ -1,0 +1,88 @@
+import { fromZonedTime } from "date-fns-tz/fromZonedTime";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useFormat } from "../../src/i18n/useFormat";
+import { Button, DateField, PickerField, Sheet, TextField } from "../ui";
+
+// The numeric keypad has no colon, so "1430" and "14.30" are times too.
+const TIME_PATTERN = /^([01]?\d|2[0-3])[:.,]?([0-5]\d)$/;
+
+/** When the goods of `document` moved, in the facility's time zone. Calls `onChange(fields)`. */
+export default function MovementTimeField({ document, onChange }) {
+	const { t } = useTranslation("documents");
+	const { formatDateTime } = useFormat();
+	const [isOpen, setIsOpen] = useState(false);
+
+	function saveFields(fields) {
+		setIsOpen(false);
+		onChange(fields);
+	}
+
+	return (
+		<>
+			<PickerField
+				label={t("header.movedAt")}
+				icon="time-outline"
+				value={
+					document.is_time_defaulted ? t("header.automatic") : formatDateTime(document.occurred_at)
+				}
+				onPress={() => setIsOpen(true)}
+			/>
+			{isOpen && (
+				<MovementTimeSheet
+					document={document}
+					onSave={saveFields}
+					onClose={() => setIsOpen(false)}
+				/>
+			)}
+		</>
+	);
+}
+
+function MovementTimeSheet({ document, onSave, onClose }) {
+	const { t } = useTranslation("documents");
+	const { timeZone, getDay, formatTime } = useFormat();
+	const [day, setDay] = useState(
+		document.is_time_defaulted ? document.date : getDay(document.occurred_at),
+	);
+	const [time, setTime] = useState(formatTime(document.occurred_at ?? document.created_at));
+	const [error, setError] = useState(null);
+
+	function submit() {
+		const [, hours, minutes] = TIME_PATTERN.exec(time.trim()) ?? [];
+		if (!hours) return setError(t("header.invalidTime"));
+		const occurredAt = fromZonedTime(`${day}T${hours.padStart(2, "0")}:${minutes}:00`, timeZone);
+		onSave({ occurred_at: occurredAt.toISOString(), is_time_defaulted: false });
+	}
+
+	const footer = (
+		<>
+			<Button label={t("actions.save")} onPress={submit} />
+			<Button
+				label={t("header.automatic")}
+				variant="quiet"
+				onPress={() => onSave({ occurred_at: null, is_time_defaulted: true })}
+			/>
+		</>
+	);
+	return (
+		<Sheet
+			isOpen
+			title={t("header.movedAt")}
+			subtitle={t("header.movedAtHint")}
+			footer={footer}
+			onClose={onClose}
+		>
+			<DateField label={t("header.date")} value={day} onChange={setDay} />
+			<TextField
+				label={t("header.time")}
+				inputMode="numeric"
+				selectTextOnFocus
+				value={time}
+				error={error}
+				onChangeText={setTime}
+			/>
+		</Sheet>
+	);
+}
