@@ -59,7 +59,7 @@ const previewUrl = `http://localhost:${metroPort}`;
 
 console.log("Building the server…");
 buildServer();
-const server = startChild(SERVER_PROGRAM, [], {
+const server = startChild(SERVER_PROGRAM, ["-quiet"], {
 	cwd: "server",
 	env: { PORT: serverPort, HOST: isLan ? "0.0.0.0" : LOOPBACK },
 });

@@ -1,5 +1,3 @@
-const sessionsByAccount = new WeakMap();
-
 /** Calls the server at `path` and returns the parsed body. A Buffer `body` is sent as a file. */
 export async function callServer(method, path, { body, token } = {}) {
 	const isFile = Buffer.isBuffer(body);
@@ -19,20 +17,10 @@ export async function callServer(method, path, { body, token } = {}) {
 	return text ? JSON.parse(text) : undefined;
 }
 
-/** Returns `{ token, profile }` for the bound device of `account`, signing in once. */
-export function getSession(account) {
-	if (!sessionsByAccount.has(account)) {
-		const { email, password, device_id } = account;
-		const body = { email, password, device_id };
-		sessionsByAccount.set(account, callServer("POST", "/v1/sessions", { body }));
-	}
-	return sessionsByAccount.get(account);
-}
-
 /** Returns `get`, `post`, `put` and `delete`, each `(path, body?)` with `path` relative to /v1. */
 export function connectApi(account) {
 	const createMethod = (method) => async (path, body) =>
-		callServer(method, `/v1${path}`, { body, token: (await getSession(account)).token });
+		callServer(method, `/v1${path}`, { body, token: account.token });
 	return {
 		get: createMethod("GET"),
 		post: createMethod("POST"),
@@ -41,8 +29,13 @@ export function connectApi(account) {
 	};
 }
 
-/** Creates a facility of its own for a test and returns its accounts by role. */
+/**
+ * Creates a facility that no other test shares. `options` may hold `plan`, `language`,
+ * `has_inventory_connection` and `steps`, the names of the demo data to add, or ["all"].
+ * Returns the signed-in `manager`, `merchandiser` and `accountant`, the ids of the `stores`
+ * (`kitchen`, `bar`, `warehouse`) and the simulators' addresses in `connections`.
+ */
 export async function createFacility(options = {}) {
-	const { accounts } = await callServer("POST", "/dev/facilities", { body: options });
-	return Object.fromEntries(accounts.map((account) => [account.role, account]));
+	const { accounts, ...facility } = await callServer("POST", "/dev/facilities", { body: options });
+	return { ...facility, ...accounts };
 }

@@ -1,9 +1,8 @@
 import { execFile, spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { copyFile, mkdir, mkdtemp, open, rm } from "node:fs/promises";
+import { copyFile, mkdir, open, rm } from "node:fs/promises";
 import { createServer } from "node:http";
-import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import { promisify } from "node:util";
 import sirv from "sirv";
@@ -35,12 +34,12 @@ async function startApp(cleanups) {
 	process.env.E2E_APP_URL = `http://127.0.0.1:${server.address().port}`;
 }
 
-async function startServer(cleanups, { hasDemoData }) {
+async function startServer(cleanups) {
 	await runCommand("go", ["-C", "server", "build", "-o", SERVER_PROGRAM, "./dev"]);
 
 	const databaseName = `zapas_e2e_${randomUUID().slice(0, 8)}`;
 	const databaseUrl = Object.assign(new URL(ADMIN_DATABASE_URL), { pathname: databaseName });
-	const dataDirectory = await mkdtemp(join(tmpdir(), "zapas-e2e-"));
+	const dataDirectory = resolve(".data", databaseName);
 	cleanups.push(
 		() => rm(dataDirectory, { recursive: true, force: true }),
 		() =>
@@ -53,14 +52,12 @@ async function startServer(cleanups, { hasDemoData }) {
 
 	const port = await findFreePort();
 	const log = await open(SERVER_LOG, "w");
-	const server = spawn(SERVER_PROGRAM, {
+	const server = spawn(SERVER_PROGRAM, ["-seed=false"], {
 		cwd: "server",
 		env: {
 			...process.env,
 			PORT: String(port),
 			DATABASE_URL: databaseUrl.href,
-			DATA_DIRECTORY: dataDirectory,
-			SKIP_DEMO_DATA: hasDemoData ? "" : "1",
 		},
 		stdio: ["ignore", log.fd, log.fd],
 	});
@@ -79,7 +76,7 @@ async function startServer(cleanups, { hasDemoData }) {
 }
 
 /** Starts whichever of the app and the server E2E_APP_URL and E2E_API_URL do not already name. */
-export default async function setUpServers({ metadata }) {
+export default async function setUpServers() {
 	const cleanups = [];
 	async function tearDown() {
 		for (const cleanup of cleanups.reverse()) {
@@ -90,7 +87,7 @@ export default async function setUpServers({ metadata }) {
 	await mkdir(BUILD_DIRECTORY, { recursive: true });
 	const results = await Promise.allSettled([
 		process.env.E2E_APP_URL ?? startApp(cleanups),
-		process.env.E2E_API_URL ?? startServer(cleanups, metadata),
+		process.env.E2E_API_URL ?? startServer(cleanups),
 	]);
 	const failure = results.find(({ status }) => status === "rejected");
 	if (failure) {

@@ -1,13 +1,12 @@
 import { test as base, expect } from "@playwright/test";
-import { connectApi, createFacility, getSession } from "./api";
+import { callServer, connectApi, createFacility } from "./api";
 
-export { connectApi, createFacility, expect };
+export { callServer, connectApi, createFacility, expect };
 
-async function createStorageState(account) {
-	const { token, profile } = await getSession(account);
+function createStorageState({ token, profile, device_id }) {
 	const entries = {
 		"session.token": token,
-		"session.deviceId": account.device_id,
+		"session.deviceId": device_id,
 		"session.profile": JSON.stringify(profile),
 	};
 	const localStorage = Object.entries(entries).map(([name, value]) => ({ name, value }));
@@ -38,10 +37,10 @@ export async function chooseFiles(locator, files) {
 }
 
 export const test = base.extend({
-	/** The body of `POST /dev/facilities`; set it with `test.use`. */
+	/** The options of `createFacility`; set it with `test.use`. */
 	facilityOptions: [{}, { option: true }],
 
-	/** A new facility, as `{ manager, merchandiser, accountant }`. */
+	/** The result of `createFacility`. */
 	facility: async ({ facilityOptions }, use) => use(await createFacility(facilityOptions)),
 
 	/** API calls as the manager of `facility`. */
@@ -57,7 +56,7 @@ export const test = base.extend({
 		await use(async (account, path = "/") => {
 			const context = await browser.newContext({
 				baseURL: process.env.E2E_APP_URL,
-				storageState: account ? await createStorageState(account) : undefined,
+				storageState: account ? createStorageState(account) : undefined,
 				// A page that setOffline has served no longer counts as loopback.
 				permissions: ["local-network-access"],
 			});
