@@ -39,7 +39,7 @@ async function startServer(cleanups) {
 
 	const databaseName = `zapas_e2e_${randomUUID().slice(0, 8)}`;
 	const databaseUrl = Object.assign(new URL(ADMIN_DATABASE_URL), { pathname: databaseName });
-	const dataDirectory = resolve(".data", databaseName);
+	const dataDirectory = resolve(".data", `files-${databaseName}`);
 	cleanups.push(
 		() => rm(dataDirectory, { recursive: true, force: true }),
 		() =>
