@@ -105,7 +105,9 @@ export async function signOut() {
 	await endSession("signed_out");
 }
 
+/** The session continues, on the Bind device screen. */
 export async function unbindDevice() {
+	const { token, profile } = useSessionStore.getState();
 	await api.unbindDevice();
-	await endSession("revoked");
+	await saveProfile({ ...profile, location: null }, token);
 }

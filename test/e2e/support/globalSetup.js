@@ -39,7 +39,7 @@ async function startServer(cleanups) {
 
 	const databaseName = `zapas_e2e_${randomUUID().slice(0, 8)}`;
 	const databaseUrl = Object.assign(new URL(ADMIN_DATABASE_URL), { pathname: databaseName });
-	const dataDirectory = resolve(".data", `files-${databaseName}`);
+	const dataDirectory = join(BUILD_DIRECTORY, databaseName);
 	cleanups.push(
 		() => rm(dataDirectory, { recursive: true, force: true }),
 		() =>
@@ -58,6 +58,7 @@ async function startServer(cleanups) {
 			...process.env,
 			PORT: String(port),
 			DATABASE_URL: databaseUrl.href,
+			DATA_DIRECTORY: dataDirectory,
 		},
 		stdio: ["ignore", log.fd, log.fd],
 	});

@@ -62,6 +62,12 @@ export const test = base.extend({
 			});
 			contexts.push(context);
 			context.on("weberror", (webError) => pageErrors.push(webError.error().stack));
+			// React logs the exceptions that an error boundary catches.
+			context.on("console", (message) => {
+				if (message.type() === "error" && /^\w*Error\b/.test(message.text())) {
+					pageErrors.push(message.text());
+				}
+			});
 			await context.addInitScript((url) => (globalThis.zapasApiUrl = url), process.env.E2E_API_URL);
 			const page = await context.newPage();
 			await page.goto(path);
