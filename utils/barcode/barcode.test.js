@@ -1,7 +1,7 @@
 import { createRepeatFilter, REPEAT_INTERVAL_MS } from "./createRepeatFilter";
 import { parseBarcode } from "./parseBarcode";
 
-const WEIGHT_LAYOUTS = [{ prefix: "22", item_digits: 5, weight_digits: 5 }];
+const WEIGHT_LAYOUT = { prefixes: ["22"], item_digits: 5, weight_decimals: 3 };
 
 describe("parseBarcode", () => {
 	test.each([
@@ -33,7 +33,7 @@ describe("parseBarcode", () => {
 
 	test("gives two weighings of one item the same key and their own weights", () => {
 		const scans = ["2200417012506", "2200417008400"].map((data) =>
-			parseBarcode({ data }, WEIGHT_LAYOUTS),
+			parseBarcode({ data }, WEIGHT_LAYOUT),
 		);
 
 		expect(scans[0].barcode).toBe(scans[1].barcode);

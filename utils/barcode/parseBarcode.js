@@ -1,6 +1,8 @@
 import Big from "big.js";
 
 const GTIN_LENGTH = 14;
+/** In an in-store EAN-13 padded to GTIN-14, the item code follows the zero and a two-digit prefix. */
+const ITEM_CODE_START = 3;
 const SEPARATOR = "\u001d";
 /** A symbology identifier such as "]d2", or FNC1 as GS or byte 232. */
 const GS1_PREFIX = /^(?:\][A-Za-z]\d|\u001d|è)+/;
@@ -31,13 +33,13 @@ export const GOODS_BARCODE_TYPES = [
 ];
 
 /**
- * Normalises a scan. `weightLayouts` are the facility's `{ prefix, item_digits, weight_digits }`.
+ * Normalises a scan. `weightLayout` is the facility's WeightBarcodeLayout.
  *
  * Returns `{ barcode, weight, serial }`: the GTIN-14 that links are keyed by, the kilograms that the
  * code carries or null, and the serial number of a marked package or null. A weight barcode's key
  * has zeros in place of its weight. Otherwise returns `{ error: "check_digit" | "unsupported" }`.
  */
-export function parseBarcode({ data, type }, weightLayouts = []) {
+export function parseBarcode({ data, type }, weightLayout) {
 	const text = data
 		.trim()
 		.replace(GS1_PREFIX, "")
@@ -57,8 +59,10 @@ export function parseBarcode({ data, type }, weightLayouts = []) {
 	if (!hasValidCheckDigit(barcode)) {
 		return { error: "check_digit" };
 	}
-	const layout = weightLayouts.find(({ prefix }) => barcode.startsWith(`0${prefix}`));
-	return layout ? parseWeightBarcode(barcode, layout) : { barcode, weight: null, serial: null };
+	const hasWeight = weightLayout?.prefixes.some((prefix) => barcode.startsWith(`0${prefix}`));
+	return hasWeight
+		? parseWeightBarcode(barcode, weightLayout)
+		: { barcode, weight: null, serial: null };
 }
 
 /** Returns a GTIN-14 as it is printed under the bars. */
@@ -90,13 +94,13 @@ function expandUpcE(code) {
 	return code[0] + expanded + code[7];
 }
 
-/** The weight is the last digits before the check digit, in grams. */
-function parseWeightBarcode(gtin, { prefix, item_digits, weight_digits }) {
-	const key = gtin.slice(0, 1 + prefix.length + item_digits).padEnd(GTIN_LENGTH - 1, "0");
-	const grams = gtin.slice(-1 - weight_digits, -1);
+function parseWeightBarcode(gtin, { item_digits, weight_decimals }) {
+	const weightStart = ITEM_CODE_START + item_digits;
+	const key = gtin.slice(0, weightStart).padEnd(GTIN_LENGTH - 1, "0");
+	const weight = Big(gtin.slice(weightStart, -1)).div(10 ** weight_decimals);
 	return {
 		barcode: key + calculateCheckDigit(key),
-		weight: Big(grams).div(1000).toFixed(),
+		weight: weight.gt(0) ? weight.toFixed() : null,
 		serial: null,
 	};
 }

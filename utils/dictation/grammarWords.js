@@ -42,7 +42,7 @@ export const GRAMMAR_WORDS = {
 		все, сейчас, секунду, подожди, погоди, посмотрим, смотри, привезли, пришло, пришли, купили, взяли,
 		приняли, получили, количество, в количестве, весом, вес, жирность, жирности, жирностью, с, со, в,
 		во, для, из, um, umm, uh, uhh, er, erm, hmm, ah, oh, ok, okay, so, well, like, right, alright,
-		all right, yeah, yes, please, thanks, thank you, the, we, i, we've, i've, have, has, got, there,
+		all right, yeah, yes, please, thanks, thank you, the, we, i, we've, i've, we're, i'm, have, has, got, there,
 		here, there's, is, are, it, it's, that, that's, left, remaining, in stock, about, around, roughly,
 		approximately, exactly, just, only, maybe, i think, you know, let's see, let me see, hold on, put,
 		put down, write, write down, record, count, counted, received, bought, quantity, in, with, fat`,

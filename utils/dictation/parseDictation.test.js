@@ -1,0 +1,103 @@
+import fc from "fast-check";
+import numberVectors from "../../server/internal/vocabulary/testdata/numbers.json";
+import { CATALOGS } from "../../test/dictation/catalogs";
+import { readPhrases, summarizePhrase } from "../../test/dictation/phrases";
+import { LEXICON } from "./lexicon";
+import { assignItem, parseDictation } from "./parseDictation";
+import { readNumbers } from "./readNumbers";
+import { tokenize } from "./tokenize";
+
+const STOCKTAKE = { items: CATALOGS.en, language: "en", documentType: "stocktake" };
+const DIRECT_NOTE = { ...STOCKTAKE, documentType: "direct_note" };
+const PROPERTY_OPTIONS = { seed: 4, numRuns: 500 };
+
+const findItem = (id) => CATALOGS.en.find((item) => item.id === id);
+
+test.each(numberVectors)("reads the number $text", ({ language, text, expected }) => {
+	const tokens = readNumbers(tokenize(text, language));
+
+	expect(tokens.map(({ value }) => String(value))).toEqual([expected]);
+});
+
+test.each(["tuning", "heldOut"].flatMap((name) => readPhrases(`test/dictation/${name}.txt`)))(
+	"parses $text",
+	(phrase) => {
+		expect(summarizePhrase(phrase)).toBe(phrase.expected);
+	},
+);
+
+test("keeps a dictated total and derives the price", () => {
+	const [line] = parseDictation("sugar 3 kg 1,000", DIRECT_NOTE);
+
+	expect(line).toMatchObject({ amount: "1000", price: "333.3333" });
+});
+
+test.each([
+	["milk 10 plus 2 plus 3", "10+2+3"],
+	["eggs three times thirty plus fourteen", "3×30+14"],
+	["butter 2 kg 500 g plus 400 grams", "2.5+0.4"],
+	["eggs 2 trays minus 4", "2×30-4"],
+	["milk 10", null],
+])("keeps the expression of %s", (text, expected) => {
+	expect(parseDictation(text, STOCKTAKE)[0].qty_expr).toBe(expected);
+});
+
+test("suggests the items that an ambiguous name can mean", () => {
+	const [line] = parseDictation("cream two litres", STOCKTAKE);
+
+	expect(line).toMatchObject({ item_id: null, problem: "unknown_item" });
+	expect(line.suggestions.slice(0, 2).sort()).toEqual(["cream20", "cream33"]);
+});
+
+test("converts packs with the item that the user chose", () => {
+	const [line] = parseDictation("lemonade 2 cases", STOCKTAKE);
+
+	const assigned = assignItem(line, findItem("cola"), STOCKTAKE);
+
+	expect(assigned).toMatchObject({ item_id: "cola", qty: "48", problem: null });
+});
+
+test("reports a figure that it cannot attribute instead of dropping it", () => {
+	const lines = parseDictation("milk 5 3", STOCKTAKE);
+
+	expect(lines).toMatchObject([{ qty: null, problem: "unclear_quantity", raw_text: "milk 5 3" }]);
+});
+
+test("a dictated sum equals the sum of its terms", () => {
+	const terms = fc.array(fc.integer({ min: 0, max: 9999 }), { minLength: 1, maxLength: 12 });
+
+	fc.assert(
+		fc.property(terms, (values) => {
+			const [line] = parseDictation(`eggs ${values.join(" plus ")}`, STOCKTAKE);
+			expect(line.qty).toBe(String(values.reduce((sum, value) => sum + value)));
+		}),
+		PROPERTY_OPTIONS,
+	);
+});
+
+test("any sequence of known words gives valid lines", () => {
+	const wordsByType = new Map([...LEXICON].map(([word, { type }]) => [type, word]));
+	const word = fc.constantFrom(
+		...wordsByType.values(),
+		"milk",
+		"cream",
+		"33",
+		"0",
+		"2.5",
+		"1/0",
+		",",
+		"kg",
+		"no",
+	);
+
+	fc.assert(
+		fc.property(
+			fc.array(word, { maxLength: 12 }),
+			fc.constantFrom(STOCKTAKE, DIRECT_NOTE),
+			(words, options) => {
+				expect(() => parseDictation(words.join(" "), options)).not.toThrow();
+			},
+		),
+		PROPERTY_OPTIONS,
+	);
+});
