@@ -1,5 +1,5 @@
 import type { Client, Options as Options2, TDataShape } from './client';
-import type { ApproveRecipeData, ApproveRecipeErrors, ApproveRecipeResponses, BindDeviceData, BindDeviceErrors, BindDeviceResponses, CancelDocumentData, CancelDocumentErrors, CancelDocumentResponses, CreateItemData, CreateItemErrors, CreateItemResponses, CreateSessionData, CreateSessionErrors, CreateSessionResponses, CreateStoreData, CreateStoreErrors, CreateStoreResponses, CreateSupplierData, CreateSupplierErrors, CreateSupplierResponses, DeleteDocumentData, DeleteDocumentErrors, DeleteDocumentResponses, DeleteRecipeData, DeleteRecipeErrors, DeleteRecipeResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DownloadAttachmentData, DownloadAttachmentErrors, DownloadAttachmentResponses, GetDocumentData, GetDocumentErrors, GetDocumentHistoryData, GetDocumentHistoryErrors, GetDocumentHistoryResponses, GetDocumentResponses, GetHomeData, GetHomeErrors, GetHomeResponses, GetLockDateData, GetLockDateErrors, GetLockDateResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetRecipeData, GetRecipeErrors, GetRecipeResponses, ListDocumentsData, ListDocumentsErrors, ListDocumentsResponses, ListItemsData, ListItemsErrors, ListItemsResponses, ListRecipesData, ListRecipesErrors, ListRecipesResponses, ListStockData, ListStockErrors, ListStockResponses, ListStoresData, ListStoresErrors, ListStoresResponses, ListSuppliersData, ListSuppliersErrors, ListSuppliersResponses, PostDocumentData, PostDocumentErrors, PostDocumentResponses, SaveDocumentData, SaveDocumentErrors, SaveDocumentResponses, SaveRecipeData, SaveRecipeErrors, SaveRecipeResponses, SetLockDateData, SetLockDateErrors, SetLockDateResponses, UnbindDeviceData, UnbindDeviceErrors, UnbindDeviceResponses, UpdateItemData, UpdateItemErrors, UpdateItemResponses, UpdateSupplierData, UpdateSupplierErrors, UpdateSupplierResponses, UploadAttachmentData, UploadAttachmentErrors, UploadAttachmentResponses } from './types.gen';
+import type { ApproveRecipeData, ApproveRecipeErrors, ApproveRecipeResponses, BindDeviceData, BindDeviceErrors, BindDeviceResponses, CancelDocumentData, CancelDocumentErrors, CancelDocumentResponses, CreateItemData, CreateItemErrors, CreateItemResponses, CreateSessionData, CreateSessionErrors, CreateSessionResponses, CreateStoreData, CreateStoreErrors, CreateStoreResponses, CreateSupplierData, CreateSupplierErrors, CreateSupplierResponses, DeleteBarcodeLinkData, DeleteBarcodeLinkErrors, DeleteBarcodeLinkResponses, DeleteDocumentData, DeleteDocumentErrors, DeleteDocumentResponses, DeleteRecipeData, DeleteRecipeErrors, DeleteRecipeResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DownloadAttachmentData, DownloadAttachmentErrors, DownloadAttachmentResponses, GetDocumentData, GetDocumentErrors, GetDocumentHistoryData, GetDocumentHistoryErrors, GetDocumentHistoryResponses, GetDocumentResponses, GetHomeData, GetHomeErrors, GetHomeResponses, GetLockDateData, GetLockDateErrors, GetLockDateResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetRecipeData, GetRecipeErrors, GetRecipeResponses, GetStocktakeData, GetStocktakeErrors, GetStocktakeResponses, GetStocktakeReviewData, GetStocktakeReviewErrors, GetStocktakeReviewResponses, ListBarcodeLinksData, ListBarcodeLinksErrors, ListBarcodeLinksResponses, ListDocumentsData, ListDocumentsErrors, ListDocumentsResponses, ListItemsData, ListItemsErrors, ListItemsResponses, ListRecipesData, ListRecipesErrors, ListRecipesResponses, ListStockData, ListStockErrors, ListStockResponses, ListStocktakesData, ListStocktakesErrors, ListStocktakesResponses, ListStoresData, ListStoresErrors, ListStoresResponses, ListSuppliersData, ListSuppliersErrors, ListSuppliersResponses, OpenStocktakeData, OpenStocktakeErrors, OpenStocktakeResponses, PostDocumentData, PostDocumentErrors, PostDocumentResponses, SaveBarcodeLinkData, SaveBarcodeLinkErrors, SaveBarcodeLinkResponses, SaveCountEntryData, SaveCountEntryErrors, SaveCountEntryResponses, SaveDocumentData, SaveDocumentErrors, SaveDocumentResponses, SaveRecipeData, SaveRecipeErrors, SaveRecipeResponses, SetLockDateData, SetLockDateErrors, SetLockDateResponses, UnbindDeviceData, UnbindDeviceErrors, UnbindDeviceResponses, UndoCountEntryData, UndoCountEntryErrors, UndoCountEntryResponses, UpdateItemData, UpdateItemErrors, UpdateItemResponses, UpdateSupplierData, UpdateSupplierErrors, UpdateSupplierResponses, UploadAttachmentData, UploadAttachmentErrors, UploadAttachmentResponses, ZeroUncountedItemsData, ZeroUncountedItemsErrors, ZeroUncountedItemsResponses } from './types.gen';
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
      * You can provide a client instance returned by `createClient()` instead of
@@ -49,6 +49,18 @@ export declare const downloadAttachment: <ThrowOnError extends boolean = true>(o
  * Store a file of up to 25 MB. Repeating an upload with the same bytes succeeds.
  */
 export declare const uploadAttachment: <ThrowOnError extends boolean = true>(options: Options<UploadAttachmentData, ThrowOnError>) => import("./client").RequestResult<UploadAttachmentResponses, UploadAttachmentErrors, ThrowOnError>;
+/**
+ * List the facility's barcode links in the order of barcode
+ */
+export declare const listBarcodeLinks: <ThrowOnError extends boolean = true>(options?: Options<ListBarcodeLinksData, ThrowOnError>) => import("./client").RequestResult<ListBarcodeLinksResponses, ListBarcodeLinksErrors, ThrowOnError>;
+/**
+ * Delete a link. Deleting it again succeeds.
+ */
+export declare const deleteBarcodeLink: <ThrowOnError extends boolean = true>(options: Options<DeleteBarcodeLinkData, ThrowOnError>) => import("./client").RequestResult<DeleteBarcodeLinkResponses, DeleteBarcodeLinkErrors, ThrowOnError>;
+/**
+ * Link a barcode. A different link is refused with `barcode_linked` unless `replace` is set.
+ */
+export declare const saveBarcodeLink: <ThrowOnError extends boolean = true>(options: Options<SaveBarcodeLinkData, ThrowOnError>) => import("./client").RequestResult<SaveBarcodeLinkResponses, SaveBarcodeLinkErrors, ThrowOnError>;
 /**
  * List the facility's items by name, archived ones included
  */
@@ -131,3 +143,31 @@ export declare const getLockDate: <ThrowOnError extends boolean = true>(options?
  * Refused with `lock_date_in_future` for a day after today.
  */
 export declare const setLockDate: <ThrowOnError extends boolean = true>(options: Options<SetLockDateData, ThrowOnError>) => import("./client").RequestResult<SetLockDateResponses, SetLockDateErrors, ThrowOnError>;
+/**
+ * List the location's open counts, each store's last posted count and counts with late entries
+ */
+export declare const listStocktakes: <ThrowOnError extends boolean = true>(options?: Options<ListStocktakesData, ThrowOnError>) => import("./client").RequestResult<ListStocktakesResponses, ListStocktakesErrors, ThrowOnError>;
+/**
+ * Join a store's open count, or start one with the given id
+ */
+export declare const openStocktake: <ThrowOnError extends boolean = true>(options: Options<OpenStocktakeData, ThrowOnError>) => import("./client").RequestResult<OpenStocktakeResponses, OpenStocktakeErrors, ThrowOnError>;
+/**
+ * Read a count with its entries
+ */
+export declare const getStocktake: <ThrowOnError extends boolean = true>(options: Options<GetStocktakeData, ThrowOnError>) => import("./client").RequestResult<GetStocktakeResponses, GetStocktakeErrors, ThrowOnError>;
+/**
+ * Compare a count with the book
+ */
+export declare const getStocktakeReview: <ThrowOnError extends boolean = true>(options: Options<GetStocktakeReviewData, ThrowOnError>) => import("./client").RequestResult<GetStocktakeReviewResponses, GetStocktakeReviewErrors, ThrowOnError>;
+/**
+ * Count items as zero, except those that have an entry by now
+ */
+export declare const zeroUncountedItems: <ThrowOnError extends boolean = true>(options: Options<ZeroUncountedItemsData, ThrowOnError>) => import("./client").RequestResult<ZeroUncountedItemsResponses, ZeroUncountedItemsErrors, ThrowOnError>;
+/**
+ * Undo an entry for good, also one that has not arrived yet
+ */
+export declare const undoCountEntry: <ThrowOnError extends boolean = true>(options: Options<UndoCountEntryData, ThrowOnError>) => import("./client").RequestResult<UndoCountEntryResponses, UndoCountEntryErrors, ThrowOnError>;
+/**
+ * Add an entry to a count. Repeating it succeeds; after Post it is kept as late.
+ */
+export declare const saveCountEntry: <ThrowOnError extends boolean = true>(options: Options<SaveCountEntryData, ThrowOnError>) => import("./client").RequestResult<SaveCountEntryResponses, SaveCountEntryErrors, ThrowOnError>;

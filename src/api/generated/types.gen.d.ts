@@ -125,6 +125,27 @@ export type Attachment = {
     size: number;
     created_at: string;
 };
+export type BarcodeLinkInput = {
+    operation_id?: string;
+    item_id: string;
+    pack_qty: Decimal;
+    replace?: boolean;
+};
+/**
+ * One scan of `barcode` is `pack_qty` of the item, in the item's unit.
+ */
+export type BarcodeLink = {
+    barcode: string;
+    item_id: string;
+    pack_qty: Decimal;
+    created_by: string | null;
+    author_name: string;
+    created_at: string;
+};
+export type BarcodeLinkList = {
+    items: Array<BarcodeLink>;
+    next_cursor: string | null;
+};
 export type NullableDecimal = string | null;
 /**
  * The unit in which an item's stock is held.
@@ -488,12 +509,106 @@ export type LockDate = {
      */
     lock_date: string | null;
 };
+export type StocktakeInput = {
+    id: string;
+    store_id: string;
+};
+export type CountEntryInput = {
+    item_id: string;
+    qty: Decimal;
+    qty_expr?: string;
+    counted_at: string;
+    /**
+     * The phone's clock at sending. The server shifts `counted_at` by its offset.
+     */
+    sent_at?: string;
+};
+/**
+ * `qty` is in the item's unit. An entry that was undone before it arrived has a nil `item_id`.
+ */
+export type CountEntry = {
+    id: string;
+    item_id: string;
+    qty: Decimal;
+    qty_expr: string;
+    counted_at: string;
+    created_by: string | null;
+    author_name: string;
+    is_undone: boolean;
+    /**
+     * The entry arrived after Post and is not counted.
+     */
+    is_late: boolean;
+};
+export type StocktakeSummary = {
+    id: string;
+    store_id: string | null;
+    number: string;
+    state: DocumentState;
+    version: number;
+    started_at: string;
+    /**
+     * Entries that are neither undone nor late.
+     */
+    entry_count: number;
+    late_entry_count: number;
+    counted_item_count: number;
+    /**
+     * Items that are counted or have stock in the store.
+     */
+    expected_item_count: number;
+    unmapped_line_count: number;
+    participant_count: number;
+};
+export type StocktakeList = {
+    items: Array<StocktakeSummary>;
+};
+export type Stocktake = {
+    summary: StocktakeSummary;
+    entries: Array<CountEntry>;
+};
+export type CountDifference = {
+    item_id: string;
+    counted_qty: Decimal;
+    book_qty: Decimal;
+    qty: Decimal;
+    value: Decimal;
+    counted_at: string;
+    /**
+     * The item moved between its first and last entries, so it needs a recount.
+     */
+    has_moved: boolean;
+    has_no_cost: boolean;
+    /**
+     * The book quantity depends on a day's sales that were divided at the count.
+     */
+    is_estimated: boolean;
+};
+export type StocktakeReview = {
+    summary: StocktakeSummary;
+    /**
+     * One per counted item, the largest value first.
+     */
+    differences: Array<CountDifference>;
+    /**
+     * The stock of items without an entry; empty unless the count is a draft.
+     */
+    uncounted: Array<StockBalance>;
+    late_entries: Array<CountEntry>;
+    shortage_value: Decimal;
+    surplus_value: Decimal;
+};
 export type Id = string;
 /**
  * The `next_cursor` of the previous page.
  */
 export type Cursor = string;
 export type Limit = number;
+/**
+ * A GTIN-14. A weight barcode has zeros in place of its weight.
+ */
+export type Barcode = string;
+export type EntryId = string;
 export type CreateSessionData = {
     body: Credentials;
     path?: never;
@@ -684,6 +799,82 @@ export type UploadAttachmentResponses = {
     200: Attachment;
 };
 export type UploadAttachmentResponse = UploadAttachmentResponses[keyof UploadAttachmentResponses];
+export type ListBarcodeLinksData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * The `next_cursor` of the previous page.
+         */
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/barcode-links';
+};
+export type ListBarcodeLinksErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListBarcodeLinksError = ListBarcodeLinksErrors[keyof ListBarcodeLinksErrors];
+export type ListBarcodeLinksResponses = {
+    /**
+     * A page of links.
+     */
+    200: BarcodeLinkList;
+};
+export type ListBarcodeLinksResponse = ListBarcodeLinksResponses[keyof ListBarcodeLinksResponses];
+export type DeleteBarcodeLinkData = {
+    body?: never;
+    path: {
+        /**
+         * A GTIN-14. A weight barcode has zeros in place of its weight.
+         */
+        barcode: string;
+    };
+    query?: never;
+    url: '/barcode-links/{barcode}';
+};
+export type DeleteBarcodeLinkErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type DeleteBarcodeLinkError = DeleteBarcodeLinkErrors[keyof DeleteBarcodeLinkErrors];
+export type DeleteBarcodeLinkResponses = {
+    /**
+     * The link is deleted.
+     */
+    204: void;
+};
+export type DeleteBarcodeLinkResponse = DeleteBarcodeLinkResponses[keyof DeleteBarcodeLinkResponses];
+export type SaveBarcodeLinkData = {
+    body: BarcodeLinkInput;
+    path: {
+        /**
+         * A GTIN-14. A weight barcode has zeros in place of its weight.
+         */
+        barcode: string;
+    };
+    query?: never;
+    url: '/barcode-links/{barcode}';
+};
+export type SaveBarcodeLinkErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type SaveBarcodeLinkError = SaveBarcodeLinkErrors[keyof SaveBarcodeLinkErrors];
+export type SaveBarcodeLinkResponses = {
+    /**
+     * The link is saved.
+     */
+    204: void;
+};
+export type SaveBarcodeLinkResponse = SaveBarcodeLinkResponses[keyof SaveBarcodeLinkResponses];
 export type ListItemsData = {
     body?: never;
     path?: never;
@@ -1202,3 +1393,162 @@ export type SetLockDateResponses = {
     200: LockDate;
 };
 export type SetLockDateResponse = SetLockDateResponses[keyof SetLockDateResponses];
+export type ListStocktakesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/stocktakes';
+};
+export type ListStocktakesErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListStocktakesError = ListStocktakesErrors[keyof ListStocktakesErrors];
+export type ListStocktakesResponses = {
+    /**
+     * The counts, latest first.
+     */
+    200: StocktakeList;
+};
+export type ListStocktakesResponse = ListStocktakesResponses[keyof ListStocktakesResponses];
+export type OpenStocktakeData = {
+    body: StocktakeInput;
+    path?: never;
+    query?: never;
+    url: '/stocktakes';
+};
+export type OpenStocktakeErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type OpenStocktakeError = OpenStocktakeErrors[keyof OpenStocktakeErrors];
+export type OpenStocktakeResponses = {
+    /**
+     * The count. Its `id` differs from the request's if it was already open.
+     */
+    200: Stocktake;
+};
+export type OpenStocktakeResponse = OpenStocktakeResponses[keyof OpenStocktakeResponses];
+export type GetStocktakeData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: {
+        /**
+         * Returns only the entries that changed after this version.
+         */
+        after_version?: number;
+    };
+    url: '/stocktakes/{id}';
+};
+export type GetStocktakeErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetStocktakeError = GetStocktakeErrors[keyof GetStocktakeErrors];
+export type GetStocktakeResponses = {
+    /**
+     * The count.
+     */
+    200: Stocktake;
+};
+export type GetStocktakeResponse = GetStocktakeResponses[keyof GetStocktakeResponses];
+export type GetStocktakeReviewData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/stocktakes/{id}/review';
+};
+export type GetStocktakeReviewErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetStocktakeReviewError = GetStocktakeReviewErrors[keyof GetStocktakeReviewErrors];
+export type GetStocktakeReviewResponses = {
+    /**
+     * What posting gives, or gave.
+     */
+    200: StocktakeReview;
+};
+export type GetStocktakeReviewResponse = GetStocktakeReviewResponses[keyof GetStocktakeReviewResponses];
+export type ZeroUncountedItemsData = {
+    body: {
+        item_ids: Array<string>;
+    };
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/stocktakes/{id}/zero-counts';
+};
+export type ZeroUncountedItemsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ZeroUncountedItemsError = ZeroUncountedItemsErrors[keyof ZeroUncountedItemsErrors];
+export type ZeroUncountedItemsResponses = {
+    /**
+     * The items are counted.
+     */
+    204: void;
+};
+export type ZeroUncountedItemsResponse = ZeroUncountedItemsResponses[keyof ZeroUncountedItemsResponses];
+export type UndoCountEntryData = {
+    body?: never;
+    path: {
+        id: string;
+        entry_id: string;
+    };
+    query?: never;
+    url: '/documents/{id}/count-entries/{entry_id}';
+};
+export type UndoCountEntryErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type UndoCountEntryError = UndoCountEntryErrors[keyof UndoCountEntryErrors];
+export type UndoCountEntryResponses = {
+    /**
+     * The entry is undone.
+     */
+    204: void;
+};
+export type UndoCountEntryResponse = UndoCountEntryResponses[keyof UndoCountEntryResponses];
+export type SaveCountEntryData = {
+    body: CountEntryInput;
+    path: {
+        id: string;
+        entry_id: string;
+    };
+    query?: never;
+    url: '/documents/{id}/count-entries/{entry_id}';
+};
+export type SaveCountEntryErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type SaveCountEntryError = SaveCountEntryErrors[keyof SaveCountEntryErrors];
+export type SaveCountEntryResponses = {
+    /**
+     * The entry as stored.
+     */
+    200: CountEntry;
+};
+export type SaveCountEntryResponse = SaveCountEntryResponses[keyof SaveCountEntryResponses];

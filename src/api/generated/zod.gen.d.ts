@@ -266,6 +266,34 @@ export declare const zAttachment: z.ZodObject<{
     size: z.ZodInt;
     created_at: z.ZodISODateTime;
 }, z.core.$strip>;
+export declare const zBarcodeLinkInput: z.ZodObject<{
+    operation_id: z.ZodOptional<z.ZodUUID>;
+    item_id: z.ZodUUID;
+    pack_qty: z.ZodString;
+    replace: z.ZodOptional<z.ZodBoolean>;
+}, z.core.$strip>;
+/**
+ * One scan of `barcode` is `pack_qty` of the item, in the item's unit.
+ */
+export declare const zBarcodeLink: z.ZodObject<{
+    barcode: z.ZodString;
+    item_id: z.ZodUUID;
+    pack_qty: z.ZodString;
+    created_by: z.ZodNullable<z.ZodUUID>;
+    author_name: z.ZodString;
+    created_at: z.ZodISODateTime;
+}, z.core.$strip>;
+export declare const zBarcodeLinkList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        barcode: z.ZodString;
+        item_id: z.ZodUUID;
+        pack_qty: z.ZodString;
+        created_by: z.ZodNullable<z.ZodUUID>;
+        author_name: z.ZodString;
+        created_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
 export declare const zNullableDecimal: z.ZodNullable<z.ZodString>;
 /**
  * The unit in which an item's stock is held.
@@ -1075,12 +1103,174 @@ export declare const zStockList: z.ZodObject<{
 export declare const zLockDate: z.ZodObject<{
     lock_date: z.ZodNullable<z.ZodISODate>;
 }, z.core.$strip>;
+export declare const zStocktakeInput: z.ZodObject<{
+    id: z.ZodUUID;
+    store_id: z.ZodUUID;
+}, z.core.$strip>;
+export declare const zCountEntryInput: z.ZodObject<{
+    item_id: z.ZodUUID;
+    qty: z.ZodString;
+    qty_expr: z.ZodOptional<z.ZodString>;
+    counted_at: z.ZodISODateTime;
+    sent_at: z.ZodOptional<z.ZodISODateTime>;
+}, z.core.$strip>;
+/**
+ * `qty` is in the item's unit. An entry that was undone before it arrived has a nil `item_id`.
+ */
+export declare const zCountEntry: z.ZodObject<{
+    id: z.ZodUUID;
+    item_id: z.ZodUUID;
+    qty: z.ZodString;
+    qty_expr: z.ZodString;
+    counted_at: z.ZodISODateTime;
+    created_by: z.ZodNullable<z.ZodUUID>;
+    author_name: z.ZodString;
+    is_undone: z.ZodBoolean;
+    is_late: z.ZodBoolean;
+}, z.core.$strip>;
+export declare const zStocktakeSummary: z.ZodObject<{
+    id: z.ZodUUID;
+    store_id: z.ZodNullable<z.ZodUUID>;
+    number: z.ZodString;
+    state: z.ZodEnum<{
+        draft: "draft";
+        posted: "posted";
+        cancelled: "cancelled";
+    }>;
+    version: z.ZodInt;
+    started_at: z.ZodISODateTime;
+    entry_count: z.ZodInt;
+    late_entry_count: z.ZodInt;
+    counted_item_count: z.ZodInt;
+    expected_item_count: z.ZodInt;
+    unmapped_line_count: z.ZodInt;
+    participant_count: z.ZodInt;
+}, z.core.$strip>;
+export declare const zStocktakeList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        store_id: z.ZodNullable<z.ZodUUID>;
+        number: z.ZodString;
+        state: z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>;
+        version: z.ZodInt;
+        started_at: z.ZodISODateTime;
+        entry_count: z.ZodInt;
+        late_entry_count: z.ZodInt;
+        counted_item_count: z.ZodInt;
+        expected_item_count: z.ZodInt;
+        unmapped_line_count: z.ZodInt;
+        participant_count: z.ZodInt;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zStocktake: z.ZodObject<{
+    summary: z.ZodObject<{
+        id: z.ZodUUID;
+        store_id: z.ZodNullable<z.ZodUUID>;
+        number: z.ZodString;
+        state: z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>;
+        version: z.ZodInt;
+        started_at: z.ZodISODateTime;
+        entry_count: z.ZodInt;
+        late_entry_count: z.ZodInt;
+        counted_item_count: z.ZodInt;
+        expected_item_count: z.ZodInt;
+        unmapped_line_count: z.ZodInt;
+        participant_count: z.ZodInt;
+    }, z.core.$strip>;
+    entries: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        item_id: z.ZodUUID;
+        qty: z.ZodString;
+        qty_expr: z.ZodString;
+        counted_at: z.ZodISODateTime;
+        created_by: z.ZodNullable<z.ZodUUID>;
+        author_name: z.ZodString;
+        is_undone: z.ZodBoolean;
+        is_late: z.ZodBoolean;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zCountDifference: z.ZodObject<{
+    item_id: z.ZodUUID;
+    counted_qty: z.ZodString;
+    book_qty: z.ZodString;
+    qty: z.ZodString;
+    value: z.ZodString;
+    counted_at: z.ZodISODateTime;
+    has_moved: z.ZodBoolean;
+    has_no_cost: z.ZodBoolean;
+    is_estimated: z.ZodBoolean;
+}, z.core.$strip>;
+export declare const zStocktakeReview: z.ZodObject<{
+    summary: z.ZodObject<{
+        id: z.ZodUUID;
+        store_id: z.ZodNullable<z.ZodUUID>;
+        number: z.ZodString;
+        state: z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>;
+        version: z.ZodInt;
+        started_at: z.ZodISODateTime;
+        entry_count: z.ZodInt;
+        late_entry_count: z.ZodInt;
+        counted_item_count: z.ZodInt;
+        expected_item_count: z.ZodInt;
+        unmapped_line_count: z.ZodInt;
+        participant_count: z.ZodInt;
+    }, z.core.$strip>;
+    differences: z.ZodArray<z.ZodObject<{
+        item_id: z.ZodUUID;
+        counted_qty: z.ZodString;
+        book_qty: z.ZodString;
+        qty: z.ZodString;
+        value: z.ZodString;
+        counted_at: z.ZodISODateTime;
+        has_moved: z.ZodBoolean;
+        has_no_cost: z.ZodBoolean;
+        is_estimated: z.ZodBoolean;
+    }, z.core.$strip>>;
+    uncounted: z.ZodArray<z.ZodObject<{
+        store_id: z.ZodUUID;
+        item_id: z.ZodUUID;
+        qty: z.ZodString;
+        avg_cost: z.ZodString;
+        stock_value: z.ZodString;
+        has_no_cost: z.ZodBoolean;
+    }, z.core.$strip>>;
+    late_entries: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        item_id: z.ZodUUID;
+        qty: z.ZodString;
+        qty_expr: z.ZodString;
+        counted_at: z.ZodISODateTime;
+        created_by: z.ZodNullable<z.ZodUUID>;
+        author_name: z.ZodString;
+        is_undone: z.ZodBoolean;
+        is_late: z.ZodBoolean;
+    }, z.core.$strip>>;
+    shortage_value: z.ZodString;
+    surplus_value: z.ZodString;
+}, z.core.$strip>;
 export declare const zId: z.ZodUUID;
 /**
  * The `next_cursor` of the previous page.
  */
 export declare const zCursor: z.ZodString;
 export declare const zLimit: z.ZodInt;
+/**
+ * A GTIN-14. A weight barcode has zeros in place of its weight.
+ */
+export declare const zBarcode: z.ZodString;
+export declare const zEntryId: z.ZodUUID;
 export declare const zCreateSessionBody: z.ZodObject<{
     email: z.ZodString;
     password: z.ZodString;
@@ -1347,6 +1537,44 @@ export declare const zUploadAttachmentResponse: z.ZodObject<{
     size: z.ZodInt;
     created_at: z.ZodISODateTime;
 }, z.core.$strip>;
+export declare const zListBarcodeLinksQuery: z.ZodObject<{
+    cursor: z.ZodOptional<z.ZodString>;
+    limit: z.ZodOptional<z.ZodInt>;
+}, z.core.$strip>;
+/**
+ * A page of links.
+ */
+export declare const zListBarcodeLinksResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        barcode: z.ZodString;
+        item_id: z.ZodUUID;
+        pack_qty: z.ZodString;
+        created_by: z.ZodNullable<z.ZodUUID>;
+        author_name: z.ZodString;
+        created_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zDeleteBarcodeLinkPath: z.ZodObject<{
+    barcode: z.ZodString;
+}, z.core.$strip>;
+/**
+ * The link is deleted.
+ */
+export declare const zDeleteBarcodeLinkResponse: z.ZodVoid;
+export declare const zSaveBarcodeLinkBody: z.ZodObject<{
+    operation_id: z.ZodOptional<z.ZodUUID>;
+    item_id: z.ZodUUID;
+    pack_qty: z.ZodString;
+    replace: z.ZodOptional<z.ZodBoolean>;
+}, z.core.$strip>;
+export declare const zSaveBarcodeLinkPath: z.ZodObject<{
+    barcode: z.ZodString;
+}, z.core.$strip>;
+/**
+ * The link is saved.
+ */
+export declare const zSaveBarcodeLinkResponse: z.ZodVoid;
 export declare const zListItemsQuery: z.ZodObject<{
     cursor: z.ZodOptional<z.ZodString>;
     limit: z.ZodOptional<z.ZodInt>;
@@ -2551,4 +2779,206 @@ export declare const zSetLockDateBody: z.ZodObject<{
  */
 export declare const zSetLockDateResponse: z.ZodObject<{
     lock_date: z.ZodNullable<z.ZodISODate>;
+}, z.core.$strip>;
+/**
+ * The counts, latest first.
+ */
+export declare const zListStocktakesResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        store_id: z.ZodNullable<z.ZodUUID>;
+        number: z.ZodString;
+        state: z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>;
+        version: z.ZodInt;
+        started_at: z.ZodISODateTime;
+        entry_count: z.ZodInt;
+        late_entry_count: z.ZodInt;
+        counted_item_count: z.ZodInt;
+        expected_item_count: z.ZodInt;
+        unmapped_line_count: z.ZodInt;
+        participant_count: z.ZodInt;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zOpenStocktakeBody: z.ZodObject<{
+    id: z.ZodUUID;
+    store_id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The count. Its `id` differs from the request's if it was already open.
+ */
+export declare const zOpenStocktakeResponse: z.ZodObject<{
+    summary: z.ZodObject<{
+        id: z.ZodUUID;
+        store_id: z.ZodNullable<z.ZodUUID>;
+        number: z.ZodString;
+        state: z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>;
+        version: z.ZodInt;
+        started_at: z.ZodISODateTime;
+        entry_count: z.ZodInt;
+        late_entry_count: z.ZodInt;
+        counted_item_count: z.ZodInt;
+        expected_item_count: z.ZodInt;
+        unmapped_line_count: z.ZodInt;
+        participant_count: z.ZodInt;
+    }, z.core.$strip>;
+    entries: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        item_id: z.ZodUUID;
+        qty: z.ZodString;
+        qty_expr: z.ZodString;
+        counted_at: z.ZodISODateTime;
+        created_by: z.ZodNullable<z.ZodUUID>;
+        author_name: z.ZodString;
+        is_undone: z.ZodBoolean;
+        is_late: z.ZodBoolean;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zGetStocktakePath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+export declare const zGetStocktakeQuery: z.ZodObject<{
+    after_version: z.ZodOptional<z.ZodInt>;
+}, z.core.$strip>;
+/**
+ * The count.
+ */
+export declare const zGetStocktakeResponse: z.ZodObject<{
+    summary: z.ZodObject<{
+        id: z.ZodUUID;
+        store_id: z.ZodNullable<z.ZodUUID>;
+        number: z.ZodString;
+        state: z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>;
+        version: z.ZodInt;
+        started_at: z.ZodISODateTime;
+        entry_count: z.ZodInt;
+        late_entry_count: z.ZodInt;
+        counted_item_count: z.ZodInt;
+        expected_item_count: z.ZodInt;
+        unmapped_line_count: z.ZodInt;
+        participant_count: z.ZodInt;
+    }, z.core.$strip>;
+    entries: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        item_id: z.ZodUUID;
+        qty: z.ZodString;
+        qty_expr: z.ZodString;
+        counted_at: z.ZodISODateTime;
+        created_by: z.ZodNullable<z.ZodUUID>;
+        author_name: z.ZodString;
+        is_undone: z.ZodBoolean;
+        is_late: z.ZodBoolean;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zGetStocktakeReviewPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * What posting gives, or gave.
+ */
+export declare const zGetStocktakeReviewResponse: z.ZodObject<{
+    summary: z.ZodObject<{
+        id: z.ZodUUID;
+        store_id: z.ZodNullable<z.ZodUUID>;
+        number: z.ZodString;
+        state: z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>;
+        version: z.ZodInt;
+        started_at: z.ZodISODateTime;
+        entry_count: z.ZodInt;
+        late_entry_count: z.ZodInt;
+        counted_item_count: z.ZodInt;
+        expected_item_count: z.ZodInt;
+        unmapped_line_count: z.ZodInt;
+        participant_count: z.ZodInt;
+    }, z.core.$strip>;
+    differences: z.ZodArray<z.ZodObject<{
+        item_id: z.ZodUUID;
+        counted_qty: z.ZodString;
+        book_qty: z.ZodString;
+        qty: z.ZodString;
+        value: z.ZodString;
+        counted_at: z.ZodISODateTime;
+        has_moved: z.ZodBoolean;
+        has_no_cost: z.ZodBoolean;
+        is_estimated: z.ZodBoolean;
+    }, z.core.$strip>>;
+    uncounted: z.ZodArray<z.ZodObject<{
+        store_id: z.ZodUUID;
+        item_id: z.ZodUUID;
+        qty: z.ZodString;
+        avg_cost: z.ZodString;
+        stock_value: z.ZodString;
+        has_no_cost: z.ZodBoolean;
+    }, z.core.$strip>>;
+    late_entries: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        item_id: z.ZodUUID;
+        qty: z.ZodString;
+        qty_expr: z.ZodString;
+        counted_at: z.ZodISODateTime;
+        created_by: z.ZodNullable<z.ZodUUID>;
+        author_name: z.ZodString;
+        is_undone: z.ZodBoolean;
+        is_late: z.ZodBoolean;
+    }, z.core.$strip>>;
+    shortage_value: z.ZodString;
+    surplus_value: z.ZodString;
+}, z.core.$strip>;
+export declare const zZeroUncountedItemsBody: z.ZodObject<{
+    item_ids: z.ZodArray<z.ZodUUID>;
+}, z.core.$strip>;
+export declare const zZeroUncountedItemsPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The items are counted.
+ */
+export declare const zZeroUncountedItemsResponse: z.ZodVoid;
+export declare const zUndoCountEntryPath: z.ZodObject<{
+    id: z.ZodUUID;
+    entry_id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The entry is undone.
+ */
+export declare const zUndoCountEntryResponse: z.ZodVoid;
+export declare const zSaveCountEntryBody: z.ZodObject<{
+    item_id: z.ZodUUID;
+    qty: z.ZodString;
+    qty_expr: z.ZodOptional<z.ZodString>;
+    counted_at: z.ZodISODateTime;
+    sent_at: z.ZodOptional<z.ZodISODateTime>;
+}, z.core.$strip>;
+export declare const zSaveCountEntryPath: z.ZodObject<{
+    id: z.ZodUUID;
+    entry_id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The entry as stored.
+ */
+export declare const zSaveCountEntryResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    item_id: z.ZodUUID;
+    qty: z.ZodString;
+    qty_expr: z.ZodString;
+    counted_at: z.ZodISODateTime;
+    created_by: z.ZodNullable<z.ZodUUID>;
+    author_name: z.ZodString;
+    is_undone: z.ZodBoolean;
+    is_late: z.ZodBoolean;
 }, z.core.$strip>;

@@ -1,0 +1,101 @@
+package stocktake
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"zapas/api"
+	"zapas/internal/auth"
+	"zapas/internal/database"
+	"zapas/internal/document"
+	"zapas/internal/problem"
+)
+
+// change is a transaction that holds the lock of one stocktake. document has no lines.
+type change struct {
+	tx       pgx.Tx
+	document api.Document
+}
+
+// changeCount runs apply under the document's row lock, which orders entries against Post.
+func changeCount(ctx context.Context, db database.Querier, principal auth.Principal, documentID uuid.UUID, apply func(*change) error) error {
+	return pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
+		c := &change{tx: tx}
+		err := tx.QueryRow(ctx, `
+			SELECT to_json(d) FROM documents d WHERE facility_id = $1 AND id = $2 AND type = 'stocktake' FOR NO KEY UPDATE`,
+			principal.FacilityID, documentID).Scan(&c.document)
+		if errors.Is(err, pgx.ErrNoRows) {
+			return problem.ErrNotFound
+		}
+		if err != nil {
+			return fmt.Errorf("lock stocktake %s: %w", documentID, err)
+		}
+		if err := document.CheckEdit(principal, c.document); err != nil {
+			return err
+		}
+		return apply(c)
+	})
+}
+
+// write runs statement, which changes the entries of itemIDs, and starts a new version of the
+// document. statement takes facility_id, document_id and that version as $1 to $3, then arguments.
+func (c *change) write(ctx context.Context, itemIDs []uuid.UUID, statement string, arguments ...any) error {
+	facilityID, documentID, version := c.document.FacilityID, c.document.ID, c.document.Version+1
+	isDraft := document.CheckDraft(c.document) == nil
+
+	batch := &pgx.Batch{}
+	if isDraft {
+		batch.Queue(convertLinesToEntries, facilityID, documentID, itemIDs, version)
+	}
+	batch.Queue(statement, append([]any{facilityID, documentID, version}, arguments...)...)
+	if isDraft {
+		batch.Queue(deleteLines, facilityID, documentID, itemIDs)
+		batch.Queue(insertLines, facilityID, documentID, itemIDs)
+	}
+	var lineCount int
+	batch.Queue(`
+		UPDATE documents SET version = $3, updated_at = now(),
+			(line_count, total) = (SELECT count(*), coalesce(sum(amount), 0) FROM document_lines WHERE facility_id = $1 AND document_id = $2)
+		WHERE facility_id = $1 AND id = $2 RETURNING line_count`, facilityID, documentID, version,
+	).QueryRow(func(row pgx.Row) error { return row.Scan(&lineCount) })
+	document.QueueNotification(batch, c.document)
+
+	if err := c.tx.SendBatch(ctx, batch).Close(); err != nil {
+		return fmt.Errorf("write entries of stocktake %s: %w", documentID, err)
+	}
+	if lineCount > document.MaxLineCount {
+		return document.ErrTooManyLines
+	}
+	return nil
+}
+
+// The document has one line per counted item, derived from the item's entries. These statements
+// take facility_id, document_id and item ids as $1 to $3.
+const (
+	// A line that was saved with the document becomes its item's first entry.
+	convertLinesToEntries = `
+		INSERT INTO count_entries (facility_id, document_id, id, item_id, qty, qty_expr, counted_at, created_by, version)
+		SELECT $1, $2, id, item_id, qty, qty_expr, counted_at, created_by, $4
+		FROM stocktake_entries WHERE facility_id = $1 AND document_id = $2 AND item_id = ANY ($3) AND is_line
+		ON CONFLICT DO NOTHING`
+
+	deleteLines = `
+		DELETE FROM document_lines WHERE facility_id = $1 AND document_id = $2 AND item_id = ANY ($3) AND stock_qty IS NOT NULL`
+
+	// An expression above the API's limit of 2,000 characters is left out.
+	insertLines = `
+		INSERT INTO document_lines (facility_id, document_id, position, id, item_id, qty, stock_qty, qty_expr, unit, factor)
+		SELECT $1, $2,
+			(SELECT coalesce(max(position), 0) FROM document_lines WHERE facility_id = $1 AND document_id = $2) + row_number() OVER (),
+			gen_random_uuid(), item_id, qty, qty, CASE WHEN expression ~ '[-+×]' AND length(expression) <= 2000 THEN expression ELSE '' END,
+			(SELECT unit FROM items WHERE facility_id = $1 AND id = item_id), 1
+		FROM (
+			SELECT item_id, sum(qty) AS qty,
+				string_agg(coalesce(nullif(qty_expr, ''), trim_scale(qty)::text), '+' ORDER BY counted_at, id) AS expression
+			FROM count_entries WHERE facility_id = $1 AND document_id = $2 AND item_id = ANY ($3) AND NOT is_undone AND NOT is_late
+			GROUP BY item_id) totals`
+)
