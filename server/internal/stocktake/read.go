@@ -3,6 +3,7 @@ package stocktake
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -102,6 +103,27 @@ func ListCounts(ctx context.Context, db database.Querier, facilityID, documentID
 	counts, err := pgx.CollectRows(rows, pgx.RowToStructByName[ledger.Count])
 	if err != nil {
 		return nil, fmt.Errorf("sum entries of stocktake %s: %w", documentID, err)
+	}
+	return counts, nil
+}
+
+// ListOpenCountTimes is ledger.ListCountTimes for counts that are not posted yet: the last entry,
+// if it is in [from, until), of each balance that movements change.
+func ListOpenCountTimes(ctx context.Context, db database.Querier, facilityID uuid.UUID, movements []ledger.Movement, from, until time.Time) ([]ledger.CountTime, error) {
+	storeIDs, itemIDs := make([]uuid.UUID, len(movements)), make([]uuid.UUID, len(movements))
+	for index, movement := range movements {
+		storeIDs[index], itemIDs[index] = movement.StoreID, movement.ItemID
+	}
+	rows, _ := db.Query(ctx, `
+		SELECT d.store_to_id AS store_id, e.item_id, d.id AS document_id, max(e.counted_at) AS counted_at
+		FROM documents d JOIN count_entries e ON e.document_id = d.id AND NOT e.is_undone AND NOT e.is_late
+		WHERE d.facility_id = $1 AND d.type = 'stocktake' AND d.state = 'draft' AND d.store_to_id = ANY ($2)
+			AND (d.store_to_id, e.item_id) IN (SELECT * FROM unnest($2::uuid[], $3::uuid[]))
+		GROUP BY d.id, e.item_id HAVING max(e.counted_at) >= $4 AND max(e.counted_at) < $5`,
+		facilityID, storeIDs, itemIDs, from, until)
+	counts, err := pgx.CollectRows(rows, pgx.RowToStructByName[ledger.CountTime])
+	if err != nil {
+		return nil, fmt.Errorf("list open counts from %s: %w", from, err)
 	}
 	return counts, nil
 }

@@ -47,7 +47,7 @@ func addDifferences(review *api.StocktakeReview, counts []ledger.Count, variance
 		review.Differences[index] = api.CountDifference{
 			ItemID: variance.ItemID, CountedQty: counts[index].Qty, CountedAt: counts[index].CountedAt,
 			BookQty: variance.BookQty, Qty: variance.Qty, Value: variance.Value,
-			HasMoved: variance.HasMoved, HasNoCost: variance.HasNoCost,
+			HasMoved: variance.HasMoved, HasNoCost: variance.HasNoCost, IsEstimated: variance.IsEstimated,
 		}
 		if variance.Value.IsNegative() {
 			review.ShortageValue = review.ShortageValue.Sub(variance.Value)
