@@ -93,10 +93,20 @@ func loadMappings(ctx context.Context, db database.Querier, facilityID, supplier
 	for _, line := range lines {
 		keys = append(keys, listKeys(line)...)
 	}
+	// A barcode link maps a GTIN that has no remembered mapping. One piece is its pack_qty, except
+	// for a multipack of an item kept in pieces, where a piece is ambiguous and matches no printed unit.
 	rows, _ := db.Query(ctx, `
-		SELECT supplier_id, key, item_id, printed_unit, unit, factor FROM item_mappings
-		WHERE facility_id = $1 AND key = ANY ($3) AND supplier_id IN ($2, $4) AND (supplier_id = $2 OR key LIKE 'gtin:%')`,
-		facilityID, supplierID, keys, uuid.Nil)
+		WITH remembered AS (
+			SELECT supplier_id, key, item_id, printed_unit, unit, factor FROM item_mappings
+			WHERE facility_id = $1 AND key = ANY ($3) AND supplier_id IN ($2, $4) AND (supplier_id = $2 OR key LIKE 'gtin:%'))
+		SELECT * FROM remembered
+		UNION ALL
+		SELECT $4, 'gtin:' || l.barcode, l.item_id, CASE WHEN i.unit = 'pcs' THEN '-' ELSE $5 END, 'pcs',
+			CASE WHEN i.unit <> 'pcs' OR l.pack_qty <> 1 THEN l.pack_qty END
+		FROM barcode_links l JOIN items i ON i.id = l.item_id
+		WHERE l.facility_id = $1 AND l.barcode IN (
+			SELECT substr(key, 6) FROM unnest($3::text[]) key WHERE key LIKE 'gtin:%' EXCEPT SELECT substr(key, 6) FROM remembered)`,
+		facilityID, supplierID, keys, uuid.Nil, getUnitKey(string(api.UnitPcs)))
 	found, err := pgx.CollectRows(rows, pgx.RowToStructByName[mapping])
 	if err != nil {
 		return nil, fmt.Errorf("load mappings of supplier %s: %w", supplierID, err)

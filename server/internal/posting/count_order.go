@@ -11,6 +11,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/ledger"
+	"zapas/internal/stocktake"
 )
 
 // countOrderGap separates a document from the count that it precedes or follows.
@@ -58,6 +59,11 @@ func (o *Operation) findNearestCounts(ctx context.Context) ([]ledger.CountTime, 
 	year, month, day := d.OccurredAt.In(o.principal.TimeZone).Date()
 	from := time.Date(year, month, day, 0, 0, 0, 0, o.principal.TimeZone)
 	counts, err := ledger.ListCountTimes(ctx, o.tx, d.FacilityID, movements, from, from.AddDate(0, 0, 1))
+	if err != nil {
+		return nil, err
+	}
+	openCounts, err := stocktake.ListOpenCountTimes(ctx, o.tx, d.FacilityID, movements, from, from.AddDate(0, 0, 1))
+	counts = append(counts, openCounts...)
 	if err != nil || len(counts) == 0 {
 		return nil, err
 	}

@@ -9,29 +9,26 @@ import (
 	"zapas/api"
 	"zapas/internal/database"
 	"zapas/internal/ledger"
+	"zapas/internal/stocktake"
 )
 
-func buildStocktake(_ context.Context, _ database.Querier, d api.Document) ([]ledger.Movement, error) {
-	return buildStatedBalances(d), nil
-}
-
-// buildStatedBalances reads the lines of a stocktake, such as opening balances,
-// as counts at the document's time. A line's amount sets the value of the stock.
-func buildStatedBalances(d api.Document) []ledger.Movement {
-	var movements []ledger.Movement
-	indexes := map[uuid.UUID]int{}
+// buildStocktake sets each item's balance to its count at the time of its last entry.
+func buildStocktake(ctx context.Context, db database.Querier, d api.Document) ([]ledger.Movement, error) {
+	counts, err := stocktake.ListCounts(ctx, db, d.FacilityID, d.ID)
+	if err != nil {
+		return nil, err
+	}
+	statedValues := map[uuid.UUID]decimal.Decimal{}
 	for _, line := range d.Lines {
-		index, isRepeated := indexes[*line.ItemID]
-		if isRepeated {
-			movements[index].Qty = movements[index].Qty.Add(*line.StockQty)
-		} else {
-			index = len(movements)
-			indexes[*line.ItemID] = index
-			movements = append(movements, newInflow(d, line, ledger.KindCount))
-		}
-		if line.StockAmount.IsPositive() {
-			movements[index].Value = decimal.NewNullDecimal(movements[index].Value.Decimal.Add(line.StockAmount))
+		statedValues[*line.ItemID] = statedValues[*line.ItemID].Add(line.StockAmount)
+	}
+	movements := make([]ledger.Movement, len(counts))
+	for index, count := range counts {
+		movements[index] = count.ToMovement(*d.StoreToID)
+		// A line's amount, as in opening balances, sets the value of the stock.
+		if value := statedValues[count.ItemID]; value.IsPositive() {
+			movements[index].Value = decimal.NewNullDecimal(value)
 		}
 	}
-	return movements
+	return movements, nil
 }
