@@ -381,6 +381,88 @@ export type DocumentList = {
 export type DocumentHistory = {
     items: Array<AuditEntry>;
 };
+export type EdiKind = 'transfer_doc' | 'transport_waybill';
+/**
+ * What the document does. Only a `transfer` can become a goods receipt.
+ */
+export type EdiForm = 'transfer' | 'invoice_only' | 'correction' | 'commission_report' | 'waybill';
+/**
+ * The values of one XML file. `zapas parse-edi` prints this object.
+ */
+export type EdiContent = {
+    kind: EdiKind;
+    form: EdiForm;
+    /**
+     * The function as the file states it.
+     */
+    function: string;
+    file_id: string;
+    number: string;
+    date: string;
+    /**
+     * Zero for an original.
+     */
+    revision_number: number;
+    supplier_name: string;
+    supplier_tax_id: string;
+    buyer_name: string;
+    buyer_tax_id: string;
+    /**
+     * ISO 4217 numeric code.
+     */
+    currency_code: string;
+    /**
+     * Whether signing withdraws the document's marking codes from circulation.
+     */
+    is_withdrawing_codes: boolean;
+    /**
+     * Includes VAT. For a correction it is the signed difference.
+     */
+    total: Decimal | null;
+    vat: Decimal | null;
+    lines: Array<EdiLine>;
+    /**
+     * The transfer documents of a waybill, the waybills of a transfer document, or the originals of a correction.
+     */
+    references: Array<EdiReference>;
+    transport?: EdiTransport;
+};
+/**
+ * Quantities and amounts of a correction are those after the change.
+ */
+export type EdiLine = {
+    raw_text: string;
+    article: string;
+    gtin: string;
+    /**
+     * OKEI code.
+     */
+    unit_code: string;
+    unit_name: string;
+    qty: Decimal | null;
+    /**
+     * Includes VAT.
+     */
+    amount: Decimal | null;
+    vat?: Decimal;
+    vat_rate?: Decimal;
+    qty_before?: Decimal;
+    amount_before?: Decimal;
+    gross_weight_kg?: Decimal;
+    marked_qty?: Decimal;
+    mark_codes: Array<string>;
+};
+export type EdiReference = {
+    number: string;
+    date?: string;
+    file_id: string;
+    issuer_tax_id: string;
+};
+export type EdiTransport = {
+    carrier_name: string;
+    vehicle_number: string;
+    delivery_address: string;
+};
 /**
  * What awaits the employee at the device's location, within the employee's sections.
  */

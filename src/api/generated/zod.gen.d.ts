@@ -909,6 +909,106 @@ export declare const zDocumentHistory: z.ZodObject<{
         created_at: z.ZodISODateTime;
     }, z.core.$strip>>;
 }, z.core.$strip>;
+export declare const zEdiKind: z.ZodEnum<{
+    transfer_doc: "transfer_doc";
+    transport_waybill: "transport_waybill";
+}>;
+/**
+ * What the document does. Only a `transfer` can become a goods receipt.
+ */
+export declare const zEdiForm: z.ZodEnum<{
+    transfer: "transfer";
+    invoice_only: "invoice_only";
+    correction: "correction";
+    commission_report: "commission_report";
+    waybill: "waybill";
+}>;
+/**
+ * Quantities and amounts of a correction are those after the change.
+ */
+export declare const zEdiLine: z.ZodObject<{
+    raw_text: z.ZodString;
+    article: z.ZodString;
+    gtin: z.ZodString;
+    unit_code: z.ZodString;
+    unit_name: z.ZodString;
+    qty: z.ZodNullable<z.ZodString>;
+    amount: z.ZodNullable<z.ZodString>;
+    vat: z.ZodOptional<z.ZodString>;
+    vat_rate: z.ZodOptional<z.ZodString>;
+    qty_before: z.ZodOptional<z.ZodString>;
+    amount_before: z.ZodOptional<z.ZodString>;
+    gross_weight_kg: z.ZodOptional<z.ZodString>;
+    marked_qty: z.ZodOptional<z.ZodString>;
+    mark_codes: z.ZodArray<z.ZodString>;
+}, z.core.$strip>;
+export declare const zEdiReference: z.ZodObject<{
+    number: z.ZodString;
+    date: z.ZodOptional<z.ZodISODate>;
+    file_id: z.ZodString;
+    issuer_tax_id: z.ZodString;
+}, z.core.$strip>;
+export declare const zEdiTransport: z.ZodObject<{
+    carrier_name: z.ZodString;
+    vehicle_number: z.ZodString;
+    delivery_address: z.ZodString;
+}, z.core.$strip>;
+/**
+ * The values of one XML file. `zapas parse-edi` prints this object.
+ */
+export declare const zEdiContent: z.ZodObject<{
+    kind: z.ZodEnum<{
+        transfer_doc: "transfer_doc";
+        transport_waybill: "transport_waybill";
+    }>;
+    form: z.ZodEnum<{
+        transfer: "transfer";
+        invoice_only: "invoice_only";
+        correction: "correction";
+        commission_report: "commission_report";
+        waybill: "waybill";
+    }>;
+    function: z.ZodString;
+    file_id: z.ZodString;
+    number: z.ZodString;
+    date: z.ZodISODate;
+    revision_number: z.ZodInt;
+    supplier_name: z.ZodString;
+    supplier_tax_id: z.ZodString;
+    buyer_name: z.ZodString;
+    buyer_tax_id: z.ZodString;
+    currency_code: z.ZodString;
+    is_withdrawing_codes: z.ZodBoolean;
+    total: z.ZodNullable<z.ZodString>;
+    vat: z.ZodNullable<z.ZodString>;
+    lines: z.ZodArray<z.ZodObject<{
+        raw_text: z.ZodString;
+        article: z.ZodString;
+        gtin: z.ZodString;
+        unit_code: z.ZodString;
+        unit_name: z.ZodString;
+        qty: z.ZodNullable<z.ZodString>;
+        amount: z.ZodNullable<z.ZodString>;
+        vat: z.ZodOptional<z.ZodString>;
+        vat_rate: z.ZodOptional<z.ZodString>;
+        qty_before: z.ZodOptional<z.ZodString>;
+        amount_before: z.ZodOptional<z.ZodString>;
+        gross_weight_kg: z.ZodOptional<z.ZodString>;
+        marked_qty: z.ZodOptional<z.ZodString>;
+        mark_codes: z.ZodArray<z.ZodString>;
+    }, z.core.$strip>>;
+    references: z.ZodArray<z.ZodObject<{
+        number: z.ZodString;
+        date: z.ZodOptional<z.ZodISODate>;
+        file_id: z.ZodString;
+        issuer_tax_id: z.ZodString;
+    }, z.core.$strip>>;
+    transport: z.ZodOptional<z.ZodObject<{
+        carrier_name: z.ZodString;
+        vehicle_number: z.ZodString;
+        delivery_address: z.ZodString;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
 /**
  * What awaits the employee at the device's location, within the employee's sections.
  */
