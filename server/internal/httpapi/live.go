@@ -68,34 +68,36 @@ func (s *Server) streamEvents(ctx context.Context, socket *websocket.Conn) error
 	disconnected := watchDisconnect(socket)
 	heartbeats := time.NewTicker(heartbeatInterval)
 	defer heartbeats.Stop()
-	message := socketMessage{Type: "ready"}
-	for {
-		// Checking at "ready" covers a revocation just before the subscription, and at a heartbeat, expiry.
-		if message.Type != "changed" || message.Resource == live.ResourceProfile {
-			if principal, err = s.authenticateSocket(ctx, token); err != nil {
-				return err
-			}
-		}
-		if err := writeSocketMessage(socket, message); err != nil {
+	sendAuthenticated := func(message socketMessage) (err error) {
+		if principal, err = s.authenticateSocket(ctx, token); err != nil {
 			return err
 		}
+		return writeSocketMessage(socket, message)
+	}
 
-		for message = (socketMessage{}); message.Type == ""; {
-			select {
-			case <-disconnected:
-				return nil
-			case <-heartbeats.C:
-				message.Type = "heartbeat"
-			case event, isOpen := <-events:
-				if !isOpen {
-					return errUnavailable
-				}
-				if event.IsVisibleTo(principal) {
-					message = socketMessage{Type: "changed", Resource: event.Resource, ID: event.ID}
-				}
+	// The second authentication covers a revocation just before the subscription.
+	err = sendAuthenticated(socketMessage{Type: "ready"})
+	for err == nil {
+		select {
+		case <-disconnected:
+			return nil
+		case <-heartbeats.C:
+			err = sendAuthenticated(socketMessage{Type: "heartbeat"})
+		case event, isOpen := <-events:
+			message := socketMessage{Type: "changed", Resource: event.Resource, ID: event.ID}
+			switch {
+			case !isOpen:
+				return errUnavailable
+			case !event.IsVisibleTo(principal):
+				continue
+			case event.Resource == live.ResourceProfile:
+				err = sendAuthenticated(message)
+			default:
+				err = writeSocketMessage(socket, message)
 			}
 		}
 	}
+	return err
 }
 
 func (s *Server) authenticateSocket(ctx context.Context, token string) (auth.Principal, error) {
