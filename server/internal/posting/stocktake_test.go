@@ -34,7 +34,7 @@ func (f *fixture) addEntry(employee auth.Principal, countID uuid.UUID, qty strin
 	return entry.ID
 }
 
-func (f *fixture) postCount(countID uuid.UUID) {
+func (f *fixture) postEntries(countID uuid.UUID) {
 	f.t.Helper()
 	_, err := f.tryPost(countID, api.PostingRequest{})
 	f.check(err)
@@ -77,7 +77,7 @@ func TestCountWhileStockMoves(t *testing.T) {
 	f.post(f.newInput(api.DocumentTypeConsumption, getTime(2, 13), "1"))
 	isFlagged := f.reviewCount(countID).Differences[0].HasMoved
 
-	f.postCount(countID)
+	f.postEntries(countID)
 
 	f.expectVariance(countID, "-3 worth -300")
 	f.expectStock(f.KitchenID, "14 worth 1400")
@@ -91,7 +91,7 @@ func TestReceiptBackdatedBeforeEntryChangesVarianceNotBalance(t *testing.T) {
 	f.post(f.newReceipt(getTime(1, 8), "10", "100"))
 	countID := f.openCount(f.Manager)
 	f.addEntry(f.Manager, countID, "14", getTime(10, 10))
-	f.postCount(countID)
+	f.postEntries(countID)
 	f.expectVariance(countID, "4 worth 400")
 
 	f.post(f.newReceipt(getTime(8, 12), "6", "100"))
@@ -113,7 +113,7 @@ func TestBillEnteredDuringOpenCountAsksForOrder(t *testing.T) {
 	f.expectProblem(err, posting.ErrCountOrderRequired)
 	_, err = f.tryPost(billID, api.PostingRequest{CountOrder: new(api.CountOrderBefore)})
 	f.check(err)
-	f.postCount(countID)
+	f.postEntries(countID)
 
 	f.expectStock(f.KitchenID, "16 worth 1600")
 }
@@ -183,7 +183,7 @@ func TestEntryAfterPostIsKeptButNotCounted(t *testing.T) {
 	f.post(f.newReceipt(getTime(1, 8), "10", "100"))
 	countID := f.openCount(f.Manager)
 	f.addEntry(f.Manager, countID, "7", getTime(2, 10))
-	f.postCount(countID)
+	f.postEntries(countID)
 
 	lateID := f.addEntry(f.Merchandiser, countID, "3", getTime(2, 9))
 
@@ -197,7 +197,7 @@ func TestPostedEntryCannotBeUndone(t *testing.T) {
 	f := newFixture(t)
 	countID := f.openCount(f.Manager)
 	entryID := f.addEntry(f.Manager, countID, "7", getTime(2, 10))
-	f.postCount(countID)
+	f.postEntries(countID)
 
 	err := stocktake.UndoEntry(t.Context(), f.pool, f.Manager, countID, entryID)
 
@@ -233,7 +233,7 @@ func TestUncountedItem(t *testing.T) {
 			if uncounted := f.reviewCount(countID).Uncounted; testCase.isZeroed {
 				f.check(stocktake.ZeroItems(t.Context(), f.pool, f.Manager, countID, []uuid.UUID{uncounted[0].ItemID}))
 			}
-			f.postCount(countID)
+			f.postEntries(countID)
 
 			f.expectStock(f.KitchenID, testCase.expected)
 		})
