@@ -1,0 +1,71 @@
+package main
+
+import (
+	"context"
+	"encoding/json"
+	"errors"
+	"io"
+	"os"
+	"slices"
+
+	"zapas/internal/recognition"
+)
+
+func init() {
+	commands["recognize-waybill"] = command{"print the waybill in FILE... (its pages) as JSON", runRecognizeWaybill}
+	commands["scan-receipts"] = command{"print the fiscal QR codes in FILE... as JSON", runScanReceipts}
+}
+
+func runRecognizeWaybill(ctx context.Context, paths []string) error {
+	files, err := readRecognitionFiles(paths)
+	if err != nil {
+		return err
+	}
+	document, err := recognition.RecognizeWaybill(ctx, files, nil)
+	if err != nil {
+		return err
+	}
+	return printRecognitionResult(document)
+}
+
+func runScanReceipts(ctx context.Context, paths []string) error {
+	files, err := readRecognitionFiles(paths)
+	if err != nil {
+		return err
+	}
+	payloads := []string{}
+	for _, content := range files {
+		found, err := recognition.ScanReceipts(ctx, content, nil)
+		if err != nil {
+			return err
+		}
+		payloads = append(payloads, slices.DeleteFunc(found, func(payload string) bool { return slices.Contains(payloads, payload) })...)
+	}
+	return printRecognitionResult(map[string][]string{"payloads": payloads})
+}
+
+// readRecognitionFiles reads one byte more than the limit, which is enough for a refusal.
+func readRecognitionFiles(paths []string) ([][]byte, error) {
+	if len(paths) == 0 {
+		return nil, errors.New("expected the path of a JPEG, PNG, WebP or PDF file")
+	}
+	files := make([][]byte, len(paths))
+	for index, path := range paths {
+		file, err := os.Open(path)
+		if err != nil {
+			return nil, err
+		}
+		files[index], err = io.ReadAll(io.LimitReader(file, recognition.MaxFileSize+1))
+		if err := errors.Join(err, file.Close()); err != nil {
+			return nil, err
+		}
+	}
+	return files, nil
+}
+
+func printRecognitionResult(result any) error {
+	encoder := json.NewEncoder(os.Stdout)
+	encoder.SetIndent("", "  ")
+	encoder.SetEscapeHTML(false)
+	return encoder.Encode(result)
+}

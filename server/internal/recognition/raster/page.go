@@ -1,0 +1,89 @@
+package raster
+
+import (
+	"image"
+	"slices"
+
+	"zapas/internal/recognition/layout"
+)
+
+// Page is a straightened page, cut into rules and fragments of text.
+type Page struct {
+	// Ink is the whole page, and Text the same without its rules.
+	Ink, Text *image.Gray
+	// TextHeight is the height of a typical letter.
+	TextHeight int
+	Rules      layout.Rules
+	// Fragments is sorted by length, longest first.
+	Fragments []Fragment
+}
+
+// PreparePage straightens a photo or scan in any rotation. It returns nil if gray has no text.
+// The choice between upright and upside down is a guess that OCR must confirm.
+func PreparePage(gray *image.Gray) *Page {
+	ink, textHeight := straighten(gray)
+	if ink == nil {
+		return nil
+	}
+	page := segmentPage(ink, textHeight)
+	if isUpsideDown(page.Fragments) {
+		page.TurnOver()
+	}
+	return page
+}
+
+func segmentPage(ink *image.Gray, textHeight int) *Page {
+	transposed := transpose(ink)
+	rules := findRules(ink, transposed, textHeight)
+	text := Crop(ink, ink.Rect)
+	lighten := func(x, y int, value uint8) {
+		text.Pix[y*text.Stride+x] = min(text.Pix[y*text.Stride+x], value)
+	}
+	eraseRules(ink, rules.Horizontal, textHeight, lighten)
+	eraseRules(transposed, rules.Vertical, textHeight, func(y, x int, value uint8) { lighten(x, y, value) })
+	return &Page{ink, text, textHeight, rules, findFragments(text, rules.Vertical, textHeight)}
+}
+
+// TurnOver rotates the page by 180 degrees.
+func (page *Page) TurnOver() {
+	slices.Reverse(page.Ink.Pix)
+	slices.Reverse(page.Text.Pix)
+	size := page.Ink.Rect.Size()
+	turnRules := func(rules []layout.Rule, corner image.Point) {
+		for _, rule := range rules {
+			slices.Reverse(rule)
+			for index, p := range rule {
+				rule[index] = corner.Sub(p)
+			}
+		}
+	}
+	turnRules(page.Rules.Horizontal, image.Pt(size.X-1, size.Y-1))
+	turnRules(page.Rules.Vertical, image.Pt(size.Y-1, size.X-1))
+
+	turnBox := func(box image.Rectangle) image.Rectangle {
+		return image.Rectangle{Min: size.Sub(box.Max), Max: size.Sub(box.Min)}
+	}
+	for index := range page.Fragments {
+		fragment := &page.Fragments[index]
+		fragment.Box = turnBox(fragment.Box)
+		for _, boxes := range [][]image.Rectangle{fragment.glyphs, fragment.marks} {
+			for boxIndex, box := range boxes {
+				boxes[boxIndex] = turnBox(box)
+			}
+		}
+	}
+}
+
+// RenderFragment returns the ink of fragment alone, without parts of neighbouring lines, with
+// margin pixels around its box.
+func (page *Page) RenderFragment(fragment Fragment, margin int) *image.Gray {
+	area := fragment.Box.Inset(-margin)
+	rendered := newGray(area.Dx(), area.Dy())
+	// The wider horizontal reach keeps strokes that are too faint to form a component.
+	reach := image.Pt(page.TextHeight/3, 2)
+	for _, box := range slices.Concat(fragment.glyphs, fragment.marks) {
+		box = image.Rectangle{Min: box.Min.Sub(reach), Max: box.Max.Add(reach)}
+		copyPixels(rendered, area.Min, page.Text, box.Intersect(fragment.Box.Inset(-2)))
+	}
+	return rendered
+}

@@ -1,0 +1,267 @@
+package waybill
+
+import (
+	"cmp"
+	"slices"
+
+	"github.com/shopspring/decimal"
+
+	"zapas/internal/amount"
+)
+
+var (
+	kopeck       = decimal.New(1, -2)
+	vatTolerance = decimal.New(2, -2)
+	hundred      = decimal.NewFromInt(100)
+)
+
+// getProductTolerance allows for a price that was rounded after the sum was computed.
+func getProductTolerance(qty decimal.Decimal) decimal.Decimal {
+	return qty.Mul(decimal.New(5, -3)).Add(kopeck)
+}
+
+// listProducts returns qty × price less each reading of discount, as money and as a percentage.
+// The undiscounted product comes last, because some forms print the discounted price.
+func listProducts(qty, price decimal.Decimal, discount *cell) []decimal.Decimal {
+	product := amount.RoundMoney(qty.Mul(price))
+	var products []decimal.Decimal
+	for _, value := range discount.listValues() {
+		products = append(products, product.Sub(value), product.Sub(amount.RoundMoney(product.Mul(value).Shift(-2))))
+	}
+	return append(products, product)
+}
+
+// record is the numeric cells of one row. A role without a column has a nil cell.
+type record struct {
+	cells   [roleCount]*cell
+	columns columns
+}
+
+// solution assigns a value to each role.
+type solution struct {
+	values [roleCount]decimal.Decimal
+	score  float64
+	// isConsistent means that the values satisfy the arithmetic, and isProductExact that
+	// qty × price needs no tolerance.
+	isConsistent, isProductExact bool
+	// hasRate is false if neither a cell nor the arithmetic gives the rate.
+	hasRate bool
+}
+
+// Weights of a solution's score, against which one supporting cell counts 1 to 1.5.
+const (
+	inconsistencyPenalty = 1.0
+	overridePenalty      = 0.6
+	exactProductBonus    = 0.3
+	wholeQtyBonus        = 0.1
+)
+
+// listSolutions returns the plausible readings of the record, the best first. It includes the
+// values as read, even if they contradict one another.
+func (r *record) listSolutions() []solution {
+	solutions := []solution{r.readLiterally()}
+	for _, sum := range r.listSums() {
+		candidate := solution{isConsistent: true}
+		candidate.values[roleSum] = sum
+		if r.solveFactors(&candidate) {
+			r.solveTax(&candidate)
+			candidate.score += r.rateValue(roleSum, sum)
+			solutions = append(solutions, candidate)
+		}
+	}
+	slices.SortStableFunc(solutions, func(a, b solution) int { return cmp.Compare(b.score, a.score) })
+	return solutions
+}
+
+// rateValue scores value for a role. Contradicting a certain cell costs extra, and contradicting
+// a PDF's text is ruled out.
+func (r *record) rateValue(of role, value decimal.Decimal) float64 {
+	c := r.cells[of]
+	switch support := c.measureSupport(value); {
+	case !c.isCertain() || c.countVotes(value) > 0:
+		return support
+	case c.isExact:
+		return -100
+	case r.columns.has(roleSum) && r.columns.has(roleGross):
+		return support - overridePenalty/3
+	default:
+		return support - overridePenalty
+	}
+}
+
+func (r *record) readLiterally() solution {
+	literal := solution{score: -inconsistencyPenalty, hasRate: r.cells[roleRate].hasValue()}
+	for of, c := range r.cells {
+		literal.values[of] = c.getBestValue()
+		if c.hasValue() && role(of) != roleDiscount {
+			literal.score += c.measureSupport(literal.values[of])
+		}
+	}
+	if !r.cells[roleGross].hasValue() {
+		literal.values[roleGross] = literal.values[roleSum]
+		if !r.columns.isVATIncluded {
+			literal.values[roleGross] = literal.values[roleSum].Add(literal.values[roleVAT])
+		}
+	}
+	return literal
+}
+
+// listSums returns every value of the sum that some cells imply.
+func (r *record) listSums() []decimal.Decimal {
+	sums := r.cells[roleSum].listValues()
+	for _, qty := range r.cells[roleQty].listValues() {
+		for _, price := range r.cells[rolePrice].listValues() {
+			sums = append(sums, listProducts(qty, price, r.cells[roleDiscount])...)
+		}
+	}
+	for _, gross := range r.cells[roleGross].listValues() {
+		for _, vat := range r.cells[roleVAT].listValues() {
+			sums = append(sums, gross.Sub(vat))
+		}
+		for _, rate := range vatRates {
+			sums = append(sums, gross.Sub(amount.ComputeVAT(gross, rate)))
+		}
+	}
+	slices.SortFunc(sums, decimal.Decimal.Cmp)
+	return slices.DeleteFunc(slices.CompactFunc(sums, decimal.Decimal.Equal), func(sum decimal.Decimal) bool {
+		return !sum.IsPositive() || countDecimals(sum) > amount.MoneyPlaces
+	})
+}
+
+// solveFactors sets the quantity and price that explain the sum best. At least one of them is read.
+func (r *record) solveFactors(s *solution) bool {
+	sum, discount := s.values[roleSum], r.cells[roleDiscount]
+	isFound, bestScore := false, 0.0
+	consider := func(qty, price decimal.Decimal, isQtyDerived bool) {
+		for _, product := range listProducts(qty, price, discount) {
+			isExact := product.Equal(sum)
+			// Some fraction always fits within the tolerance, so it would prove nothing.
+			if !qty.IsPositive() || !isWithin(product, sum, getProductTolerance(qty)) || isQtyDerived && !isExact && !qty.IsInteger() {
+				continue
+			}
+			score := r.rateValue(roleQty, qty) + r.rateValue(rolePrice, price)
+			if isExact {
+				score += exactProductBonus
+			}
+			if isQtyDerived && qty.IsInteger() {
+				score += wholeQtyBonus
+			}
+			if !isFound || score > bestScore {
+				isFound, bestScore = true, score
+				s.values[roleQty], s.values[rolePrice], s.isProductExact = qty, price, isExact
+			}
+		}
+	}
+
+	undiscounted := sum.Add(discount.getBestValue())
+	for _, qty := range r.cells[roleQty].listValues() {
+		for _, price := range r.cells[rolePrice].listValues() {
+			consider(qty, price, false)
+		}
+		if qty.IsPositive() {
+			consider(qty, undiscounted.DivRound(qty, amount.MoneyPlaces), false)
+		}
+	}
+	for _, price := range r.cells[rolePrice].listValues() {
+		if price.IsPositive() {
+			consider(undiscounted.DivRound(price, 0), price, true)
+			consider(undiscounted.DivRound(price, amount.QtyPlaces), price, true)
+		}
+	}
+	s.score += bestScore
+	return isFound
+}
+
+// solveTax sets the rate, VAT and gross amount that fit the sum best.
+func (r *record) solveTax(s *solution) {
+	sum := s.values[roleSum]
+	if !r.columns.has(roleVAT) && !r.columns.has(roleGross) {
+		s.values[roleGross], s.values[roleRate] = sum, r.cells[roleRate].getBestValue()
+		s.hasRate = r.cells[roleRate].hasValue()
+		s.score += r.rateValue(roleRate, s.values[roleRate])
+		return
+	}
+
+	isFound, bestScore := false, 0.0
+	for _, rate := range vatRates {
+		for _, vat := range r.listTaxes(sum, rate) {
+			gross := sum.Add(vat)
+			if r.columns.isVATIncluded {
+				gross = sum
+			}
+			score := r.rateValue(roleRate, rate) + r.rateValue(roleVAT, vat) + r.rateValue(roleGross, gross)
+			if rate.IsZero() && !r.cells[roleVAT].hasValue() {
+				score += 0.01
+			}
+			if !isFound || score > bestScore {
+				isFound, bestScore = true, score
+				s.values[roleRate], s.values[roleVAT], s.values[roleGross] = rate, vat, gross
+			}
+		}
+	}
+	s.score += bestScore
+	s.hasRate = true
+}
+
+// listTaxes returns the VAT that the formula gives, and the readings that differ from it only by
+// rounding. VAT that was rounded per unit differs more, and must then add up with the gross amount.
+func (r *record) listTaxes(sum, rate decimal.Decimal) []decimal.Decimal {
+	expected := computeAddedVAT(sum, rate)
+	if r.columns.isVATIncluded {
+		expected = amount.ComputeVAT(sum, rate)
+	}
+	taxes := []decimal.Decimal{expected}
+	for _, vat := range r.cells[roleVAT].listValues() {
+		addsUp := r.cells[roleGross].countVotes(sum.Add(vat)) > 0 && r.cells[roleSum].countVotes(sum) > 0
+		if isWithin(vat, expected, vatTolerance) || addsUp && isWithin(vat, expected, expected.Shift(-2)) {
+			taxes = append(taxes, vat)
+		}
+	}
+	for _, gross := range r.cells[roleGross].listValues() {
+		if vat := gross.Sub(sum); rate.IsPositive() && isWithin(vat, expected, kopeck) {
+			taxes = append(taxes, vat)
+		}
+	}
+	return taxes
+}
+
+func (r *record) isRead(s solution, of role) bool {
+	return r.cells[of].countVotes(s.values[of]) > 0
+}
+
+// isSatisfied reports whether the quantity, price and amount of s were all read and fit together.
+func (r *record) isSatisfied(s solution) bool {
+	for of, c := range r.cells {
+		if role(of) != roleDiscount && role(of) != roleRate && c.isCertain() && !r.isRead(s, role(of)) {
+			return false
+		}
+	}
+	isVATAdded := r.columns.has(roleVAT) && !r.columns.has(roleGross) && !r.columns.isVATIncluded
+	if isVATAdded && !r.isRead(s, roleVAT) && !s.values[roleVAT].IsZero() {
+		return false
+	}
+	return s.isConsistent && r.isRead(s, roleQty) && r.isRead(s, rolePrice) && r.isRead(s, r.columns.getAmountRole())
+}
+
+// isVerified adds to isSatisfied that no single misread digit could have passed. A tolerance
+// hides an error in the last digits, and with a quantity of 1 or 10 the price and the sum have the
+// same digits, which OCR can misread the same way.
+func (r *record) isVerified(s solution, isTotalMatched bool) bool {
+	if !r.isSatisfied(s) {
+		return false
+	}
+	qty, amountRole := s.values[roleQty], r.columns.getAmountRole()
+	if !s.isProductExact && !qty.IsInteger() && !r.cells[roleQty].isCertain() && s.values[rolePrice].Shift(-3).LessThan(getProductTolerance(qty).Mul(decimal.NewFromInt(2))) {
+		return false
+	}
+	if isTotalMatched {
+		return true
+	}
+	hasSameDigits := qty.Shift(countDecimals(qty)).Equal(decimal.NewFromInt(1)) || qty.Equal(decimal.NewFromInt(10)) || qty.Equal(hundred)
+	if s.values[roleGross].Equal(s.values[roleSum]) {
+		return s.isProductExact && !hasSameDigits || r.cells[amountRole].isCertain() && r.cells[rolePrice].isCertain()
+	}
+	isAddedUp := r.isRead(s, roleVAT) && r.isRead(s, roleGross) && (s.isProductExact || r.isRead(s, roleSum))
+	isComputed := s.isProductExact && s.values[roleGross].Equal(amount.AddVAT(s.values[roleSum], s.values[roleRate]))
+	return isAddedUp || isComputed || r.cells[amountRole].isCertain()
+}
