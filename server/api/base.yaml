@@ -37,6 +37,7 @@ components:
     Decimal:
       type: string
       pattern: ^-?\d+(\.\d+)?$
+      maxLength: 64
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal

@@ -121,9 +121,15 @@ func findStructViolation(value reflect.Value) *violation {
 		return nil
 	}
 	for index := range value.NumField() {
-		if field := value.Field(index); field.CanInterface() {
-			if found := findViolation(field); found != nil {
-				return found.prefixField(getJSONName(value.Type().Field(index)))
+		field := value.Field(index)
+		if !field.CanInterface() {
+			continue
+		}
+		if found := findViolation(field); found != nil {
+			declaration := value.Type().Field(index)
+			// An absent optional time that is not a pointer decodes as the year 1.
+			if isAbsent := field.IsZero() && strings.Contains(declaration.Tag.Get("json"), ",omit"); !isAbsent {
+				return found.prefixField(getJSONName(declaration))
 			}
 		}
 	}
