@@ -1,6 +1,5 @@
 const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
-const globals = require("globals");
 
 const PRODUCTION_PATHS = [
 	"./index.js",
@@ -13,6 +12,18 @@ const PRODUCTION_PATHS = [
 	"./utils",
 ];
 const TEST_FILES = ["**/*.test.{js,jsx}", "**/*.bench.{js,mjs}", "test/**"];
+const JEST_GLOBALS = ["jest", "describe", "test", "expect"];
+const JEST_HOOKS = ["beforeAll", "beforeEach", "afterAll", "afterEach"];
+const TOOLING_GLOBALS = Object.fromEntries(
+	["Buffer", "__dirname", ...JEST_GLOBALS, ...JEST_HOOKS].map((name) => [name, "readonly"]),
+);
+
+// Node and Chromium have these, so only a phone would show the failure.
+const MISSING_IN_HERMES = [
+	{ property: "toSorted" },
+	{ object: "Object", property: "groupBy" },
+	{ object: "Map", property: "groupBy" },
+].map((entry) => ({ ...entry, message: "Hermes does not implement it." }));
 
 // Dependencies point one way: app → screens → feature components and hooks → services → client.
 const DEPENDENCY_ZONES = [
@@ -47,6 +58,10 @@ module.exports = defineConfig([
 		rules: { "import/no-restricted-paths": ["error", { zones: DEPENDENCY_ZONES }] },
 	},
 	{
+		ignores: [...TEST_FILES, "dev/**", "scripts/**"],
+		rules: { "no-restricted-properties": ["error", ...MISSING_IN_HERMES] },
+	},
+	{
 		files: [
 			...TEST_FILES,
 			"dev/{bench,fakeBackend}/**",
@@ -54,7 +69,7 @@ module.exports = defineConfig([
 			"plugins/**",
 			"*.config.{js,mjs}",
 		],
-		languageOptions: { globals: { ...globals.node, ...globals.jest } },
+		languageOptions: { globals: TOOLING_GLOBALS },
 	},
 	{
 		// Playwright fixtures call a function named `use` and must destructure their first argument.

@@ -19,7 +19,15 @@ execFileSync(
 		...["--no-bytecode", "--no-minify"],
 		...PLATFORMS.flatMap((platform) => ["--platform", platform]),
 	],
-	{ env: { ...process.env, ...EXPO_ENVIRONMENT, CI: "1" }, stdio: "inherit" },
+	{
+		env: {
+			...process.env,
+			...EXPO_ENVIRONMENT,
+			CI: "1",
+			EXPO_PUBLIC_API_URL: "https://zapas.example",
+		},
+		stdio: "inherit",
+	},
 );
 
 const { fileMetadata } = readJson("metadata.json");

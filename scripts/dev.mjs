@@ -54,7 +54,8 @@ process.on("SIGTERM", () => process.exit(0));
 const { lan: isLan } = parseArgs({ options: { lan: { type: "boolean" } } }).values;
 const serverPort = process.env.PORT ?? (await findFreePort(8080));
 const metroPort = process.env.METRO_PORT ?? (await findFreePort(8081));
-const apiUrl = `http://${isLan ? findLanAddress() : LOOPBACK}:${serverPort}`;
+const host = isLan ? findLanAddress() : LOOPBACK;
+const apiUrl = `http://${host}:${serverPort}`;
 const previewUrl = `http://localhost:${metroPort}`;
 
 console.log("Building the server…");
@@ -73,6 +74,7 @@ const metro = startChild(
 			...EXPO_ENVIRONMENT,
 			EXPO_PUBLIC_FOLDER: "dev/public",
 			EXPO_PUBLIC_API_URL: apiUrl,
+			REACT_NATIVE_PACKAGER_HOSTNAME: host,
 		},
 	},
 );
@@ -80,6 +82,7 @@ await waitUntilReady(`${previewUrl}/status`, metro);
 
 console.log(`
 Preview      ${previewUrl}
+Phone        ${isLan ? `http://${host}:${metroPort}` : "needs npm run dev -- --lan"}
 API          ${apiUrl}
 Test logins  dev/accounts.json
 `);

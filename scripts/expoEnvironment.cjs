@@ -1,4 +1,4 @@
-/** Keeps Expo's commands from contacting Expo's servers. */
+/** Lets Expo's commands run without a network, an account or telemetry. */
 exports.EXPO_ENVIRONMENT = {
 	EXPO_OFFLINE: "1",
 	EXPO_NO_TELEMETRY: "1",

@@ -3,6 +3,8 @@ import { Snackbar } from "react-native-snackbar";
 import { DARK_THEME } from "../../constants/theme";
 
 const ACTION_DURATION_MS = 6000;
+// Keeps the message above the tab bar and a screen's main button.
+const BOTTOM_MARGIN = 104;
 
 export const snackbar = {
 	show({ text, action }) {
@@ -11,6 +13,7 @@ export const snackbar = {
 			text,
 			duration: action ? ACTION_DURATION_MS : Snackbar.LENGTH_LONG,
 			numberOfLines: 4,
+			marginBottom: BOTTOM_MARGIN,
 			textColor: colors.text,
 			backgroundColor: colors.elevated,
 			action: action && {

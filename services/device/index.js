@@ -12,6 +12,10 @@ import { systemSettings } from "./systemSettings";
 // The token must not reach another phone through a backup.
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+if (!process.env.EXPO_PUBLIC_API_URL) {
+	throw new Error("EXPO_PUBLIC_API_URL was not set when this bundle was built");
+}
+
 // By default NetInfo probes a third-party host; only the link state is used here.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 

@@ -3,6 +3,9 @@ import { callServer, connectApi, createFacility } from "./api";
 
 export { callServer, connectApi, createFacility, expect };
 
+// The status bar and the home indicator of a current phone.
+const SAFE_AREA_INSETS = { top: 47, bottom: 26 };
+
 function createStorageState({ token, profile, device_id }) {
 	const entries = {
 		"session.token": token,
@@ -70,6 +73,8 @@ export const test = base.extend({
 			});
 			await context.addInitScript((url) => (globalThis.zapasApiUrl = url), process.env.E2E_API_URL);
 			const page = await context.newPage();
+			const devTools = await context.newCDPSession(page);
+			await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS });
 			await page.goto(path);
 			return page;
 		});
