@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { useSuppliers } from "../../hooks/useCatalog";
 import { zSupplierInput } from "../../src/api/generated/zod.gen";
+import { isValidTaxId } from "../../utils/taxId";
 import { Button, Sheet, TextField, useSnackbar } from "../ui";
 import SearchPicker from "./SearchPicker";
-
-const TAX_ID_PATTERN = /^(\d{10}|\d{12})?$/;
 
 const getSearchText = ({ name, tax_id }) => `${name} ${tax_id}`;
 
@@ -60,7 +59,8 @@ function NewSupplierSheet({ initialFields, onCreated, onClose }) {
 		if (!zSupplierInput.shape.name.safeParse(fields.name).success) {
 			return setErrors({ name: t(fields.name ? "picker.nameTooLong" : "fields.required") });
 		}
-		if (!TAX_ID_PATTERN.test(fields.tax_id)) return setErrors({ taxId: t("picker.invalidTaxId") });
+		if (fields.tax_id && !isValidTaxId(fields.tax_id))
+			return setErrors({ taxId: t("picker.invalidTaxId") });
 		const existing = suppliers.find(({ tax_id }) => tax_id !== "" && tax_id === fields.tax_id);
 		onCreated(existing ?? (await createSupplier(fields)));
 	}
