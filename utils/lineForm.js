@@ -2,8 +2,7 @@ import Big from "big.js";
 
 import { computeLine, isPresent, MONEY_PLACES, PRICE_PLACES, QUANTITY_PLACES } from "./amounts";
 import { isShortLine } from "./documents";
-import { formatDecimalInput } from "./formatNumber";
-import { parseTypedNumber } from "./typedNumber";
+import { formatTypedNumber, parseTypedNumber } from "./typedNumber";
 
 const FACTOR_PLACES = 6;
 const PLACES = {
@@ -35,7 +34,7 @@ function isAmountGiven(line) {
 export function createLineForm(line, language) {
 	const texts = Object.keys(PLACES).map((field) => [
 		field,
-		formatDecimalInput(line[field], language),
+		formatTypedNumber(line[field], language),
 	]);
 	return {
 		...Object.fromEntries(texts),
@@ -57,7 +56,7 @@ export function changeLineFigure(form, field, text) {
 	const qty = parsePositiveField("qty", changed.qty).value;
 	const given = parseTypedNumber(changed[givenField], PLACES[givenField]).value;
 	const derived = qty && given && computeLine({ qty, [givenField]: given })[derivedField];
-	return { ...changed, [derivedField]: formatDecimalInput(derived, form.language) };
+	return { ...changed, [derivedField]: formatTypedNumber(derived, form.language) };
 }
 
 function parseFields(form) {

@@ -20,3 +20,10 @@ export function parseTypedNumber(text, maxDecimalPlaces) {
 	if (value.e >= MAX_INTEGER_DIGITS) return { error: "tooLarge" };
 	return { value: value.toFixed() };
 }
+
+/** Formats a decimal string for editing: no grouping, no trailing zeros. */
+export function formatTypedNumber(value, language) {
+	if (value === null || value === undefined || value === "") return "";
+	const text = new Big(value).toFixed();
+	return language === "ru" ? text.replace(".", ",") : text;
+}
