@@ -113,6 +113,7 @@ components:
       type: string
       nullable: true
       pattern: ^-?\d+(\.\d+)?$
+      maxLength: 64
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
