@@ -12,7 +12,7 @@ import (
 )
 
 // sizePattern matches "0,95 л", "12 x 0.95 l" and "500g*20" in a name key.
-var sizePattern = regexp.MustCompile(`(?:(\d+)\s*(?:шт\.?|pcs)?\s*[xх×*]\s*)?(\d+(?:[.,]\d+)?)\s*([^\PL xх]+)\.?(?:\s*[xх×*/]\s*(\d+))?`)
+var sizePattern = regexp.MustCompile(`(?:(\d+)\s*(?:шт\.?|pcs)?\s*[xх×*]\s*)?(\d+(?:[.,]\d+)?)\s*([^\PLxх]+)\.?(?:\s*[xх×*/]\s*(\d+))?`)
 
 // MapLine sets the line's item and resolves its unit and factor. A weight or volume always converts
 // by its standard factor. Otherwise a factor that the line has is kept, because it is the one that
@@ -74,9 +74,11 @@ func findStatedFactor(item api.Item, unit, text string) *decimal.Decimal {
 			continue
 		}
 		count, err := amount.Parse(match[1] + match[4])
-		if hasCount := err == nil; hasCount == isSingle || match[1] != "" && match[4] != "" {
+		hasCount := err == nil
+		if hasCount == isSingle || match[1] != "" && match[4] != "" {
 			return nil
-		} else if hasCount {
+		}
+		if hasCount {
 			size = size.Mul(count)
 		}
 		factors = append(factors, size.Mul(sizeMeasure.Factor))

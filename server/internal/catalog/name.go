@@ -18,7 +18,7 @@ var (
 	tokenPattern = regexp.MustCompile(`\d+(?:[.,]\d+)?|\pL+`)
 
 	// neutralWords describe how goods are sold and do not change which item they are.
-	neutralWords = strings.Fields(`x х вес весовой весовые весовая свежий свежие свежая свежее свеж охл охлажденный
+	neutralWords = strings.Fields(`вес весовой весовые весовая свежий свежие свежая свежее свеж охл охлажденный
 		охлажденная охлажденное бзмж гост мдж жирность жирности в по fresh chilled loose of in`)
 )
 
@@ -34,11 +34,11 @@ type nameParser map[string]string
 
 func (stems nameParser) parseName(text string) parsedName {
 	var name parsedName
-	tokens := tokenPattern.FindAllString(GetNameKey(text), -1)
+	tokens := tokenPattern.FindAllString(sizePattern.ReplaceAllStringFunc(GetNameKey(text), removePackCount), -1)
 	for index := 0; index < len(tokens); index++ {
 		number, err := amount.Parse(tokens[index])
 		if err != nil {
-			if !slices.Contains(neutralWords, tokens[index]) {
+			if _, isMeasure := vocabulary.FindMeasure(tokens[index]); !isMeasure && !slices.Contains(neutralWords, tokens[index]) {
 				name.words = append(name.words, stems.getStem(tokens[index]))
 			}
 			continue
@@ -50,11 +50,20 @@ func (stems nameParser) parseName(text string) parsedName {
 		if measure, ok := vocabulary.FindMeasure(nextToken); ok {
 			name.sizes = append(name.sizes, number.Mul(measure.Factor).String()+string(measure.Unit))
 			index++
-		} else if !slices.Contains([]string{"x", "х"}, nextToken) {
+		} else {
 			name.numbers = append(name.numbers, number.String())
 		}
 	}
 	return parsedName{words: toSet(name.words), numbers: toSet(name.numbers), sizes: toSet(name.sizes)}
+}
+
+// removePackCount turns a match of sizePattern, "12 x 0.95 l", into "0.95 l".
+func removePackCount(size string) string {
+	match := sizePattern.FindStringSubmatch(size)
+	if _, isMeasure := vocabulary.FindMeasure(match[3]); !isMeasure {
+		return size
+	}
+	return match[2] + " " + match[3] + " "
 }
 
 func (stems nameParser) getStem(word string) string {

@@ -74,7 +74,7 @@ func (r *Restaurant) createRecipes(ctx context.Context, tx pgx.Tx) error {
 		}
 	}
 	for dish, input := range inputs {
-		if err := recipe.Save(ctx, tx, r.Manager, uuid.New(), input); err != nil {
+		if err := recipe.Save(ctx, tx, r.Manager, uuid.NewSHA1(r.Manager.FacilityID, []byte(dish)), input); err != nil {
 			return fmt.Errorf("save card of %s: %w", dish, err)
 		}
 	}

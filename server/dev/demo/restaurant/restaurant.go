@@ -58,7 +58,7 @@ type Sale struct {
 	Qty, Revenue    decimal.Decimal
 }
 
-// SeedCatalog creates the items, suppliers and recipe cards, and plans the history.
+// SeedCatalog creates the items, suppliers and recipe cards that are absent, and plans the history.
 func SeedCatalog(ctx context.Context, pool *pgxpool.Pool, options Options) (*Restaurant, error) {
 	r := &Restaurant{Options: options, Items: map[string]api.Item{}, Suppliers: map[string]api.Supplier{}}
 	err := pgx.BeginFunc(ctx, pool, func(tx pgx.Tx) error {
