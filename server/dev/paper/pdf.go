@@ -135,12 +135,17 @@ func (c *canvas) strokeBox(x, y, width, height, thickness float64) {
 
 func (c *canvas) describeFont(name string, isBold bool) string {
 	var glyphNames, widths strings.Builder
-	for code, width := range getGlyphWidths() {
-		fmt.Fprintf(&glyphNames, "/uni%04X", charmap.Windows1251.DecodeByte(byte(code)))
+	// Adobe's glyph names number each case of the Russian alphabet consecutively.
+	const alphabet = "АБВГДЕЁЖЗИЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯ"
+	lowerCodes := encodeText(strings.ToLower(alphabet))
+	for index, code := range encodeText(alphabet) {
+		fmt.Fprintf(&glyphNames, " %d/afii%d %d/afii%d", code, 10017+index, lowerCodes[index], 10065+index)
+	}
+	for _, width := range getGlyphWidths() {
 		fmt.Fprintf(&widths, "%.0f ", width*c.getWidthScale(isBold))
 	}
 	return fmt.Sprintf("<</Type/Font/Subtype/TrueType/BaseFont/%s/FirstChar 0/LastChar 255/Widths[%s]"+
-		"/Encoding<</BaseEncoding/WinAnsiEncoding/Differences[0%s]>>>>", name, widths.String(), glyphNames.String())
+		"/Encoding<</BaseEncoding/WinAnsiEncoding/Differences[185/afii61352%s]>>>>", name, widths.String(), glyphNames.String())
 }
 
 // encode returns the PDF file.

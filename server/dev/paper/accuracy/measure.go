@@ -147,7 +147,7 @@ func (s *score) addLines(expected []expectedLine, actual []recognition.Line) {
 		}
 		remaining = slices.Delete(remaining, index, index+1)
 	}
-	for _, line := range remaining[:min(len(remaining), 5)] {
+	for _, line := range remaining[:min(len(remaining), 3)] {
 		fmt.Printf("  missed: %.30q qty %s amount %s\n", line.Name, line.Qty, line.Amount)
 	}
 }

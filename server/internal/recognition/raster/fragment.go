@@ -28,6 +28,8 @@ func findFragments(ink *image.Gray, vertical []layout.Rule, textHeight int) []Fr
 	for _, current := range findComponents(ink, textInkThreshold) {
 		switch height := current.box.Dy(); {
 		case height > 5*textHeight || current.area < 4:
+		case height > 2*textHeight && 5*current.box.Dx() < height:
+			// A piece of a rule would tie two text lines together.
 		case 2*height > textHeight && findPeak(ink, current) >= solidInkThreshold:
 			glyphs = append(glyphs, current.box)
 		case current.box.Dx() < 2*textHeight:

@@ -17,7 +17,7 @@ import (
 type Channel int
 
 const (
-	// Blue makes blue and violet stamps and handwriting fade.
+	// Blue is the blue channel, raised where it exceeds red. It makes blue and violet stamps and handwriting fade.
 	Blue Channel = iota
 	// Luminance keeps text that is itself printed in blue.
 	Luminance
@@ -46,11 +46,11 @@ func ExtractChannel(source image.Image, channel Channel) *image.Gray {
 		row := getRow(gray, y)
 		for x := range row {
 			pixel := buffer.Pix[4*x : 4*x+4]
-			value := pixel[2]
+			value := clampToByte(int(pixel[2]) + max(0, int(pixel[2])-int(pixel[0]))*2/3)
 			if channel == Luminance {
 				value, _, _ = color.RGBToYCbCr(pixel[0], pixel[1], pixel[2])
 			}
-			row[x] = value + (255 - pixel[3])
+			row[x] = clampToByte(int(value) + 255 - int(pixel[3]))
 		}
 	}
 	return gray

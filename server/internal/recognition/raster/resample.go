@@ -7,6 +7,10 @@ import (
 
 type point struct{ x, y float64 }
 
+func (p point) swap() point {
+	return point{p.y, p.x}
+}
+
 // meshStep is the distance in pixels between the points at which a mapping is evaluated.
 const meshStep = 32
 

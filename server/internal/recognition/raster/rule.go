@@ -62,7 +62,10 @@ func traceRules(ink *image.Gray, textHeight int) []layout.Rule {
 		dilateRow(merged, ink, y)
 		candidates = appendRuns(candidates[:0], merged, y, faintInkThreshold)
 		for _, candidate := range candidates {
-			start, end := candidate.start, candidate.end
+			if int(candidate.end-candidate.start) < 2*textHeight {
+				continue
+			}
+			start, end := trimFadingEnds(merged, candidate)
 			if int(end-start) >= 2*textHeight &&
 				isRuleRun(merged[start:end], getRowOrPaper(y - radius)[start:end], getRowOrPaper(y + radius)[start:end], textHeight) {
 				runs = append(runs, candidate)
@@ -74,6 +77,22 @@ func traceRules(ink *image.Gray, textHeight int) []layout.Rule {
 		rules = append(rules, traceMiddle(stroke, ink, textHeight))
 	}
 	return layout.JoinRules(rules, textHeight, textHeight/4)
+}
+
+// trimFadingEnds leaves out the ends of a run where a sloping rule drifts into the next rows.
+func trimFadingEnds(row []uint8, r run) (start, end int32) {
+	sum := 0
+	for _, value := range row[r.start:r.end] {
+		sum += int(value)
+	}
+	threshold := uint8(sum / int(r.end-r.start) * 3 / 4)
+	for start = r.start; row[start] < threshold; {
+		start++
+	}
+	for end = r.end; row[end-1] < threshold; {
+		end--
+	}
+	return start, end
 }
 
 // isRuleRun tells a rule from touching letters: a rule has paper above and below it, and its

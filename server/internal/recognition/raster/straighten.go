@@ -36,9 +36,17 @@ func straighten(gray *image.Gray) (ink *image.Gray, textHeight int) {
 	if scale < 0.7 {
 		ink = Blur(ink, 0.4/scale)
 	}
-	warp.traceLines(low, high, 2*height)
+	rows := traceCurves(warp.rows, low, high, 2*height)
+	columns := traceCurves(warp.columns, low.swap(), high.swap(), 2*height)
 	straight := resample(ink, int((high.x-low.x)*scale), int((high.y-low.y)*scale), func(x, y float64) point {
-		return warp.mapToImage(point{low.x + x/scale, low.y + y/scale})
+		// The pixel is where the column through its x meets the text line through its y.
+		straight := point{low.x + x/scale, low.y + y/scale}
+		p := straight
+		for range 3 {
+			p.x = columns.getY(p.y, straight.x)
+			p.y = rows.getY(p.x, straight.y)
+		}
+		return warp.convertToImage(p)
 	})
 	return straight, max(4, int(math.Round(height*scale)))
 }
@@ -50,13 +58,7 @@ type pageWarp struct {
 	center   point
 	rows     slopeField
 	// columns has x and y swapped.
-	columns slopePlane
-
-	// lines[row][column] is the y of the text line through (0, origin.y + row × step) at
-	// x = origin.x + column × step.
-	lines  [][]float64
-	origin point
-	step   float64
+	columns slopeField
 }
 
 func estimateWarp(components, glyphs []component, r rotation, textHeight float64) *pageWarp {
@@ -78,7 +80,7 @@ func estimateWarp(components, glyphs []component, r rotation, textHeight float64
 				p := warp.convertToText(point{float64(x), float64(pixels.y)})
 				rowPoints = append(rowPoints, p)
 				if isRule {
-					columnPoints = append(columnPoints, point{p.y, p.x})
+					columnPoints = append(columnPoints, p.swap())
 				}
 			}
 			skipped = x - pixels.end
@@ -88,10 +90,10 @@ func estimateWarp(components, glyphs []component, r rotation, textHeight float64
 	rowSamples := measureSlopes(rowPoints, point{24 * textHeight, 12 * textHeight}, binSize)
 	warp.rows = fitSlopeField(rowSamples, point{16 * textHeight, 14 * textHeight})
 
-	columnSamples := measureSlopes(columnPoints, point{24 * textHeight, 24 * textHeight}, binSize)
-	warp.columns = slopePlane{offset: -warp.rows.plane.offset}
+	columnSamples := measureSlopes(columnPoints, point{24 * textHeight, 16 * textHeight}, binSize)
+	warp.columns = slopeField{plane: slopePlane{offset: -warp.rows.plane.offset}}
 	if len(columnSamples) >= 3 {
-		warp.columns = fitSlopePlane(columnSamples, point{1000 * textHeight, 4 * textHeight})
+		warp.columns = fitSlopeField(columnSamples, point{30 * textHeight, 24 * textHeight})
 	}
 	return warp
 }
@@ -100,12 +102,17 @@ func (warp *pageWarp) convertToText(p point) point {
 	return warp.rotation.toText(point{p.x - warp.center.x, p.y - warp.center.y})
 }
 
+func (warp *pageWarp) convertToImage(p point) point {
+	p = warp.rotation.toImage(p)
+	return point{p.x + warp.center.x, p.y + warp.center.y}
+}
+
 // measureBounds returns the corners of the straightened area that holds glyphs, plus margin.
 func (warp *pageWarp) measureBounds(glyphs []component, margin float64) (low, high point) {
 	for _, glyph := range glyphs {
 		p := warp.convertToText(getCenter(glyph.box))
 		straight := point{
-			p.x - warp.columns.getSlope(point{p.y / 2, p.x})*p.y,
+			p.x - warp.columns.plane.getSlope(point{p.y / 2, p.x})*p.y,
 			p.y - warp.rows.plane.getSlope(point{p.x / 2, p.y})*p.x,
 		}
 		low = point{min(low.x, straight.x), min(low.y, straight.y)}
@@ -114,47 +121,46 @@ func (warp *pageWarp) measureBounds(glyphs []component, margin float64) (low, hi
 	return point{low.x - margin, low.y - margin}, point{high.x + margin, high.y + margin}
 }
 
-// traceLines follows the slope field outwards from x = 0.
-func (warp *pageWarp) traceLines(low, high point, step float64) {
-	step = max(step, (high.x-low.x)/150, (high.y-low.y)/150)
-	margin := (high.y - low.y) / 4
+// curveFamily holds the curves that follow a slope field.
+type curveFamily struct {
+	// ys[row][column] is the y, at x = origin.x + column × step, of the curve through
+	// (0, origin.y + row × step).
+	ys     [][]float64
+	origin point
+	step   float64
+}
+
+// traceCurves follows field outwards from x = 0 across the area from low to high.
+func traceCurves(field slopeField, low, high point, step float64) curveFamily {
+	step = max(step, (high.x-low.x)/100, (high.y-low.y)/100)
+	margin := (high.y - low.y) / 8
 	leftCount, rightCount := int((margin-low.x)/step)+2, int((high.x+margin)/step)+2
-	warp.origin, warp.step = point{-float64(leftCount) * step, low.y}, step
-	warp.lines = make([][]float64, int((high.y-low.y)/step)+3)
-	for row := range warp.lines {
-		line := make([]float64, leftCount+rightCount+1)
-		line[leftCount] = low.y + float64(row)*step
+	family := curveFamily{make([][]float64, int((high.y-low.y)/step)+3), point{-float64(leftCount) * step, low.y}, step}
+	for row := range family.ys {
+		curve := make([]float64, leftCount+rightCount+1)
+		curve[leftCount] = low.y + float64(row)*step
 		for offset := range rightCount {
-			y := line[leftCount+offset]
-			line[leftCount+offset+1] = y + step*warp.rows.getSlope(point{(float64(offset) + 0.5) * step, y})
+			y := curve[leftCount+offset]
+			curve[leftCount+offset+1] = y + step*field.getSlope(point{(float64(offset) + 0.5) * step, y})
 		}
 		for offset := range leftCount {
-			y := line[leftCount-offset]
-			line[leftCount-offset-1] = y - step*warp.rows.getSlope(point{-(float64(offset) + 0.5) * step, y})
+			y := curve[leftCount-offset]
+			curve[leftCount-offset-1] = y - step*field.getSlope(point{-(float64(offset) + 0.5) * step, y})
 		}
-		warp.lines[row] = line
+		family.ys[row] = curve
 	}
+	return family
 }
 
-// mapToImage intersects the column through straight.x with the text line through straight.y.
-func (warp *pageWarp) mapToImage(straight point) point {
-	p := straight
-	for range 3 {
-		p.x = straight.x + warp.columns.getSlope(point{p.y / 2, straight.x})*p.y
-		p.y = warp.getLineY(p.x, straight.y)
-	}
-	p = warp.rotation.toImage(p)
-	return point{p.x + warp.center.x, p.y + warp.center.y}
-}
-
-func (warp *pageWarp) getLineY(x, straightY float64) float64 {
+// getY returns the y at x of the curve through (0, startY).
+func (family curveFamily) getY(x, startY float64) float64 {
 	split := func(position float64, count int) (int, float64) {
 		index := min(max(int(position), 0), count-2)
 		return index, position - float64(index)
 	}
-	row, rowShare := split((straightY-warp.origin.y)/warp.step, len(warp.lines))
-	column, columnShare := split((x-warp.origin.x)/warp.step, len(warp.lines[0]))
-	upper := warp.lines[row][column]*(1-columnShare) + warp.lines[row][column+1]*columnShare
-	lower := warp.lines[row+1][column]*(1-columnShare) + warp.lines[row+1][column+1]*columnShare
+	row, rowShare := split((startY-family.origin.y)/family.step, len(family.ys))
+	column, columnShare := split((x-family.origin.x)/family.step, len(family.ys[0]))
+	upper := family.ys[row][column]*(1-columnShare) + family.ys[row][column+1]*columnShare
+	lower := family.ys[row+1][column]*(1-columnShare) + family.ys[row+1][column+1]*columnShare
 	return upper*(1-rowShare) + lower*rowShare
 }

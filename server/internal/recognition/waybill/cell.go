@@ -91,6 +91,12 @@ func (c *cell) hasValue() bool {
 	return c != nil && len(c.candidates) > 0
 }
 
+// mayBeNumber also accepts ink that the first reading did not make out.
+func (c *cell) mayBeNumber() bool {
+	text := c.words.Text()
+	return c.hasValue() || len(c.words) > 0 && !c.isExact && countLetters(text) <= countDigits(text)+2
+}
+
 func (c *cell) countVotes(value decimal.Decimal) int {
 	if c != nil {
 		for _, current := range c.candidates {

@@ -168,7 +168,7 @@ func (table *cellTable) inferColumns() (columns, bool) {
 	for column := range table.headers {
 		if table.rateHeader(column, roleDiscount) > 0 {
 			result.indexes[roleDiscount] = column
-		} else if table.countRows(func(row []*cell) bool { return row[column].hasValue() }) > 0 || table.rateHeader(column, roleSum) > 0 {
+		} else if table.countRows(func(row []*cell) bool { return row[column].mayBeNumber() }) > 0 {
 			numeric = append(numeric, column)
 		}
 	}
@@ -185,7 +185,7 @@ func (table *cellTable) inferColumns() (columns, bool) {
 // inferProductColumns sets the quantity, the price, and either the sum or, in a table that adds
 // VAT without printing the sum, the gross column.
 func (table *cellTable) inferProductColumns(result *columns, numeric []int) bool {
-	const minScore = 1.6
+	const minScore = 1.3
 	bestScore := minScore
 	for _, qty := range numeric {
 		for _, price := range numeric {

@@ -145,10 +145,7 @@ func (r *Reader) findColumns(ctx context.Context, page Page, rows layout.Table) 
 
 	c, isFound := table.inferColumns()
 	for attempt := 0; page.Rereader != nil && attempt < 2 && 3*c.matchCount < recordCount; attempt++ {
-		cells := slices.DeleteFunc(slices.Concat(table.cells[table.firstRecord:]...), func(current *cell) bool {
-			text := current.words.Text()
-			return countLetters(text) > countDigits(text)+2
-		})
+		cells := slices.DeleteFunc(slices.Concat(table.cells[table.firstRecord:]...), func(current *cell) bool { return !current.mayBeNumber() })
 		if err := rereadCells(ctx, page.Rereader, cells, attempt); err != nil {
 			return nil, columns{}, false, err
 		}
