@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"net/http"
 	"time"
 
 	openapi "github.com/oapi-codegen/runtime/types"
@@ -11,8 +12,16 @@ import (
 )
 
 func (s *Server) ListStock(ctx context.Context, request api.ListStockRequestObject) (api.ListStockResponseObject, error) {
-	page, err := ledger.ListStock(ctx, s.pool, getPrincipal(ctx), request.Params)
-	return api.ListStock200JSONResponse(page), err
+	page, err := ledger.EncodeStockPage(ctx, s.pool, getPrincipal(ctx), request.Params)
+	return encodedStockPage(page), err
+}
+
+type encodedStockPage []byte
+
+func (page encodedStockPage) VisitListStockResponse(w http.ResponseWriter) error {
+	w.Header().Set("Content-Type", "application/json")
+	_, err := w.Write(page)
+	return err
 }
 
 func (s *Server) GetLockDate(ctx context.Context, _ api.GetLockDateRequestObject) (api.GetLockDateResponseObject, error) {

@@ -49,9 +49,8 @@ func (filter BalanceFilter) buildQuery(facilityID uuid.UUID) (string, pgx.NamedA
 	return query + ` ORDER BY store_id, item_id`, arguments
 }
 
-// ListBalances returns the balances that filter selects, in the order of store id and item id.
-// An item that ran out has a zero row, whose AvgCost is its last cost.
-func ListBalances(ctx context.Context, querier database.Querier, facilityID uuid.UUID, filter BalanceFilter) ([]api.StockBalance, error) {
+// buildBalanceQuery returns a query of the fields of api.StockBalance, and its arguments.
+func (filter BalanceFilter) buildBalanceQuery(facilityID uuid.UUID) (string, pgx.NamedArgs) {
 	source, arguments := filter.buildQuery(facilityID)
 	if filter.At != nil {
 		arguments["at"] = filter.At
@@ -62,11 +61,17 @@ func ListBalances(ctx context.Context, querier database.Querier, facilityID uuid
 				ORDER BY ` + reverseLedgerOrder + ` LIMIT 1) m`
 	}
 	arguments["limit"] = filter.Limit
-	rows, _ := querier.Query(ctx, `
+	return `
 		SELECT store_id, item_id, qty, coalesce(round(value / nullif(qty, 0), 4), last_cost, 0), value,
 			qty <> 0 AND value = 0 AND last_cost IS NULL
-		FROM (`+source+`) s ORDER BY store_id, item_id LIMIT nullif(@limit, 0)`, arguments)
+		FROM (` + source + `) s ORDER BY store_id, item_id LIMIT nullif(@limit, 0)`, arguments
+}
 
+// ListBalances returns the balances that filter selects, in the order of store id and item id.
+// An item that ran out has a zero row, whose AvgCost is its last cost.
+func ListBalances(ctx context.Context, querier database.Querier, facilityID uuid.UUID, filter BalanceFilter) ([]api.StockBalance, error) {
+	query, arguments := filter.buildBalanceQuery(facilityID)
+	rows, _ := querier.Query(ctx, query, arguments)
 	balances := []api.StockBalance{}
 	var row api.StockBalance
 	_, err := pgx.ForEachRow(rows, []any{&row.StoreID, &row.ItemID, &row.Qty, &row.AvgCost, &row.StockValue, &row.HasNoCost}, func() error {
