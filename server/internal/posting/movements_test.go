@@ -6,6 +6,8 @@ import (
 	"github.com/google/uuid"
 
 	"zapas/api"
+	"zapas/internal/ledger"
+	"zapas/internal/posting"
 )
 
 func TestEveryPurchaseTypeAddsStock(t *testing.T) {
@@ -128,4 +130,36 @@ func TestCountAfterClosingFollowsAllSales(t *testing.T) {
 	f.post(f.newSales())
 
 	f.expectStock(f.KitchenID, "5 worth 500")
+}
+
+func TestReviewOfDraftCountEstimatesSalesAsPostingDoes(t *testing.T) {
+	f := newFixture(t)
+	f.post(f.newReceipt(getTime(1, 9), "20", "100"))
+	f.post(f.newSales())
+	id := f.save(f.newInput(api.DocumentTypeStocktake, getTime(2, 15), "14"))
+
+	for _, state := range []string{"draft", "posted"} {
+		review, err := posting.ReviewStocktake(t.Context(), f.pool, f.Manager, id)
+
+		f.check(err)
+		if actual := review.Differences[0]; actual.Qty.String() != "-1" || !actual.IsEstimated {
+			t.Errorf("%s difference = %+v, expected an estimated -1", state, actual)
+		}
+		_, err = f.tryPost(id, api.PostingRequest{})
+		f.check(err)
+	}
+}
+
+func TestCancellingCountRejoinsSales(t *testing.T) {
+	f := newFixture(t)
+	f.post(f.newReceipt(getTime(1, 9), "20", "100"))
+	salesID := f.post(f.newSales())
+
+	f.cancel(f.postCount(2, 15, "14"))
+
+	movements, err := ledger.ListDocumentMovements(t.Context(), f.pool, f.ID, salesID)
+	if err != nil || len(movements) != 1 {
+		t.Errorf("sales movements = %+v, %v, expected one", movements, err)
+	}
+	f.expectStock(f.KitchenID, "7 worth 700")
 }
