@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"zapas/api"
+	"zapas/internal/posting"
 	"zapas/internal/stocktake"
 )
 
@@ -27,7 +28,7 @@ func (s *Server) GetStocktake(ctx context.Context, request api.GetStocktakeReque
 }
 
 func (s *Server) GetStocktakeReview(ctx context.Context, request api.GetStocktakeReviewRequestObject) (api.GetStocktakeReviewResponseObject, error) {
-	review, err := stocktake.Review(ctx, s.pool, getPrincipal(ctx), request.ID)
+	review, err := posting.ReviewStocktake(ctx, s.pool, getPrincipal(ctx), request.ID)
 	return api.GetStocktakeReview200JSONResponse(review), err
 }
 
