@@ -25,7 +25,7 @@ export default function AccountFrame({ icon, title, message, children, ...screen
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-	content: { gap: SPACING.xxl, paddingTop: SPACING.xxxl, paddingHorizontal: SPACING.xxl },
+	content: { gap: SPACING.xxl, paddingHorizontal: SPACING.xxl },
 	halo: { alignSelf: "flex-start", borderRadius: RADII.card, boxShadow: `0 0 24px ${colors.halo}` },
 	badge: {
 		width: 64,
