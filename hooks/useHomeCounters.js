@@ -5,6 +5,6 @@ export function useHomeCounters() {
 	return useQuery({
 		queryKey: ["home"],
 		queryFn: async ({ signal }) => (await getHome({ signal })).data,
-		meta: { resources: ["documents", "edi_documents"] },
+		meta: { resources: ["documents", "edi-documents"] },
 	});
 }
