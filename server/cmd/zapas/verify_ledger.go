@@ -47,7 +47,7 @@ func runVerifyLedger(ctx context.Context, arguments []string) error {
 		differenceCount += len(messages)
 	}
 	if differenceCount > 0 {
-		return fmt.Errorf("%d differences from a replay", differenceCount)
+		return fmt.Errorf("differences from a replay: %d", differenceCount)
 	}
 	fmt.Printf("Every balance equals a replay. Facilities checked: %d.\n", len(facilityIDs))
 	return nil

@@ -163,3 +163,15 @@ func TestCancellingCountRejoinsSales(t *testing.T) {
 	}
 	f.expectStock(f.KitchenID, "7 worth 700")
 }
+
+func TestReviewAcceptsStocktakeWithUnmappedLine(t *testing.T) {
+	f := newFixture(t)
+	input := f.newInput(api.DocumentTypeStocktake, getTime(2, 15), "14", "3")
+	input.Lines[1].ItemID = nil
+
+	review, err := posting.ReviewStocktake(t.Context(), f.pool, f.Manager, f.save(input))
+
+	if err != nil || len(review.Differences) != 1 {
+		t.Errorf("differences = %+v, %v, expected one", review.Differences, err)
+	}
+}

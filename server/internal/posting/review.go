@@ -35,6 +35,9 @@ func ReviewStocktake(ctx context.Context, db database.Querier, principal auth.Pr
 	if o.Document, err = document.Load(ctx, tx, principal.FacilityID, review.Summary.ID); err != nil {
 		return review, err
 	}
+	if o.Document.UnmappedLineCount > 0 {
+		return review, nil
+	}
 	counts, err := buildStocktake(ctx, tx, o.Document)
 	if err != nil || len(counts) == 0 {
 		return review, err
