@@ -19,8 +19,10 @@ import (
 	"github.com/alicebob/miniredis/v2"
 
 	"zapas/dev/demo"
+	"zapas/dev/simulator/signing"
 	"zapas/internal/application"
 	"zapas/internal/config"
+	"zapas/internal/edi"
 )
 
 var (
@@ -85,6 +87,7 @@ func runDevServer(ctx context.Context) error {
 		return err
 	}
 	defer environment.Close()
+	environment.EDI = edi.NewService(environment.Pool, environment.Attachments, environment.Connections, signing.Signer{})
 	accounts, err := seedAccounts(ctx, environment, *seedFlag)
 	if err != nil {
 		return fmt.Errorf("%w; the -reset flag starts from an empty database", err)

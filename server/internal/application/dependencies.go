@@ -11,7 +11,9 @@ import (
 	"zapas/internal/attachment"
 	"zapas/internal/config"
 	"zapas/internal/connection"
+	"zapas/internal/connector/signer"
 	"zapas/internal/database"
+	"zapas/internal/edi"
 	"zapas/internal/httpapi"
 	"zapas/internal/jobs"
 	"zapas/internal/live"
@@ -21,6 +23,7 @@ import (
 // Dependencies holds the services that Open creates and the parts that the entry point chooses.
 type Dependencies struct {
 	httpapi.Dependencies
+	EDI *edi.Service
 
 	// Listener is nil in a process that serves no HTTP.
 	Listener net.Listener
@@ -45,10 +48,12 @@ func Open(ctx context.Context, settings config.Config, logger *slog.Logger) (Dep
 		pool.Close()
 		return Dependencies{}, err
 	}
-	return Dependencies{Dependencies: httpapi.Dependencies{
+	attachments := attachment.NewService(pool, storage.NewBucket(settings.Storage))
+	ediService := edi.NewService(pool, attachments, connections, signer.Program{Path: settings.SignerProgram})
+	return Dependencies{EDI: ediService, Dependencies: httpapi.Dependencies{
 		Pool:        pool,
 		Accounts:    account.NewService(pool, string(settings.SessionSecret)),
-		Attachments: attachment.NewService(pool, storage.NewBucket(settings.Storage)),
+		Attachments: attachments,
 		Connections: connections,
 		Jobs:        queue,
 		Hub:         live.NewHub(pool, logger),
@@ -58,7 +63,7 @@ func Open(ctx context.Context, settings config.Config, logger *slog.Logger) (Dep
 
 // GetJobResources returns the services that jobs use.
 func (d Dependencies) GetJobResources() jobs.Resources {
-	return jobs.Resources{Pool: d.Pool, Attachments: d.Attachments, Connections: d.Connections}
+	return jobs.Resources{Pool: d.Pool, Attachments: d.Attachments, Connections: d.Connections, EDI: d.EDI}
 }
 
 // Close releases what Open created.

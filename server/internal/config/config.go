@@ -32,6 +32,8 @@ type Config struct {
 	EncryptionKey Secret `env:"ENCRYPTION_KEY,notEmpty"`
 	// AllowedOrigins lists the outside systems that connections may call. See connection.Allowlist.
 	AllowedOrigins []string `env:"ALLOWED_ORIGINS"`
+	// SignerProgram is the path of the signing program, or empty if the server signs nothing. See signer.Program.
+	SignerProgram string `env:"SIGNER_PROGRAM"`
 
 	Host     string     `env:"HOST" envDefault:"127.0.0.1"`
 	Port     string     `env:"PORT" envDefault:"8080"`

@@ -5,6 +5,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/document"
+	"zapas/internal/edi"
 )
 
 func (s *Server) GetHome(ctx context.Context, _ api.GetHomeRequestObject) (api.GetHomeResponseObject, error) {
@@ -12,5 +13,9 @@ func (s *Server) GetHome(ctx context.Context, _ api.GetHomeRequestObject) (api.G
 	var counters api.HomeCounters
 	var err error
 	counters.DraftDocuments, counters.OpenStocktakes, err = document.CountDrafts(ctx, s.pool, principal)
+	if err != nil {
+		return nil, err
+	}
+	counters.UnsignedEdiDocuments, err = edi.CountUnsigned(ctx, s.pool, principal)
 	return api.GetHome200JSONResponse(counters), err
 }

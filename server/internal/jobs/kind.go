@@ -16,6 +16,7 @@ import (
 
 	"zapas/internal/attachment"
 	"zapas/internal/connection"
+	"zapas/internal/edi"
 )
 
 // Each queue has its own workers, so that one kind of slow work cannot delay the others.
@@ -33,6 +34,7 @@ type Resources struct {
 	Pool        *pgxpool.Pool
 	Attachments *attachment.Service
 	Connections *connection.Service
+	EDI         *edi.Service
 }
 
 // Kind describes one kind of job.

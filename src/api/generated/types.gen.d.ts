@@ -464,6 +464,190 @@ export type EdiTransport = {
     delivery_address: string;
 };
 /**
+ * `external` is an imported file, whose signing happens at its operator.
+ */
+export type EdiSignature = 'awaiting' | 'signed' | 'rejected' | 'error' | 'not_required' | 'external';
+export type EdiAction = 'sign' | 'reject';
+export type EdiInbox = {
+    is_operator_connected: boolean;
+    is_marking_connected: boolean;
+    synced_at: string | null;
+    /**
+     * A problem code.
+     */
+    sync_error: string | null;
+};
+export type EdiDocumentSummary = {
+    id: string;
+    kind: EdiKind;
+    form: EdiForm;
+    number: string;
+    date: string;
+    revision_number: number;
+    supplier_id: string | null;
+    supplier_name: string;
+    supplier_tax_id: string;
+    currency_code: string;
+    total: NullableDecimal;
+    vat: NullableDecimal;
+    line_count: number;
+    /**
+     * The problem code of a file from the operator that could not be read.
+     */
+    read_error: string | null;
+    /**
+     * The original bytes.
+     */
+    attachment_id: string;
+    signature: EdiSignature;
+    /**
+     * A problem code.
+     */
+    signature_error: string | null;
+    pending_action: EdiAction | null;
+    /**
+     * Signed as accepted with discrepancies.
+     */
+    has_discrepancies: boolean;
+    is_revoked: boolean;
+    /**
+     * A later revision has arrived.
+     */
+    is_superseded: boolean;
+    linked_id: string | null;
+    linked_number: string | null;
+    receipt_id: string | null;
+    receipt_state: DocumentState | null;
+    /**
+     * Signing will state discrepancies.
+     */
+    has_short_delivery: boolean;
+    has_marked: boolean;
+    /**
+     * Codes that have a state of their own.
+     */
+    code_count: number;
+    withdrawn_count: number;
+    /**
+     * Codes that were withdrawn before signing.
+     */
+    early_withdrawn_count: number;
+    unknown_count: number;
+    is_checking: boolean;
+    /**
+     * A problem code.
+     */
+    check_error: string | null;
+    checked_at: string | null;
+    /**
+     * Whether the document's state permits Sign and Reject.
+     */
+    can_answer: boolean;
+    can_create_receipt: boolean;
+};
+export type EdiDocumentList = {
+    items: Array<EdiDocumentSummary>;
+    next_cursor: string | null;
+};
+export type EdiDocument = {
+    summary: EdiDocumentSummary;
+    /**
+     * The lines' `mark_codes` are empty here; `listMarkCodes` pages through them.
+     */
+    content: EdiContent;
+    links: Array<EdiDocumentSummary>;
+    /**
+     * Unlinked documents of the other kind from the same supplier within three days.
+     */
+    suggested_links: Array<EdiDocumentSummary>;
+    last_answer: EdiAnswer;
+};
+/**
+ * Who asked to sign or reject, and when.
+ */
+export type EdiAnswer = {
+    action: EdiAction;
+    reason: string;
+    employee_name: string;
+    requested_at: string;
+} | null;
+export type EdiSelection = {
+    ids: Array<string>;
+};
+export type EdiRejection = {
+    ids: Array<string>;
+    reason: string;
+};
+/**
+ * The code and parameters of one row's problem.
+ */
+export type EdiRefusal = {
+    code: string;
+    params: {
+        [key: string]: unknown;
+    };
+};
+export type EdiActionResult = {
+    id: string;
+    receipt_id?: string;
+    problem?: EdiRefusal;
+};
+export type EdiActionResultList = {
+    items: Array<EdiActionResult>;
+};
+export type EdiImportResult = {
+    file_name: string;
+    /**
+     * `skipped` is XML of another kind, such as a buyer's title or a receipt notice.
+     */
+    status: 'imported' | 'duplicate' | 'skipped' | 'failed';
+    id?: string;
+    problem?: EdiRefusal;
+};
+export type EdiImportResultList = {
+    items: Array<EdiImportResult>;
+};
+export type MarkCode = {
+    position: number;
+    line_index: number;
+    /**
+     * A `volume` entry is a GTIN with a count, and has no state of its own.
+     */
+    kind: 'unit' | 'package' | 'volume';
+    code: string;
+    gtin: string;
+    qty: NullableDecimal;
+    status: 'in_circulation' | 'withdrawn' | 'unknown';
+    /**
+     * The marking system's own value, or NOT_FOUND.
+     */
+    system_status: string | null;
+    withdraw_reason: string | null;
+    is_withdrawn_early: boolean;
+    checked_at: string | null;
+};
+export type MarkCodeList = {
+    items: Array<MarkCode>;
+    next_cursor: string | null;
+};
+export type MarkCodeScan = {
+    /**
+     * The scanned text without its symbology prefix; it may keep the crypto tail.
+     */
+    code: string;
+    gtin?: string;
+};
+export type MarkCodeMatch = {
+    /**
+     * `listed`: the document lists this code. `counted`: it lists the product by count only.
+     * `other_unit`: it lists other codes of this product. `packaged`: it lists transport packages,
+     * whose contents it does not name.
+     *
+     */
+    result: 'listed' | 'counted' | 'other_unit' | 'packaged' | 'absent';
+    mark_code?: MarkCode;
+};
+/**
  * What awaits the employee at the device's location, within the employee's sections.
  */
 export type HomeCounters = {
@@ -1229,6 +1413,322 @@ export type GetDocumentHistoryResponses = {
     200: DocumentHistory;
 };
 export type GetDocumentHistoryResponse = GetDocumentHistoryResponses[keyof GetDocumentHistoryResponses];
+export type GetEdiInboxData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/edi-inbox';
+};
+export type GetEdiInboxErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetEdiInboxError = GetEdiInboxErrors[keyof GetEdiInboxErrors];
+export type GetEdiInboxResponses = {
+    /**
+     * The state of the connections that feed the inbox.
+     */
+    200: EdiInbox;
+};
+export type GetEdiInboxResponse = GetEdiInboxResponses[keyof GetEdiInboxResponses];
+export type SyncEdiInboxData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/edi-inbox/sync';
+};
+export type SyncEdiInboxErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type SyncEdiInboxError = SyncEdiInboxErrors[keyof SyncEdiInboxErrors];
+export type SyncEdiInboxResponses = {
+    /**
+     * The operator's feed will be read now.
+     */
+    204: void;
+};
+export type SyncEdiInboxResponse = SyncEdiInboxResponses[keyof SyncEdiInboxResponses];
+export type ImportEdiFileData = {
+    /**
+     * One XML file, or a ZIP archive of them.
+     */
+    body: Blob | File;
+    path?: never;
+    query?: {
+        file_name?: string;
+    };
+    url: '/edi-inbox/import';
+};
+export type ImportEdiFileErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ImportEdiFileError = ImportEdiFileErrors[keyof ImportEdiFileErrors];
+export type ImportEdiFileResponses = {
+    /**
+     * One result for each XML file. A single unreadable file is a problem instead.
+     */
+    200: EdiImportResultList;
+};
+export type ImportEdiFileResponse = ImportEdiFileResponses[keyof ImportEdiFileResponses];
+export type SignEdiDocumentsData = {
+    body: EdiSelection;
+    path?: never;
+    query?: never;
+    url: '/edi-inbox/sign';
+};
+export type SignEdiDocumentsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type SignEdiDocumentsError = SignEdiDocumentsErrors[keyof SignEdiDocumentsErrors];
+export type SignEdiDocumentsResponses = {
+    /**
+     * A result without a problem is queued; the document shows the operator's verdict later.
+     */
+    200: EdiActionResultList;
+};
+export type SignEdiDocumentsResponse = SignEdiDocumentsResponses[keyof SignEdiDocumentsResponses];
+export type RejectEdiDocumentsData = {
+    body: EdiRejection;
+    path?: never;
+    query?: never;
+    url: '/edi-inbox/reject';
+};
+export type RejectEdiDocumentsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type RejectEdiDocumentsError = RejectEdiDocumentsErrors[keyof RejectEdiDocumentsErrors];
+export type RejectEdiDocumentsResponses = {
+    /**
+     * A result without a problem is queued; the document shows the operator's verdict later.
+     */
+    200: EdiActionResultList;
+};
+export type RejectEdiDocumentsResponse = RejectEdiDocumentsResponses[keyof RejectEdiDocumentsResponses];
+export type CreateEdiReceiptsData = {
+    body: EdiSelection;
+    path?: never;
+    query?: never;
+    url: '/edi-inbox/receipts';
+};
+export type CreateEdiReceiptsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type CreateEdiReceiptsError = CreateEdiReceiptsErrors[keyof CreateEdiReceiptsErrors];
+export type CreateEdiReceiptsResponses = {
+    /**
+     * A result without a problem has the id of its draft receipt.
+     */
+    200: EdiActionResultList;
+};
+export type CreateEdiReceiptsResponse = CreateEdiReceiptsResponses[keyof CreateEdiReceiptsResponses];
+export type ListEdiDocumentsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        kind?: EdiKind;
+        signature?: EdiSignature;
+        has_marked?: boolean;
+        /**
+         * The `next_cursor` of the previous page.
+         */
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/edi-documents';
+};
+export type ListEdiDocumentsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListEdiDocumentsError = ListEdiDocumentsErrors[keyof ListEdiDocumentsErrors];
+export type ListEdiDocumentsResponses = {
+    /**
+     * Newest first.
+     */
+    200: EdiDocumentList;
+};
+export type ListEdiDocumentsResponse = ListEdiDocumentsResponses[keyof ListEdiDocumentsResponses];
+export type GetEdiDocumentData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/edi-documents/{id}';
+};
+export type GetEdiDocumentErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetEdiDocumentError = GetEdiDocumentErrors[keyof GetEdiDocumentErrors];
+export type GetEdiDocumentResponses = {
+    /**
+     * The document.
+     */
+    200: EdiDocument;
+};
+export type GetEdiDocumentResponse = GetEdiDocumentResponses[keyof GetEdiDocumentResponses];
+export type LinkEdiReceiptData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/edi-documents/{id}/receipt-link';
+};
+export type LinkEdiReceiptErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type LinkEdiReceiptError = LinkEdiReceiptErrors[keyof LinkEdiReceiptErrors];
+export type LinkEdiReceiptResponses = {
+    /**
+     * The document is linked to the existing receipt of the same delivery.
+     */
+    204: void;
+};
+export type LinkEdiReceiptResponse = LinkEdiReceiptResponses[keyof LinkEdiReceiptResponses];
+export type UnlinkEdiDocumentsData = {
+    body?: never;
+    path: {
+        id: string;
+        linked_id: string;
+    };
+    query?: never;
+    url: '/edi-documents/{id}/links/{linked_id}';
+};
+export type UnlinkEdiDocumentsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type UnlinkEdiDocumentsError = UnlinkEdiDocumentsErrors[keyof UnlinkEdiDocumentsErrors];
+export type UnlinkEdiDocumentsResponses = {
+    /**
+     * The documents are not linked.
+     */
+    204: void;
+};
+export type UnlinkEdiDocumentsResponse = UnlinkEdiDocumentsResponses[keyof UnlinkEdiDocumentsResponses];
+export type LinkEdiDocumentsData = {
+    body?: never;
+    path: {
+        id: string;
+        linked_id: string;
+    };
+    query?: never;
+    url: '/edi-documents/{id}/links/{linked_id}';
+};
+export type LinkEdiDocumentsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type LinkEdiDocumentsError = LinkEdiDocumentsErrors[keyof LinkEdiDocumentsErrors];
+export type LinkEdiDocumentsResponses = {
+    /**
+     * The transfer document and the waybill are linked.
+     */
+    204: void;
+};
+export type LinkEdiDocumentsResponse = LinkEdiDocumentsResponses[keyof LinkEdiDocumentsResponses];
+export type ListMarkCodesData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: {
+        /**
+         * The `next_cursor` of the previous page.
+         */
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/edi-documents/{id}/mark-codes';
+};
+export type ListMarkCodesErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListMarkCodesError = ListMarkCodesErrors[keyof ListMarkCodesErrors];
+export type ListMarkCodesResponses = {
+    /**
+     * Withdrawn codes first, then unknown ones.
+     */
+    200: MarkCodeList;
+};
+export type ListMarkCodesResponse = ListMarkCodesResponses[keyof ListMarkCodesResponses];
+export type CheckMarkCodesData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/edi-documents/{id}/mark-codes/check';
+};
+export type CheckMarkCodesErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type CheckMarkCodesError = CheckMarkCodesErrors[keyof CheckMarkCodesErrors];
+export type CheckMarkCodesResponses = {
+    /**
+     * The check is queued.
+     */
+    204: void;
+};
+export type CheckMarkCodesResponse = CheckMarkCodesResponses[keyof CheckMarkCodesResponses];
+export type MatchMarkCodeData = {
+    body: MarkCodeScan;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/edi-documents/{id}/mark-codes/match';
+};
+export type MatchMarkCodeErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type MatchMarkCodeError = MatchMarkCodeErrors[keyof MatchMarkCodeErrors];
+export type MatchMarkCodeResponses = {
+    /**
+     * Whether the scanned package belongs to the document.
+     */
+    200: MarkCodeMatch;
+};
+export type MatchMarkCodeResponse = MatchMarkCodeResponses[keyof MatchMarkCodeResponses];
 export type GetHomeData = {
     body?: never;
     path?: never;

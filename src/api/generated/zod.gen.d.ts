@@ -1010,6 +1010,552 @@ export declare const zEdiContent: z.ZodObject<{
     }, z.core.$strip>>;
 }, z.core.$strip>;
 /**
+ * `external` is an imported file, whose signing happens at its operator.
+ */
+export declare const zEdiSignature: z.ZodEnum<{
+    error: "error";
+    awaiting: "awaiting";
+    signed: "signed";
+    rejected: "rejected";
+    not_required: "not_required";
+    external: "external";
+}>;
+export declare const zEdiAction: z.ZodEnum<{
+    sign: "sign";
+    reject: "reject";
+}>;
+export declare const zEdiInbox: z.ZodObject<{
+    is_operator_connected: z.ZodBoolean;
+    is_marking_connected: z.ZodBoolean;
+    synced_at: z.ZodNullable<z.ZodISODateTime>;
+    sync_error: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zEdiDocumentSummary: z.ZodObject<{
+    id: z.ZodUUID;
+    kind: z.ZodEnum<{
+        transfer_doc: "transfer_doc";
+        transport_waybill: "transport_waybill";
+    }>;
+    form: z.ZodEnum<{
+        transfer: "transfer";
+        invoice_only: "invoice_only";
+        correction: "correction";
+        commission_report: "commission_report";
+        waybill: "waybill";
+    }>;
+    number: z.ZodString;
+    date: z.ZodISODate;
+    revision_number: z.ZodInt;
+    supplier_id: z.ZodNullable<z.ZodUUID>;
+    supplier_name: z.ZodString;
+    supplier_tax_id: z.ZodString;
+    currency_code: z.ZodString;
+    total: z.ZodNullable<z.ZodString>;
+    vat: z.ZodNullable<z.ZodString>;
+    line_count: z.ZodInt;
+    read_error: z.ZodNullable<z.ZodString>;
+    attachment_id: z.ZodUUID;
+    signature: z.ZodEnum<{
+        error: "error";
+        awaiting: "awaiting";
+        signed: "signed";
+        rejected: "rejected";
+        not_required: "not_required";
+        external: "external";
+    }>;
+    signature_error: z.ZodNullable<z.ZodString>;
+    pending_action: z.ZodNullable<z.ZodEnum<{
+        sign: "sign";
+        reject: "reject";
+    }>>;
+    has_discrepancies: z.ZodBoolean;
+    is_revoked: z.ZodBoolean;
+    is_superseded: z.ZodBoolean;
+    linked_id: z.ZodNullable<z.ZodUUID>;
+    linked_number: z.ZodNullable<z.ZodString>;
+    receipt_id: z.ZodNullable<z.ZodUUID>;
+    receipt_state: z.ZodNullable<z.ZodEnum<{
+        draft: "draft";
+        posted: "posted";
+        cancelled: "cancelled";
+    }>>;
+    has_short_delivery: z.ZodBoolean;
+    has_marked: z.ZodBoolean;
+    code_count: z.ZodInt;
+    withdrawn_count: z.ZodInt;
+    early_withdrawn_count: z.ZodInt;
+    unknown_count: z.ZodInt;
+    is_checking: z.ZodBoolean;
+    check_error: z.ZodNullable<z.ZodString>;
+    checked_at: z.ZodNullable<z.ZodISODateTime>;
+    can_answer: z.ZodBoolean;
+    can_create_receipt: z.ZodBoolean;
+}, z.core.$strip>;
+export declare const zEdiDocumentList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodEnum<{
+            transfer_doc: "transfer_doc";
+            transport_waybill: "transport_waybill";
+        }>;
+        form: z.ZodEnum<{
+            transfer: "transfer";
+            invoice_only: "invoice_only";
+            correction: "correction";
+            commission_report: "commission_report";
+            waybill: "waybill";
+        }>;
+        number: z.ZodString;
+        date: z.ZodISODate;
+        revision_number: z.ZodInt;
+        supplier_id: z.ZodNullable<z.ZodUUID>;
+        supplier_name: z.ZodString;
+        supplier_tax_id: z.ZodString;
+        currency_code: z.ZodString;
+        total: z.ZodNullable<z.ZodString>;
+        vat: z.ZodNullable<z.ZodString>;
+        line_count: z.ZodInt;
+        read_error: z.ZodNullable<z.ZodString>;
+        attachment_id: z.ZodUUID;
+        signature: z.ZodEnum<{
+            error: "error";
+            awaiting: "awaiting";
+            signed: "signed";
+            rejected: "rejected";
+            not_required: "not_required";
+            external: "external";
+        }>;
+        signature_error: z.ZodNullable<z.ZodString>;
+        pending_action: z.ZodNullable<z.ZodEnum<{
+            sign: "sign";
+            reject: "reject";
+        }>>;
+        has_discrepancies: z.ZodBoolean;
+        is_revoked: z.ZodBoolean;
+        is_superseded: z.ZodBoolean;
+        linked_id: z.ZodNullable<z.ZodUUID>;
+        linked_number: z.ZodNullable<z.ZodString>;
+        receipt_id: z.ZodNullable<z.ZodUUID>;
+        receipt_state: z.ZodNullable<z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>>;
+        has_short_delivery: z.ZodBoolean;
+        has_marked: z.ZodBoolean;
+        code_count: z.ZodInt;
+        withdrawn_count: z.ZodInt;
+        early_withdrawn_count: z.ZodInt;
+        unknown_count: z.ZodInt;
+        is_checking: z.ZodBoolean;
+        check_error: z.ZodNullable<z.ZodString>;
+        checked_at: z.ZodNullable<z.ZodISODateTime>;
+        can_answer: z.ZodBoolean;
+        can_create_receipt: z.ZodBoolean;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+/**
+ * Who asked to sign or reject, and when.
+ */
+export declare const zEdiAnswer: z.ZodNullable<z.ZodObject<{
+    action: z.ZodEnum<{
+        sign: "sign";
+        reject: "reject";
+    }>;
+    reason: z.ZodString;
+    employee_name: z.ZodString;
+    requested_at: z.ZodISODateTime;
+}, z.core.$strip>>;
+export declare const zEdiDocument: z.ZodObject<{
+    summary: z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodEnum<{
+            transfer_doc: "transfer_doc";
+            transport_waybill: "transport_waybill";
+        }>;
+        form: z.ZodEnum<{
+            transfer: "transfer";
+            invoice_only: "invoice_only";
+            correction: "correction";
+            commission_report: "commission_report";
+            waybill: "waybill";
+        }>;
+        number: z.ZodString;
+        date: z.ZodISODate;
+        revision_number: z.ZodInt;
+        supplier_id: z.ZodNullable<z.ZodUUID>;
+        supplier_name: z.ZodString;
+        supplier_tax_id: z.ZodString;
+        currency_code: z.ZodString;
+        total: z.ZodNullable<z.ZodString>;
+        vat: z.ZodNullable<z.ZodString>;
+        line_count: z.ZodInt;
+        read_error: z.ZodNullable<z.ZodString>;
+        attachment_id: z.ZodUUID;
+        signature: z.ZodEnum<{
+            error: "error";
+            awaiting: "awaiting";
+            signed: "signed";
+            rejected: "rejected";
+            not_required: "not_required";
+            external: "external";
+        }>;
+        signature_error: z.ZodNullable<z.ZodString>;
+        pending_action: z.ZodNullable<z.ZodEnum<{
+            sign: "sign";
+            reject: "reject";
+        }>>;
+        has_discrepancies: z.ZodBoolean;
+        is_revoked: z.ZodBoolean;
+        is_superseded: z.ZodBoolean;
+        linked_id: z.ZodNullable<z.ZodUUID>;
+        linked_number: z.ZodNullable<z.ZodString>;
+        receipt_id: z.ZodNullable<z.ZodUUID>;
+        receipt_state: z.ZodNullable<z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>>;
+        has_short_delivery: z.ZodBoolean;
+        has_marked: z.ZodBoolean;
+        code_count: z.ZodInt;
+        withdrawn_count: z.ZodInt;
+        early_withdrawn_count: z.ZodInt;
+        unknown_count: z.ZodInt;
+        is_checking: z.ZodBoolean;
+        check_error: z.ZodNullable<z.ZodString>;
+        checked_at: z.ZodNullable<z.ZodISODateTime>;
+        can_answer: z.ZodBoolean;
+        can_create_receipt: z.ZodBoolean;
+    }, z.core.$strip>;
+    content: z.ZodObject<{
+        kind: z.ZodEnum<{
+            transfer_doc: "transfer_doc";
+            transport_waybill: "transport_waybill";
+        }>;
+        form: z.ZodEnum<{
+            transfer: "transfer";
+            invoice_only: "invoice_only";
+            correction: "correction";
+            commission_report: "commission_report";
+            waybill: "waybill";
+        }>;
+        function: z.ZodString;
+        file_id: z.ZodString;
+        number: z.ZodString;
+        date: z.ZodISODate;
+        revision_number: z.ZodInt;
+        supplier_name: z.ZodString;
+        supplier_tax_id: z.ZodString;
+        buyer_name: z.ZodString;
+        buyer_tax_id: z.ZodString;
+        currency_code: z.ZodString;
+        is_withdrawing_codes: z.ZodBoolean;
+        total: z.ZodNullable<z.ZodString>;
+        vat: z.ZodNullable<z.ZodString>;
+        lines: z.ZodArray<z.ZodObject<{
+            raw_text: z.ZodString;
+            article: z.ZodString;
+            gtin: z.ZodString;
+            unit_code: z.ZodString;
+            unit_name: z.ZodString;
+            qty: z.ZodNullable<z.ZodString>;
+            amount: z.ZodNullable<z.ZodString>;
+            vat: z.ZodOptional<z.ZodString>;
+            vat_rate: z.ZodOptional<z.ZodString>;
+            qty_before: z.ZodOptional<z.ZodString>;
+            amount_before: z.ZodOptional<z.ZodString>;
+            gross_weight_kg: z.ZodOptional<z.ZodString>;
+            marked_qty: z.ZodOptional<z.ZodString>;
+            mark_codes: z.ZodArray<z.ZodString>;
+        }, z.core.$strip>>;
+        references: z.ZodArray<z.ZodObject<{
+            number: z.ZodString;
+            date: z.ZodOptional<z.ZodISODate>;
+            file_id: z.ZodString;
+            issuer_tax_id: z.ZodString;
+        }, z.core.$strip>>;
+        transport: z.ZodOptional<z.ZodObject<{
+            carrier_name: z.ZodString;
+            vehicle_number: z.ZodString;
+            delivery_address: z.ZodString;
+        }, z.core.$strip>>;
+    }, z.core.$strip>;
+    links: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodEnum<{
+            transfer_doc: "transfer_doc";
+            transport_waybill: "transport_waybill";
+        }>;
+        form: z.ZodEnum<{
+            transfer: "transfer";
+            invoice_only: "invoice_only";
+            correction: "correction";
+            commission_report: "commission_report";
+            waybill: "waybill";
+        }>;
+        number: z.ZodString;
+        date: z.ZodISODate;
+        revision_number: z.ZodInt;
+        supplier_id: z.ZodNullable<z.ZodUUID>;
+        supplier_name: z.ZodString;
+        supplier_tax_id: z.ZodString;
+        currency_code: z.ZodString;
+        total: z.ZodNullable<z.ZodString>;
+        vat: z.ZodNullable<z.ZodString>;
+        line_count: z.ZodInt;
+        read_error: z.ZodNullable<z.ZodString>;
+        attachment_id: z.ZodUUID;
+        signature: z.ZodEnum<{
+            error: "error";
+            awaiting: "awaiting";
+            signed: "signed";
+            rejected: "rejected";
+            not_required: "not_required";
+            external: "external";
+        }>;
+        signature_error: z.ZodNullable<z.ZodString>;
+        pending_action: z.ZodNullable<z.ZodEnum<{
+            sign: "sign";
+            reject: "reject";
+        }>>;
+        has_discrepancies: z.ZodBoolean;
+        is_revoked: z.ZodBoolean;
+        is_superseded: z.ZodBoolean;
+        linked_id: z.ZodNullable<z.ZodUUID>;
+        linked_number: z.ZodNullable<z.ZodString>;
+        receipt_id: z.ZodNullable<z.ZodUUID>;
+        receipt_state: z.ZodNullable<z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>>;
+        has_short_delivery: z.ZodBoolean;
+        has_marked: z.ZodBoolean;
+        code_count: z.ZodInt;
+        withdrawn_count: z.ZodInt;
+        early_withdrawn_count: z.ZodInt;
+        unknown_count: z.ZodInt;
+        is_checking: z.ZodBoolean;
+        check_error: z.ZodNullable<z.ZodString>;
+        checked_at: z.ZodNullable<z.ZodISODateTime>;
+        can_answer: z.ZodBoolean;
+        can_create_receipt: z.ZodBoolean;
+    }, z.core.$strip>>;
+    suggested_links: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodEnum<{
+            transfer_doc: "transfer_doc";
+            transport_waybill: "transport_waybill";
+        }>;
+        form: z.ZodEnum<{
+            transfer: "transfer";
+            invoice_only: "invoice_only";
+            correction: "correction";
+            commission_report: "commission_report";
+            waybill: "waybill";
+        }>;
+        number: z.ZodString;
+        date: z.ZodISODate;
+        revision_number: z.ZodInt;
+        supplier_id: z.ZodNullable<z.ZodUUID>;
+        supplier_name: z.ZodString;
+        supplier_tax_id: z.ZodString;
+        currency_code: z.ZodString;
+        total: z.ZodNullable<z.ZodString>;
+        vat: z.ZodNullable<z.ZodString>;
+        line_count: z.ZodInt;
+        read_error: z.ZodNullable<z.ZodString>;
+        attachment_id: z.ZodUUID;
+        signature: z.ZodEnum<{
+            error: "error";
+            awaiting: "awaiting";
+            signed: "signed";
+            rejected: "rejected";
+            not_required: "not_required";
+            external: "external";
+        }>;
+        signature_error: z.ZodNullable<z.ZodString>;
+        pending_action: z.ZodNullable<z.ZodEnum<{
+            sign: "sign";
+            reject: "reject";
+        }>>;
+        has_discrepancies: z.ZodBoolean;
+        is_revoked: z.ZodBoolean;
+        is_superseded: z.ZodBoolean;
+        linked_id: z.ZodNullable<z.ZodUUID>;
+        linked_number: z.ZodNullable<z.ZodString>;
+        receipt_id: z.ZodNullable<z.ZodUUID>;
+        receipt_state: z.ZodNullable<z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>>;
+        has_short_delivery: z.ZodBoolean;
+        has_marked: z.ZodBoolean;
+        code_count: z.ZodInt;
+        withdrawn_count: z.ZodInt;
+        early_withdrawn_count: z.ZodInt;
+        unknown_count: z.ZodInt;
+        is_checking: z.ZodBoolean;
+        check_error: z.ZodNullable<z.ZodString>;
+        checked_at: z.ZodNullable<z.ZodISODateTime>;
+        can_answer: z.ZodBoolean;
+        can_create_receipt: z.ZodBoolean;
+    }, z.core.$strip>>;
+    last_answer: z.ZodNullable<z.ZodObject<{
+        action: z.ZodEnum<{
+            sign: "sign";
+            reject: "reject";
+        }>;
+        reason: z.ZodString;
+        employee_name: z.ZodString;
+        requested_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zEdiSelection: z.ZodObject<{
+    ids: z.ZodArray<z.ZodUUID>;
+}, z.core.$strip>;
+export declare const zEdiRejection: z.ZodObject<{
+    ids: z.ZodArray<z.ZodUUID>;
+    reason: z.ZodString;
+}, z.core.$strip>;
+/**
+ * The code and parameters of one row's problem.
+ */
+export declare const zEdiRefusal: z.ZodObject<{
+    code: z.ZodString;
+    params: z.ZodRecord<z.ZodString, z.ZodUnknown>;
+}, z.core.$strip>;
+export declare const zEdiActionResult: z.ZodObject<{
+    id: z.ZodUUID;
+    receipt_id: z.ZodOptional<z.ZodUUID>;
+    problem: z.ZodOptional<z.ZodObject<{
+        code: z.ZodString;
+        params: z.ZodRecord<z.ZodString, z.ZodUnknown>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zEdiActionResultList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        receipt_id: z.ZodOptional<z.ZodUUID>;
+        problem: z.ZodOptional<z.ZodObject<{
+            code: z.ZodString;
+            params: z.ZodRecord<z.ZodString, z.ZodUnknown>;
+        }, z.core.$strip>>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zEdiImportResult: z.ZodObject<{
+    file_name: z.ZodString;
+    status: z.ZodEnum<{
+        failed: "failed";
+        imported: "imported";
+        duplicate: "duplicate";
+        skipped: "skipped";
+    }>;
+    id: z.ZodOptional<z.ZodUUID>;
+    problem: z.ZodOptional<z.ZodObject<{
+        code: z.ZodString;
+        params: z.ZodRecord<z.ZodString, z.ZodUnknown>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zEdiImportResultList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        file_name: z.ZodString;
+        status: z.ZodEnum<{
+            failed: "failed";
+            imported: "imported";
+            duplicate: "duplicate";
+            skipped: "skipped";
+        }>;
+        id: z.ZodOptional<z.ZodUUID>;
+        problem: z.ZodOptional<z.ZodObject<{
+            code: z.ZodString;
+            params: z.ZodRecord<z.ZodString, z.ZodUnknown>;
+        }, z.core.$strip>>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zMarkCode: z.ZodObject<{
+    position: z.ZodInt;
+    line_index: z.ZodInt;
+    kind: z.ZodEnum<{
+        unit: "unit";
+        package: "package";
+        volume: "volume";
+    }>;
+    code: z.ZodString;
+    gtin: z.ZodString;
+    qty: z.ZodNullable<z.ZodString>;
+    status: z.ZodEnum<{
+        unknown: "unknown";
+        in_circulation: "in_circulation";
+        withdrawn: "withdrawn";
+    }>;
+    system_status: z.ZodNullable<z.ZodString>;
+    withdraw_reason: z.ZodNullable<z.ZodString>;
+    is_withdrawn_early: z.ZodBoolean;
+    checked_at: z.ZodNullable<z.ZodISODateTime>;
+}, z.core.$strip>;
+export declare const zMarkCodeList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        position: z.ZodInt;
+        line_index: z.ZodInt;
+        kind: z.ZodEnum<{
+            unit: "unit";
+            package: "package";
+            volume: "volume";
+        }>;
+        code: z.ZodString;
+        gtin: z.ZodString;
+        qty: z.ZodNullable<z.ZodString>;
+        status: z.ZodEnum<{
+            unknown: "unknown";
+            in_circulation: "in_circulation";
+            withdrawn: "withdrawn";
+        }>;
+        system_status: z.ZodNullable<z.ZodString>;
+        withdraw_reason: z.ZodNullable<z.ZodString>;
+        is_withdrawn_early: z.ZodBoolean;
+        checked_at: z.ZodNullable<z.ZodISODateTime>;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zMarkCodeScan: z.ZodObject<{
+    code: z.ZodString;
+    gtin: z.ZodOptional<z.ZodString>;
+}, z.core.$strip>;
+export declare const zMarkCodeMatch: z.ZodObject<{
+    result: z.ZodEnum<{
+        listed: "listed";
+        counted: "counted";
+        other_unit: "other_unit";
+        packaged: "packaged";
+        absent: "absent";
+    }>;
+    mark_code: z.ZodOptional<z.ZodObject<{
+        position: z.ZodInt;
+        line_index: z.ZodInt;
+        kind: z.ZodEnum<{
+            unit: "unit";
+            package: "package";
+            volume: "volume";
+        }>;
+        code: z.ZodString;
+        gtin: z.ZodString;
+        qty: z.ZodNullable<z.ZodString>;
+        status: z.ZodEnum<{
+            unknown: "unknown";
+            in_circulation: "in_circulation";
+            withdrawn: "withdrawn";
+        }>;
+        system_status: z.ZodNullable<z.ZodString>;
+        withdraw_reason: z.ZodNullable<z.ZodString>;
+        is_withdrawn_early: z.ZodBoolean;
+        checked_at: z.ZodNullable<z.ZodISODateTime>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+/**
  * What awaits the employee at the device's location, within the employee's sections.
  */
 export declare const zHomeCounters: z.ZodObject<{
@@ -2334,6 +2880,535 @@ export declare const zGetDocumentHistoryResponse: z.ZodObject<{
         employee_name: z.ZodNullable<z.ZodString>;
         details: z.ZodRecord<z.ZodString, z.ZodUnknown>;
         created_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+/**
+ * The state of the connections that feed the inbox.
+ */
+export declare const zGetEdiInboxResponse: z.ZodObject<{
+    is_operator_connected: z.ZodBoolean;
+    is_marking_connected: z.ZodBoolean;
+    synced_at: z.ZodNullable<z.ZodISODateTime>;
+    sync_error: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+/**
+ * The operator's feed will be read now.
+ */
+export declare const zSyncEdiInboxResponse: z.ZodVoid;
+/**
+ * One XML file, or a ZIP archive of them.
+ */
+export declare const zImportEdiFileBody: z.ZodString;
+export declare const zImportEdiFileQuery: z.ZodObject<{
+    file_name: z.ZodOptional<z.ZodString>;
+}, z.core.$strip>;
+/**
+ * One result for each XML file. A single unreadable file is a problem instead.
+ */
+export declare const zImportEdiFileResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        file_name: z.ZodString;
+        status: z.ZodEnum<{
+            failed: "failed";
+            imported: "imported";
+            duplicate: "duplicate";
+            skipped: "skipped";
+        }>;
+        id: z.ZodOptional<z.ZodUUID>;
+        problem: z.ZodOptional<z.ZodObject<{
+            code: z.ZodString;
+            params: z.ZodRecord<z.ZodString, z.ZodUnknown>;
+        }, z.core.$strip>>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zSignEdiDocumentsBody: z.ZodObject<{
+    ids: z.ZodArray<z.ZodUUID>;
+}, z.core.$strip>;
+/**
+ * A result without a problem is queued; the document shows the operator's verdict later.
+ */
+export declare const zSignEdiDocumentsResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        receipt_id: z.ZodOptional<z.ZodUUID>;
+        problem: z.ZodOptional<z.ZodObject<{
+            code: z.ZodString;
+            params: z.ZodRecord<z.ZodString, z.ZodUnknown>;
+        }, z.core.$strip>>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zRejectEdiDocumentsBody: z.ZodObject<{
+    ids: z.ZodArray<z.ZodUUID>;
+    reason: z.ZodString;
+}, z.core.$strip>;
+/**
+ * A result without a problem is queued; the document shows the operator's verdict later.
+ */
+export declare const zRejectEdiDocumentsResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        receipt_id: z.ZodOptional<z.ZodUUID>;
+        problem: z.ZodOptional<z.ZodObject<{
+            code: z.ZodString;
+            params: z.ZodRecord<z.ZodString, z.ZodUnknown>;
+        }, z.core.$strip>>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zCreateEdiReceiptsBody: z.ZodObject<{
+    ids: z.ZodArray<z.ZodUUID>;
+}, z.core.$strip>;
+/**
+ * A result without a problem has the id of its draft receipt.
+ */
+export declare const zCreateEdiReceiptsResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        receipt_id: z.ZodOptional<z.ZodUUID>;
+        problem: z.ZodOptional<z.ZodObject<{
+            code: z.ZodString;
+            params: z.ZodRecord<z.ZodString, z.ZodUnknown>;
+        }, z.core.$strip>>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zListEdiDocumentsQuery: z.ZodObject<{
+    kind: z.ZodOptional<z.ZodEnum<{
+        transfer_doc: "transfer_doc";
+        transport_waybill: "transport_waybill";
+    }>>;
+    signature: z.ZodOptional<z.ZodEnum<{
+        error: "error";
+        awaiting: "awaiting";
+        signed: "signed";
+        rejected: "rejected";
+        not_required: "not_required";
+        external: "external";
+    }>>;
+    has_marked: z.ZodOptional<z.ZodBoolean>;
+    cursor: z.ZodOptional<z.ZodString>;
+    limit: z.ZodOptional<z.ZodInt>;
+}, z.core.$strip>;
+/**
+ * Newest first.
+ */
+export declare const zListEdiDocumentsResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodEnum<{
+            transfer_doc: "transfer_doc";
+            transport_waybill: "transport_waybill";
+        }>;
+        form: z.ZodEnum<{
+            transfer: "transfer";
+            invoice_only: "invoice_only";
+            correction: "correction";
+            commission_report: "commission_report";
+            waybill: "waybill";
+        }>;
+        number: z.ZodString;
+        date: z.ZodISODate;
+        revision_number: z.ZodInt;
+        supplier_id: z.ZodNullable<z.ZodUUID>;
+        supplier_name: z.ZodString;
+        supplier_tax_id: z.ZodString;
+        currency_code: z.ZodString;
+        total: z.ZodNullable<z.ZodString>;
+        vat: z.ZodNullable<z.ZodString>;
+        line_count: z.ZodInt;
+        read_error: z.ZodNullable<z.ZodString>;
+        attachment_id: z.ZodUUID;
+        signature: z.ZodEnum<{
+            error: "error";
+            awaiting: "awaiting";
+            signed: "signed";
+            rejected: "rejected";
+            not_required: "not_required";
+            external: "external";
+        }>;
+        signature_error: z.ZodNullable<z.ZodString>;
+        pending_action: z.ZodNullable<z.ZodEnum<{
+            sign: "sign";
+            reject: "reject";
+        }>>;
+        has_discrepancies: z.ZodBoolean;
+        is_revoked: z.ZodBoolean;
+        is_superseded: z.ZodBoolean;
+        linked_id: z.ZodNullable<z.ZodUUID>;
+        linked_number: z.ZodNullable<z.ZodString>;
+        receipt_id: z.ZodNullable<z.ZodUUID>;
+        receipt_state: z.ZodNullable<z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>>;
+        has_short_delivery: z.ZodBoolean;
+        has_marked: z.ZodBoolean;
+        code_count: z.ZodInt;
+        withdrawn_count: z.ZodInt;
+        early_withdrawn_count: z.ZodInt;
+        unknown_count: z.ZodInt;
+        is_checking: z.ZodBoolean;
+        check_error: z.ZodNullable<z.ZodString>;
+        checked_at: z.ZodNullable<z.ZodISODateTime>;
+        can_answer: z.ZodBoolean;
+        can_create_receipt: z.ZodBoolean;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zGetEdiDocumentPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The document.
+ */
+export declare const zGetEdiDocumentResponse: z.ZodObject<{
+    summary: z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodEnum<{
+            transfer_doc: "transfer_doc";
+            transport_waybill: "transport_waybill";
+        }>;
+        form: z.ZodEnum<{
+            transfer: "transfer";
+            invoice_only: "invoice_only";
+            correction: "correction";
+            commission_report: "commission_report";
+            waybill: "waybill";
+        }>;
+        number: z.ZodString;
+        date: z.ZodISODate;
+        revision_number: z.ZodInt;
+        supplier_id: z.ZodNullable<z.ZodUUID>;
+        supplier_name: z.ZodString;
+        supplier_tax_id: z.ZodString;
+        currency_code: z.ZodString;
+        total: z.ZodNullable<z.ZodString>;
+        vat: z.ZodNullable<z.ZodString>;
+        line_count: z.ZodInt;
+        read_error: z.ZodNullable<z.ZodString>;
+        attachment_id: z.ZodUUID;
+        signature: z.ZodEnum<{
+            error: "error";
+            awaiting: "awaiting";
+            signed: "signed";
+            rejected: "rejected";
+            not_required: "not_required";
+            external: "external";
+        }>;
+        signature_error: z.ZodNullable<z.ZodString>;
+        pending_action: z.ZodNullable<z.ZodEnum<{
+            sign: "sign";
+            reject: "reject";
+        }>>;
+        has_discrepancies: z.ZodBoolean;
+        is_revoked: z.ZodBoolean;
+        is_superseded: z.ZodBoolean;
+        linked_id: z.ZodNullable<z.ZodUUID>;
+        linked_number: z.ZodNullable<z.ZodString>;
+        receipt_id: z.ZodNullable<z.ZodUUID>;
+        receipt_state: z.ZodNullable<z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>>;
+        has_short_delivery: z.ZodBoolean;
+        has_marked: z.ZodBoolean;
+        code_count: z.ZodInt;
+        withdrawn_count: z.ZodInt;
+        early_withdrawn_count: z.ZodInt;
+        unknown_count: z.ZodInt;
+        is_checking: z.ZodBoolean;
+        check_error: z.ZodNullable<z.ZodString>;
+        checked_at: z.ZodNullable<z.ZodISODateTime>;
+        can_answer: z.ZodBoolean;
+        can_create_receipt: z.ZodBoolean;
+    }, z.core.$strip>;
+    content: z.ZodObject<{
+        kind: z.ZodEnum<{
+            transfer_doc: "transfer_doc";
+            transport_waybill: "transport_waybill";
+        }>;
+        form: z.ZodEnum<{
+            transfer: "transfer";
+            invoice_only: "invoice_only";
+            correction: "correction";
+            commission_report: "commission_report";
+            waybill: "waybill";
+        }>;
+        function: z.ZodString;
+        file_id: z.ZodString;
+        number: z.ZodString;
+        date: z.ZodISODate;
+        revision_number: z.ZodInt;
+        supplier_name: z.ZodString;
+        supplier_tax_id: z.ZodString;
+        buyer_name: z.ZodString;
+        buyer_tax_id: z.ZodString;
+        currency_code: z.ZodString;
+        is_withdrawing_codes: z.ZodBoolean;
+        total: z.ZodNullable<z.ZodString>;
+        vat: z.ZodNullable<z.ZodString>;
+        lines: z.ZodArray<z.ZodObject<{
+            raw_text: z.ZodString;
+            article: z.ZodString;
+            gtin: z.ZodString;
+            unit_code: z.ZodString;
+            unit_name: z.ZodString;
+            qty: z.ZodNullable<z.ZodString>;
+            amount: z.ZodNullable<z.ZodString>;
+            vat: z.ZodOptional<z.ZodString>;
+            vat_rate: z.ZodOptional<z.ZodString>;
+            qty_before: z.ZodOptional<z.ZodString>;
+            amount_before: z.ZodOptional<z.ZodString>;
+            gross_weight_kg: z.ZodOptional<z.ZodString>;
+            marked_qty: z.ZodOptional<z.ZodString>;
+            mark_codes: z.ZodArray<z.ZodString>;
+        }, z.core.$strip>>;
+        references: z.ZodArray<z.ZodObject<{
+            number: z.ZodString;
+            date: z.ZodOptional<z.ZodISODate>;
+            file_id: z.ZodString;
+            issuer_tax_id: z.ZodString;
+        }, z.core.$strip>>;
+        transport: z.ZodOptional<z.ZodObject<{
+            carrier_name: z.ZodString;
+            vehicle_number: z.ZodString;
+            delivery_address: z.ZodString;
+        }, z.core.$strip>>;
+    }, z.core.$strip>;
+    links: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodEnum<{
+            transfer_doc: "transfer_doc";
+            transport_waybill: "transport_waybill";
+        }>;
+        form: z.ZodEnum<{
+            transfer: "transfer";
+            invoice_only: "invoice_only";
+            correction: "correction";
+            commission_report: "commission_report";
+            waybill: "waybill";
+        }>;
+        number: z.ZodString;
+        date: z.ZodISODate;
+        revision_number: z.ZodInt;
+        supplier_id: z.ZodNullable<z.ZodUUID>;
+        supplier_name: z.ZodString;
+        supplier_tax_id: z.ZodString;
+        currency_code: z.ZodString;
+        total: z.ZodNullable<z.ZodString>;
+        vat: z.ZodNullable<z.ZodString>;
+        line_count: z.ZodInt;
+        read_error: z.ZodNullable<z.ZodString>;
+        attachment_id: z.ZodUUID;
+        signature: z.ZodEnum<{
+            error: "error";
+            awaiting: "awaiting";
+            signed: "signed";
+            rejected: "rejected";
+            not_required: "not_required";
+            external: "external";
+        }>;
+        signature_error: z.ZodNullable<z.ZodString>;
+        pending_action: z.ZodNullable<z.ZodEnum<{
+            sign: "sign";
+            reject: "reject";
+        }>>;
+        has_discrepancies: z.ZodBoolean;
+        is_revoked: z.ZodBoolean;
+        is_superseded: z.ZodBoolean;
+        linked_id: z.ZodNullable<z.ZodUUID>;
+        linked_number: z.ZodNullable<z.ZodString>;
+        receipt_id: z.ZodNullable<z.ZodUUID>;
+        receipt_state: z.ZodNullable<z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>>;
+        has_short_delivery: z.ZodBoolean;
+        has_marked: z.ZodBoolean;
+        code_count: z.ZodInt;
+        withdrawn_count: z.ZodInt;
+        early_withdrawn_count: z.ZodInt;
+        unknown_count: z.ZodInt;
+        is_checking: z.ZodBoolean;
+        check_error: z.ZodNullable<z.ZodString>;
+        checked_at: z.ZodNullable<z.ZodISODateTime>;
+        can_answer: z.ZodBoolean;
+        can_create_receipt: z.ZodBoolean;
+    }, z.core.$strip>>;
+    suggested_links: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodEnum<{
+            transfer_doc: "transfer_doc";
+            transport_waybill: "transport_waybill";
+        }>;
+        form: z.ZodEnum<{
+            transfer: "transfer";
+            invoice_only: "invoice_only";
+            correction: "correction";
+            commission_report: "commission_report";
+            waybill: "waybill";
+        }>;
+        number: z.ZodString;
+        date: z.ZodISODate;
+        revision_number: z.ZodInt;
+        supplier_id: z.ZodNullable<z.ZodUUID>;
+        supplier_name: z.ZodString;
+        supplier_tax_id: z.ZodString;
+        currency_code: z.ZodString;
+        total: z.ZodNullable<z.ZodString>;
+        vat: z.ZodNullable<z.ZodString>;
+        line_count: z.ZodInt;
+        read_error: z.ZodNullable<z.ZodString>;
+        attachment_id: z.ZodUUID;
+        signature: z.ZodEnum<{
+            error: "error";
+            awaiting: "awaiting";
+            signed: "signed";
+            rejected: "rejected";
+            not_required: "not_required";
+            external: "external";
+        }>;
+        signature_error: z.ZodNullable<z.ZodString>;
+        pending_action: z.ZodNullable<z.ZodEnum<{
+            sign: "sign";
+            reject: "reject";
+        }>>;
+        has_discrepancies: z.ZodBoolean;
+        is_revoked: z.ZodBoolean;
+        is_superseded: z.ZodBoolean;
+        linked_id: z.ZodNullable<z.ZodUUID>;
+        linked_number: z.ZodNullable<z.ZodString>;
+        receipt_id: z.ZodNullable<z.ZodUUID>;
+        receipt_state: z.ZodNullable<z.ZodEnum<{
+            draft: "draft";
+            posted: "posted";
+            cancelled: "cancelled";
+        }>>;
+        has_short_delivery: z.ZodBoolean;
+        has_marked: z.ZodBoolean;
+        code_count: z.ZodInt;
+        withdrawn_count: z.ZodInt;
+        early_withdrawn_count: z.ZodInt;
+        unknown_count: z.ZodInt;
+        is_checking: z.ZodBoolean;
+        check_error: z.ZodNullable<z.ZodString>;
+        checked_at: z.ZodNullable<z.ZodISODateTime>;
+        can_answer: z.ZodBoolean;
+        can_create_receipt: z.ZodBoolean;
+    }, z.core.$strip>>;
+    last_answer: z.ZodNullable<z.ZodObject<{
+        action: z.ZodEnum<{
+            sign: "sign";
+            reject: "reject";
+        }>;
+        reason: z.ZodString;
+        employee_name: z.ZodString;
+        requested_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zLinkEdiReceiptPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The document is linked to the existing receipt of the same delivery.
+ */
+export declare const zLinkEdiReceiptResponse: z.ZodVoid;
+export declare const zUnlinkEdiDocumentsPath: z.ZodObject<{
+    id: z.ZodUUID;
+    linked_id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The documents are not linked.
+ */
+export declare const zUnlinkEdiDocumentsResponse: z.ZodVoid;
+export declare const zLinkEdiDocumentsPath: z.ZodObject<{
+    id: z.ZodUUID;
+    linked_id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The transfer document and the waybill are linked.
+ */
+export declare const zLinkEdiDocumentsResponse: z.ZodVoid;
+export declare const zListMarkCodesPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+export declare const zListMarkCodesQuery: z.ZodObject<{
+    cursor: z.ZodOptional<z.ZodString>;
+    limit: z.ZodOptional<z.ZodInt>;
+}, z.core.$strip>;
+/**
+ * Withdrawn codes first, then unknown ones.
+ */
+export declare const zListMarkCodesResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        position: z.ZodInt;
+        line_index: z.ZodInt;
+        kind: z.ZodEnum<{
+            unit: "unit";
+            package: "package";
+            volume: "volume";
+        }>;
+        code: z.ZodString;
+        gtin: z.ZodString;
+        qty: z.ZodNullable<z.ZodString>;
+        status: z.ZodEnum<{
+            unknown: "unknown";
+            in_circulation: "in_circulation";
+            withdrawn: "withdrawn";
+        }>;
+        system_status: z.ZodNullable<z.ZodString>;
+        withdraw_reason: z.ZodNullable<z.ZodString>;
+        is_withdrawn_early: z.ZodBoolean;
+        checked_at: z.ZodNullable<z.ZodISODateTime>;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zCheckMarkCodesPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The check is queued.
+ */
+export declare const zCheckMarkCodesResponse: z.ZodVoid;
+export declare const zMatchMarkCodeBody: z.ZodObject<{
+    code: z.ZodString;
+    gtin: z.ZodOptional<z.ZodString>;
+}, z.core.$strip>;
+export declare const zMatchMarkCodePath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * Whether the scanned package belongs to the document.
+ */
+export declare const zMatchMarkCodeResponse: z.ZodObject<{
+    result: z.ZodEnum<{
+        listed: "listed";
+        counted: "counted";
+        other_unit: "other_unit";
+        packaged: "packaged";
+        absent: "absent";
+    }>;
+    mark_code: z.ZodOptional<z.ZodObject<{
+        position: z.ZodInt;
+        line_index: z.ZodInt;
+        kind: z.ZodEnum<{
+            unit: "unit";
+            package: "package";
+            volume: "volume";
+        }>;
+        code: z.ZodString;
+        gtin: z.ZodString;
+        qty: z.ZodNullable<z.ZodString>;
+        status: z.ZodEnum<{
+            unknown: "unknown";
+            in_circulation: "in_circulation";
+            withdrawn: "withdrawn";
+        }>;
+        system_status: z.ZodNullable<z.ZodString>;
+        withdraw_reason: z.ZodNullable<z.ZodString>;
+        is_withdrawn_early: z.ZodBoolean;
+        checked_at: z.ZodNullable<z.ZodISODateTime>;
     }, z.core.$strip>>;
 }, z.core.$strip>;
 /**

@@ -20,9 +20,14 @@ import (
 type object = map[string]any
 
 func (s *Simulator) ServeHTTP(w http.ResponseWriter, r *http.Request) {
+	route := r.Method + " " + r.URL.Path
+	if route == "POST /simulator/deliveries" {
+		s.deliverBody(w, r)
+		return
+	}
+
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	route := r.Method + " " + r.URL.Path
 	if route == "POST /connect/token" {
 		s.grantToken(w, r)
 		return
@@ -65,6 +70,16 @@ func (s *Simulator) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 	default:
 		http.NotFound(w, r)
 	}
+}
+
+// deliverBody plays the supplier. It is not a part of the real API.
+func (s *Simulator) deliverBody(w http.ResponseWriter, r *http.Request) {
+	content, err := io.ReadAll(r.Body)
+	if err != nil {
+		http.Error(w, err.Error(), http.StatusBadRequest)
+		return
+	}
+	writeJSON(w, s.OpenBox(r.URL.Query().Get("boxId")).Deliver(content))
 }
 
 func (s *Simulator) grantToken(w http.ResponseWriter, r *http.Request) {

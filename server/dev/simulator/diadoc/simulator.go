@@ -11,7 +11,9 @@ import (
 	"github.com/google/uuid"
 
 	"zapas/api"
+	"zapas/internal/connection"
 	client "zapas/internal/connector/diadoc"
+	"zapas/internal/edi"
 	"zapas/internal/edi/edixml"
 )
 
@@ -43,8 +45,6 @@ type Simulator struct {
 // Box is one organisation's account.
 type Box struct {
 	ID string
-	// InitialRefreshToken works once; each grant replaces it.
-	InitialRefreshToken string
 
 	simulator    *Simulator
 	faults       Faults
@@ -74,14 +74,12 @@ func (s *Simulator) OpenBox(boxID string) *Box {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	if s.boxes[boxID] == nil {
-		box := &Box{
-			ID:                  boxID,
-			InitialRefreshToken: uuid.NewString(),
-			simulator:           s,
-			documents:           map[client.DocumentKey]*document{},
-			appliedOperations:   map[string]bool{},
+		s.boxes[boxID] = &Box{
+			ID:                boxID,
+			simulator:         s,
+			documents:         map[client.DocumentKey]*document{},
+			appliedOperations: map[string]bool{},
 		}
-		s.boxes[boxID], s.refreshTokens[box.InitialRefreshToken] = box, box
 	}
 	return s.boxes[boxID]
 }
@@ -91,6 +89,28 @@ func (s *Simulator) ExpireAccessTokens() {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	clear(s.accessTokens)
+}
+
+// DescribeConnection returns the settings with which a facility reaches the box at serverURL.
+func (b *Box) DescribeConnection(serverURL, certificateID string) connection.Connection {
+	b.simulator.mutex.Lock()
+	defer b.simulator.mutex.Unlock()
+	refreshToken := uuid.NewString()
+	b.simulator.refreshTokens[refreshToken] = b
+	return connection.Connection{
+		Kind: api.ConnectionKindEdi,
+		URL:  serverURL,
+		Settings: map[string]string{
+			edi.SettingIdentityURL:     serverURL,
+			edi.SettingBoxID:           b.ID,
+			edi.SettingClientID:        ClientID,
+			edi.SettingCertificateID:   certificateID,
+			edi.SettingSignerLastName:  "Тестова",
+			edi.SettingSignerFirstName: "Анна",
+			edi.SettingSignerPosition:  "Директор",
+		},
+		Secrets: connection.Secrets{edi.SecretClientSecret: ClientSecret, edi.SecretRefreshToken: refreshToken},
+	}
 }
 
 // SetFaults replaces the box's faults.
@@ -114,6 +134,13 @@ func (b *Box) Deliver(content []byte) client.DocumentKey {
 		{EntityType: "Signature", EntityID: uuid.NewString(), ParentEntityID: key.EntityID},
 	}}})
 	return key
+}
+
+// DeliverNotice adds an event that concerns no supplier document.
+func (b *Box) DeliverNotice() {
+	b.simulator.mutex.Lock()
+	defer b.simulator.mutex.Unlock()
+	b.appendPatchEvent(client.DocumentKey{MessageID: uuid.NewString(), EntityID: uuid.NewString()})
 }
 
 // Restore adds a document without an event or content. An empty status selects that of a new document.

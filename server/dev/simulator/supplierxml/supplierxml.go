@@ -26,35 +26,35 @@ var templates = template.Must(template.New("").
 
 // Party is a company.
 type Party struct {
-	Name  string `json:"name"`
-	TaxID string `json:"tax_id"`
+	Name  string
+	TaxID string
 }
 
 // Line is goods, or in a waybill cargo, whose Qty is both its package count and its weight.
 type Line struct {
-	Name     string          `json:"name"`
-	Article  string          `json:"article"`
-	UnitName string          `json:"unit_name"`
-	Qty      decimal.Decimal `json:"qty"`
+	Name     string
+	Article  string
+	UnitName string
+	Qty      decimal.Decimal
 	// Amount includes VAT.
-	Amount    decimal.Decimal `json:"amount"`
-	VATRate   int64           `json:"vat_rate"`
-	MarkCodes []string        `json:"mark_codes"`
+	Amount    decimal.Decimal
+	VATRate   int64
+	MarkCodes []string
 }
 
 // Document is a УПД 5.03 or, if IsWaybill is set, an ЭТрН.
 type Document struct {
-	IsWaybill bool `json:"is_waybill"`
+	IsWaybill bool
 	// Function defaults to СЧФДОП.
-	Function       string    `json:"function"`
-	Number         string    `json:"number"`
-	Date           time.Time `json:"date"`
-	RevisionNumber int       `json:"revision_number"`
-	Supplier       Party     `json:"supplier"`
-	Buyer          Party     `json:"buyer"`
-	Lines          []Line    `json:"lines"`
+	Function       string
+	Number         string
+	Date           time.Time
+	RevisionNumber int
+	Supplier       Party
+	Buyer          Party
+	Lines          []Line
 	// TransferNumber is the УПД of the same date that a waybill refers to.
-	TransferNumber string `json:"transfer_number"`
+	TransferNumber string
 }
 
 // Encode returns the file as operators deliver it, in windows-1251.

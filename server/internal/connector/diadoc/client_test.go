@@ -10,6 +10,7 @@ import (
 
 	simulator "zapas/dev/simulator/diadoc"
 	"zapas/internal/connector/diadoc"
+	"zapas/internal/edi"
 )
 
 type fixture struct {
@@ -24,7 +25,7 @@ func createFixture(t *testing.T, changeConfig func(*diadoc.Config)) fixture {
 	server := httptest.NewServer(operator)
 	t.Cleanup(server.Close)
 	box := operator.OpenBox("box")
-	refreshToken := box.InitialRefreshToken
+	refreshToken := box.DescribeConnection(server.URL, "").Secrets[edi.SecretRefreshToken]
 	config := diadoc.Config{
 		APIURL: server.URL, IdentityURL: server.URL, BoxID: box.ID, ClientID: simulator.ClientID, ClientSecret: simulator.ClientSecret,
 		RotateRefreshToken: func(_ context.Context, exchange func(string) (string, error)) (err error) {

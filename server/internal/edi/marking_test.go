@@ -1,0 +1,114 @@
+package edi_test
+
+import (
+	"testing"
+
+	"github.com/google/uuid"
+
+	"zapas/api"
+	"zapas/dev/simulator/supplierxml"
+	markingsimulator "zapas/dev/simulator/trueapi"
+	"zapas/internal/connector/trueapi"
+	"zapas/internal/edi"
+)
+
+// checkCodes returns the document's codes by their text after a check.
+func (f *fixture) checkCodes(id uuid.UUID) map[string]api.MarkCode {
+	f.t.Helper()
+	f.requireNoError(edi.RequestCheck(f.t.Context(), f.pool, f.ID, id))
+	f.requireNoError(f.service.CheckMarkCodes(f.t.Context(), f.ID))
+	page, err := edi.ListMarkCodes(f.t.Context(), f.pool, f.ID, id, nil, nil)
+	f.requireNoError(err)
+	codes := map[string]api.MarkCode{}
+	for _, code := range page.Items {
+		codes[code.Code] = code
+	}
+	return codes
+}
+
+func TestOnlyAnIntroducedCodeIsInCirculation(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	systemStatuses := []string{"INTRODUCED", "RETIRED", "WRITTEN_OFF", "EMITTED", "NEW_STATUS", trueapi.StatusNotFound}
+	codes := supplierxml.CreateUnitCodes(milkGTIN, "5", len(systemStatuses))
+	for index, code := range codes {
+		f.marking.SetStatus(code, systemStatuses[index])
+	}
+
+	checked := f.checkCodes(f.importDocument(createTransfer("1", codes...)))
+
+	for index, expected := range []api.MarkCodeStatus{"in_circulation", "withdrawn", "withdrawn", "unknown", "unknown", "unknown"} {
+		f.expectEqual("status for "+systemStatuses[index], expected, checked[codes[index]].Status)
+	}
+}
+
+func TestFailedCheckKeepsTheKnownStateAndItsTime(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	codes := supplierxml.CreateUnitCodes(milkGTIN, markingsimulator.RetiredSerialPrefix, 2)
+	id := f.importDocument(createTransfer("1", codes...))
+	known := f.checkCodes(id)
+
+	f.marking.SetStatus(codes[0], markingsimulator.StatusTimeout)
+	f.marking.SetStatus(codes[1], trueapi.StatusNotFound)
+	f.expectEqual("codes after a timeout", known, f.checkCodes(id))
+
+	f.marking.SetFaults(markingsimulator.Faults{HasNoContract: true})
+	f.expectEqual("codes after a refusal", known, f.checkCodes(id))
+	f.expectEqual("check error", new("edi_marking_forbidden"), f.getDocument(id).Summary.CheckError)
+}
+
+func TestOnlyAWithdrawalBeforeSigningIsAWarning(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	codes := supplierxml.CreateUnitCodes(milkGTIN, "5", 2)
+	id, _ := f.receiveDocument(createTransfer("1", codes...))
+	f.marking.SetStatus(codes[0], "RETIRED")
+	f.checkCodes(id)
+	f.signDocuments(id)
+	f.marking.SetStatus(codes[1], "RETIRED")
+
+	f.checkCodes(id)
+
+	summary := f.getDocument(id).Summary
+	f.expectEqual("withdrawn and early counts", []int{2, 1}, []int{summary.WithdrawnCount, summary.EarlyWithdrawnCount})
+}
+
+func TestVolumeEntryShowsItsGTINAndCountAndIsNotLookedUp(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	code := "02" + milkGTIN + "3712"
+
+	entry := f.checkCodes(f.importDocument(createTransfer("1", code)))[code]
+
+	f.expectEqual("entry", []string{"volume", milkGTIN, "12"}, []string{string(entry.Kind), entry.Gtin, entry.Qty.String()})
+	f.expectEqual("lookup count", 0, len(f.marking.ListBatchSizes()))
+}
+
+func TestScanTellsWhetherAPackageBelongsToTheDocument(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	const waterGTIN, otherGTIN, pallet = "04600000000022", "04600000000039", "00146000000000000019"
+	const listed = "01" + milkGTIN + "215aB7/q"
+	unitsID := f.importDocument(createTransfer("1", listed, "02"+waterGTIN+"3712"))
+	palletID := f.importDocument(createTransfer("2", pallet))
+	testCases := map[string]struct {
+		id       uuid.UUID
+		scan     api.MarkCodeScan
+		expected api.MarkCodeMatchResult
+	}{
+		"with the crypto tail":    {unitsID, api.MarkCodeScan{Code: listed + "\x1d93Xy1z", Gtin: new(milkGTIN)}, "listed"},
+		"without the separator":   {unitsID, api.MarkCodeScan{Code: listed + "93Xy1z", Gtin: new(milkGTIN)}, "listed"},
+		"serial in another case":  {unitsID, api.MarkCodeScan{Code: "01" + milkGTIN + "215AB7/Q", Gtin: new(milkGTIN)}, "other_unit"},
+		"product listed by count": {unitsID, api.MarkCodeScan{Code: "01" + waterGTIN + "215zzzzz", Gtin: new(waterGTIN)}, "counted"},
+		"another product":         {unitsID, api.MarkCodeScan{Code: "01" + otherGTIN + "215zzzzz", Gtin: new(otherGTIN)}, "absent"},
+		"the transport package":   {palletID, api.MarkCodeScan{Code: pallet}, "listed"},
+		"a unit beside packages":  {palletID, api.MarkCodeScan{Code: listed, Gtin: new(milkGTIN)}, "packaged"},
+	}
+	for name, testCase := range testCases {
+		match, err := edi.MatchMarkCode(t.Context(), f.pool, f.ID, testCase.id, testCase.scan)
+
+		f.requireNoError(err)
+		f.expectEqual(name, testCase.expected, match.Result)
+	}
+}
