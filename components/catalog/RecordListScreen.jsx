@@ -1,0 +1,105 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { groupBy } from "../../utils/groupBy";
+import { createSearchIndex, searchIndex } from "../../utils/search";
+import {
+	ActionBar,
+	Button,
+	Chip,
+	ChipBar,
+	GroupedList,
+	QueryState,
+	Screen,
+	SearchField,
+} from "../ui";
+
+/** Returns a section per category, in alphabetical order, and then the records without one. */
+export function groupByCategory(records, t) {
+	const groups = groupBy(records, ({ category }) => category ?? "");
+	const otherTitle = groups.length > 1 ? t("catalog:uncategorized") : undefined;
+	return groups
+		.sort(([first], [second]) => !first - !second || first.localeCompare(second))
+		.map(([category, data]) => ({ title: category || otherTitle, data }));
+}
+
+/**
+ * A searchable list of `recordsById` with a button that adds one. Archived records have their own
+ * filter. The keys `title`, `count`, `add`, `emptyTitle` and `emptyMessage` follow `textPrefix`.
+ */
+export default function RecordListScreen({
+	query,
+	recordsById,
+	textPrefix,
+	icon,
+	getSearchText,
+	groupRecords = groupByCategory,
+	renderRow,
+	onAdd,
+}) {
+	const { t } = useTranslation("catalog");
+	const [search, setSearch] = useState("");
+	const [isArchiveSelected, setIsArchiveSelected] = useState(false);
+
+	const allRecords = useMemo(() => [...recordsById.values()], [recordsById]);
+	const hasArchive = allRecords.some(({ is_archived }) => is_archived);
+	const isArchiveShown = hasArchive && isArchiveSelected;
+	const index = useMemo(() => {
+		const records = allRecords.filter(({ is_archived = false }) => is_archived === isArchiveShown);
+		return createSearchIndex(records, getSearchText);
+	}, [allRecords, isArchiveShown, getSearchText]);
+	const sections = useMemo(() => {
+		const records = searchIndex(index, search);
+		return search ? [{ data: records }] : groupRecords(records, t);
+	}, [index, search, groupRecords, t]);
+
+	const toolbar = allRecords.length > 0 && (
+		<>
+			<SearchField value={search} onChangeText={setSearch} />
+			{hasArchive && (
+				<ChipBar>
+					<Chip
+						label={t("inUse")}
+						isSelected={!isArchiveShown}
+						onPress={() => setIsArchiveSelected(false)}
+					/>
+					<Chip
+						label={t("archived")}
+						isSelected={isArchiveShown}
+						onPress={() => setIsArchiveSelected(true)}
+					/>
+				</ChipBar>
+			)}
+		</>
+	);
+	const empty = search
+		? { icon: "search", title: t("noMatches") }
+		: { icon, title: t(`${textPrefix}emptyTitle`), message: t(`${textPrefix}emptyMessage`) };
+	return (
+		<Screen
+			isScrollable={false}
+			title={t(`${textPrefix}title`)}
+			subtitle={index.length > 0 && t(`${textPrefix}count`, { count: index.length })}
+			toolbar={toolbar}
+			footer={
+				<ActionBar>
+					<Button icon="add" label={t(`${textPrefix}add`)} onPress={onAdd} />
+				</ActionBar>
+			}
+		>
+			<QueryState
+				query={query}
+				isEmpty={() => sections.every(({ data }) => data.length === 0)}
+				empty={empty}
+			>
+				{() => (
+					<GroupedList
+						sections={sections}
+						onRefresh={query.refetch}
+						renderItem={({ item }) => renderRow(item)}
+					/>
+				)}
+			</QueryState>
+		</Screen>
+	);
+}
