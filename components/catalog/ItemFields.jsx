@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/theme";
 import { useFormat } from "../../src/i18n/useFormat";
-import { NUTRIENTS } from "../../utils/catalogForms";
+import { NUTRIENTS } from "./catalogForms";
 import { createSearchIndex, searchIndex } from "../../utils/search";
 import {
 	Button,

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useFormat } from "../../src/i18n/useFormat";
-import { NUTRIENTS } from "../../utils/catalogForms";
+import { NUTRIENTS } from "../catalog/catalogForms";
 import { Card, Inline, SectionLabel, Stack, Text } from "../ui";
 
 /** A missing value is a dash, and the ingredients that cause it are named below. */

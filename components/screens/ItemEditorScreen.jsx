@@ -6,7 +6,7 @@ import { useSaveItem } from "../../hooks/useCatalogEditing";
 import { useForm } from "../../hooks/useForm";
 import { zUnit } from "../../src/api/generated/zod.gen";
 import { useFormat } from "../../src/i18n/useFormat";
-import { createItemForm, parseItemForm } from "../../utils/catalogForms";
+import { createItemForm, parseItemForm } from "../catalog/catalogForms";
 import FormScreen from "../catalog/FormScreen";
 import { CategoryField, NutritionFields, PackFields } from "../catalog/ItemFields";
 import RecordPlaceholder from "../catalog/RecordPlaceholder";

@@ -5,7 +5,7 @@ import { ROUTES } from "../../constants/routes";
 import { useRecipes } from "../../hooks/useCatalog";
 import { useCanOpenRoute } from "../../src/config/routeAccess";
 import { useFormat } from "../../src/i18n/useFormat";
-import { CARD_MEASURES, toCardMeasure } from "../../utils/recipeForm";
+import { CARD_MEASURES, toCardMeasure } from "../recipes/recipeForm";
 import RecordPlaceholder from "../catalog/RecordPlaceholder";
 import NutritionTable from "../recipes/NutritionTable";
 import { DeleteRecipeButton, RecipeActionBar } from "../recipes/RecipeActions";

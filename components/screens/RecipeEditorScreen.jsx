@@ -14,7 +14,7 @@ import {
 	createIngredientForm,
 	createRecipeForm,
 	parseRecipeForm,
-} from "../../utils/recipeForm";
+} from "../recipes/recipeForm";
 import FormScreen from "../catalog/FormScreen";
 import RecordPlaceholder from "../catalog/RecordPlaceholder";
 import ItemPicker from "../modals/ItemPicker";

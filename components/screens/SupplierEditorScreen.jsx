@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useSuppliers } from "../../hooks/useCatalog";
 import { useSaveSupplier } from "../../hooks/useCatalogEditing";
 import { useForm } from "../../hooks/useForm";
-import { createSupplierForm, parseSupplierForm } from "../../utils/catalogForms";
+import { createSupplierForm, parseSupplierForm } from "../catalog/catalogForms";
 import FormScreen from "../catalog/FormScreen";
 import RecordPlaceholder from "../catalog/RecordPlaceholder";
 import { Banner, Group, SwitchRow, TextField } from "../ui";

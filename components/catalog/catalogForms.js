@@ -1,10 +1,10 @@
 import Big from "big.js";
 
-import { zItemInput, zPack, zSupplierInput } from "../src/api/generated/zod.gen";
-import { QUANTITY_PLACES } from "./amounts";
-import { createFormReader } from "./formReader";
-import { isValidTaxId } from "./taxId";
-import { formatTypedNumber } from "./typedNumber";
+import { zItemInput, zPack, zSupplierInput } from "../../src/api/generated/zod.gen";
+import { QUANTITY_PLACES } from "../../utils/amounts";
+import { createFormReader } from "../../utils/formReader";
+import { isValidTaxId } from "../../utils/taxId";
+import { formatTypedNumber } from "../../utils/typedNumber";
 
 /** The most that 100 g can hold of each nutrient. */
 export const NUTRIENT_LIMITS = { kcal: 1000, protein: 100, fat: 100, carbs: 100 };

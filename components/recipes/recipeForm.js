@@ -1,9 +1,9 @@
 import Big from "big.js";
 
-import { zRecipeInput } from "../src/api/generated/zod.gen";
-import { QUANTITY_PLACES } from "./amounts";
-import { createFormReader } from "./formReader";
-import { formatTypedNumber } from "./typedNumber";
+import { zRecipeInput } from "../../src/api/generated/zod.gen";
+import { QUANTITY_PLACES } from "../../utils/amounts";
+import { createFormReader } from "../../utils/formReader";
+import { formatTypedNumber } from "../../utils/typedNumber";
 
 /** Cooks write cards in grams and millilitres; the API holds the item's unit. */
 export const CARD_MEASURES = {
