@@ -18,7 +18,12 @@ async function resolveVersion({ queryClient, outbox }, document) {
 	await waitForDraftWrites();
 	const hasOwnEdits = isQueued() || document.queuedOperation;
 	if (isQueued()) await outbox.flush();
-	if (isQueued()) throw new ApiError({ code: "document_not_synced" });
+	if (isQueued()) {
+		const isUnreachable = outbox
+			.getOperations()
+			.some(({ last_error }) => isConnectionError(last_error));
+		throw new ApiError({ code: isUnreachable ? "offline" : "document_not_synced" });
+	}
 	if (!hasOwnEdits) return document.version;
 	return queryClient.getQueryData(createDocumentQuery(document.id).queryKey).version;
 }
