@@ -1891,7 +1891,6 @@ components:
         - failed
     ConsumptionReason:
       type: string
-      nullable: true
       enum:
         - kitchen_use
         - sales
@@ -2112,7 +2111,9 @@ components:
           format: uuid
           nullable: true
         reason:
-          $ref: "#/components/schemas/ConsumptionReason"
+          nullable: true
+          allOf:
+            - $ref: "#/components/schemas/ConsumptionReason"
         recipe_id:
           type: string
           format: uuid
@@ -2221,7 +2222,9 @@ components:
           format: uuid
           nullable: true
         reason:
-          $ref: "#/components/schemas/ConsumptionReason"
+          nullable: true
+          allOf:
+            - $ref: "#/components/schemas/ConsumptionReason"
         recipe_id:
           type: string
           format: uuid

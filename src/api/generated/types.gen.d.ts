@@ -315,7 +315,7 @@ export type DocumentInput = {
     supplier_id?: string | null;
     store_from_id?: string | null;
     store_to_id?: string | null;
-    reason?: ConsumptionReason;
+    reason?: ConsumptionReason | null;
     recipe_id?: string | null;
     portions?: NullableDecimal;
     comment?: string;
@@ -343,7 +343,7 @@ export type DocumentSummary = {
     supplier_id: string | null;
     store_from_id: string | null;
     store_to_id: string | null;
-    reason: ConsumptionReason;
+    reason: ConsumptionReason | null;
     recipe_id: string | null;
     portions: NullableDecimal;
     comment: string;

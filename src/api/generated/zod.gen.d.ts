@@ -566,13 +566,13 @@ export declare const zDocumentInput: z.ZodObject<{
     supplier_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
     store_from_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
     store_to_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
-    reason: z.ZodOptional<z.ZodEnum<{
+    reason: z.ZodOptional<z.ZodNullable<z.ZodEnum<{
         kitchen_use: "kitchen_use";
         sales: "sales";
         spoilage: "spoilage";
         staff_meal: "staff_meal";
         breakage: "breakage";
-    }>>;
+    }>>>;
     recipe_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
     portions: z.ZodOptional<z.ZodNullable<z.ZodString>>;
     comment: z.ZodOptional<z.ZodString>;
@@ -665,13 +665,13 @@ export declare const zDocumentSummary: z.ZodObject<{
     supplier_id: z.ZodNullable<z.ZodUUID>;
     store_from_id: z.ZodNullable<z.ZodUUID>;
     store_to_id: z.ZodNullable<z.ZodUUID>;
-    reason: z.ZodEnum<{
+    reason: z.ZodNullable<z.ZodEnum<{
         kitchen_use: "kitchen_use";
         sales: "sales";
         spoilage: "spoilage";
         staff_meal: "staff_meal";
         breakage: "breakage";
-    }>;
+    }>>;
     recipe_id: z.ZodNullable<z.ZodUUID>;
     portions: z.ZodNullable<z.ZodString>;
     comment: z.ZodString;
@@ -744,13 +744,13 @@ export declare const zDocument: z.ZodIntersection<z.ZodObject<{
     supplier_id: z.ZodNullable<z.ZodUUID>;
     store_from_id: z.ZodNullable<z.ZodUUID>;
     store_to_id: z.ZodNullable<z.ZodUUID>;
-    reason: z.ZodEnum<{
+    reason: z.ZodNullable<z.ZodEnum<{
         kitchen_use: "kitchen_use";
         sales: "sales";
         spoilage: "spoilage";
         staff_meal: "staff_meal";
         breakage: "breakage";
-    }>;
+    }>>;
     recipe_id: z.ZodNullable<z.ZodUUID>;
     portions: z.ZodNullable<z.ZodString>;
     comment: z.ZodString;
@@ -864,13 +864,13 @@ export declare const zDocumentList: z.ZodObject<{
         supplier_id: z.ZodNullable<z.ZodUUID>;
         store_from_id: z.ZodNullable<z.ZodUUID>;
         store_to_id: z.ZodNullable<z.ZodUUID>;
-        reason: z.ZodEnum<{
+        reason: z.ZodNullable<z.ZodEnum<{
             kitchen_use: "kitchen_use";
             sales: "sales";
             spoilage: "spoilage";
             staff_meal: "staff_meal";
             breakage: "breakage";
-        }>;
+        }>>;
         recipe_id: z.ZodNullable<z.ZodUUID>;
         portions: z.ZodNullable<z.ZodString>;
         comment: z.ZodString;
@@ -2490,13 +2490,13 @@ export declare const zListDocumentsResponse: z.ZodObject<{
         supplier_id: z.ZodNullable<z.ZodUUID>;
         store_from_id: z.ZodNullable<z.ZodUUID>;
         store_to_id: z.ZodNullable<z.ZodUUID>;
-        reason: z.ZodEnum<{
+        reason: z.ZodNullable<z.ZodEnum<{
             kitchen_use: "kitchen_use";
             sales: "sales";
             spoilage: "spoilage";
             staff_meal: "staff_meal";
             breakage: "breakage";
-        }>;
+        }>>;
         recipe_id: z.ZodNullable<z.ZodUUID>;
         portions: z.ZodNullable<z.ZodString>;
         comment: z.ZodString;
@@ -2587,13 +2587,13 @@ export declare const zGetDocumentResponse: z.ZodIntersection<z.ZodObject<{
     supplier_id: z.ZodNullable<z.ZodUUID>;
     store_from_id: z.ZodNullable<z.ZodUUID>;
     store_to_id: z.ZodNullable<z.ZodUUID>;
-    reason: z.ZodEnum<{
+    reason: z.ZodNullable<z.ZodEnum<{
         kitchen_use: "kitchen_use";
         sales: "sales";
         spoilage: "spoilage";
         staff_meal: "staff_meal";
         breakage: "breakage";
-    }>;
+    }>>;
     recipe_id: z.ZodNullable<z.ZodUUID>;
     portions: z.ZodNullable<z.ZodString>;
     comment: z.ZodString;
@@ -2688,13 +2688,13 @@ export declare const zSaveDocumentBody: z.ZodObject<{
     supplier_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
     store_from_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
     store_to_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
-    reason: z.ZodOptional<z.ZodEnum<{
+    reason: z.ZodOptional<z.ZodNullable<z.ZodEnum<{
         kitchen_use: "kitchen_use";
         sales: "sales";
         spoilage: "spoilage";
         staff_meal: "staff_meal";
         breakage: "breakage";
-    }>>;
+    }>>>;
     recipe_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
     portions: z.ZodOptional<z.ZodNullable<z.ZodString>>;
     comment: z.ZodOptional<z.ZodString>;
@@ -2793,13 +2793,13 @@ export declare const zSaveDocumentResponse: z.ZodIntersection<z.ZodObject<{
     supplier_id: z.ZodNullable<z.ZodUUID>;
     store_from_id: z.ZodNullable<z.ZodUUID>;
     store_to_id: z.ZodNullable<z.ZodUUID>;
-    reason: z.ZodEnum<{
+    reason: z.ZodNullable<z.ZodEnum<{
         kitchen_use: "kitchen_use";
         sales: "sales";
         spoilage: "spoilage";
         staff_meal: "staff_meal";
         breakage: "breakage";
-    }>;
+    }>>;
     recipe_id: z.ZodNullable<z.ZodUUID>;
     portions: z.ZodNullable<z.ZodString>;
     comment: z.ZodString;
@@ -3481,13 +3481,13 @@ export declare const zPostDocumentResponse: z.ZodIntersection<z.ZodObject<{
     supplier_id: z.ZodNullable<z.ZodUUID>;
     store_from_id: z.ZodNullable<z.ZodUUID>;
     store_to_id: z.ZodNullable<z.ZodUUID>;
-    reason: z.ZodEnum<{
+    reason: z.ZodNullable<z.ZodEnum<{
         kitchen_use: "kitchen_use";
         sales: "sales";
         spoilage: "spoilage";
         staff_meal: "staff_meal";
         breakage: "breakage";
-    }>;
+    }>>;
     recipe_id: z.ZodNullable<z.ZodUUID>;
     portions: z.ZodNullable<z.ZodString>;
     comment: z.ZodString;
@@ -3615,13 +3615,13 @@ export declare const zCancelDocumentResponse: z.ZodIntersection<z.ZodObject<{
     supplier_id: z.ZodNullable<z.ZodUUID>;
     store_from_id: z.ZodNullable<z.ZodUUID>;
     store_to_id: z.ZodNullable<z.ZodUUID>;
-    reason: z.ZodEnum<{
+    reason: z.ZodNullable<z.ZodEnum<{
         kitchen_use: "kitchen_use";
         sales: "sales";
         spoilage: "spoilage";
         staff_meal: "staff_meal";
         breakage: "breakage";
-    }>;
+    }>>;
     recipe_id: z.ZodNullable<z.ZodUUID>;
     portions: z.ZodNullable<z.ZodString>;
     comment: z.ZodString;
