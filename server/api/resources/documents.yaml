@@ -120,7 +120,6 @@ components:
       enum: [idle, pending, unknown, failed]
     ConsumptionReason:
       type: string
-      nullable: true
       enum: [kitchen_use, sales, spoilage, staff_meal, breakage]
     LineKind:
       description: Lines of a production are `output`, `ingredient` or `trim_loss`; all others are `goods`.
@@ -255,7 +254,9 @@ components:
         supplier_id: { type: string, format: uuid, nullable: true }
         store_from_id: { type: string, format: uuid, nullable: true }
         store_to_id: { type: string, format: uuid, nullable: true }
-        reason: { $ref: "#/components/schemas/ConsumptionReason" }
+        reason:
+          nullable: true
+          allOf: [{ $ref: "#/components/schemas/ConsumptionReason" }]
         recipe_id: { type: string, format: uuid, nullable: true }
         portions: { $ref: "#/components/schemas/NullableDecimal" }
         comment: { type: string, maxLength: 2000, x-go-type-skip-optional-pointer: true }
@@ -325,7 +326,9 @@ components:
         supplier_id: { type: string, format: uuid, nullable: true }
         store_from_id: { type: string, format: uuid, nullable: true }
         store_to_id: { type: string, format: uuid, nullable: true }
-        reason: { $ref: "#/components/schemas/ConsumptionReason" }
+        reason:
+          nullable: true
+          allOf: [{ $ref: "#/components/schemas/ConsumptionReason" }]
         recipe_id: { type: string, format: uuid, nullable: true }
         portions: { $ref: "#/components/schemas/NullableDecimal" }
         comment: { type: string }
