@@ -35,6 +35,17 @@ export function evaluateQuantity(terms, entry) {
 	return { value, expression: /[-+×]/.test(expression) ? expression : null };
 }
 
+/** Returns `{ name, count }` if `terms` count one kind of pack and nothing else, otherwise null. */
+export function findPackCount(terms) {
+	const measures = terms.map(({ factors }) => factors.at(-1).measure);
+	const isPackCount = measures.every(
+		(measure) => measure?.pack && measure.pack === measures[0].pack,
+	);
+	return isPackCount
+		? { name: measures[0].name, count: evaluateQuantity(terms, null).value.round(3).toFixed() }
+		: null;
+}
+
 const multiply = (values) => values.reduce((product, value) => product.times(value), Big(1));
 
 function convertFactors(factors, entry, terms) {
@@ -77,7 +88,9 @@ export function getMeasureSize(measure, entry, terms) {
 		return spokenSize;
 	}
 	if (!entry) {
-		return Big(1);
+		// Packs of an unknown item cannot be added to its units.
+		const isMixed = terms.some(({ factors }) => factors.at(-1).measure?.pack !== measure.pack);
+		return measure.pack && isMixed ? null : Big(1);
 	}
 	const packs = (entry.item.packs ?? []).filter(({ name }) => isPackNamed(name, measure));
 	if (packs.length > 0) {

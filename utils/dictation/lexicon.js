@@ -18,7 +18,9 @@ function buildLexicon() {
 			money: language.money,
 		};
 		for (const [type, entries] of Object.entries(groups)) {
-			entries.forEach(({ words, ...meaning }) => addWords(words, { type, ...meaning }));
+			entries.forEach(({ words, ...meaning }) =>
+				addWords(words, { type, name: words[0], ...meaning }),
+			);
 		}
 		addWords(language.decimal_points, { type: "point" });
 		addWords(language.articles, { type: "article" });

@@ -1,6 +1,7 @@
 import Big from "big.js";
 import { z } from "zod";
 import { MONEY_PLACES, PRICE_PLACES, QUANTITY_PLACES, roundDecimal } from "../amounts.js";
+import { findPackCount } from "./evaluateQuantity.js";
 import { getItemIndex } from "./getItemIndex.js";
 import { UNDO_COMMANDS } from "./grammarWords.js";
 import { chooseEntry, findCandidates, suggestItems } from "./matchName.js";
@@ -21,7 +22,9 @@ const dictatedLinesSchema = z.array(
 		unit: z.enum(["kg", "l", "pcs"]).nullable(),
 		amount: decimalSchema,
 		price: decimalSchema,
+		pack: z.object({ name: z.string(), count: decimalSchema }).nullable(),
 		raw_text: z.string(),
+		spoken_name: z.string(),
 		suggestions: z.array(z.string()),
 		problem: z
 			.enum(["unknown_item", "missing_quantity", "unclear_quantity", "unknown_conversion"])
@@ -34,7 +37,8 @@ const dictatedLinesSchema = z.array(
  *
  * `items` are `{ id, name, unit, packs? }` and are indexed once per array. `language` is "ru" or
  * "en". Prices and totals are read unless `documentType` is "stocktake". A line with a `problem`
- * needs the user: an unknown item has `item_id: null` and up to three item ids in `suggestions`.
+ * needs the user: an unknown item has `item_id: null` and up to three item ids in `suggestions`,
+ * and packs of an unknown size are in `pack`.
  */
 export function parseDictation(text, options) {
 	const { lines, context } = readPhrase(text, options);
@@ -47,10 +51,30 @@ export function assignItem(line, item, options) {
 	const entry = [...getItemIndex([item]).entriesByKey.values()][0]?.[0] ?? { item, numbers: [] };
 	const figureTokens = lines.flatMap((each) => each.figureTokens);
 	const tokens = lines.flatMap((each) => each.tokens);
+	const words = lines.flatMap((each) => each.words);
 	return formatLine(
-		{ tokens, entry, ...readFigures(figureTokens, entry, context.hasMoney) },
+		{ tokens, words, entry, ...readFigures(figureTokens, entry, context.hasMoney) },
 		context,
 	);
+}
+
+/**
+ * Parses a phrase that may finish `previousLine` after a pause, as "plus three" or "no, six" do.
+ * If `replacesPrevious`, the first of `lines` is the corrected `previousLine`.
+ */
+export function continueDictation(previousLine, text, options) {
+	const lines = parseDictation(text, options);
+	if (previousLine && lines[0]?.spoken_name === "") {
+		const joinedLines = parseDictation(`${previousLine.raw_text} ${text}`, options);
+		if (
+			joinedLines.length === lines.length &&
+			joinedLines[0].problem !== "unclear_quantity" &&
+			(joinedLines[0].qty || joinedLines[0].pack)
+		) {
+			return { lines: joinedLines, replacesPrevious: true };
+		}
+	}
+	return { lines, replacesPrevious: false };
 }
 
 /** Reports whether the whole transcript is a request to undo the last entry. */
@@ -100,6 +124,8 @@ function formatLine(
 		unit: entry?.item.unit ?? spokenUnit ?? null,
 		amount: total?.toFixed(MONEY_PLACES).replace(/\.00$/, "") ?? null,
 		price: unitPrice && roundDecimal(unitPrice, PRICE_PLACES),
+		pack: terms && !(entry && quantity) ? findPackCount(terms) : null,
+		spoken_name: words.join(" "),
 		raw_text: text.slice(
 			Math.min(...tokens.map(({ start }) => start)),
 			Math.max(...tokens.map(({ end }) => end)),

@@ -3,7 +3,7 @@ import numberVectors from "../../server/internal/vocabulary/testdata/numbers.jso
 import { CATALOGS } from "../../test/dictation/catalogs";
 import { readPhrases, summarizePhrase } from "../../test/dictation/phrases";
 import { LEXICON } from "./lexicon";
-import { assignItem, parseDictation } from "./parseDictation";
+import { assignItem, continueDictation, parseDictation } from "./parseDictation";
 import { readNumbers } from "./readNumbers";
 import { tokenize } from "./tokenize";
 
@@ -61,6 +61,35 @@ test("reports a figure that it cannot attribute instead of dropping it", () => {
 	const lines = parseDictation("milk 5 3", STOCKTAKE);
 
 	expect(lines).toMatchObject([{ qty: null, problem: "unclear_quantity", raw_text: "milk 5 3" }]);
+});
+
+test("keeps the count of packs whose size is unknown", () => {
+	const [line] = parseDictation("sugar 2 boxes 900", DIRECT_NOTE);
+
+	expect(line).toMatchObject({ qty: null, pack: { name: "box", count: "2" }, amount: "900" });
+});
+
+test.each([
+	["milk", "ten", "10"],
+	["milk 10", "plus three", "13"],
+	["milk 10", "no, six", "6"],
+])("continues %s with %s after a pause", (first, second, expected) => {
+	const [previousLine] = parseDictation(first, STOCKTAKE);
+
+	const result = continueDictation(previousLine, second, STOCKTAKE);
+
+	expect(result).toMatchObject({
+		replacesPrevious: true,
+		lines: [{ item_id: "milk", qty: expected }],
+	});
+});
+
+test("does not attach a bare number to a finished line", () => {
+	const [previousLine] = parseDictation("milk 10", STOCKTAKE);
+
+	const result = continueDictation(previousLine, "5", STOCKTAKE);
+
+	expect(result).toMatchObject({ replacesPrevious: false, lines: [{ item_id: null, qty: "5" }] });
 });
 
 test("a dictated sum equals the sum of its terms", () => {

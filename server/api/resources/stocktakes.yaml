@@ -141,7 +141,18 @@ components:
       description: "`qty` is in the item's unit. An entry that was undone before it arrived has a nil `item_id`."
       type: object
       required:
-        [id, item_id, qty, qty_expr, counted_at, created_by, author_name, is_undone, is_late]
+        [
+          id,
+          item_id,
+          qty,
+          qty_expr,
+          counted_at,
+          created_by,
+          author_name,
+          is_undone,
+          is_late,
+          is_line,
+        ]
       properties:
         id: { type: string, format: uuid }
         item_id: { type: string, format: uuid }
@@ -151,6 +162,9 @@ components:
         created_by: { type: string, format: uuid, nullable: true }
         author_name: { type: string }
         is_undone: { type: boolean }
+        is_line:
+          description: A line that was saved with the document. All of them come with every new version.
+          type: boolean
         is_late:
           description: The entry arrived after Post and is not counted.
           type: boolean
@@ -163,7 +177,7 @@ components:
         - state
         - version
         - started_at
-        - entry_count
+        - posting_status
         - late_entry_count
         - counted_item_count
         - expected_item_count
@@ -176,9 +190,7 @@ components:
         state: { $ref: "#/components/schemas/DocumentState" }
         version: { type: integer }
         started_at: { type: string, format: date-time }
-        entry_count:
-          description: Entries that are neither undone nor late.
-          type: integer
+        posting_status: { $ref: "#/components/schemas/PostingStatus" }
         late_entry_count: { type: integer }
         counted_item_count: { type: integer }
         expected_item_count:

@@ -12,6 +12,7 @@ import (
 	"zapas/internal/auth"
 	"zapas/internal/database"
 	"zapas/internal/document"
+	"zapas/internal/live"
 	"zapas/internal/problem"
 )
 
@@ -62,7 +63,8 @@ func (c *change) write(ctx context.Context, itemIDs []uuid.UUID, statement strin
 			(line_count, total) = (SELECT count(*), coalesce(sum(amount), 0) FROM document_lines WHERE facility_id = $1 AND document_id = $2)
 		WHERE facility_id = $1 AND id = $2 RETURNING line_count`, facilityID, documentID, version,
 	).QueryRow(func(row pgx.Row) error { return row.Scan(&lineCount) })
-	document.QueueNotification(batch, c.document)
+	// A "documents" event per entry would make every phone reload its document list.
+	live.Queue(batch, live.Event{Resource: "stocktakes", ID: documentID, FacilityID: facilityID, LocationID: c.document.LocationID})
 
 	if err := c.tx.SendBatch(ctx, batch).Close(); err != nil {
 		return fmt.Errorf("write entries of stocktake %s: %w", documentID, err)

@@ -17,8 +17,12 @@ import (
 	"zapas/internal/problem"
 )
 
-// maxClockLead bounds a counted_at that comes without the sender's clock.
-const maxClockLead = 24 * time.Hour
+const (
+	// maxClockLead bounds a counted_at that comes without the sender's clock.
+	maxClockLead = 24 * time.Hour
+	// A smaller offset may be network latency, and correcting it would reorder one phone's entries.
+	minClockOffset = 5 * time.Second
+)
 
 // ErrEntryChanged refuses a different entry under a used id.
 var ErrEntryChanged = problem.Conflict("count_entry_changed", "entry_id is stored with another item_id or qty")
@@ -71,7 +75,14 @@ func SaveEntry(ctx context.Context, db database.Querier, principal auth.Principa
 // correctClock returns input.CountedAt on the server's clock.
 func correctClock(input api.CountEntryInput, now time.Time) (time.Time, error) {
 	if input.SentAt != nil {
-		return now.Add(-max(input.SentAt.Sub(input.CountedAt), 0)), nil
+		countedAt := input.CountedAt
+		if offset := now.Sub(*input.SentAt); offset.Abs() >= minClockOffset {
+			countedAt = countedAt.Add(offset)
+		}
+		if countedAt.After(now) {
+			return now, nil
+		}
+		return countedAt, nil
 	}
 	if input.CountedAt.After(now.Add(maxClockLead)) {
 		return time.Time{}, problem.InvalidField("counted_at", "future")

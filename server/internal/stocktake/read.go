@@ -19,13 +19,13 @@ const (
 	// selectSummaries takes facility_id and location_id as $1 and $2.
 	selectSummaries = `
 		SELECT d.id, d.store_to_id AS store_id, d.number, d.state, d.version, d.occurred_at AS started_at, d.unmapped_line_count,
-			c.entry_count, c.late_entry_count, c.participant_count, cardinality(c.item_ids) AS counted_item_count,
+			d.posting_status, c.late_entry_count, c.participant_count, cardinality(c.item_ids) AS counted_item_count,
 			cardinality(c.item_ids) + (
 				SELECT count(*) FROM (
 					SELECT item_id FROM balances WHERE facility_id = $1 AND store_id = d.store_to_id AND qty <> 0 AND d.state = 'draft'
 					EXCEPT SELECT unnest(c.item_ids)) uncounted) AS expected_item_count
 		FROM documents d, LATERAL (
-			SELECT count(*) FILTER (WHERE NOT is_late) AS entry_count, count(*) FILTER (WHERE is_late) AS late_entry_count,
+			SELECT count(*) FILTER (WHERE is_late) AS late_entry_count,
 				count(DISTINCT created_by) AS participant_count,
 				coalesce(array_agg(DISTINCT item_id) FILTER (WHERE NOT is_late), '{}') AS item_ids
 			FROM stocktake_entries WHERE facility_id = $1 AND document_id = d.id AND NOT is_undone) c
@@ -34,7 +34,7 @@ const (
 	// selectEntries takes facility_id and document_id as $1 and $2.
 	selectEntries = `
 		SELECT e.id, coalesce(e.item_id, '00000000-0000-0000-0000-000000000000') AS item_id, coalesce(e.qty, 0) AS qty, e.qty_expr,
-			coalesce(e.counted_at, 'epoch') AS counted_at, e.created_by, coalesce(a.name, '') AS author_name, e.is_undone, e.is_late
+			coalesce(e.counted_at, 'epoch') AS counted_at, e.created_by, coalesce(a.name, '') AS author_name, e.is_undone, e.is_late, e.is_line
 		FROM stocktake_entries e LEFT JOIN employees a ON a.id = e.created_by
 		WHERE e.facility_id = $1 AND e.document_id = $2`
 )
