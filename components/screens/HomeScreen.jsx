@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { ROUTES } from "../../constants/routes";
 import { useHomeCounters } from "../../hooks/useHomeCounters";
+import { useStocktakeHint } from "../../hooks/useStocktakes";
 import { useCanOpenRoute } from "../../src/config/routeAccess";
 import { useFormat } from "../../src/i18n/useFormat";
 import { useSessionStore } from "../../src/stores/useSessionStore";
@@ -21,6 +23,7 @@ export default function HomeScreen({ navigation }) {
 	const canOpenRoute = useCanOpenRoute();
 	const { employee, location } = useSessionStore((session) => session.profile);
 	const { data: counters, refetch } = useHomeCounters();
+	const hints = { [ROUTES.stocktakes]: useStocktakeHint() };
 
 	const filterAllowed = (entries) => entries.filter(({ route }) => canOpenRoute(route));
 	const openEntry = ({ route, params }) => navigation.navigate(route, params);
@@ -33,7 +36,7 @@ export default function HomeScreen({ navigation }) {
 			icon,
 			tone,
 			title: t(`${route}.title`),
-			subtitle: count > 0 ? t(`${route}.count`, { count }) : t(`${route}.hint`),
+			subtitle: hints[route] ?? (count > 0 ? t(`${route}.count`, { count }) : t(`${route}.hint`)),
 			onPress: () => openEntry(entry),
 		};
 	}

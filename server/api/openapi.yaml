@@ -3248,6 +3248,7 @@ components:
         - author_name
         - is_undone
         - is_late
+        - is_line
       properties:
         id:
           type: string
@@ -3270,6 +3271,10 @@ components:
           type: string
         is_undone:
           type: boolean
+        is_line:
+          description: A line that was saved with the document. All of them come with
+            every new version.
+          type: boolean
         is_late:
           description: The entry arrived after Post and is not counted.
           type: boolean
@@ -3282,7 +3287,7 @@ components:
         - state
         - version
         - started_at
-        - entry_count
+        - posting_status
         - late_entry_count
         - counted_item_count
         - expected_item_count
@@ -3305,9 +3310,8 @@ components:
         started_at:
           type: string
           format: date-time
-        entry_count:
-          description: Entries that are neither undone nor late.
-          type: integer
+        posting_status:
+          $ref: "#/components/schemas/PostingStatus"
         late_entry_count:
           type: integer
         counted_item_count:

@@ -1,8 +1,10 @@
 import { Camera, CameraView } from "expo-camera";
+import { useKeepAwake } from "expo-keep-awake";
 import { toPermissionStatus } from "./permissions";
 
 /** Calls `onScan({ data, type })` for every frame that shows a code of `barcodeTypes`. */
 function ScannerView({ barcodeTypes, isTorchOn, onScan, onError, style }) {
+	useKeepAwake();
 	return (
 		<CameraView
 			facing="back"

@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { ExpoSpeechRecognitionModule as recognizer } from "expo-speech-recognition";
 import { Platform } from "react-native";
 import { toPermissionStatus } from "./permissions";
@@ -10,6 +11,7 @@ const MAX_IOS_CONTEXT_COUNT = 100;
 /** Keeps the recognition intent far below Android's 1 MB transaction limit. */
 const MAX_ANDROID_CONTEXT_COUNT = 1000;
 const MAX_VOLUME = 10;
+const KEEP_AWAKE_TAG = "speech";
 
 const ERROR_CODES = {
 	"not-allowed": "permission_denied",
@@ -63,10 +65,13 @@ async function start({ language, contextualStrings, onResult, onVolume, onError,
 		}),
 		recognizer.addListener("end", () => {
 			subscriptions.forEach((subscription) => subscription.remove());
+			deactivateKeepAwake(KEEP_AWAKE_TAG);
 			onEnd();
 		}),
 	];
 	const contextCount = Platform.OS === "ios" ? MAX_IOS_CONTEXT_COUNT : MAX_ANDROID_CONTEXT_COUNT;
+	// Nobody touches the screen during a hands-free count, and locking it would end the session.
+	activateKeepAwakeAsync(KEEP_AWAKE_TAG);
 	recognizer.start({
 		lang: LOCALES[language],
 		requiresOnDeviceRecognition: true,

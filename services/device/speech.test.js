@@ -2,6 +2,7 @@ import { ExpoSpeechRecognitionModule as recognizer } from "expo-speech-recogniti
 import { Platform } from "react-native";
 import { speech } from "./speech";
 
+jest.mock("expo-keep-awake", () => ({ activateKeepAwakeAsync() {} }));
 jest.mock("react-native", () => ({ Platform: {} }));
 jest.mock("expo-speech-recognition", () => ({
 	ExpoSpeechRecognitionModule: {

@@ -802,6 +802,10 @@ export type CountEntry = {
     author_name: string;
     is_undone: boolean;
     /**
+     * A line that was saved with the document. All of them come with every new version.
+     */
+    is_line: boolean;
+    /**
      * The entry arrived after Post and is not counted.
      */
     is_late: boolean;
@@ -813,10 +817,7 @@ export type StocktakeSummary = {
     state: DocumentState;
     version: number;
     started_at: string;
-    /**
-     * Entries that are neither undone nor late.
-     */
-    entry_count: number;
+    posting_status: PostingStatus;
     late_entry_count: number;
     counted_item_count: number;
     /**

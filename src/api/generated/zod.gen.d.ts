@@ -1772,6 +1772,7 @@ export declare const zCountEntry: z.ZodObject<{
     created_by: z.ZodNullable<z.ZodUUID>;
     author_name: z.ZodString;
     is_undone: z.ZodBoolean;
+    is_line: z.ZodBoolean;
     is_late: z.ZodBoolean;
 }, z.core.$strip>;
 export declare const zStocktakeSummary: z.ZodObject<{
@@ -1785,7 +1786,12 @@ export declare const zStocktakeSummary: z.ZodObject<{
     }>;
     version: z.ZodInt;
     started_at: z.ZodISODateTime;
-    entry_count: z.ZodInt;
+    posting_status: z.ZodEnum<{
+        unknown: "unknown";
+        idle: "idle";
+        pending: "pending";
+        failed: "failed";
+    }>;
     late_entry_count: z.ZodInt;
     counted_item_count: z.ZodInt;
     expected_item_count: z.ZodInt;
@@ -1804,7 +1810,12 @@ export declare const zStocktakeList: z.ZodObject<{
         }>;
         version: z.ZodInt;
         started_at: z.ZodISODateTime;
-        entry_count: z.ZodInt;
+        posting_status: z.ZodEnum<{
+            unknown: "unknown";
+            idle: "idle";
+            pending: "pending";
+            failed: "failed";
+        }>;
         late_entry_count: z.ZodInt;
         counted_item_count: z.ZodInt;
         expected_item_count: z.ZodInt;
@@ -1824,7 +1835,12 @@ export declare const zStocktake: z.ZodObject<{
         }>;
         version: z.ZodInt;
         started_at: z.ZodISODateTime;
-        entry_count: z.ZodInt;
+        posting_status: z.ZodEnum<{
+            unknown: "unknown";
+            idle: "idle";
+            pending: "pending";
+            failed: "failed";
+        }>;
         late_entry_count: z.ZodInt;
         counted_item_count: z.ZodInt;
         expected_item_count: z.ZodInt;
@@ -1840,6 +1856,7 @@ export declare const zStocktake: z.ZodObject<{
         created_by: z.ZodNullable<z.ZodUUID>;
         author_name: z.ZodString;
         is_undone: z.ZodBoolean;
+        is_line: z.ZodBoolean;
         is_late: z.ZodBoolean;
     }, z.core.$strip>>;
 }, z.core.$strip>;
@@ -1866,7 +1883,12 @@ export declare const zStocktakeReview: z.ZodObject<{
         }>;
         version: z.ZodInt;
         started_at: z.ZodISODateTime;
-        entry_count: z.ZodInt;
+        posting_status: z.ZodEnum<{
+            unknown: "unknown";
+            idle: "idle";
+            pending: "pending";
+            failed: "failed";
+        }>;
         late_entry_count: z.ZodInt;
         counted_item_count: z.ZodInt;
         expected_item_count: z.ZodInt;
@@ -1901,6 +1923,7 @@ export declare const zStocktakeReview: z.ZodObject<{
         created_by: z.ZodNullable<z.ZodUUID>;
         author_name: z.ZodString;
         is_undone: z.ZodBoolean;
+        is_line: z.ZodBoolean;
         is_late: z.ZodBoolean;
     }, z.core.$strip>>;
     shortage_value: z.ZodString;
@@ -3970,7 +3993,12 @@ export declare const zListStocktakesResponse: z.ZodObject<{
         }>;
         version: z.ZodInt;
         started_at: z.ZodISODateTime;
-        entry_count: z.ZodInt;
+        posting_status: z.ZodEnum<{
+            unknown: "unknown";
+            idle: "idle";
+            pending: "pending";
+            failed: "failed";
+        }>;
         late_entry_count: z.ZodInt;
         counted_item_count: z.ZodInt;
         expected_item_count: z.ZodInt;
@@ -3997,7 +4025,12 @@ export declare const zOpenStocktakeResponse: z.ZodObject<{
         }>;
         version: z.ZodInt;
         started_at: z.ZodISODateTime;
-        entry_count: z.ZodInt;
+        posting_status: z.ZodEnum<{
+            unknown: "unknown";
+            idle: "idle";
+            pending: "pending";
+            failed: "failed";
+        }>;
         late_entry_count: z.ZodInt;
         counted_item_count: z.ZodInt;
         expected_item_count: z.ZodInt;
@@ -4013,6 +4046,7 @@ export declare const zOpenStocktakeResponse: z.ZodObject<{
         created_by: z.ZodNullable<z.ZodUUID>;
         author_name: z.ZodString;
         is_undone: z.ZodBoolean;
+        is_line: z.ZodBoolean;
         is_late: z.ZodBoolean;
     }, z.core.$strip>>;
 }, z.core.$strip>;
@@ -4037,7 +4071,12 @@ export declare const zGetStocktakeResponse: z.ZodObject<{
         }>;
         version: z.ZodInt;
         started_at: z.ZodISODateTime;
-        entry_count: z.ZodInt;
+        posting_status: z.ZodEnum<{
+            unknown: "unknown";
+            idle: "idle";
+            pending: "pending";
+            failed: "failed";
+        }>;
         late_entry_count: z.ZodInt;
         counted_item_count: z.ZodInt;
         expected_item_count: z.ZodInt;
@@ -4053,6 +4092,7 @@ export declare const zGetStocktakeResponse: z.ZodObject<{
         created_by: z.ZodNullable<z.ZodUUID>;
         author_name: z.ZodString;
         is_undone: z.ZodBoolean;
+        is_line: z.ZodBoolean;
         is_late: z.ZodBoolean;
     }, z.core.$strip>>;
 }, z.core.$strip>;
@@ -4074,7 +4114,12 @@ export declare const zGetStocktakeReviewResponse: z.ZodObject<{
         }>;
         version: z.ZodInt;
         started_at: z.ZodISODateTime;
-        entry_count: z.ZodInt;
+        posting_status: z.ZodEnum<{
+            unknown: "unknown";
+            idle: "idle";
+            pending: "pending";
+            failed: "failed";
+        }>;
         late_entry_count: z.ZodInt;
         counted_item_count: z.ZodInt;
         expected_item_count: z.ZodInt;
@@ -4109,6 +4154,7 @@ export declare const zGetStocktakeReviewResponse: z.ZodObject<{
         created_by: z.ZodNullable<z.ZodUUID>;
         author_name: z.ZodString;
         is_undone: z.ZodBoolean;
+        is_line: z.ZodBoolean;
         is_late: z.ZodBoolean;
     }, z.core.$strip>>;
     shortage_value: z.ZodString;
@@ -4155,5 +4201,6 @@ export declare const zSaveCountEntryResponse: z.ZodObject<{
     created_by: z.ZodNullable<z.ZodUUID>;
     author_name: z.ZodString;
     is_undone: z.ZodBoolean;
+    is_line: z.ZodBoolean;
     is_late: z.ZodBoolean;
 }, z.core.$strip>;
