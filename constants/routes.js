@@ -20,6 +20,7 @@ export const ROUTES = {
 	recipeEditor: "RecipeEditor",
 	stocktakes: "Stocktakes",
 	stocktakeCount: "StocktakeCount",
+	stocktakeReview: "StocktakeReview",
 	directNote: "DirectNote",
 	barcodeLinks: "BarcodeLinks",
 	photoBill: "PhotoBill",

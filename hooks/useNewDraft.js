@@ -23,7 +23,9 @@ function chooseDefaultStores({ type, storeId }, stores, previous) {
 
 /** Returns an empty draft of `type` that is not saved anywhere yet; its id is stable. */
 export function useNewDraft({ type: requestedType, storeId }) {
-	const [type] = useState(CREATABLE_TYPES.includes(requestedType) ? requestedType : "receipt");
+	const [type] = useState(
+		[...CREATABLE_TYPES, "direct_note"].includes(requestedType) ? requestedType : "receipt",
+	);
 	const [{ id, input }] = useState(() => ({ id: randomUUID(), input: createDraftInput({ type }) }));
 	const employeeId = useSessionStore((session) => session.profile?.employee.id);
 	const { stores } = useStores();

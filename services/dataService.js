@@ -15,6 +15,7 @@ import {
 import { createDocumentListQuery, prefetchDocuments } from "./cache/documentQueries";
 import { invalidateResources } from "./cache/queryClient";
 import { clearPersistedQueries, persistQueries } from "./cache/queryPersistence";
+import { observeCountQueries } from "./cache/stocktakeQueries";
 import { getApiUrl } from "./httpService";
 import { connectLiveUpdates } from "./liveService";
 import { operationHandlers } from "./outbox/operations";
@@ -89,6 +90,7 @@ export async function startDataSync({ queryClient, adapters }) {
 	const subscriptions = [
 		stopPersisting,
 		...observeOfflineQueries(queryClient),
+		...observeCountQueries(queryClient, employee.sections),
 		useNetworkStore.subscribe((state, previous) => {
 			if (state.isOnline !== previous.isOnline) applyNetworkState(state);
 		}),

@@ -93,6 +93,7 @@ function DetailActions({ document, commands }) {
 	const posting = usePosting(document);
 	const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
 	const { id, type, state } = document;
+	const countRoute = document.state === "draft" ? ROUTES.stocktakeCount : ROUTES.stocktakeReview;
 	const isEditable = commands.canEdit && type !== "stocktake";
 	const postingProps = { isWide: true, isLoading: posting.isPending };
 
@@ -124,13 +125,13 @@ function DetailActions({ document, commands }) {
 				onPress={commands.repeat}
 			/>
 		),
-		type === "stocktake" && canOpenRoute(ROUTES.stocktakeCount) && (
+		type === "stocktake" && canOpenRoute(countRoute) && (
 			<Button
 				key="count"
 				label={t("commands.openCount")}
 				variant="secondary"
 				isWide
-				onPress={() => navigation.navigate(ROUTES.stocktakeCount, { id })}
+				onPress={() => navigation.navigate(countRoute, { id })}
 			/>
 		),
 		(isEditable || commands.canRepost) && (
