@@ -8,9 +8,9 @@ import (
 
 	"github.com/kljensen/snowball/english"
 	"github.com/kljensen/snowball/russian"
+	"github.com/shopspring/decimal"
 
 	"zapas/api"
-	"zapas/internal/amount"
 	"zapas/internal/vocabulary"
 )
 
@@ -34,15 +34,19 @@ type nameParser map[string]string
 
 func (stems nameParser) parseName(text string) parsedName {
 	var name parsedName
-	tokens := tokenPattern.FindAllString(sizePattern.ReplaceAllStringFunc(GetNameKey(text), removePackCount), -1)
+	text = GetNameKey(text)
+	if strings.ContainsAny(text, "xх×*/") && strings.ContainsFunc(text, unicode.IsDigit) {
+		text = sizePattern.ReplaceAllStringFunc(text, removePackCount)
+	}
+	tokens := tokenPattern.FindAllString(text, -1)
 	for index := 0; index < len(tokens); index++ {
-		number, err := amount.Parse(tokens[index])
-		if err != nil {
-			if _, isMeasure := vocabulary.FindMeasure(tokens[index]); !isMeasure && !slices.Contains(neutralWords, tokens[index]) {
-				name.words = append(name.words, stems.getStem(tokens[index]))
+		if token := tokens[index]; !unicode.IsDigit(rune(token[0])) {
+			if stem := stems.getStem(token); stem != "" {
+				name.words = append(name.words, stem)
 			}
 			continue
 		}
+		number := decimal.RequireFromString(strings.Replace(tokens[index], ",", ".", 1))
 		nextToken := ""
 		if index+1 < len(tokens) {
 			nextToken = tokens[index+1]
@@ -66,16 +70,21 @@ func removePackCount(size string) string {
 	return match[2] + " " + match[3] + " "
 }
 
+// getStem returns "" for a measure or a neutral word.
 func (stems nameParser) getStem(word string) string {
 	stem, ok := stems[word]
-	if !ok {
-		if strings.ContainsFunc(word, func(letter rune) bool { return unicode.Is(unicode.Cyrillic, letter) }) {
-			stem = russian.Stem(word, true)
-		} else {
-			stem = english.Stem(word, true)
-		}
-		stems[word] = stem
+	if ok {
+		return stem
 	}
+	_, isMeasure := vocabulary.FindMeasure(word)
+	switch {
+	case isMeasure || slices.Contains(neutralWords, word):
+	case strings.ContainsFunc(word, func(letter rune) bool { return unicode.Is(unicode.Cyrillic, letter) }):
+		stem = russian.Stem(word, true)
+	default:
+		stem = english.Stem(word, true)
+	}
+	stems[word] = stem
 	return stem
 }
 

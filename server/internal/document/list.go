@@ -13,10 +13,8 @@ import (
 	"zapas/internal/auth"
 	"zapas/internal/catalog"
 	"zapas/internal/database"
-	"zapas/internal/problem"
+	"zapas/internal/page"
 )
-
-const defaultPageSize = 50
 
 // Filter selects documents. A zero field does not restrict.
 type Filter struct {
@@ -40,19 +38,15 @@ const searchCondition = `(
 
 // List returns a page of the documents that principal may read, latest movement first.
 func List(ctx context.Context, db database.Querier, principal auth.Principal, filter Filter, cursor *string, limit *int) (api.DocumentList, error) {
-	pageSize := defaultPageSize
-	if limit != nil {
-		pageSize = *limit
+	request, err := page.ParseRequest(cursor, limit)
+	if err != nil {
+		return api.DocumentList{}, err
 	}
 	conditions, arguments := buildConditions(principal, filter)
-	arguments["limit"] = pageSize + 1
-	if cursor != nil {
-		occurredAt, id, err := parseCursor(*cursor)
-		if err != nil {
-			return api.DocumentList{}, problem.InvalidField("cursor", "format")
-		}
+	arguments["limit"] = request.Size + 1
+	if request.After != nil {
 		conditions += ` AND (d.occurred_at, d.id) < (@cursor_time, @cursor_id)`
-		arguments["cursor_time"], arguments["cursor_id"] = occurredAt, id
+		arguments["cursor_time"], arguments["cursor_id"] = request.After.Time, request.After.ID
 	}
 
 	rows, _ := db.Query(ctx, `
@@ -65,12 +59,10 @@ func List(ctx context.Context, db database.Querier, principal auth.Principal, fi
 		summary := &documents[index]
 		summary.OccurredAt, summary.CreatedAt, summary.UpdatedAt = summary.OccurredAt.UTC(), summary.CreatedAt.UTC(), summary.UpdatedAt.UTC()
 	}
-	if len(documents) <= pageSize {
-		return api.DocumentList{Items: documents}, nil
-	}
-	last := documents[pageSize-1]
-	nextCursor := last.OccurredAt.Format(time.RFC3339Nano) + "_" + last.ID.String()
-	return api.DocumentList{Items: documents[:pageSize], NextCursor: &nextCursor}, nil
+	items, nextCursor := page.Split(request, documents, func(summary api.DocumentSummary) page.Key {
+		return page.Key{Time: summary.OccurredAt, ID: summary.ID}
+	})
+	return api.DocumentList{Items: items, NextCursor: nextCursor}, nil
 }
 
 // buildConditions includes only the conditions in use, so that each combination has its own plan.
@@ -114,15 +106,6 @@ func buildConditions(principal auth.Principal, filter Filter) (string, pgx.Named
 		arguments["number_key"] = GetNumberKey(search)
 	}
 	return strings.Join(conditions, " AND "), arguments
-}
-
-func parseCursor(cursor string) (occurredAt time.Time, id uuid.UUID, err error) {
-	timeText, idText, _ := strings.Cut(cursor, "_")
-	if occurredAt, err = time.Parse(time.RFC3339Nano, timeText); err != nil {
-		return occurredAt, id, err
-	}
-	id, err = uuid.Parse(idText)
-	return occurredAt, id, err
 }
 
 // CountDrafts returns how many drafts principal may read, with stocktakes counted apart.

@@ -16,22 +16,8 @@ import (
 // operationRetention is how long a result is replayed. A later retry meets the version check.
 const operationRetention = 60 * 24 * time.Hour
 
-// FindOperation returns the first result of operationID on documentID, or nil if operationID is
-// nil or new. Call it after locking the document.
-func FindOperation(ctx context.Context, tx database.Querier, facilityID, documentID uuid.UUID, operationID *uuid.UUID) (result *api.Document, err error) {
-	batch := &pgx.Batch{}
-	found := QueueFindOperation(batch, facilityID, documentID, operationID)
-	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
-		return nil, fmt.Errorf("find operation %s: %w", operationID, err)
-	}
-	if found.ID != uuid.Nil {
-		result = found
-	}
-	return result, nil
-}
-
-// QueueFindOperation is FindOperation as a statement of batch. The result is filled when batch
-// runs; its ID stays uuid.Nil if there is no earlier result.
+// QueueFindOperation reads the first result of operationID on documentID when batch runs. The
+// result's ID stays uuid.Nil if operationID is nil or new. Queue it after locking the document.
 func QueueFindOperation(batch *pgx.Batch, facilityID, documentID uuid.UUID, operationID *uuid.UUID) *api.Document {
 	result := &api.Document{}
 	if operationID == nil {

@@ -52,8 +52,6 @@ func (c *calculator) describeCard(card Card) api.Recipe {
 		Instructions:          card.Instructions,
 		ExternalID:            card.ExternalID,
 		Lines:                 make([]api.RecipeLine, len(card.Lines)),
-		Cost:                  amount.RoundMoney(portion.cost.Mul(card.OutputQty)),
-		CostPerPortion:        amount.RoundMoney(portion.cost),
 		ItemsWithoutCost:      portion.itemsWithoutCost,
 		ItemsWithoutNutrition: portion.itemsWithoutNutrition,
 	}
@@ -62,9 +60,14 @@ func (c *calculator) describeCard(card Card) api.Recipe {
 	if portion.weight != nil && portion.weight.IsPositive() {
 		recipe.NutritionPer100G = portion.nutrients.divide(portion.weight.Mul(portionsOf100gPerKg)).toNutrition()
 	}
+	// The total sums the rounded lines, so that the card adds up as it is shown.
 	for index, line := range card.Lines {
 		recipe.Lines[index] = c.describeLine(line)
+		if cost := recipe.Lines[index].Cost; cost != nil {
+			recipe.Cost = recipe.Cost.Add(*cost)
+		}
 	}
+	recipe.CostPerPortion = recipe.Cost.DivRound(card.OutputQty, amount.MoneyPlaces)
 	return recipe
 }
 
