@@ -7,6 +7,7 @@ import { useAdapters } from "../src/config/adapters";
 import { useFormat } from "../src/i18n/useFormat";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import {
+	canCreateDocuments,
 	canEditDocument,
 	isPostingInProgress,
 	isShortLine,
@@ -54,7 +55,7 @@ export function useDocumentCommands(document) {
 		canEdit: canChange && document.state === "draft",
 		canRepost: canChange && document.state === "cancelled",
 		canCancel: canChange && document.state === "posted" && employee.role === "manager",
-		canRepeat: document.type !== "stocktake" && canEditDocument(employee, {}),
+		canRepeat: document.type !== "stocktake" && canCreateDocuments(employee),
 		hasClaim: document.lines.some(isShortLine),
 		shareDocument: () => sharePdf(renderDocumentPage, t(`types.${document.type}`)).catch(showError),
 		shareClaim: () => sharePdf(renderClaimPage, t("pdf.claimTitle")).catch(showError),

@@ -157,8 +157,16 @@ export function isPostingInProgress({ posting_status }) {
 }
 
 /** Mirrors the server's rule, to offer only the actions that it would accept. */
-export function canEditDocument({ role, sections }, { section = "warehouse_documents" }) {
-	return sections.includes(section) && (role !== "accountant" || section === "edi");
+export function canEditDocument({ role, sections }, document) {
+	const isOwnUnsentDraft = Boolean(document.queuedOperation) && !document.section;
+	const { section = "warehouse_documents" } = document;
+	return (
+		isOwnUnsentDraft || (sections.includes(section) && (role !== "accountant" || section === "edi"))
+	);
+}
+
+export function canCreateDocuments(employee) {
+	return Boolean(employee) && canEditDocument(employee, { section: "warehouse_documents" });
 }
 
 /** Returns the first field that must be filled in before `document` can be posted, if any. */

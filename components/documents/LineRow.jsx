@@ -56,11 +56,10 @@ export default function LineRow({
 		),
 	].filter(Boolean);
 
-	const stockQuantity = formatStockQuantity(line, item, format);
 	const details = [
 		line.kind === "trim_loss" && t("line.trimLoss"),
 		hasPrices ? formatLineFigures(line, item, format) : line.qty_expr,
-		stockQuantity,
+		!hasPrices && formatStockQuantity(line, item, format),
 		isPresent(availableQty) &&
 			t("line.available", { qty: formatQuantity(availableQty, item?.unit) }),
 	];

@@ -43,6 +43,7 @@ export default function DocumentEditorScreen({ route, navigation }) {
 	if (isEditable)
 		return (
 			<DraftEditor
+				key={id}
 				document={document}
 				query={result.query}
 				firstLine={firstLine}

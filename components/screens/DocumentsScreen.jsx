@@ -11,7 +11,7 @@ import { zDocumentState } from "../../src/api/generated/zod.gen";
 import { useCanOpenRoute } from "../../src/config/routeAccess";
 import { useFormat } from "../../src/i18n/useFormat";
 import { useSessionStore } from "../../src/stores/useSessionStore";
-import { canEditDocument, CREATABLE_TYPES, DOCUMENT_TYPES } from "../../utils/documents";
+import { canCreateDocuments, CREATABLE_TYPES, DOCUMENT_TYPES } from "../../utils/documents";
 import { groupBy } from "../../utils/groupBy";
 import DocumentRow from "../documents/DocumentRow";
 import { DOCUMENT_ICONS } from "../documents/documentStyle";
@@ -38,9 +38,7 @@ export default function DocumentsScreen({ route, navigation }) {
 	const { formatRelativeDay } = useFormat();
 	const canOpenRoute = useCanOpenRoute();
 	const getNames = useDocumentNames();
-	const canCreate = useSessionStore(
-		({ profile }) => Boolean(profile) && canEditDocument(profile.employee, {}),
-	);
+	const canCreate = useSessionStore(({ profile }) => canCreateDocuments(profile?.employee));
 	const { type, state } = route.params ?? {};
 	const [searchText, setSearchText] = useState("");
 	const [isChoosingType, setIsChoosingType] = useState(false);

@@ -6,7 +6,7 @@ import { useItems, useStock, useStores } from "../../hooks/useCatalog";
 import { useFormat } from "../../src/i18n/useFormat";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 import { sumDecimals } from "../../utils/amounts";
-import { canEditDocument } from "../../utils/documents";
+import { canCreateDocuments } from "../../utils/documents";
 import { groupBy } from "../../utils/groupBy";
 import { createSearchIndex, searchIndex } from "../../utils/search";
 import { createStockRows } from "../../utils/stockRows";
@@ -152,9 +152,7 @@ function StockRow({ row, storesById, onPress }) {
 function BalanceSheet({ row: { item, balances }, storesById, navigation, onClose }) {
 	const { t } = useTranslation("documents");
 	const { formatQuantity, formatCurrency } = useFormat();
-	const canCreate = useSessionStore(
-		({ profile }) => Boolean(profile) && canEditDocument(profile.employee, {}),
-	);
+	const canCreate = useSessionStore(({ profile }) => canCreateDocuments(profile?.employee));
 
 	function startDraft(type) {
 		const storeId = balances.length === 1 ? balances[0].store_id : undefined;

@@ -19,7 +19,6 @@ function describeDocument(document, { getNames, itemsById, format, t }) {
 		const details = [
 			item?.name ?? t("documents:line.unmapped"),
 			formatLineFigures(line, item, format),
-			line.factor && line.factor !== "1" && format.formatQuantity(line.stock_qty, item?.unit),
 			line.vat_rate && `${t("documents:pdf.vat")} ${format.formatPercent(line.vat_rate)}`,
 			isShortLine(line) &&
 				`${t("documents:shortage.accepted")} ${format.formatNumber(line.accepted_qty)}`,

@@ -6,6 +6,16 @@ import { createChunkedStorage } from "../chunkedStorage";
 const KEY_PREFIX = "cache:";
 const MAX_TOTAL_LENGTH = 8_000_000;
 const MAX_ENTRY_COUNT = 400;
+const MAX_PAGE_COUNT = 2;
+
+/** Every stored page of an infinite query is fetched again on each change, so few are kept. */
+function limitPages(data) {
+	if (!data?.pageParams) return data;
+	return {
+		pages: data.pages.slice(0, MAX_PAGE_COUNT),
+		pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+	};
+}
 
 /**
  * Restores `ownerId`'s queries into `queryClient`, then stores each result under its own key.
@@ -52,7 +62,13 @@ export async function persistQueries({
 	async function storeQuery({ queryKey, queryHash, meta, state }) {
 		const key = ownerPrefix + queryHash;
 		// A restored result is stale whatever its age: events were missed while the app was closed.
-		const storedState = { ...state, fetchStatus: "idle", error: null, isInvalidated: true };
+		const storedState = {
+			...state,
+			data: limitPages(state.data),
+			fetchStatus: "idle",
+			error: null,
+			isInvalidated: true,
+		};
 		const entry = { queryKey, queryHash, meta, state: storedState };
 		indexEntry(key, entry);
 		await evictEntries();

@@ -1,16 +1,16 @@
-// Server errors after which an operation stops delaying unrelated ones. It is still retried.
+// Failures after which an operation stops delaying unrelated ones. It is still retried.
 const MAX_BLOCKING_ATTEMPTS = 5;
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
 /** A refusal is an answer that sending the same request again cannot change. */
-export function isRefusal(error) {
-	return (
-		error.status >= 400 && error.status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(error.status)
-	);
+export function isRefusal({ status, code }) {
+	const isRetryable = RETRYABLE_CLIENT_STATUSES.includes(status) || code === "device_not_bound";
+	return status >= 400 && status < 500 && !isRetryable;
 }
 
-export function hasPersistentFailure(operation) {
-	return operation.last_error?.status === 500 && operation.attempts >= MAX_BLOCKING_ATTEMPTS;
+/** An error without a status arose on the phone, for example from an unreadable file. */
+export function hasPersistentFailure({ last_error: { status }, attempts }) {
+	return (status === 500 || status === undefined) && attempts >= MAX_BLOCKING_ATTEMPTS;
 }
 
 /** An operation depends on its own subject and on every record whose id is in its payload. */
