@@ -217,8 +217,8 @@ components:
           is_checking,
           check_error,
           checked_at,
-          can_answer,
-          can_create_receipt,
+          answer_refusal,
+          receipt_refusal,
         ]
       properties:
         id: { type: string, format: uuid }
@@ -265,9 +265,18 @@ components:
         is_checking: { type: boolean }
         check_error: { type: string, nullable: true, description: A problem code. }
         checked_at: { type: string, format: date-time, nullable: true }
-        can_answer:
-          { type: boolean, description: Whether the document's state permits Sign and Reject. }
-        can_create_receipt: { type: boolean }
+        answer_refusal:
+          {
+            type: string,
+            nullable: true,
+            description: The problem code with which Sign and Reject would be refused.,
+          }
+        receipt_refusal:
+          {
+            type: string,
+            nullable: true,
+            description: The problem code with which a new receipt would be refused.,
+          }
     EdiDocumentList:
       type: object
       required: [items, next_cursor]

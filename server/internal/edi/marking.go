@@ -38,7 +38,7 @@ func ListMarkCodes(ctx context.Context, db database.Querier, facilityID, id uuid
 	}
 	pageSize := getPageSize(limit)
 	rows, _ := db.Query(ctx, selectMarkCodes+`
-		ORDER BY kind = 'volume' DESC, status = 'withdrawn' DESC, status = 'unknown' DESC, position OFFSET $3 LIMIT $4`,
+		ORDER BY status = 'withdrawn' DESC, status = 'unknown' DESC, position OFFSET $3 LIMIT $4`,
 		facilityID, id, offset, pageSize+1)
 	codes, err := pgx.CollectRows(rows, pgx.RowToStructByName[api.MarkCode])
 	if err != nil {

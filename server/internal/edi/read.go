@@ -70,6 +70,7 @@ func List(ctx context.Context, db database.Querier, facilityID uuid.UUID, filter
 	pageSize := getPageSize(limit)
 	summaries, err := querySummaries(ctx, db, `
 		AND coalesce(d.kind = @kind, true) AND coalesce(d.signature = @signature, true) AND coalesce(d.has_marked = @has_marked, true)
+		AND (@signature IS DISTINCT FROM 'awaiting' OR NOT (d.is_revoked OR summary.is_superseded))
 		AND (@cursor::uuid IS NULL OR (d.date, d.received_at, d.id) < (
 			SELECT date, received_at, id FROM edi_documents WHERE facility_id = @facility_id AND id = @cursor))
 		ORDER BY d.date DESC, d.received_at DESC, d.id DESC LIMIT @limit`,
@@ -155,8 +156,8 @@ func querySummaries(ctx context.Context, db database.Querier, clauses string, ar
 		return nil, fmt.Errorf("read electronic documents: %w", err)
 	}
 	for index, summary := range summaries {
-		summaries[index].CanAnswer = checkAnswerable(summary) == nil
-		summaries[index].CanCreateReceipt = checkReceivable(summary) == nil
+		summaries[index].AnswerRefusal = findProblemCode(checkAnswerable(summary))
+		summaries[index].ReceiptRefusal = findProblemCode(checkReceivable(summary))
 	}
 	return summaries, nil
 }
@@ -173,6 +174,13 @@ func checkInForce(summary api.EdiDocumentSummary) error {
 	default:
 		return nil
 	}
+}
+
+func findProblemCode(err error) *string {
+	if err == nil {
+		return nil
+	}
+	return new(problem.GetCode(err))
 }
 
 func getPageSize(limit *int) int {

@@ -1,0 +1,96 @@
+import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect, useMemo } from "react";
+
+import {
+	getEdiDocument,
+	getEdiInbox,
+	listEdiDocuments,
+	listMarkCodes,
+	syncEdiInbox,
+} from "../src/api/generated";
+import { isInProgress, MAX_SELECTION_SIZE } from "../utils/edi";
+import { useOnlineAction } from "./useOnlineAction";
+
+export const EDI_RESOURCE = "edi-documents";
+
+// Live events report a verdict at once; polling covers a dropped socket.
+const POLL_INTERVAL_MS = 5000;
+const PREFETCHED_DOCUMENT_COUNT = 10;
+const CODE_PAGE_SIZE = 100;
+// A document shows the state of its receipt.
+const META = { resources: ["documents"] };
+
+function listRecords(list) {
+	return list?.pages.flatMap((page) => page.items) ?? [];
+}
+
+function usePagedList({ fetchPage, ...options }) {
+	const query = useInfiniteQuery({
+		queryFn: async ({ pageParam }) => (await fetchPage(pageParam ?? undefined)).data,
+		initialPageParam: null,
+		getNextPageParam: (page) => page.next_cursor,
+		...options,
+	});
+	return {
+		query,
+		records: useMemo(() => listRecords(query.data), [query.data]),
+		fetchNextPage: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
+	};
+}
+
+function createDocumentQuery(id) {
+	return {
+		queryKey: [EDI_RESOURCE, "detail", id],
+		queryFn: async () => (await getEdiDocument({ path: { id } })).data,
+		meta: META,
+	};
+}
+
+/** `filters` has the API's `kind`, `signature` and `has_marked`. */
+export function useEdiDocuments(filters) {
+	return usePagedList({
+		queryKey: [EDI_RESOURCE, "list", filters],
+		fetchPage: (cursor) =>
+			listEdiDocuments({ query: { ...filters, cursor, limit: MAX_SELECTION_SIZE } }),
+		refetchInterval: ({ state }) => listRecords(state.data).some(isInProgress) && POLL_INTERVAL_MS,
+		meta: META,
+	});
+}
+
+/** Fetches the newest of `documents` once, so that they open offline. */
+export function useEdiPrefetch(documents) {
+	const queryClient = useQueryClient();
+	useEffect(() => {
+		for (const { id } of documents.slice(0, PREFETCHED_DOCUMENT_COUNT)) {
+			const query = createDocumentQuery(id);
+			if (!queryClient.getQueryState(query.queryKey)) queryClient.prefetchQuery(query);
+		}
+	}, [queryClient, documents]);
+}
+
+export function useEdiDocument(id) {
+	return useQuery({
+		...createDocumentQuery(id),
+		refetchInterval: ({ state }) =>
+			Boolean(state.data) && isInProgress(state.data.summary) && POLL_INTERVAL_MS,
+	});
+}
+
+export function useMarkCodes(id) {
+	return usePagedList({
+		queryKey: [EDI_RESOURCE, "codes", id],
+		fetchPage: (cursor) =>
+			listMarkCodes({ path: { id }, query: { cursor, limit: CODE_PAGE_SIZE } }),
+	});
+}
+
+/** Returns the state of the inbox's connections, and `sync`, which asks the operator for news. */
+export function useEdiInbox() {
+	const { data: inbox } = useQuery({
+		queryKey: [EDI_RESOURCE, "inbox"],
+		queryFn: async () => (await getEdiInbox()).data,
+		meta: { resources: ["profile"] },
+	});
+	const syncing = useOnlineAction(() => syncEdiInbox());
+	return { inbox, sync: () => syncing.mutate() };
+}
