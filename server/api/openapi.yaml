@@ -2555,8 +2555,8 @@ components:
         - is_checking
         - check_error
         - checked_at
-        - can_answer
-        - can_create_receipt
+        - answer_refusal
+        - receipt_refusal
       properties:
         id:
           type: string
@@ -2654,11 +2654,14 @@ components:
           type: string
           format: date-time
           nullable: true
-        can_answer:
-          type: boolean
-          description: Whether the document's state permits Sign and Reject.
-        can_create_receipt:
-          type: boolean
+        answer_refusal:
+          type: string
+          nullable: true
+          description: The problem code with which Sign and Reject would be refused.
+        receipt_refusal:
+          type: string
+          nullable: true
+          description: The problem code with which a new receipt would be refused.
     EdiDocumentList:
       type: object
       required:

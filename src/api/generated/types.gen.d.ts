@@ -540,10 +540,13 @@ export type EdiDocumentSummary = {
     check_error: string | null;
     checked_at: string | null;
     /**
-     * Whether the document's state permits Sign and Reject.
+     * The problem code with which Sign and Reject would be refused.
      */
-    can_answer: boolean;
-    can_create_receipt: boolean;
+    answer_refusal: string | null;
+    /**
+     * The problem code with which a new receipt would be refused.
+     */
+    receipt_refusal: string | null;
 };
 export type EdiDocumentList = {
     items: Array<EdiDocumentSummary>;

@@ -1088,8 +1088,8 @@ export declare const zEdiDocumentSummary: z.ZodObject<{
     is_checking: z.ZodBoolean;
     check_error: z.ZodNullable<z.ZodString>;
     checked_at: z.ZodNullable<z.ZodISODateTime>;
-    can_answer: z.ZodBoolean;
-    can_create_receipt: z.ZodBoolean;
+    answer_refusal: z.ZodNullable<z.ZodString>;
+    receipt_refusal: z.ZodNullable<z.ZodString>;
 }, z.core.$strip>;
 export declare const zEdiDocumentList: z.ZodObject<{
     items: z.ZodArray<z.ZodObject<{
@@ -1150,8 +1150,8 @@ export declare const zEdiDocumentList: z.ZodObject<{
         is_checking: z.ZodBoolean;
         check_error: z.ZodNullable<z.ZodString>;
         checked_at: z.ZodNullable<z.ZodISODateTime>;
-        can_answer: z.ZodBoolean;
-        can_create_receipt: z.ZodBoolean;
+        answer_refusal: z.ZodNullable<z.ZodString>;
+        receipt_refusal: z.ZodNullable<z.ZodString>;
     }, z.core.$strip>>;
     next_cursor: z.ZodNullable<z.ZodString>;
 }, z.core.$strip>;
@@ -1226,8 +1226,8 @@ export declare const zEdiDocument: z.ZodObject<{
         is_checking: z.ZodBoolean;
         check_error: z.ZodNullable<z.ZodString>;
         checked_at: z.ZodNullable<z.ZodISODateTime>;
-        can_answer: z.ZodBoolean;
-        can_create_receipt: z.ZodBoolean;
+        answer_refusal: z.ZodNullable<z.ZodString>;
+        receipt_refusal: z.ZodNullable<z.ZodString>;
     }, z.core.$strip>;
     content: z.ZodObject<{
         kind: z.ZodEnum<{
@@ -1340,8 +1340,8 @@ export declare const zEdiDocument: z.ZodObject<{
         is_checking: z.ZodBoolean;
         check_error: z.ZodNullable<z.ZodString>;
         checked_at: z.ZodNullable<z.ZodISODateTime>;
-        can_answer: z.ZodBoolean;
-        can_create_receipt: z.ZodBoolean;
+        answer_refusal: z.ZodNullable<z.ZodString>;
+        receipt_refusal: z.ZodNullable<z.ZodString>;
     }, z.core.$strip>>;
     suggested_links: z.ZodArray<z.ZodObject<{
         id: z.ZodUUID;
@@ -1401,8 +1401,8 @@ export declare const zEdiDocument: z.ZodObject<{
         is_checking: z.ZodBoolean;
         check_error: z.ZodNullable<z.ZodString>;
         checked_at: z.ZodNullable<z.ZodISODateTime>;
-        can_answer: z.ZodBoolean;
-        can_create_receipt: z.ZodBoolean;
+        answer_refusal: z.ZodNullable<z.ZodString>;
+        receipt_refusal: z.ZodNullable<z.ZodString>;
     }, z.core.$strip>>;
     last_answer: z.ZodNullable<z.ZodObject<{
         action: z.ZodEnum<{
@@ -3072,8 +3072,8 @@ export declare const zListEdiDocumentsResponse: z.ZodObject<{
         is_checking: z.ZodBoolean;
         check_error: z.ZodNullable<z.ZodString>;
         checked_at: z.ZodNullable<z.ZodISODateTime>;
-        can_answer: z.ZodBoolean;
-        can_create_receipt: z.ZodBoolean;
+        answer_refusal: z.ZodNullable<z.ZodString>;
+        receipt_refusal: z.ZodNullable<z.ZodString>;
     }, z.core.$strip>>;
     next_cursor: z.ZodNullable<z.ZodString>;
 }, z.core.$strip>;
@@ -3142,8 +3142,8 @@ export declare const zGetEdiDocumentResponse: z.ZodObject<{
         is_checking: z.ZodBoolean;
         check_error: z.ZodNullable<z.ZodString>;
         checked_at: z.ZodNullable<z.ZodISODateTime>;
-        can_answer: z.ZodBoolean;
-        can_create_receipt: z.ZodBoolean;
+        answer_refusal: z.ZodNullable<z.ZodString>;
+        receipt_refusal: z.ZodNullable<z.ZodString>;
     }, z.core.$strip>;
     content: z.ZodObject<{
         kind: z.ZodEnum<{
@@ -3256,8 +3256,8 @@ export declare const zGetEdiDocumentResponse: z.ZodObject<{
         is_checking: z.ZodBoolean;
         check_error: z.ZodNullable<z.ZodString>;
         checked_at: z.ZodNullable<z.ZodISODateTime>;
-        can_answer: z.ZodBoolean;
-        can_create_receipt: z.ZodBoolean;
+        answer_refusal: z.ZodNullable<z.ZodString>;
+        receipt_refusal: z.ZodNullable<z.ZodString>;
     }, z.core.$strip>>;
     suggested_links: z.ZodArray<z.ZodObject<{
         id: z.ZodUUID;
@@ -3317,8 +3317,8 @@ export declare const zGetEdiDocumentResponse: z.ZodObject<{
         is_checking: z.ZodBoolean;
         check_error: z.ZodNullable<z.ZodString>;
         checked_at: z.ZodNullable<z.ZodISODateTime>;
-        can_answer: z.ZodBoolean;
-        can_create_receipt: z.ZodBoolean;
+        answer_refusal: z.ZodNullable<z.ZodString>;
+        receipt_refusal: z.ZodNullable<z.ZodString>;
     }, z.core.$strip>>;
     last_answer: z.ZodNullable<z.ZodObject<{
         action: z.ZodEnum<{
