@@ -5,7 +5,7 @@ const GTIN_LENGTH = 14;
 const ITEM_CODE_START = 3;
 const SEPARATOR = "\u001d";
 /** A symbology identifier such as "]d2", or FNC1 as GS or byte 232. */
-const GS1_PREFIX = /^(?:\][A-Za-z]\d|\u001d|è)+/;
+export const GS1_PREFIX = /^(?:\][A-Za-z]\d|\u001d|è)+/;
 /** Lengths of the fixed-length GS1 fields, by the first two digits of their identifier. */
 const FIXED_FIELD_LENGTHS = {
 	11: 8,
