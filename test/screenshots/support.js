@@ -1,0 +1,51 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { createInstance } from "i18next";
+import { basename } from "node:path";
+import en from "../../src/i18n/en";
+import ru from "../../src/i18n/ru";
+import { test as base, createFacility, expect } from "../e2e/support";
+
+export { chooseFiles, connectApi, createFacility, expect, setOffline } from "../e2e/support";
+
+const ANIMATION_DURATION_MS = 300;
+// These rules concern a desktop keyboard, which a phone does not have.
+const IGNORED_RULES = ["scrollable-region-focusable", "aria-hidden-focus"];
+
+async function listViolations(page) {
+	const { violations } = await new AxeBuilder({ page })
+		.setLegacyMode()
+		.withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
+		.disableRules(IGNORED_RULES)
+		.analyze();
+	return violations.flatMap(({ id, nodes }) =>
+		nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`),
+	);
+}
+
+export const test = base.extend({
+	/** A facility with all the demo data, in the variant's language, that a worker's tests share. */
+	demo: [
+		async ({}, use, { project }) =>
+			use(await createFacility({ language: project.use.locale, steps: ["all"] })),
+		{ scope: "worker" },
+	],
+
+	/** Translates into the variant's language, as in `t("accounts:signIn.submit")`. */
+	t: async ({ locale }, use) => {
+		const options = { resources: { en, ru }, lng: locale, defaultNS: "common" };
+		await use(await createInstance().init({ ...options, interpolation: { escapeValue: false } }));
+	},
+
+	/**
+	 * `capture(page, name)` saves screenshots/<variant>/<feature>-<name>.png and reports the
+	 * screen's accessibility violations. Wait for the screen's content first.
+	 */
+	capture: async ({}, use, { file, project }) => {
+		await use(async (page, name) => {
+			await page.waitForTimeout(ANIMATION_DURATION_MS);
+			const feature = basename(file, ".screens.js");
+			await page.screenshot({ path: `screenshots/${project.name}/${feature}-${name}.png` });
+			expect.soft(await listViolations(page), `accessibility of ${name}`).toEqual([]);
+		});
+	},
+});
