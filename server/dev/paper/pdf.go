@@ -45,6 +45,8 @@ var getGlyphWidths = sync.OnceValue(func() (widths [256]float64) {
 		advance, _ := parsed.GlyphAdvance(nil, index, fixed.I(1000), font.HintingNone)
 		widths[code] = float64(advance.Round())
 	}
+	// Go Regular draws the hyphen as wide as a minus sign.
+	widths['-'] = 333
 	return widths
 })
 

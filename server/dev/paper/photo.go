@@ -64,7 +64,7 @@ func PhotographPDF(ctx context.Context, pdf []byte, damage Damage) ([][]byte, er
 			return nil, err
 		}
 		random := rand.New(rand.NewPCG(damage.Seed, uint64(index)))
-		photo := newScene(raster.Blur(raster.ExtractChannel(page, raster.Luminance), max(damage.Blur, 0.3)), damage, random).render()
+		photo := newScene(raster.Blur(raster.ExtractLuminance(page), max(damage.Blur, 0.3)), damage, random).render()
 		var encoded bytes.Buffer
 		if err := jpeg.Encode(&encoded, photo, &jpeg.Options{Quality: 80}); err != nil {
 			return nil, fmt.Errorf("encode page %d: %w", index+1, err)

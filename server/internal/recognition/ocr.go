@@ -19,8 +19,7 @@ const (
 
 // readImagePage reads every fragment of text separately, so that no word spans two cells and a
 // bent line does not mix with its neighbours.
-func readImagePage(ctx context.Context, gray *image.Gray, language string) (waybill.Page, error) {
-	page := raster.PreparePage(gray)
+func readImagePage(ctx context.Context, page *raster.Page, language string) (waybill.Page, error) {
 	if page == nil {
 		return waybill.Page{}, nil
 	}
@@ -29,15 +28,8 @@ func readImagePage(ctx context.Context, gray *image.Gray, language string) (wayb
 		return waybill.Page{}, err
 	}
 	if measureLegibility(words) < minLegibility {
-		page.TurnOver()
-		turned, err := readFragments(ctx, page, page.Fragments, language)
-		if err != nil {
+		if words, err = readTurnedOver(ctx, page, words, language); err != nil {
 			return waybill.Page{}, err
-		}
-		if measureLegibility(turned) > measureLegibility(words) {
-			words = turned
-		} else {
-			page.TurnOver()
 		}
 	}
 	if measureLegibility(words) < minLegibility/2 {
@@ -48,6 +40,23 @@ func readImagePage(ctx context.Context, gray *image.Gray, language string) (wayb
 		Rereader: rereader{page.Text},
 		Crop:     newCropFunc(page.Ink, page.TextHeight),
 	}, nil
+}
+
+// readTurnedOver turns page by 180 degrees and returns its new words, if its longest fragments then
+// read better than words did. Otherwise it leaves page as it was and returns words.
+func readTurnedOver(ctx context.Context, page *raster.Page, words layout.Words, language string) (layout.Words, error) {
+	const sampleCount = 8
+	page.TurnOver()
+	sample, err := readFragments(ctx, page, page.Fragments[:min(sampleCount, len(page.Fragments))], language)
+	if err != nil {
+		return nil, err
+	}
+	if measureLegibility(sample) <= 1.3*measureLegibility(words) {
+		page.TurnOver()
+		return words, nil
+	}
+	rest, err := readFragments(ctx, page, page.Fragments[min(sampleCount, len(page.Fragments)):], language)
+	return append(sample, rest...), err
 }
 
 // measureLegibility returns the share of the text's width that lies in confidently read words.
@@ -153,7 +162,7 @@ func (r rereader) RereadNumbers(ctx context.Context, boxes []image.Rectangle, at
 	return texts, err
 }
 
-func (r rereader) RereadText(ctx context.Context, boxes []image.Rectangle) ([]layout.Words, error) {
+func (r rereader) RereadLatin(ctx context.Context, boxes []image.Rectangle) ([]layout.Words, error) {
 	images := make([]*image.Gray, len(boxes))
 	for index, box := range boxes {
 		images[index] = raster.Invert(r.cropArea(box))

@@ -18,10 +18,13 @@ import (
 // textLongSide is the size in pixels at which a PDF page with text is rendered to find its rules.
 const textLongSide = 2400
 
+// minLineCount is the number of text lines in black below which a page may be printed in blue.
+const minLineCount = 4
+
 // readPage returns the arranged words of a page, from its text layer if that is usable and from
 // OCR otherwise. The result has no lines if the page is unreadable.
 func readPage(ctx context.Context, s source, language string) (waybill.Page, error) {
-	if s.pdfPageNumber > 0 {
+	if s.pdfPageNumber > 0 && !s.isScan {
 		words, err := program.ReadPDFWords(ctx, s.content, s.pdfPageNumber, textLongSide)
 		if err != nil {
 			return waybill.Page{}, convertPDFError(err)
@@ -34,7 +37,11 @@ func readPage(ctx context.Context, s source, language string) (waybill.Page, err
 	if err != nil {
 		return waybill.Page{}, err
 	}
-	return readImagePage(ctx, raster.ExtractChannel(img, raster.Blue), language)
+	page, err := readImagePage(ctx, raster.PreparePage(img, raster.BlackInk), language)
+	if err != nil || len(page.Lines) >= minLineCount {
+		return page, err
+	}
+	return readImagePage(ctx, raster.PreparePage(img, raster.AnyInk), language)
 }
 
 // isUsableTextLayer rejects a scanner's watermark, sideways text and fonts without a Unicode mapping.
@@ -69,7 +76,7 @@ func readTextPage(ctx context.Context, s source, words layout.Words) (waybill.Pa
 	slices.Sort(heights)
 	// A word's box spans the font's ascent and descent, twice the height of a lower-case letter.
 	textHeight := min(max(heights[len(heights)/2]/2, 6), 60)
-	ink := raster.Invert(raster.ExtractChannel(img, raster.Luminance))
+	ink := raster.Invert(raster.ExtractLuminance(img))
 	return waybill.Page{
 		Page: layout.ArrangePage(words, raster.FindRules(ink, textHeight), textHeight),
 		Crop: newCropFunc(ink, textHeight),

@@ -25,7 +25,7 @@ func ScanReceipts(ctx context.Context, content []byte, onProgress ProgressFunc) 
 		if err != nil {
 			return err
 		}
-		found, err := scanPage(ctx, raster.ExtractChannel(img, raster.Luminance))
+		found, err := scanPage(ctx, raster.ExtractLuminance(img))
 		for _, payload := range found {
 			if !slices.Contains(payloads, payload) {
 				payloads = append(payloads, payload)

@@ -24,6 +24,8 @@ type source struct {
 	content []byte
 	// pdfPageNumber counts from 1, and is 0 for an image.
 	pdfPageNumber int
+	// isScan marks a PDF page that is a picture. Its text layer, if any, is a scanner's unchecked OCR.
+	isScan bool
 }
 
 // CheckFile returns the number of pages in content, or the refusal that recognition would give
@@ -39,20 +41,15 @@ func listSources(ctx context.Context, files [][]byte) ([]source, error) {
 		if len(content) > MaxFileSize {
 			return nil, ErrFileTooLarge
 		}
+		listPages := listImagePages
 		if isPDF(content) {
-			pageCount, err := checkPDF(ctx, content)
-			if err != nil {
-				return nil, err
-			}
-			for index := range pageCount {
-				sources = append(sources, source{content, index + 1})
-			}
-		} else {
-			if err := checkImage(content); err != nil {
-				return nil, err
-			}
-			sources = append(sources, source{content: content})
+			listPages = listPDFPages
 		}
+		pages, err := listPages(ctx, content)
+		if err != nil {
+			return nil, err
+		}
+		sources = append(sources, pages...)
 		if len(sources) > MaxPageCount {
 			return nil, ErrTooManyPages
 		}
@@ -65,34 +62,45 @@ func isPDF(content []byte) bool {
 	return bytes.Contains(content[:min(len(content), 1024)], []byte("%PDF-"))
 }
 
-func checkImage(content []byte) error {
+func listImagePages(_ context.Context, content []byte) ([]source, error) {
 	config, format, err := image.DecodeConfig(bytes.NewReader(content))
 	switch {
 	case !slices.Contains([]string{"jpeg", "png", "webp"}, format):
-		return ErrUnsupportedFormat
+		return nil, ErrUnsupportedFormat
 	case err != nil || config.Width == 0 || config.Height == 0:
-		return ErrDamagedFile
+		return nil, ErrDamagedFile
 	case int64(config.Width)*int64(config.Height) > MaxPixelCount:
-		return ErrImageTooLarge
+		return nil, ErrImageTooLarge
 	}
-	return nil
+	return []source{{content: content}}, nil
 }
 
-func checkPDF(ctx context.Context, content []byte) (pageCount int, err error) {
-	pageCount, err = program.CountPDFPages(ctx, content)
+func listPDFPages(ctx context.Context, content []byte) ([]source, error) {
+	// An A5 page has 48 square inches.
+	const minScanSquareInches = 40
+	pageCount, err := program.CountPDFPages(ctx, content)
 	switch {
 	case err != nil:
-		return 0, convertPDFError(err)
+		return nil, convertPDFError(err)
 	case pageCount == 0:
-		return 0, ErrDamagedFile
+		return nil, ErrDamagedFile
 	case pageCount > MaxPageCount:
-		return 0, ErrTooManyPages
+		return nil, ErrTooManyPages
 	}
-	pixelCount, err := program.MeasureLargestPDFImage(ctx, content)
-	if pixelCount > MaxPixelCount {
-		return 0, ErrImageTooLarge
+	images, err := program.ListPDFImages(ctx, content)
+	if err != nil {
+		return nil, convertPDFError(err)
 	}
-	return pageCount, convertPDFError(err)
+	if slices.ContainsFunc(images, func(embedded program.PDFImage) bool { return embedded.PixelCount > MaxPixelCount }) {
+		return nil, ErrImageTooLarge
+	}
+	pages := make([]source, pageCount)
+	for index := range pages {
+		pages[index] = source{content, index + 1, slices.ContainsFunc(images, func(embedded program.PDFImage) bool {
+			return embedded.PageNumber == index+1 && embedded.SquareInches >= minScanSquareInches
+		})}
+	}
+	return pages, nil
 }
 
 // convertPDFError attributes a failure of Poppler to the file.

@@ -61,8 +61,8 @@ func findDensestRules(rules []Rule) []Rule {
 	return densest
 }
 
-// measureExtent returns the range that at least three of rules reach. One or two rules often
-// continue into a frame or into a neighbouring box.
+// measureExtent returns the range that two fifths of rules, and at least three, reach. The others
+// may be edges of the paper, or continue into a frame or a neighbouring box.
 func measureExtent(rules []Rule) (start, end int) {
 	var starts, ends []int
 	for _, rule := range rules {
@@ -71,7 +71,8 @@ func measureExtent(rules []Rule) (start, end int) {
 	}
 	slices.Sort(starts)
 	slices.Sort(ends)
-	return starts[minGridColumnRules-1], ends[len(ends)-minGridColumnRules]
+	count := max(minGridColumnRules, (2*len(rules)+4)/5)
+	return starts[count-1], ends[len(ends)-count]
 }
 
 // selectLongRules joins collinear pieces and returns, sorted, the rules whose pieces cover at

@@ -19,12 +19,19 @@ type Page struct {
 	Lines []Words
 	// Tables holds the ruled tables from top to bottom.
 	Tables []Table
+	// TextHeight is the height of a typical lower-case letter.
+	TextHeight int
 }
 
 var (
-	numberPattern = regexp.MustCompile(`^\d[\d ]*([.,]\d+)?$`)
-	moneyPattern  = regexp.MustCompile(`\d[.,-]\d\d$`)
+	numberPattern = regexp.MustCompile(`^\d[\d .,'=-]*\D{0,5}$`)
+	moneyPattern  = regexp.MustCompile(`\d[.,=-]\d\d\D{0,5}$`)
+	datePattern   = regexp.MustCompile(`\d\.\d\d\.\d\d`)
 )
+
+func isMoney(text string) bool {
+	return numberPattern.MatchString(text) && moneyPattern.MatchString(text) && !datePattern.MatchString(text)
+}
 
 // Words returns the words of all cells.
 func (row Row) Words() Words {
@@ -36,10 +43,9 @@ func (table Table) Words() Words {
 	return slices.Concat(table...).Words()
 }
 
-// ArrangePage assigns words to text lines and to the cells that rules form. textHeight is the
-// height of a typical lower-case letter.
+// ArrangePage assigns words to text lines and to the cells that rules form.
 func ArrangePage(words []Word, rules Rules, textHeight int) Page {
-	page := Page{Lines: GroupLines(words)}
+	page := Page{Lines: GroupLines(words), TextHeight: textHeight}
 	remaining := slices.Clone(words)
 	for _, g := range findGrids(rules, textHeight) {
 		cells := make(Table, len(g.rows)-1)
@@ -60,15 +66,26 @@ func ArrangePage(words []Word, rules Rules, textHeight int) Page {
 			}
 		}
 		if len(table) > 0 {
-			page.Tables = append(page.Tables, table)
+			page.Tables = append(page.Tables, deleteEmptyColumns(table))
 		}
 	}
 	slices.SortFunc(page.Tables, func(a, b Table) int { return cmp.Compare(a.Words().Box().Min.Y, b.Words().Box().Min.Y) })
 	return page
 }
 
+func deleteEmptyColumns(table Table) Table {
+	for column := len(table[0]) - 1; column >= 0; column-- {
+		if !slices.ContainsFunc(table, func(row Row) bool { return len(row[column]) > 0 }) {
+			for index, row := range table {
+				table[index] = slices.Delete(row, column, column+1)
+			}
+		}
+	}
+	return table
+}
+
 // splitRow separates records that no rule separates, and sorts each cell. A record is a text
-// line with money in at least two columns; other lines are wrapped text.
+// line with money beside another number or above other money; other lines are wrapped text.
 func splitRow(row Row) []Row {
 	anchors := findRecordPositions(row)
 	if len(anchors) < 2 {
@@ -90,17 +107,23 @@ func splitRow(row Row) []Row {
 
 // findRecordPositions returns the sorted y coordinates of the records in row.
 func findRecordPositions(row Row) []int {
-	var amounts []Word
+	var numbers []Word
+	hasStackedMoney := false
 	for _, cell := range row {
+		moneyCount := 0
 		for _, line := range GroupLines(cell) {
-			if text := line.Text(); moneyPattern.MatchString(text) && numberPattern.MatchString(text) {
-				amounts = append(amounts, Word{Box: line.Box()})
+			if text := line.Text(); numberPattern.MatchString(text) {
+				numbers = append(numbers, Word{Text: text, Box: line.Box()})
+				if isMoney(text) {
+					moneyCount++
+				}
 			}
 		}
+		hasStackedMoney = hasStackedMoney || moneyCount >= 2
 	}
 	var positions []int
-	for _, line := range GroupLines(amounts) {
-		if len(line) >= 2 {
+	for _, line := range GroupLines(numbers) {
+		if (len(line) >= 2 || hasStackedMoney) && slices.ContainsFunc(line, func(number Word) bool { return isMoney(number.Text) }) {
 			positions = append(positions, GetCenter(line.Box()).Y)
 		}
 	}

@@ -3,17 +3,19 @@ package layout
 import (
 	"cmp"
 	"image"
+	"regexp"
 	"slices"
 )
 
 // FindUnruledTable builds a table from the text lines that hold several amounts, with columns
 // at the gaps that those lines share. The line above the first record becomes the header row.
 // It returns nil if there is no such line.
-func FindUnruledTable(lines []Words) Table {
+func (page Page) FindUnruledTable() Table {
+	lines := page.Lines
 	first, last := -1, -1
 	var spans []image.Rectangle
 	for index, line := range lines {
-		phrases := SplitPhrases(line)
+		phrases := splitCells(line, page.TextHeight)
 		if !isRecord(phrases) {
 			continue
 		}
@@ -40,18 +42,32 @@ func FindUnruledTable(lines []Words) Table {
 	return append(table, splitRow(distributeWords(slices.Concat(lines[first:last+1]...), boundaries))...)
 }
 
+var (
+	leadingGroupPattern  = regexp.MustCompile(`^\d{1,3}$`)
+	trailingGroupPattern = regexp.MustCompile(`^\d{3}(\D|$)`)
+)
+
+// splitCells cuts line at gaps wider than a space. The gap between groups of digits may be wider.
+func splitCells(line Words, textHeight int) []Words {
+	return splitWords(line, func(left, right Word) bool {
+		if leadingGroupPattern.MatchString(left.Text) && trailingGroupPattern.MatchString(right.Text) {
+			return right.Box.Min.X-left.Box.Max.X > textHeight*5/4
+		}
+		return right.Box.Min.X-left.Box.Max.X > textHeight*9/10 || isMoney(left.Text) && numberPattern.MatchString(right.Text)
+	})
+}
+
 func isRecord(phrases []Words) bool {
 	numberCount, moneyCount := 0, 0
 	for _, phrase := range phrases {
-		text := phrase.Text()
-		if text != "" && text[0] >= '0' && text[0] <= '9' {
+		if numberPattern.MatchString(phrase.Text()) {
 			numberCount++
-			if moneyPattern.MatchString(text) {
-				moneyCount++
-			}
+		}
+		if isMoney(phrase.Text()) {
+			moneyCount++
 		}
 	}
-	return len(phrases) >= 4 && numberCount >= 3 && moneyCount >= 2
+	return len(phrases) >= 4 && numberCount >= 2 && moneyCount >= 1 && numberCount+moneyCount >= 4
 }
 
 // isWrappedText reports whether line lies directly below record and within one column.

@@ -88,9 +88,15 @@ func GroupLines(words []Word) []Words {
 
 // SplitPhrases cuts line wherever the gap between two words is wider than the words are high.
 func SplitPhrases(line Words) []Words {
+	return splitWords(line, func(left, right Word) bool {
+		return right.Box.Min.X-left.Box.Max.X > max(left.Box.Dy(), right.Box.Dy())
+	})
+}
+
+func splitWords(line Words, isBoundary func(left, right Word) bool) []Words {
 	var phrases []Words
 	for index, word := range line {
-		if index == 0 || word.Box.Min.X-line[index-1].Box.Max.X > max(word.Box.Dy(), line[index-1].Box.Dy()) {
+		if index == 0 || isBoundary(line[index-1], word) {
 			phrases = append(phrases, nil)
 		}
 		phrases[len(phrases)-1] = append(phrases[len(phrases)-1], word)

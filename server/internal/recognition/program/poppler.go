@@ -29,21 +29,36 @@ func CountPDFPages(ctx context.Context, pdf []byte) (int, error) {
 	return strconv.Atoi(string(matches[len(matches)-1][1]))
 }
 
-// MeasureLargestPDFImage returns the pixel count of the largest embedded image without decoding any.
-func MeasureLargestPDFImage(ctx context.Context, pdf []byte) (int64, error) {
+// PDFImage describes an embedded image.
+type PDFImage struct {
+	PageNumber int
+	PixelCount int64
+	// SquareInches is the area that the image covers on its page.
+	SquareInches float64
+}
+
+// ListPDFImages returns the embedded images without decoding any.
+func ListPDFImages(ctx context.Context, pdf []byte) ([]PDFImage, error) {
 	output, err := run(ctx, defaultTimeout, pdfimages, pdf, "-list", "-")
 	if err != nil {
-		return 0, err
+		return nil, err
 	}
-	var largest int64
+	var images []PDFImage
 	for line := range strings.Lines(string(output)) {
-		var pageNumber, imageNumber, width, height int64
-		var kind string
-		if _, err := fmt.Sscan(line, &pageNumber, &imageNumber, &kind, &width, &height); err == nil {
-			largest = max(largest, width*height)
+		// The columns start with page, num, type, width and height, and end with x-ppi, y-ppi, size and ratio.
+		fields := strings.Fields(line)
+		if len(fields) < 9 {
+			continue
+		}
+		var pageNumber int
+		var width, height int64
+		var densityX, densityY float64
+		numbers := strings.Join([]string{fields[0], fields[3], fields[4], fields[len(fields)-4], fields[len(fields)-3]}, " ")
+		if count, _ := fmt.Sscan(numbers, &pageNumber, &width, &height, &densityX, &densityY); count >= 3 {
+			images = append(images, PDFImage{pageNumber, width * height, float64(width*height) / max(densityX*densityY, 1)})
 		}
 	}
-	return largest, nil
+	return images, nil
 }
 
 // ReadPDFWords returns the text layer of a page, in the pixels of RenderPDFPage with the same longSide.

@@ -5,6 +5,8 @@ import (
 	"errors"
 	"image"
 	"math"
+	"regexp"
+	"slices"
 	"strconv"
 	"strings"
 
@@ -33,23 +35,10 @@ func ReadWords(ctx context.Context, images []*image.Gray, options OCROptions) ([
 	if len(images) == 0 {
 		return nil, nil
 	}
-	var output []byte
-	err := withImageFiles(images, func(paths []string) (err error) {
-		output, err = run(ctx, ocrTimeout, tesseract, []byte(strings.Join(paths, "\n")+"\n"),
-			"stdin", "stdout", "-l", options.Language, "--psm", strconv.Itoa(options.Mode), "--dpi", "300",
-			"-c", "tessedit_do_invert=0", "-c", "tessedit_char_whitelist="+options.Characters,
-			"-c", "tessedit_create_tsv=1")
-		return err
-	})
-	if _, isExit := errors.AsType[*ExitError](err); isExit {
-		if missing := findMissingLanguages(ctx); len(missing) > 0 {
-			return nil, &MissingError{missing[0]}
-		}
-	}
+	output, err := runTesseract(ctx, images, options)
 	if err != nil {
 		return nil, err
 	}
-
 	words := make([]layout.Words, len(images))
 	for _, record := range parseTSV(output) {
 		if record.level == wordLevel && record.pageNumber >= 1 && record.pageNumber <= len(images) {
@@ -57,6 +46,37 @@ func ReadWords(ctx context.Context, images []*image.Gray, options OCROptions) ([
 		}
 	}
 	return words, nil
+}
+
+var progressPattern = regexp.MustCompile(`(?m)^Page \d+ : `)
+
+// runTesseract returns TSV output. Tesseract 5.3 divides by zero on rare images of noise; the
+// batch is then repeated with that image blank.
+func runTesseract(ctx context.Context, images []*image.Gray, options OCROptions) (output []byte, err error) {
+	const maxCrashCount = 4
+	images = slices.Clone(images)
+	for range maxCrashCount {
+		err = withImageFiles(images, func(paths []string) (err error) {
+			output, err = run(ctx, ocrTimeout, tesseract, []byte(strings.Join(paths, "\n")+"\n"),
+				"stdin", "stdout", "-l", options.Language, "--psm", strconv.Itoa(options.Mode), "--dpi", "300",
+				"-c", "tessedit_do_invert=0", "-c", "tessedit_char_whitelist="+options.Characters,
+				"-c", "tessedit_create_tsv=1")
+			return err
+		})
+		failure, isExit := errors.AsType[*ExitError](err)
+		if !isExit {
+			return output, err
+		}
+		startedCount := len(progressPattern.FindAllString(failure.Stderr, len(images)))
+		if startedCount == 0 {
+			break
+		}
+		images[startedCount-1] = image.NewGray(image.Rect(0, 0, 1, 1))
+	}
+	if missing := findMissingLanguages(ctx); len(missing) > 0 {
+		return nil, &MissingError{missing[0]}
+	}
+	return nil, err
 }
 
 const (

@@ -10,7 +10,9 @@ import (
 
 const (
 	// textInkThreshold keeps thin strokes and commas.
-	textInkThreshold = 80
+	textInkThreshold = 70
+	// minGlyphPeak drops what shows through from the back of the page.
+	minGlyphPeak = 105
 	// maxFragmentCount bounds the OCR time of a page of noise. A full table has half as many.
 	maxFragmentCount = 2000
 )
@@ -30,7 +32,7 @@ func findFragments(ink *image.Gray, vertical []layout.Rule, textHeight int) []Fr
 		case height > 5*textHeight || current.area < 4:
 		case height > 2*textHeight && 5*current.box.Dx() < height:
 			// A piece of a rule would tie two text lines together.
-		case 2*height > textHeight && findPeak(ink, current) >= solidInkThreshold:
+		case 2*height > textHeight && findPeak(ink, current) >= minGlyphPeak:
 			glyphs = append(glyphs, current.box)
 		case current.box.Dx() < 2*textHeight:
 			marks = append(marks, current.box)

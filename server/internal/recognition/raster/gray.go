@@ -8,19 +8,8 @@ package raster
 import (
 	"image"
 	"image/color"
+	"image/draw"
 	"math"
-
-	"golang.org/x/image/draw"
-)
-
-// Channel selects how a colour image becomes gray.
-type Channel int
-
-const (
-	// Blue is the blue channel, raised where it exceeds red. It makes blue and violet stamps and handwriting fade.
-	Blue Channel = iota
-	// Luminance keeps text that is itself printed in blue.
-	Luminance
 )
 
 func newGray(width, height int) *image.Gray {
@@ -35,32 +24,58 @@ func clampToByte(value int) uint8 {
 	return uint8(min(max(value, 0), 255))
 }
 
-// ExtractChannel returns one channel of source. Transparent pixels become white.
-func ExtractChannel(source image.Image, channel Channel) *image.Gray {
+// ExtractLuminance returns the brightness of source.
+func ExtractLuminance(source image.Image) *image.Gray {
+	gray := newGray(source.Bounds().Dx(), source.Bounds().Dy())
+	forEachColorRow(source, func(y int, pixels []uint8) {
+		row := getRow(gray, y)
+		for x := range row {
+			row[x], _, _ = color.RGBToYCbCr(pixels[4*x], pixels[4*x+1], pixels[4*x+2])
+		}
+	})
+	return gray
+}
+
+// extractBlue returns the blue channel of source, in which blue and violet ink is faint, and by
+// how much blue exceeds red, which tells that ink from print.
+func extractBlue(source image.Image) (blue, blueness *image.Gray) {
+	blue, blueness = newGray(source.Bounds().Dx(), source.Bounds().Dy()), newGray(source.Bounds().Dx(), source.Bounds().Dy())
+	forEachColorRow(source, func(y int, pixels []uint8) {
+		blueRow, bluenessRow := getRow(blue, y), getRow(blueness, y)
+		for x := range blueRow {
+			blueRow[x] = pixels[4*x+2]
+			bluenessRow[x] = blueRow[x] - min(blueRow[x], pixels[4*x])
+		}
+	})
+	return blue, blueness
+}
+
+// forEachColorRow passes each row of source as RGBA bytes on a white background. Converting row
+// by row avoids a second full-size colour image.
+func forEachColorRow(source image.Image, use func(y int, pixels []uint8)) {
 	bounds := source.Bounds()
-	gray := newGray(bounds.Dx(), bounds.Dy())
-	// Converting row by row avoids a second full-size colour image.
 	buffer := image.NewRGBA(image.Rect(0, 0, bounds.Dx(), 1))
 	for y := range bounds.Dy() {
 		draw.Draw(buffer, buffer.Rect, source, bounds.Min.Add(image.Pt(0, y)), draw.Src)
-		row := getRow(gray, y)
-		for x := range row {
-			pixel := buffer.Pix[4*x : 4*x+4]
-			value := clampToByte(int(pixel[2]) + max(0, int(pixel[2])-int(pixel[0]))*2/3)
-			if channel == Luminance {
-				value, _, _ = color.RGBToYCbCr(pixel[0], pixel[1], pixel[2])
+		for offset := 0; offset < len(buffer.Pix); offset += 4 {
+			if pixel := buffer.Pix[offset : offset+4]; pixel[3] != 255 {
+				white := 255 - pixel[3]
+				pixel[0], pixel[1], pixel[2] = pixel[0]+white, pixel[1]+white, pixel[2]+white
 			}
-			row[x] = clampToByte(int(value) + 255 - int(pixel[3]))
 		}
+		use(y, buffer.Pix)
 	}
-	return gray
 }
 
 // Invert converts between brightness and ink.
 func Invert(img *image.Gray) *image.Gray {
-	inverted := newGray(img.Rect.Dx(), img.Rect.Dy())
-	for index, value := range img.Pix {
-		inverted.Pix[index] = 255 - value
+	return &image.Gray{Pix: invertValues(img.Pix), Stride: img.Stride, Rect: img.Rect}
+}
+
+func invertValues(values []uint8) []uint8 {
+	inverted := make([]uint8, len(values))
+	for index, value := range values {
+		inverted[index] = 255 - value
 	}
 	return inverted
 }

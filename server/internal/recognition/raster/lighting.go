@@ -2,10 +2,30 @@ package raster
 
 import "image"
 
-// extractInk divides gray by its local paper brightness and returns ink with the noise floor at
-// 0 and typical strokes near 255. Dark areas wider than three blocks count as paper.
-func extractInk(gray *image.Gray, blockSize int) *image.Gray {
-	paper := estimatePaper(gray, blockSize)
+// Colors selects which ink is read.
+type Colors int
+
+const (
+	// BlackInk drops blue and violet stamps and handwriting.
+	BlackInk Colors = iota
+	// AnyInk keeps text that is itself printed in blue.
+	AnyInk
+)
+
+// extractInk divides source by its local paper brightness and returns ink with the noise floor at
+// 0 and typical strokes near 255. Dark areas wider than about 1% of the page count as paper.
+func extractInk(source image.Image, colors Colors) *image.Gray {
+	var gray, paperSource *image.Gray
+	if colors == BlackInk {
+		blue, blueness := extractBlue(source)
+		gray, paperSource = fadeBlueInk(Shrink(blue, maxPagePixelCount), Shrink(blueness, maxPagePixelCount))
+	} else {
+		gray = Shrink(ExtractLuminance(source), maxPagePixelCount)
+		paperSource = gray
+	}
+	blockSize := max(4, max(gray.Rect.Dx(), gray.Rect.Dy())/250)
+	paper := estimatePaper(paperSource, blockSize)
+
 	// Texture of a dark desk would be amplified like text in a shadow without this bound.
 	minDivisor := max(1, findPercentile(paper, 0, 0.9)/2)
 	var gains [256]int
@@ -23,6 +43,23 @@ func extractInk(gray *image.Gray, blockSize int) *image.Gray {
 		}
 	}
 
+	normalizeLevels(ink)
+	return ink
+}
+
+// fadeBlueInk returns blue brightened where it is bluer than the paper, and blue darkened there,
+// from which to estimate the paper: JPEG bleeds a stamp's colour into the paper between its strokes.
+// The results reuse the memory of the arguments.
+func fadeBlueInk(blue, blueness *image.Gray) (faded, paperSource *image.Gray) {
+	paperBlueness := findPercentile(blueness, 0, 0.75) + 3
+	for index, value := range blue.Pix {
+		excess := max(0, int(blueness.Pix[index])-paperBlueness)
+		blue.Pix[index], blueness.Pix[index] = clampToByte(int(value)+excess*2/3), clampToByte(int(value)-excess)
+	}
+	return blue, blueness
+}
+
+func normalizeLevels(ink *image.Gray) {
 	// Most pixels are paper, so a middle percentile measures the noise.
 	floor := min(findPercentile(ink, 0, 0.65)*3/2+4, 70)
 	peak := max(findPercentile(ink, floor+25, 0.9), floor+50)
@@ -33,7 +70,6 @@ func extractInk(gray *image.Gray, blockSize int) *image.Gray {
 	for index, value := range ink.Pix {
 		ink.Pix[index] = levels[value]
 	}
-	return ink
 }
 
 // estimatePaper returns the paper brightness of each block: a morphological closing, which

@@ -16,32 +16,42 @@ type Page struct {
 	Rules      layout.Rules
 	// Fragments is sorted by length, longest first.
 	Fragments []Fragment
+
+	// textBox holds nearly all letters, and no stray marks around the paper.
+	textBox image.Rectangle
 }
 
-// PreparePage straightens a photo or scan in any rotation. It returns nil if gray has no text.
+// PreparePage straightens a photo or scan in any rotation. It returns nil if source has no text.
 // The choice between upright and upside down is a guess that OCR must confirm.
-func PreparePage(gray *image.Gray) *Page {
-	ink, textHeight := straighten(gray)
-	if ink == nil {
+func PreparePage(source image.Image, colors Colors) *Page {
+	page := straighten(extractInk(source, colors))
+	if page == nil {
 		return nil
 	}
-	page := segmentPage(ink, textHeight)
+	page.separateRules()
+	page.Fragments = findFragments(page.Text, page.Rules.Vertical, page.TextHeight)
 	if isUpsideDown(page.Fragments) {
 		page.TurnOver()
 	}
 	return page
 }
 
-func segmentPage(ink *image.Gray, textHeight int) *Page {
-	transposed := transpose(ink)
-	rules := findRules(ink, transposed, textHeight)
-	text := Crop(ink, ink.Rect)
+// separateRules sets Rules and Text. Creases are erased like rules, but form no table.
+func (page *Page) separateRules() {
+	transposed := transpose(page.Ink)
+	found := findRules(page.Ink, transposed, page.TextHeight)
+	text := Crop(page.Ink, page.Ink.Rect)
 	lighten := func(x, y int, value uint8) {
 		text.Pix[y*text.Stride+x] = min(text.Pix[y*text.Stride+x], value)
 	}
-	eraseRules(ink, rules.Horizontal, textHeight, lighten)
-	eraseRules(transposed, rules.Vertical, textHeight, func(y, x int, value uint8) { lighten(x, y, value) })
-	return &Page{ink, text, textHeight, rules, findFragments(text, rules.Vertical, textHeight)}
+	horizontal := newRuleEraser(page.Ink, page.TextHeight, lighten)
+	vertical := newRuleEraser(transposed, page.TextHeight, func(y, x int, value uint8) { lighten(x, y, value) })
+	page.Text = text
+	box := page.textBox
+	page.Rules = layout.Rules{
+		Horizontal: horizontal.eraseAll(found.Horizontal, box),
+		Vertical:   vertical.eraseAll(found.Vertical, image.Rect(box.Min.Y, box.Min.X, box.Max.Y, box.Max.X)),
+	}
 }
 
 // TurnOver rotates the page by 180 degrees.

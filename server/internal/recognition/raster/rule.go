@@ -24,7 +24,7 @@ func findRules(ink, transposed *image.Gray, textHeight int) layout.Rules {
 		return rule.Length() < 8*textHeight && countCrossings(rule, long, textHeight/2) < 2
 	})
 	horizontal = slices.DeleteFunc(horizontal, func(rule layout.Rule) bool {
-		return rule.Length() < 6*textHeight && countCrossings(rule, vertical, textHeight/2) == 0
+		return rule.Length() < 6*textHeight && countCrossings(rule, vertical, textHeight/2) < 2
 	})
 	return layout.Rules{Horizontal: horizontal, Vertical: vertical}
 }
@@ -138,64 +138,4 @@ func traceMiddle(stroke component, ink *image.Gray, step int) layout.Rule {
 		rule = append(rule, image.Pt(right, rule[len(rule)-1].Y))
 	}
 	return rule
-}
-
-// eraseRules subtracts horizontal rules from ink and calls setPixel with each result. Only ink
-// that continues along the rule is subtracted, so letters that touch it keep their shape.
-func eraseRules(ink *image.Gray, rules []layout.Rule, textHeight int, setPixel func(x, y int, value uint8)) {
-	radius := getRuleRadius(textHeight)
-	openedRows := make([][]uint8, ink.Rect.Dy())
-	for _, rule := range rules {
-		for x := max(rule.Start()-2, 0); x <= min(rule.End()+2, ink.Rect.Dx()-1); x++ {
-			middle := rule.At(x)
-			for _, direction := range []int{-1, 1} {
-				ruleInk := 255
-				for distance := 0; distance <= radius; distance++ {
-					y := middle + direction*distance
-					if y < 0 || y >= ink.Rect.Dy() {
-						break
-					}
-					if distance <= 1 {
-						setPixel(x, y, 0)
-						continue
-					}
-					if openedRows[y] == nil {
-						openedRows[y] = openRow(getRow(ink, y), textHeight*3/4)
-					}
-					ruleInk = min(ruleInk, int(openedRows[y][x]))
-					if ruleInk == 0 {
-						break
-					}
-					excess := int(ink.Pix[y*ink.Stride+x]) - ruleInk*5/4 - faintInkThreshold
-					setPixel(x, y, clampToByte(excess*255/max(255-ruleInk, 128)))
-				}
-			}
-		}
-	}
-}
-
-// openRow applies a morphological opening: it removes peaks narrower than 2 × radius + 1.
-func openRow(row []uint8, radius int) []uint8 {
-	invert := func(values []uint8) []uint8 {
-		inverted := make([]uint8, len(values))
-		for index, value := range values {
-			inverted[index] = 255 - value
-		}
-		return inverted
-	}
-	return findWindowMaxima(invert(findWindowMaxima(invert(row), radius)), radius)
-}
-
-// findWindowMaxima returns the maximum within radius of each index, by doubling the window.
-func findWindowMaxima(values []uint8, radius int) []uint8 {
-	maxima := make([]uint8, len(values)+2*radius)
-	copy(maxima[radius:], values)
-	for size := 1; size < 2*radius+1; {
-		shift := min(size, 2*radius+1-size)
-		for index, value := range maxima[shift:] {
-			maxima[index] = max(maxima[index], value)
-		}
-		size += shift
-	}
-	return maxima[:len(values)]
 }

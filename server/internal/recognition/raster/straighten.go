@@ -3,6 +3,7 @@ package raster
 import (
 	"image"
 	"math"
+	"slices"
 )
 
 const (
@@ -16,22 +17,22 @@ const (
 	minGlyphCount     = 12
 )
 
-// straighten returns the ink of gray, cropped to the text and warped so that text lines are
-// horizontal and ruled columns vertical. The result may be upside down. It is nil if gray has no text.
-func straighten(gray *image.Gray) (ink *image.Gray, textHeight int) {
-	gray = Shrink(gray, maxPagePixelCount)
-	longSide := max(gray.Rect.Dx(), gray.Rect.Dy())
-	ink = extractInk(gray, max(4, longSide/250))
+// straighten returns a page whose Ink is ink, cropped to the text and warped so that text lines are
+// horizontal and ruled columns vertical. The page may be upside down. It is nil if there is no text.
+func straighten(ink *image.Gray) *Page {
+	longSide := max(ink.Rect.Dx(), ink.Rect.Dy())
 	components := findComponents(ink, solidInkThreshold)
 	angle, glyphs := findTextAngle(selectGlyphs(components, longSide/12))
 	if len(glyphs) < minGlyphCount {
-		return nil, 0
+		return nil
 	}
 	r := newRotation(angle)
 	height := measureTextHeight(glyphs, r)
 	warp := estimateWarp(components, glyphs, r, height)
 
-	low, high := warp.measureBounds(glyphs, 8*height)
+	low, high := warp.measureBounds(glyphs, 0)
+	margin := 8 * height
+	low, high = point{low.x - margin, low.y - margin}, point{high.x + margin, high.y + margin}
 	scale := min(targetTextHeight/height, math.Sqrt(maxPagePixelCount/((high.x-low.x)*(high.y-low.y))))
 	if scale < 0.7 {
 		ink = Blur(ink, 0.4/scale)
@@ -48,7 +49,11 @@ func straighten(gray *image.Gray) (ink *image.Gray, textHeight int) {
 		}
 		return warp.convertToImage(p)
 	})
-	return straight, max(4, int(math.Round(height*scale)))
+	textLow, textHigh := warp.measureBounds(glyphs, 0.005)
+	return &Page{
+		Ink: straight, TextHeight: max(4, int(math.Round(height*scale))),
+		textBox: image.Rect(int((textLow.x-low.x)*scale), int((textLow.y-low.y)*scale), int((textHigh.x-low.x)*scale), int((textHigh.y-low.y)*scale)),
+	}
 }
 
 // pageWarp maps the straightened page to the image. Both have the image's scale, and the
@@ -107,18 +112,20 @@ func (warp *pageWarp) convertToImage(p point) point {
 	return point{p.x + warp.center.x, p.y + warp.center.y}
 }
 
-// measureBounds returns the corners of the straightened area that holds glyphs, plus margin.
-func (warp *pageWarp) measureBounds(glyphs []component, margin float64) (low, high point) {
-	for _, glyph := range glyphs {
+// measureBounds returns the corners of the straightened area that holds the centers of glyphs,
+// except outlierShare of them on each side.
+func (warp *pageWarp) measureBounds(glyphs []component, outlierShare float64) (low, high point) {
+	xs, ys := make([]float64, len(glyphs)), make([]float64, len(glyphs))
+	for index, glyph := range glyphs {
 		p := warp.convertToText(getCenter(glyph.box))
-		straight := point{
-			p.x - warp.columns.plane.getSlope(point{p.y / 2, p.x})*p.y,
-			p.y - warp.rows.plane.getSlope(point{p.x / 2, p.y})*p.x,
-		}
-		low = point{min(low.x, straight.x), min(low.y, straight.y)}
-		high = point{max(high.x, straight.x), max(high.y, straight.y)}
+		xs[index] = p.x - warp.columns.plane.getSlope(point{p.y / 2, p.x})*p.y
+		ys[index] = p.y - warp.rows.plane.getSlope(point{p.x / 2, p.y})*p.x
 	}
-	return point{low.x - margin, low.y - margin}, point{high.x + margin, high.y + margin}
+	slices.Sort(xs)
+	slices.Sort(ys)
+	first := int(outlierShare * float64(len(glyphs)))
+	last := len(glyphs) - 1 - first
+	return point{min(xs[first], 0), min(ys[first], 0)}, point{max(xs[last], 0), max(ys[last], 0)}
 }
 
 // curveFamily holds the curves that follow a slope field.

@@ -76,17 +76,26 @@ func newCellTable(rows layout.Table, isExact bool) *cellTable {
 
 // isRecordRow tells a row of goods or totals from a header row and from a row of column numbers.
 func isRecordRow(row layout.Row) bool {
-	numberCount, hasLongNumber, hasText := 0, false, false
+	numberCount, shortCount, filledCount, hasDecimals, hasText := 0, 0, 0, false, false
 	for _, words := range row {
 		text := words.Text()
 		if number, isNumber := parseNumber(text); isNumber {
 			numberCount++
-			hasLongNumber = hasLongNumber || number.decimalCount >= 2
-		} else {
-			hasText = hasText || countLetters(text) >= 4
+			hasDecimals = hasDecimals || number.decimalCount >= 2
+		}
+		hasText = hasText || countLetters(text) >= 4
+		if text != "" {
+			filledCount++
+			if len([]rune(text)) <= 3 {
+				shortCount++
+			}
 		}
 	}
-	return numberCount >= 2 && hasLongNumber || numberCount >= 3 && hasText && !containsKeyword(row.Words().Text(), "наименование", "количество")
+	if filledCount >= 9 && 5*shortCount >= 4*filledCount {
+		return false
+	}
+	return numberCount >= 2 && hasDecimals ||
+		numberCount >= 3 && hasText && !containsKeyword(row.Words().Text(), "наименование", "количество")
 }
 
 // findDecimalCount returns the number of decimals that most numbers of column have, or 0 if none

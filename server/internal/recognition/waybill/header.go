@@ -16,7 +16,10 @@ type header struct {
 }
 
 // doubtfulConfidence is the OCR confidence below which a word may be in the Latin alphabet.
-const doubtfulConfidence = 0.75
+const doubtfulConfidence = 0.85
+
+// minLatinConfidence keeps a blurred Russian word from turning into Latin look-alikes.
+const minLatinConfidence = 0.7
 
 // readText fills the header fields that earlier pages left empty, and improves the item names.
 func (r *Reader) readText(ctx context.Context, page Page, items []*item) error {
@@ -45,7 +48,11 @@ func (r *Reader) readText(ctx context.Context, page Page, items []*item) error {
 	if page.Rereader == nil {
 		return nil
 	}
-	return rereadNames(ctx, page.Rereader, items)
+	names := make([]layout.Words, len(items))
+	for index, it := range items {
+		names[index] = it.name
+	}
+	return rereadInLatin(ctx, page.Rereader, names...)
 }
 
 func readTaxID(ctx context.Context, rereader Rereader, lines []layout.Words) (string, error) {
@@ -69,30 +76,76 @@ func readTaxID(ctx context.Context, rereader Rereader, lines []layout.Words) (st
 	return chooseTaxID(mentions), nil
 }
 
-func readTitle(_ context.Context, _ Rereader, found title) (number, date string, err error) {
-	return cleanNumber(found.number.Text()), parseDate(found.date.Text()), nil
+// readTitle reads the doubtful words of the number and the date again. They have no checksum, so
+// digits are decided by a vote.
+func readTitle(ctx context.Context, rereader Rereader, found title) (number, date string, err error) {
+	words := slices.Concat(found.number, found.date)
+	if rereader != nil {
+		if err := voteOnDigits(ctx, rereader, words); err != nil {
+			return "", "", err
+		}
+		if err := rereadInLatin(ctx, rereader, words[:len(found.number)]); err != nil {
+			return "", "", err
+		}
+	}
+	number = cleanNumber(words[:len(found.number)].Text())
+	if rereader != nil {
+		number = restoreZeros(number)
+	}
+	return number, parseDate(words[len(found.number):].Text()), nil
 }
 
-// rereadNames reads the doubtful words of the names with both alphabets. The first reading is
-// Russian only, which is a third faster.
-func rereadNames(ctx context.Context, rereader Rereader, items []*item) error {
+// voteOnDigits replaces the text of each doubtful numeric word with its most frequent reading.
+func voteOnDigits(ctx context.Context, rereader Rereader, words layout.Words) error {
+	const sureConfidence, attemptCount = 0.9, 3
+	var indexes []int
+	var boxes []image.Rectangle
+	for index, word := range words {
+		isNumeric := countLetters(digitReplacer.Replace(word.Text)) == 0 && !strings.ContainsAny(word.Text, "№«»\"")
+		if isNumeric && word.Confidence < sureConfidence && 2*word.Box.Dx() > word.Box.Dy() {
+			indexes, boxes = append(indexes, index), append(boxes, word.Box)
+		}
+	}
+	readings := make([][]string, len(indexes))
+	for attempt := range attemptCount {
+		texts, err := rereader.RereadNumbers(ctx, boxes, attempt)
+		if err != nil {
+			return err
+		}
+		for position, text := range texts {
+			readings[position] = append(readings[position], text)
+		}
+	}
+	for position, index := range indexes {
+		texts := slices.Insert(readings[position], 0, words[index].Text)
+		countVotes := func(text string) int {
+			digits := keepRunes(text, isDigit)
+			return len(slices.DeleteFunc(slices.Clone(texts), func(other string) bool { return digits == "" || keepRunes(other, isDigit) != digits }))
+		}
+		if best := slices.MaxFunc(texts, func(a, b string) int { return countVotes(a) - countVotes(b) }); countVotes(best) >= 2 {
+			words[index].Text, words[index].Confidence = best, sureConfidence
+		}
+	}
+	return nil
+}
+
+// rereadInLatin replaces doubtful words that read much better in the Latin alphabet. The first
+// reading is Russian only, which is a third faster.
+func rereadInLatin(ctx context.Context, rereader Rereader, groups ...layout.Words) error {
 	var doubtful []*layout.Word
 	var boxes []image.Rectangle
-	for _, it := range items {
-		for index, word := range it.name {
+	for _, words := range groups {
+		for index, word := range words {
 			if word.Confidence < doubtfulConfidence && word.Box.Dx() > word.Box.Dy() {
-				doubtful, boxes = append(doubtful, &it.name[index]), append(boxes, word.Box)
+				doubtful, boxes = append(doubtful, &words[index]), append(boxes, word.Box)
 			}
 		}
 	}
-	readings, err := rereader.RereadText(ctx, boxes)
+	readings, err := rereader.RereadLatin(ctx, boxes)
 	for index, words := range readings {
-		if len(words) > 0 && words.MinConfidence() > doubtful[index].Confidence+0.1 {
+		if len(words) > 0 && words.MinConfidence() > max(doubtful[index].Confidence+0.1, minLatinConfidence) && hasLatinOnlyLetter(words.Text()) {
 			doubtful[index].Text = words.Text()
 		}
-	}
-	for _, it := range items {
-		it.line.RawText = it.name.Text()
 	}
 	return err
 }

@@ -22,8 +22,8 @@ type item struct {
 	// addedRate is set if the document adds VAT only in its totals.
 	addedRate *decimal.Decimal
 	// mayExcludeVAT is set if the printed amount may be net and no total decides it.
-	mayExcludeVAT bool
-	hasNetHeader  bool
+	mayExcludeVAT  bool
+	hasGrossHeader bool
 }
 
 // splitRows returns the goods of table and its rows of totals.
@@ -142,8 +142,7 @@ func describeItems(table *cellTable, items []*item, nameColumn int) {
 			}
 			return it.row[column].Text()
 		}
-		it.hasNetHeader = containsExactly(table.headers[it.columns.indexes[rolePrice]]+table.headers[it.columns.indexes[it.columns.getAmountRole()]], "безндс", "безнал", "безуч")
-		it.line.RawText = it.name.Text()
+		it.hasGrossHeader = containsExactly(table.headers[it.columns.indexes[it.columns.getAmountRole()]], "сндс", "сналог", "сучет")
 		it.line.Article = strings.Trim(getText(articleColumn), " -—–|_")
 		it.line.Unit = chooseUnit(getText(unitColumn), getText(codeColumn))
 	}
@@ -183,6 +182,7 @@ const (
 
 func (it *item) buildLine(isTotalMatched bool) Line {
 	s, line := it.solutions[0], it.line
+	line.RawText = strings.Trim(it.name.Text(), " |_")
 	line.Qty, line.PrintedPrice, line.Amount = s.values[roleQty], s.values[rolePrice], it.getAmount()
 	if line.Qty.IsPositive() {
 		line.Price = line.Amount.DivRound(line.Qty, amount.PricePlaces)

@@ -13,8 +13,8 @@ type Rereader interface {
 	// RereadNumbers returns one text for each box. Each attempt, from 0 to AttemptCount-1, uses
 	// another model or image filter.
 	RereadNumbers(ctx context.Context, boxes []image.Rectangle, attempt int) ([]string, error)
-	// RereadText returns the words of each box, read with both the Russian and the Latin alphabet.
-	RereadText(ctx context.Context, boxes []image.Rectangle) ([]layout.Words, error)
+	// RereadLatin returns the words of each box, read in the Latin alphabet.
+	RereadLatin(ctx context.Context, boxes []image.Rectangle) ([]layout.Words, error)
 }
 
 // AttemptCount is the number of ways in which a Rereader reads a number.
@@ -120,7 +120,7 @@ func (r *Reader) readTables(ctx context.Context, page Page) (items []*item, tota
 		}
 	}
 	if len(items) == 0 {
-		if rows := layout.FindUnruledTable(page.Lines); rows != nil {
+		if rows := page.FindUnruledTable(); rows != nil {
 			if err := readTable(rows); err != nil {
 				return nil, nil, err
 			}

@@ -54,6 +54,9 @@ func reconcile(items []*item, totals []printedTotal) reconciliation {
 	if result.vat == nil && len(vatTotals) > 0 {
 		result.vat = &vatTotals[0]
 	}
+	if result.vat == nil && areAllUntaxed(items, totals) {
+		result.vat = &decimal.Decimal{}
+	}
 	return result
 }
 
@@ -67,6 +70,12 @@ func sumAmounts(items []*item) decimal.Decimal {
 
 func areAllVerified(items []*item) bool {
 	return !slices.ContainsFunc(items, func(it *item) bool { return !it.isVerified(it.solutions[0], false) })
+}
+
+// areAllUntaxed reports whether the totals or the cells of every line say that there is no VAT.
+func areAllUntaxed(items []*item, totals []printedTotal) bool {
+	return slices.ContainsFunc(totals, func(total printedTotal) bool { return total.kind == kindNoVAT }) ||
+		!slices.ContainsFunc(items, func(it *item) bool { return !it.solutions[0].hasRate || !it.solutions[0].values[roleRate].IsZero() })
 }
 
 // applyAddedVAT handles a table of net amounts whose VAT appears only in the totals. It reports
@@ -95,11 +104,13 @@ func applyAddedVAT(items []*item, totals []printedTotal, tolerance decimal.Decim
 		}
 	}
 
-	isSaidAdded := slices.ContainsFunc(totals, func(total printedTotal) bool {
-		return total.kind == kindVAT && total.cell.getBestValue().IsPositive() && !containsKeyword(total.label, "числе", "втч", "включ")
+	// A total within 4% of the sum leaves no room for VAT at the lowest rate.
+	isSaidIncluded := slices.ContainsFunc(totals, func(total printedTotal) bool {
+		return total.kind == kindNoVAT || total.kind == kindVAT && containsKeyword(total.label, "числе", "втч", "включ") ||
+			total.kind == kindGrandTotal && isWithin(total.cell.getBestValue(), netSum, netSum.Mul(decimal.New(4, -2)))
 	})
 	for _, it := range items {
-		it.addedRate, it.mayExcludeVAT = nil, isSaidAdded || it.hasNetHeader
+		it.addedRate, it.mayExcludeVAT = nil, !isSaidIncluded && !it.hasGrossHeader
 	}
 	return false
 }

@@ -103,6 +103,7 @@ func (r *record) readLiterally() solution {
 			literal.values[roleGross] = literal.values[roleSum].Add(literal.values[roleVAT])
 		}
 	}
+	literal.values[roleGross] = amount.RoundMoney(literal.values[roleGross])
 	return literal
 }
 
@@ -135,8 +136,12 @@ func (r *record) solveFactors(s *solution) bool {
 	consider := func(qty, price decimal.Decimal, isQtyDerived bool) {
 		for _, product := range listProducts(qty, price, discount) {
 			isExact := product.Equal(sum)
-			// Some fraction always fits within the tolerance, so it would prove nothing.
-			if !qty.IsPositive() || !isWithin(product, sum, getProductTolerance(qty)) || isQtyDerived && !isExact && !qty.IsInteger() {
+			if !qty.IsPositive() || !isWithin(product, sum, getProductTolerance(qty)) {
+				continue
+			}
+			// Some fraction fits almost any misread price, so it needs more evidence than a whole number.
+			hasEvidence := r.cells[rolePrice].isCertain() || countDecimals(qty) == 1 || r.cells[roleQty].measureSupport(qty) > 0.3
+			if isQtyDerived && !qty.IsInteger() && (!isExact || !hasEvidence) {
 				continue
 			}
 			score := r.rateValue(roleQty, qty) + r.rateValue(rolePrice, price)

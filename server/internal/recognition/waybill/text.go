@@ -20,6 +20,11 @@ func extractLetters(text string) string {
 	return keepRunes(normalizeText(text), unicode.IsLetter)
 }
 
+// hasLatinOnlyLetter reports whether text has a Latin letter without a Cyrillic look-alike.
+func hasLatinOnlyLetter(text string) bool {
+	return strings.ContainsFunc(normalizeText(text), func(r rune) bool { return r >= 'a' && r <= 'z' })
+}
+
 func keepRunes(text string, shouldKeep func(rune) bool) string {
 	return strings.Map(func(r rune) rune {
 		if shouldKeep(r) {

@@ -19,7 +19,7 @@ var (
 	compactDatePattern = regexp.MustCompile(`^\D*(\d\d)[.,]?(\d\d)[.,]?(20\d\d)(?:\D|$)`)
 	writtenDatePattern = regexp.MustCompile(`([\dЗзОоб]{1,2})[^\d\p{L}]*(\p{L}{3,9})\.? *(20 ?\d\d)`)
 	isoDatePattern     = regexp.MustCompile(`(20\d\d)-(\d\d)-(\d\d)`)
-	numberSignPattern  = regexp.MustCompile(`^(?:№|#|N[oеe°º2]\.?$|N[o°º]|N$|М[еo°º]$|Мо$)+[.:]?`)
+	numberSignPattern  = regexp.MustCompile(`^(?:№|#|N[oеe°º2]\.?$|N[oe°º]|N$|М[еo°º]$|Мо$)+[.:]?`)
 )
 
 // parseDate returns the first date in text as YYYY-MM-DD, or "".
@@ -77,12 +77,16 @@ func findTitle(lines []layout.Words) title {
 		return boxed
 	}
 	var best title
-	bestScore := 0
+	// A number with neither a title nor a date is an account or a house.
+	bestScore := 1
 	for index, line := range lines {
 		for _, candidate := range splitTitles(line) {
 			score := rateTitleLabel(candidate.label.Text())
-			if index > 0 && countLetters(candidate.label.Text()) < 3 {
+			if index > 0 && countLetters(candidate.label.Text()) == 0 {
 				score = rateTitleLabel(lines[index-1].Text())
+			}
+			if index+1 < len(lines) && len(candidate.date) == 0 && isDatePreposition(lines[index+1][0].Text) {
+				candidate.date = lines[index+1]
 			}
 			if score > 0 && parseDate(candidate.date.Text()) != "" {
 				score += 2
@@ -104,7 +108,7 @@ func rateTitleLabel(label string) int {
 		return 0
 	case isTitle:
 		return 4
-	case containsKeyword(label, "договор", "заказу"):
+	case containsKeyword(label, "договор") || containsExactly(label, "заказу"):
 		return 0
 	}
 	return 1
@@ -117,7 +121,7 @@ type labelledTitle struct {
 
 // splitTitles returns each "label № number от date" in line. OCR may lose the sign or the "от".
 func splitTitles(line layout.Words) []labelledTitle {
-	const maxDateWordCount, maxNumberWordCount, maxLabelWordCount = 6, 4, 5
+	const maxDateWordCount, maxNumberWordCount, maxLabelWordCount, bankAccountLength = 6, 4, 5, 20
 	var titles []labelledTitle
 	for index := 0; index < len(line); index++ {
 		hasSign := numberSignPattern.MatchString(line[index].Text)
@@ -141,7 +145,7 @@ func splitTitles(line layout.Words) []labelledTitle {
 				break
 			}
 		}
-		if countDigits(rest[:end].Text()) > 0 || containsExactly(rest[:end].Text(), "бн") {
+		if digitCount := countDigits(rest[:end].Text()); digitCount > 0 && digitCount < bankAccountLength || containsExactly(rest[:end].Text(), "бн") {
 			titles = append(titles, labelledTitle{title{rest[:end], rest[end:min(len(rest), end+maxDateWordCount)]}, label})
 		}
 		index += max(end-1, 0)
@@ -212,4 +216,11 @@ func cleanNumber(text string) string {
 		}
 	}
 	return strings.Trim(spacedSeparatorPattern.ReplaceAllString(strings.Join(words, " "), "$1"), ` _.,:;|'"‘’«»-()[]`)
+}
+
+var zeroPattern = regexp.MustCompile(`[ОOоo]+0|\d[ОOоo]+\d`)
+
+// restoreZeros corrects the padding zeros that OCR takes for letters after a prefix, as in "РН000123".
+func restoreZeros(number string) string {
+	return zeroPattern.ReplaceAllStringFunc(number, digitReplacer.Replace)
 }

@@ -15,6 +15,8 @@ type totalKind int
 
 const (
 	kindIgnored totalKind = iota
+	// kindNoVAT is the statement "Без НДС", which has no amount.
+	kindNoVAT
 	kindVAT
 	// kindUnlabelled is money below the table whose label is unreadable.
 	kindUnlabelled
@@ -91,6 +93,9 @@ func readTotalLines(lines []layout.Words, isExact bool) []printedTotal {
 	const maxUnlabelledLine = 4
 	var totals []printedTotal
 	for lineIndex, line := range lines {
+		if text := line.Text(); lineIndex < maxUnlabelledLine && isWithoutVAT(text) && countDigits(text) == 0 {
+			totals = append(totals, printedTotal{kindNoVAT, text, newCell(nil, isExact, 0)})
+		}
 		var lineTotals []printedTotal
 		labelStart := 0
 		for _, span := range findMoneySpans(line) {
