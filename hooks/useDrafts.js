@@ -26,6 +26,16 @@ export function useDraftActions() {
 	}, [outbox, queryClient]);
 }
 
+// Every mounted list reads the queue on each of its changes, and a draft can have 2,000 lines.
+const documentsByPayload = new WeakMap();
+
+function getLocalDocument({ subject_id, payload }) {
+	if (!documentsByPayload.has(payload)) {
+		documentsByPayload.set(payload, toLocalDocument(subject_id, payload));
+	}
+	return documentsByPayload.get(payload);
+}
+
 /** Returns a Map from id to the document as the queue leaves it; null stands for a deleted draft. */
 function applyOperations(operations) {
 	const operationsById = new Map(operations.map((operation) => [operation.subject_id, operation]));
@@ -33,7 +43,7 @@ function applyOperations(operations) {
 		[...operationsById].map(([id, operation]) => {
 			const refusal = operations.find((other) => other.subject_id === id && other.is_refused);
 			if (operation.op === DELETE_DOCUMENT) return [id, null];
-			const document = toLocalDocument(id, operation.payload);
+			const document = getLocalDocument(operation);
 			return [id, { ...document, queuedOperation: operation, refusal: refusal?.last_error }];
 		}),
 	);

@@ -50,7 +50,6 @@ export default function LineRow({
 				label={t("shortage.pill", {
 					qty: formatQuantity(line.accepted_qty, unit),
 					claim: line.claim_amount,
-					reason: line.shortage_reason,
 				})}
 			/>
 		),
@@ -60,6 +59,7 @@ export default function LineRow({
 		line.kind === "trim_loss" && t("line.trimLoss"),
 		hasPrices ? formatLineFigures(line, item, format) : line.qty_expr,
 		!hasPrices && formatStockQuantity(line, item, format),
+		isShortLine(line) && line.shortage_reason,
 		isPresent(availableQty) &&
 			t("line.available", { qty: formatQuantity(availableQty, item?.unit) }),
 	];
