@@ -819,6 +819,70 @@ paths:
                 $ref: "#/components/schemas/MarkCodeMatch"
         default:
           $ref: "#/components/responses/Problem"
+  /findings:
+    get:
+      operationId: listFindings
+      summary: List the open findings of the device's location
+      x-access:
+        sections:
+          - assistant
+        plan: ai
+      responses:
+        "200":
+          description: The largest amount first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FindingList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /findings/{id}/dismissal:
+    put:
+      operationId: setFindingDismissal
+      summary: Dismiss a finding, or undo that
+      x-access:
+        sections:
+          - assistant
+        plan: ai
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - is_dismissed
+              properties:
+                is_dismissed:
+                  type: boolean
+      responses:
+        "204":
+          description: The status is stored.
+        default:
+          $ref: "#/components/responses/Problem"
+  /average-prices:
+    get:
+      operationId: listAveragePrices
+      summary: List the 90-day average purchase prices that a new receipt is compared
+        with
+      x-access:
+        sections:
+          - warehouse_documents
+          - photo_bill
+          - cash_receipts
+          - direct_note
+          - edi
+      responses:
+        "200":
+          description: One row per item that was bought in those days.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AveragePriceList"
+        default:
+          $ref: "#/components/responses/Problem"
   /home:
     get:
       operationId: getHome
@@ -831,6 +895,76 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/HomeCounters"
+        default:
+          $ref: "#/components/responses/Problem"
+  /imports/sales:
+    post:
+      operationId: importSales
+      summary: Import the till's sales from an xlsx or csv file, replacing the days
+        that it holds
+      x-access:
+        sections:
+          - analytics
+        roles:
+          - manager
+      parameters:
+        - $ref: "#/components/parameters/ImportStoreID"
+        - $ref: "#/components/parameters/ImportIsPreview"
+        - $ref: "#/components/parameters/ImportSkipInvalidRows"
+        - $ref: "#/components/parameters/ImportDecimalMark"
+        - $ref: "#/components/parameters/ImportDateOrder"
+        - $ref: "#/components/parameters/ImportConfirmNegativeStock"
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      responses:
+        "200":
+          description: What was saved, or what would be.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportResult"
+        default:
+          $ref: "#/components/responses/Problem"
+  /imports/items:
+    post:
+      operationId: importItems
+      summary: Import items and their opening balances from an xlsx or csv file
+      x-access:
+        sections:
+          - catalog
+        roles:
+          - manager
+          - merchandiser
+      parameters:
+        - $ref: "#/components/parameters/ImportStoreID"
+        - $ref: "#/components/parameters/ImportIsPreview"
+        - $ref: "#/components/parameters/ImportSkipInvalidRows"
+        - $ref: "#/components/parameters/ImportDecimalMark"
+        - name: date
+          in: query
+          description: The day at whose start the balances held; by default now.
+          schema:
+            type: string
+            format: date
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      responses:
+        "200":
+          description: What was saved, or what would be.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportResult"
         default:
           $ref: "#/components/responses/Problem"
   /documents/{id}/post:
@@ -989,6 +1123,101 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Recipe"
+        default:
+          $ref: "#/components/responses/Problem"
+  /reports/{kind}:
+    get:
+      operationId: getReport
+      summary: Compute a report for the device's location
+      x-access:
+        sections:
+          - analytics
+      parameters:
+        - name: kind
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/ReportKind"
+        - name: from
+          in: query
+          schema:
+            type: string
+            format: date
+        - name: to
+          in: query
+          schema:
+            type: string
+            format: date
+        - name: store_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: supplier_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: item_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: category
+          in: query
+          schema:
+            type: string
+            maxLength: 100
+        - name: basis
+          in: query
+          schema:
+            $ref: "#/components/schemas/AbcBasis"
+      responses:
+        "200":
+          description: All rows of the report.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Report"
+        default:
+          $ref: "#/components/responses/Problem"
+  /reorder-list:
+    get:
+      operationId: getReorderList
+      summary: List the purchased items that are below their minimum or about to run out
+      x-access:
+        sections:
+          - analytics
+      responses:
+        "200":
+          description: The most urgent item first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReorderList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /month-end:
+    get:
+      operationId: getMonthEnd
+      summary: Count what is unfinished on or before a day
+      x-access:
+        sections:
+          - analytics
+      parameters:
+        - name: date
+          in: query
+          required: true
+          schema:
+            type: string
+            format: date
+      responses:
+        "200":
+          description: The checklist.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MonthEnd"
         default:
           $ref: "#/components/responses/Problem"
   /stock:
@@ -1266,6 +1495,50 @@ components:
       schema:
         type: string
         pattern: ^\d{14}$
+    ImportStoreID:
+      name: store_id
+      in: query
+      required: true
+      description: The store of rows that name none.
+      schema:
+        type: string
+        format: uuid
+    ImportIsPreview:
+      name: is_preview
+      in: query
+      x-go-type-skip-optional-pointer: true
+      description: Checks the file and saves nothing.
+      schema:
+        type: boolean
+    ImportSkipInvalidRows:
+      name: skip_invalid_rows
+      in: query
+      x-go-type-skip-optional-pointer: true
+      description: Saves the valid rows of a file that is otherwise refused with
+        `import_has_problems`.
+      schema:
+        type: boolean
+    ImportDecimalMark:
+      name: decimal_mark
+      in: query
+      x-go-type-skip-optional-pointer: true
+      description: The answer to `ambiguous_number`.
+      schema:
+        $ref: "#/components/schemas/DecimalMark"
+    ImportDateOrder:
+      name: date_order
+      in: query
+      x-go-type-skip-optional-pointer: true
+      description: The answer to `ambiguous_date`.
+      schema:
+        $ref: "#/components/schemas/DateOrder"
+    ImportConfirmNegativeStock:
+      name: confirm_negative_stock
+      in: query
+      x-go-type-skip-optional-pointer: true
+      description: The answer to `negative_stock`.
+      schema:
+        type: boolean
     EntryID:
       name: entry_id
       in: path
@@ -2915,6 +3188,177 @@ components:
             - absent
         mark_code:
           $ref: "#/components/schemas/MarkCode"
+    FindingKind:
+      type: string
+      enum:
+        - idle_stock
+        - writeoff_mismatch
+        - price_rise
+    FindingStatus:
+      type: string
+      enum:
+        - open
+        - dismissed
+        - resolved
+    FindingSuggestion:
+      type: string
+      enum:
+        - compare_suppliers
+        - view_movement
+        - draft_transfer
+    FindingDetail:
+      description: >
+        The evidence, over the days `from` to `to`. `price_rise` has the prices
+        and suppliers,
+
+        `writeoff_mismatch` the actual and norm quantities, and `idle_stock` the
+        rest. `percent` is the
+
+        difference from the average or from a norm above zero.
+      type: object
+      required:
+        - from
+        - to
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        percent:
+          $ref: "#/components/schemas/Decimal"
+        price:
+          $ref: "#/components/schemas/Decimal"
+        average_price:
+          $ref: "#/components/schemas/Decimal"
+        supplier_name:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        cheaper_supplier_name:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        cheaper_price:
+          $ref: "#/components/schemas/Decimal"
+        actual_qty:
+          $ref: "#/components/schemas/Decimal"
+        norm_qty:
+          $ref: "#/components/schemas/Decimal"
+        qty:
+          $ref: "#/components/schemas/Decimal"
+        idle_day_count:
+          type: integer
+        store_name:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        target_store_id:
+          type: string
+          format: uuid
+        target_store_name:
+          type: string
+          x-go-type-skip-optional-pointer: true
+    FindingDocument:
+      type: object
+      required:
+        - id
+        - type
+        - number
+        - date
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: "#/components/schemas/DocumentType"
+        number:
+          type: string
+        date:
+          type: string
+          format: date
+    Finding:
+      description: >
+        `amount` is the extra cost a month for `price_rise`, the cost of the
+        week's difference for
+
+        `writeoff_mismatch`, and the value of the stock for `idle_stock`.
+      type: object
+      required:
+        - id
+        - kind
+        - status
+        - item_id
+        - item_name
+        - unit
+        - amount
+        - detail
+        - suggestion
+        - documents
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/FindingKind"
+        status:
+          $ref: "#/components/schemas/FindingStatus"
+        item_id:
+          type: string
+          format: uuid
+        item_name:
+          type: string
+        unit:
+          $ref: "#/components/schemas/Unit"
+        store_id:
+          type: string
+          format: uuid
+        amount:
+          $ref: "#/components/schemas/Decimal"
+        detail:
+          $ref: "#/components/schemas/FindingDetail"
+        suggestion:
+          $ref: "#/components/schemas/FindingSuggestion"
+        documents:
+          type: array
+          items:
+            $ref: "#/components/schemas/FindingDocument"
+    FindingList:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Finding"
+        next_cursor:
+          type: string
+          nullable: true
+    AveragePrice:
+      description: >
+        Prices are per stock unit, with VAT. A price above `max_price` is a rise.
+      type: object
+      required:
+        - item_id
+        - average_price
+        - max_price
+      properties:
+        item_id:
+          type: string
+          format: uuid
+        average_price:
+          $ref: "#/components/schemas/Decimal"
+        max_price:
+          $ref: "#/components/schemas/Decimal"
+    AveragePriceList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AveragePrice"
     HomeCounters:
       description: What awaits the employee at the device's location, within the
         employee's sections.
@@ -2930,6 +3374,106 @@ components:
           type: integer
         unsigned_edi_documents:
           type: integer
+    DecimalMark:
+      type: string
+      enum:
+        - point
+        - comma
+    DateOrder:
+      type: string
+      enum:
+        - day_first
+        - month_first
+    ImportProblem:
+      type: object
+      required:
+        - row_number
+        - column
+        - code
+        - value
+      properties:
+        row_number:
+          type: integer
+        column:
+          type: string
+          description: The field that the cell fills.
+        code:
+          type: string
+        value:
+          type: string
+        suggestion:
+          type: string
+          x-go-type-skip-optional-pointer: true
+    ImportRow:
+      type: object
+      required:
+        - name
+        - unit
+        - qty
+        - amount
+      properties:
+        name:
+          type: string
+        unit:
+          $ref: "#/components/schemas/Unit"
+        date:
+          type: string
+          format: date
+        qty:
+          $ref: "#/components/schemas/Decimal"
+        amount:
+          $ref: "#/components/schemas/Decimal"
+    ImportResult:
+      description: >
+        `row_count` and `amount`, the revenue or the stock's value, cover the
+        valid rows, and `sample` is the
+
+        first of them. `problems` lists at most 1,000 cells.
+      type: object
+      required:
+        - row_count
+        - invalid_row_count
+        - problems
+        - sample
+        - amount
+        - item_count
+        - new_item_count
+        - day_count
+        - replaced_day_count
+        - names_without_recipe
+      properties:
+        row_count:
+          type: integer
+        invalid_row_count:
+          type: integer
+        problems:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportProblem"
+        sample:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportRow"
+        amount:
+          $ref: "#/components/schemas/Decimal"
+        item_count:
+          type: integer
+        new_item_count:
+          type: integer
+        day_count:
+          type: integer
+        replaced_day_count:
+          type: integer
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        names_without_recipe:
+          type: array
+          items:
+            type: string
     CountOrder:
       description: Whether the goods moved before or after that day's count; the
         answer to `count_order_required`.
@@ -3152,6 +3696,325 @@ components:
         next_cursor:
           type: string
           nullable: true
+    ReportKind:
+      type: string
+      enum:
+        - purchases_by_item
+        - purchases_by_supplier
+        - stock_balance
+        - product_movement
+        - sales
+        - abc
+    AbcBasis:
+      type: string
+      enum:
+        - revenue
+        - margin
+        - purchases
+    AbcClass:
+      type: string
+      enum:
+        - A
+        - B
+        - C
+    ReportFilters:
+      description: >
+        `from` and `to` are inclusive days of the facility, by default the 30
+        days up to today. Outside
+
+        purchases, `supplier_id` selects the items ever bought from that
+        supplier. Only `abc` reads `basis`.
+      type: object
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        store_id:
+          type: string
+          format: uuid
+        supplier_id:
+          type: string
+          format: uuid
+        item_id:
+          type: string
+          format: uuid
+        category:
+          type: string
+          maxLength: 100
+        basis:
+          $ref: "#/components/schemas/AbcBasis"
+    ReportRow:
+      description: >
+        A row or the totals. docs/analytics.md lists the fields of each report.
+        Shares are percentages.
+
+        Totals have quantities only in a report on one item.
+      type: object
+      properties:
+        item_id:
+          type: string
+          format: uuid
+        supplier_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        unit:
+          $ref: "#/components/schemas/Unit"
+        class:
+          $ref: "#/components/schemas/AbcClass"
+        document_count:
+          type: integer
+        qty:
+          $ref: "#/components/schemas/Decimal"
+        amount:
+          $ref: "#/components/schemas/Decimal"
+        price:
+          $ref: "#/components/schemas/Decimal"
+        last_price:
+          $ref: "#/components/schemas/Decimal"
+        share:
+          $ref: "#/components/schemas/Decimal"
+        cumulative_share:
+          $ref: "#/components/schemas/Decimal"
+        opening_qty:
+          $ref: "#/components/schemas/Decimal"
+        opening_value:
+          $ref: "#/components/schemas/Decimal"
+        in_qty:
+          $ref: "#/components/schemas/Decimal"
+        in_value:
+          $ref: "#/components/schemas/Decimal"
+        out_qty:
+          $ref: "#/components/schemas/Decimal"
+        out_value:
+          $ref: "#/components/schemas/Decimal"
+        closing_qty:
+          $ref: "#/components/schemas/Decimal"
+        closing_value:
+          $ref: "#/components/schemas/Decimal"
+        days_left:
+          $ref: "#/components/schemas/Decimal"
+        revenue:
+          $ref: "#/components/schemas/Decimal"
+        cost:
+          $ref: "#/components/schemas/Decimal"
+        margin:
+          $ref: "#/components/schemas/Decimal"
+        food_cost_percent:
+          $ref: "#/components/schemas/Decimal"
+    ReportPoint:
+      description: >
+        A step of the chart that starts on `date`: a sum, or the quantity at its
+        end.
+      type: object
+      required:
+        - date
+        - value
+      properties:
+        date:
+          type: string
+          format: date
+        value:
+          $ref: "#/components/schemas/Decimal"
+    ReportEntry:
+      description: >
+        What one document adds to a report. A posting that was made in the
+        inventory control system has no
+
+        `document_id`. `qty` and `price` need an item filter.
+      type: object
+      required:
+        - number
+        - kind
+        - occurred_at
+        - counterpart
+        - store_name
+        - amount
+      properties:
+        document_id:
+          type: string
+          format: uuid
+        type:
+          $ref: "#/components/schemas/DocumentType"
+        number:
+          type: string
+        kind:
+          type: string
+          description: The kind of movement in the ledger.
+        reason:
+          type: string
+        occurred_at:
+          type: string
+          format: date-time
+        supplier_id:
+          type: string
+          format: uuid
+        counterpart:
+          type: string
+          description: The name of the supplier, of the other store of a transfer, or of
+            the dish produced.
+        store_name:
+          type: string
+        qty:
+          $ref: "#/components/schemas/Decimal"
+        amount:
+          $ref: "#/components/schemas/Decimal"
+        price:
+          $ref: "#/components/schemas/Decimal"
+    ReportHeadline:
+      description: |
+        The main figure, and the same figure for the previous period.
+      type: object
+      required:
+        - value
+        - previous_value
+        - previous_from
+        - previous_to
+      properties:
+        value:
+          $ref: "#/components/schemas/Decimal"
+        previous_value:
+          $ref: "#/components/schemas/Decimal"
+        previous_from:
+          type: string
+          format: date
+        previous_to:
+          type: string
+          format: date
+    Report:
+      description: >
+        `filters` has its defaults filled in. `entries`, latest first, need an
+        item filter or, in purchases,
+
+        a supplier filter. `suppliers` compares the suppliers of one item in
+        `purchases_by_item`.
+      type: object
+      required:
+        - kind
+        - filters
+        - headline
+        - items
+        - totals
+        - step_day_count
+        - series
+        - suppliers
+        - entries
+      properties:
+        kind:
+          $ref: "#/components/schemas/ReportKind"
+        filters:
+          $ref: "#/components/schemas/ReportFilters"
+        headline:
+          $ref: "#/components/schemas/ReportHeadline"
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReportRow"
+        totals:
+          $ref: "#/components/schemas/ReportRow"
+        step_day_count:
+          type: integer
+        series:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReportPoint"
+        suppliers:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReportRow"
+        entries:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReportEntry"
+    ReorderItem:
+      type: object
+      required:
+        - item_id
+        - name
+        - unit
+        - qty
+        - order_qty
+      properties:
+        item_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        unit:
+          $ref: "#/components/schemas/Unit"
+        qty:
+          $ref: "#/components/schemas/Decimal"
+        min_stock:
+          $ref: "#/components/schemas/Decimal"
+        days_left:
+          $ref: "#/components/schemas/Decimal"
+        order_qty:
+          $ref: "#/components/schemas/Decimal"
+        pack_name:
+          type: string
+        pack_count:
+          $ref: "#/components/schemas/Decimal"
+        supplier_id:
+          type: string
+          format: uuid
+        supplier_name:
+          type: string
+        last_price:
+          $ref: "#/components/schemas/Decimal"
+    ReorderList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReorderItem"
+    NegativeBalance:
+      type: object
+      required:
+        - store_id
+        - item_id
+        - qty
+      properties:
+        store_id:
+          type: string
+          format: uuid
+        item_id:
+          type: string
+          format: uuid
+        qty:
+          $ref: "#/components/schemas/Decimal"
+    MonthEnd:
+      type: object
+      required:
+        - date
+        - draft_documents
+        - open_stocktakes
+        - unsigned_edi_documents
+        - negative_balances
+      properties:
+        date:
+          type: string
+          format: date
+        lock_date:
+          type: string
+          format: date
+        draft_documents:
+          type: integer
+        open_stocktakes:
+          type: integer
+        unsigned_edi_documents:
+          type: integer
+        negative_balances:
+          type: array
+          items:
+            $ref: "#/components/schemas/NegativeBalance"
     StockBalance:
       type: object
       required:

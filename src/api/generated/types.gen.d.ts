@@ -650,6 +650,72 @@ export type MarkCodeMatch = {
     result: 'listed' | 'counted' | 'other_unit' | 'packaged' | 'absent';
     mark_code?: MarkCode;
 };
+export type FindingKind = 'idle_stock' | 'writeoff_mismatch' | 'price_rise';
+export type FindingStatus = 'open' | 'dismissed' | 'resolved';
+export type FindingSuggestion = 'compare_suppliers' | 'view_movement' | 'draft_transfer';
+/**
+ * The evidence, over the days `from` to `to`. `price_rise` has the prices and suppliers,
+ * `writeoff_mismatch` the actual and norm quantities, and `idle_stock` the rest. `percent` is the
+ * difference from the average or from a norm above zero.
+ *
+ */
+export type FindingDetail = {
+    from: string;
+    to: string;
+    percent?: Decimal;
+    price?: Decimal;
+    average_price?: Decimal;
+    supplier_name?: string;
+    cheaper_supplier_name?: string;
+    cheaper_price?: Decimal;
+    actual_qty?: Decimal;
+    norm_qty?: Decimal;
+    qty?: Decimal;
+    idle_day_count?: number;
+    store_name?: string;
+    target_store_id?: string;
+    target_store_name?: string;
+};
+export type FindingDocument = {
+    id: string;
+    type: DocumentType;
+    number: string;
+    date: string;
+};
+/**
+ * `amount` is the extra cost a month for `price_rise`, the cost of the week's difference for
+ * `writeoff_mismatch`, and the value of the stock for `idle_stock`.
+ *
+ */
+export type Finding = {
+    id: string;
+    kind: FindingKind;
+    status: FindingStatus;
+    item_id: string;
+    item_name: string;
+    unit: Unit;
+    store_id?: string;
+    amount: Decimal;
+    detail: FindingDetail;
+    suggestion: FindingSuggestion;
+    documents: Array<FindingDocument>;
+};
+export type FindingList = {
+    items: Array<Finding>;
+    next_cursor: string | null;
+};
+/**
+ * Prices are per stock unit, with VAT. A price above `max_price` is a rise.
+ *
+ */
+export type AveragePrice = {
+    item_id: string;
+    average_price: Decimal;
+    max_price: Decimal;
+};
+export type AveragePriceList = {
+    items: Array<AveragePrice>;
+};
 /**
  * What awaits the employee at the device's location, within the employee's sections.
  */
@@ -657,6 +723,44 @@ export type HomeCounters = {
     draft_documents: number;
     open_stocktakes: number;
     unsigned_edi_documents: number;
+};
+export type DecimalMark = 'point' | 'comma';
+export type DateOrder = 'day_first' | 'month_first';
+export type ImportProblem = {
+    row_number: number;
+    /**
+     * The field that the cell fills.
+     */
+    column: string;
+    code: string;
+    value: string;
+    suggestion?: string;
+};
+export type ImportRow = {
+    name: string;
+    unit: Unit;
+    date?: string;
+    qty: Decimal;
+    amount: Decimal;
+};
+/**
+ * `row_count` and `amount`, the revenue or the stock's value, cover the valid rows, and `sample` is the
+ * first of them. `problems` lists at most 1,000 cells.
+ *
+ */
+export type ImportResult = {
+    row_count: number;
+    invalid_row_count: number;
+    problems: Array<ImportProblem>;
+    sample: Array<ImportRow>;
+    amount: Decimal;
+    item_count: number;
+    new_item_count: number;
+    day_count: number;
+    replaced_day_count: number;
+    from?: string;
+    to?: string;
+    names_without_recipe: Array<string>;
 };
 /**
  * Whether the goods moved before or after that day's count; the answer to `count_order_required`.
@@ -756,6 +860,144 @@ export type Recipe = {
 export type RecipeList = {
     items: Array<Recipe>;
     next_cursor: string | null;
+};
+export type ReportKind = 'purchases_by_item' | 'purchases_by_supplier' | 'stock_balance' | 'product_movement' | 'sales' | 'abc';
+export type AbcBasis = 'revenue' | 'margin' | 'purchases';
+export type AbcClass = 'A' | 'B' | 'C';
+/**
+ * `from` and `to` are inclusive days of the facility, by default the 30 days up to today. Outside
+ * purchases, `supplier_id` selects the items ever bought from that supplier. Only `abc` reads `basis`.
+ *
+ */
+export type ReportFilters = {
+    from?: string;
+    to?: string;
+    store_id?: string;
+    supplier_id?: string;
+    item_id?: string;
+    category?: string;
+    basis?: AbcBasis;
+};
+/**
+ * A row or the totals. docs/analytics.md lists the fields of each report. Shares are percentages.
+ * Totals have quantities only in a report on one item.
+ *
+ */
+export type ReportRow = {
+    item_id?: string;
+    supplier_id?: string;
+    name?: string;
+    unit?: Unit;
+    class?: AbcClass;
+    document_count?: number;
+    qty?: Decimal;
+    amount?: Decimal;
+    price?: Decimal;
+    last_price?: Decimal;
+    share?: Decimal;
+    cumulative_share?: Decimal;
+    opening_qty?: Decimal;
+    opening_value?: Decimal;
+    in_qty?: Decimal;
+    in_value?: Decimal;
+    out_qty?: Decimal;
+    out_value?: Decimal;
+    closing_qty?: Decimal;
+    closing_value?: Decimal;
+    days_left?: Decimal;
+    revenue?: Decimal;
+    cost?: Decimal;
+    margin?: Decimal;
+    food_cost_percent?: Decimal;
+};
+/**
+ * A step of the chart that starts on `date`: a sum, or the quantity at its end.
+ *
+ */
+export type ReportPoint = {
+    date: string;
+    value: Decimal;
+};
+/**
+ * What one document adds to a report. A posting that was made in the inventory control system has no
+ * `document_id`. `qty` and `price` need an item filter.
+ *
+ */
+export type ReportEntry = {
+    document_id?: string;
+    type?: DocumentType;
+    number: string;
+    /**
+     * The kind of movement in the ledger.
+     */
+    kind: string;
+    reason?: string;
+    occurred_at: string;
+    supplier_id?: string;
+    /**
+     * The name of the supplier, of the other store of a transfer, or of the dish produced.
+     */
+    counterpart: string;
+    store_name: string;
+    qty?: Decimal;
+    amount: Decimal;
+    price?: Decimal;
+};
+/**
+ * The main figure, and the same figure for the previous period.
+ *
+ */
+export type ReportHeadline = {
+    value: Decimal;
+    previous_value: Decimal;
+    previous_from: string;
+    previous_to: string;
+};
+/**
+ * `filters` has its defaults filled in. `entries`, latest first, need an item filter or, in purchases,
+ * a supplier filter. `suppliers` compares the suppliers of one item in `purchases_by_item`.
+ *
+ */
+export type Report = {
+    kind: ReportKind;
+    filters: ReportFilters;
+    headline: ReportHeadline;
+    items: Array<ReportRow>;
+    totals: ReportRow;
+    step_day_count: number;
+    series: Array<ReportPoint>;
+    suppliers: Array<ReportRow>;
+    entries: Array<ReportEntry>;
+};
+export type ReorderItem = {
+    item_id: string;
+    name: string;
+    unit: Unit;
+    qty: Decimal;
+    min_stock?: Decimal;
+    days_left?: Decimal;
+    order_qty: Decimal;
+    pack_name?: string;
+    pack_count?: Decimal;
+    supplier_id?: string;
+    supplier_name?: string;
+    last_price?: Decimal;
+};
+export type ReorderList = {
+    items: Array<ReorderItem>;
+};
+export type NegativeBalance = {
+    store_id: string;
+    item_id: string;
+    qty: Decimal;
+};
+export type MonthEnd = {
+    date: string;
+    lock_date?: string;
+    draft_documents: number;
+    open_stocktakes: number;
+    unsigned_edi_documents: number;
+    negative_balances: Array<NegativeBalance>;
 };
 export type StockBalance = {
     store_id: string;
@@ -878,6 +1120,30 @@ export type Limit = number;
  * A GTIN-14. A weight barcode has zeros in place of its weight.
  */
 export type Barcode = string;
+/**
+ * The store of rows that name none.
+ */
+export type ImportStoreId = string;
+/**
+ * Checks the file and saves nothing.
+ */
+export type ImportIsPreview = boolean;
+/**
+ * Saves the valid rows of a file that is otherwise refused with `import_has_problems`.
+ */
+export type ImportSkipInvalidRows = boolean;
+/**
+ * The answer to `ambiguous_number`.
+ */
+export type ImportDecimalMark = DecimalMark;
+/**
+ * The answer to `ambiguous_date`.
+ */
+export type ImportDateOrder = DateOrder;
+/**
+ * The answer to `negative_stock`.
+ */
+export type ImportConfirmNegativeStock = boolean;
 export type EntryId = string;
 export type CreateSessionData = {
     body: Credentials;
@@ -1733,6 +1999,70 @@ export type MatchMarkCodeResponses = {
     200: MarkCodeMatch;
 };
 export type MatchMarkCodeResponse = MatchMarkCodeResponses[keyof MatchMarkCodeResponses];
+export type ListFindingsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/findings';
+};
+export type ListFindingsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListFindingsError = ListFindingsErrors[keyof ListFindingsErrors];
+export type ListFindingsResponses = {
+    /**
+     * The largest amount first.
+     */
+    200: FindingList;
+};
+export type ListFindingsResponse = ListFindingsResponses[keyof ListFindingsResponses];
+export type SetFindingDismissalData = {
+    body: {
+        is_dismissed: boolean;
+    };
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/findings/{id}/dismissal';
+};
+export type SetFindingDismissalErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type SetFindingDismissalError = SetFindingDismissalErrors[keyof SetFindingDismissalErrors];
+export type SetFindingDismissalResponses = {
+    /**
+     * The status is stored.
+     */
+    204: void;
+};
+export type SetFindingDismissalResponse = SetFindingDismissalResponses[keyof SetFindingDismissalResponses];
+export type ListAveragePricesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/average-prices';
+};
+export type ListAveragePricesErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListAveragePricesError = ListAveragePricesErrors[keyof ListAveragePricesErrors];
+export type ListAveragePricesResponses = {
+    /**
+     * One row per item that was bought in those days.
+     */
+    200: AveragePriceList;
+};
+export type ListAveragePricesResponse = ListAveragePricesResponses[keyof ListAveragePricesResponses];
 export type GetHomeData = {
     body?: never;
     path?: never;
@@ -1753,6 +2083,92 @@ export type GetHomeResponses = {
     200: HomeCounters;
 };
 export type GetHomeResponse = GetHomeResponses[keyof GetHomeResponses];
+export type ImportSalesData = {
+    body: Blob | File;
+    path?: never;
+    query: {
+        /**
+         * The store of rows that name none.
+         */
+        store_id: string;
+        /**
+         * Checks the file and saves nothing.
+         */
+        is_preview?: boolean;
+        /**
+         * Saves the valid rows of a file that is otherwise refused with `import_has_problems`.
+         */
+        skip_invalid_rows?: boolean;
+        /**
+         * The answer to `ambiguous_number`.
+         */
+        decimal_mark?: DecimalMark;
+        /**
+         * The answer to `ambiguous_date`.
+         */
+        date_order?: DateOrder;
+        /**
+         * The answer to `negative_stock`.
+         */
+        confirm_negative_stock?: boolean;
+    };
+    url: '/imports/sales';
+};
+export type ImportSalesErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ImportSalesError = ImportSalesErrors[keyof ImportSalesErrors];
+export type ImportSalesResponses = {
+    /**
+     * What was saved, or what would be.
+     */
+    200: ImportResult;
+};
+export type ImportSalesResponse = ImportSalesResponses[keyof ImportSalesResponses];
+export type ImportItemsData = {
+    body: Blob | File;
+    path?: never;
+    query: {
+        /**
+         * The store of rows that name none.
+         */
+        store_id: string;
+        /**
+         * Checks the file and saves nothing.
+         */
+        is_preview?: boolean;
+        /**
+         * Saves the valid rows of a file that is otherwise refused with `import_has_problems`.
+         */
+        skip_invalid_rows?: boolean;
+        /**
+         * The answer to `ambiguous_number`.
+         */
+        decimal_mark?: DecimalMark;
+        /**
+         * The day at whose start the balances held; by default now.
+         */
+        date?: string;
+    };
+    url: '/imports/items';
+};
+export type ImportItemsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ImportItemsError = ImportItemsErrors[keyof ImportItemsErrors];
+export type ImportItemsResponses = {
+    /**
+     * What was saved, or what would be.
+     */
+    200: ImportResult;
+};
+export type ImportItemsResponse = ImportItemsResponses[keyof ImportItemsResponses];
 export type PostDocumentData = {
     body?: PostingRequest;
     path: {
@@ -1907,6 +2323,78 @@ export type ApproveRecipeResponses = {
     200: Recipe;
 };
 export type ApproveRecipeResponse = ApproveRecipeResponses[keyof ApproveRecipeResponses];
+export type GetReportData = {
+    body?: never;
+    path: {
+        kind: ReportKind;
+    };
+    query?: {
+        from?: string;
+        to?: string;
+        store_id?: string;
+        supplier_id?: string;
+        item_id?: string;
+        category?: string;
+        basis?: AbcBasis;
+    };
+    url: '/reports/{kind}';
+};
+export type GetReportErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetReportError = GetReportErrors[keyof GetReportErrors];
+export type GetReportResponses = {
+    /**
+     * All rows of the report.
+     */
+    200: Report;
+};
+export type GetReportResponse = GetReportResponses[keyof GetReportResponses];
+export type GetReorderListData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/reorder-list';
+};
+export type GetReorderListErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetReorderListError = GetReorderListErrors[keyof GetReorderListErrors];
+export type GetReorderListResponses = {
+    /**
+     * The most urgent item first.
+     */
+    200: ReorderList;
+};
+export type GetReorderListResponse = GetReorderListResponses[keyof GetReorderListResponses];
+export type GetMonthEndData = {
+    body?: never;
+    path?: never;
+    query: {
+        date: string;
+    };
+    url: '/month-end';
+};
+export type GetMonthEndErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetMonthEndError = GetMonthEndErrors[keyof GetMonthEndErrors];
+export type GetMonthEndResponses = {
+    /**
+     * The checklist.
+     */
+    200: MonthEnd;
+};
+export type GetMonthEndResponse = GetMonthEndResponses[keyof GetMonthEndResponses];
 export type ListStockData = {
     body?: never;
     path?: never;

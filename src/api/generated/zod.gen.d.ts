@@ -1555,6 +1555,198 @@ export declare const zMarkCodeMatch: z.ZodObject<{
         checked_at: z.ZodNullable<z.ZodISODateTime>;
     }, z.core.$strip>>;
 }, z.core.$strip>;
+export declare const zFindingKind: z.ZodEnum<{
+    idle_stock: "idle_stock";
+    writeoff_mismatch: "writeoff_mismatch";
+    price_rise: "price_rise";
+}>;
+export declare const zFindingStatus: z.ZodEnum<{
+    open: "open";
+    dismissed: "dismissed";
+    resolved: "resolved";
+}>;
+export declare const zFindingSuggestion: z.ZodEnum<{
+    compare_suppliers: "compare_suppliers";
+    view_movement: "view_movement";
+    draft_transfer: "draft_transfer";
+}>;
+/**
+ * The evidence, over the days `from` to `to`. `price_rise` has the prices and suppliers,
+ * `writeoff_mismatch` the actual and norm quantities, and `idle_stock` the rest. `percent` is the
+ * difference from the average or from a norm above zero.
+ *
+ */
+export declare const zFindingDetail: z.ZodObject<{
+    from: z.ZodISODate;
+    to: z.ZodISODate;
+    percent: z.ZodOptional<z.ZodString>;
+    price: z.ZodOptional<z.ZodString>;
+    average_price: z.ZodOptional<z.ZodString>;
+    supplier_name: z.ZodOptional<z.ZodString>;
+    cheaper_supplier_name: z.ZodOptional<z.ZodString>;
+    cheaper_price: z.ZodOptional<z.ZodString>;
+    actual_qty: z.ZodOptional<z.ZodString>;
+    norm_qty: z.ZodOptional<z.ZodString>;
+    qty: z.ZodOptional<z.ZodString>;
+    idle_day_count: z.ZodOptional<z.ZodInt>;
+    store_name: z.ZodOptional<z.ZodString>;
+    target_store_id: z.ZodOptional<z.ZodUUID>;
+    target_store_name: z.ZodOptional<z.ZodString>;
+}, z.core.$strip>;
+export declare const zFindingDocument: z.ZodObject<{
+    id: z.ZodUUID;
+    type: z.ZodEnum<{
+        receipt: "receipt";
+        cash_purchase: "cash_purchase";
+        direct_note: "direct_note";
+        transfer: "transfer";
+        consumption: "consumption";
+        production: "production";
+        stocktake: "stocktake";
+    }>;
+    number: z.ZodString;
+    date: z.ZodISODate;
+}, z.core.$strip>;
+/**
+ * `amount` is the extra cost a month for `price_rise`, the cost of the week's difference for
+ * `writeoff_mismatch`, and the value of the stock for `idle_stock`.
+ *
+ */
+export declare const zFinding: z.ZodObject<{
+    id: z.ZodUUID;
+    kind: z.ZodEnum<{
+        idle_stock: "idle_stock";
+        writeoff_mismatch: "writeoff_mismatch";
+        price_rise: "price_rise";
+    }>;
+    status: z.ZodEnum<{
+        open: "open";
+        dismissed: "dismissed";
+        resolved: "resolved";
+    }>;
+    item_id: z.ZodUUID;
+    item_name: z.ZodString;
+    unit: z.ZodEnum<{
+        kg: "kg";
+        l: "l";
+        pcs: "pcs";
+    }>;
+    store_id: z.ZodOptional<z.ZodUUID>;
+    amount: z.ZodString;
+    detail: z.ZodObject<{
+        from: z.ZodISODate;
+        to: z.ZodISODate;
+        percent: z.ZodOptional<z.ZodString>;
+        price: z.ZodOptional<z.ZodString>;
+        average_price: z.ZodOptional<z.ZodString>;
+        supplier_name: z.ZodOptional<z.ZodString>;
+        cheaper_supplier_name: z.ZodOptional<z.ZodString>;
+        cheaper_price: z.ZodOptional<z.ZodString>;
+        actual_qty: z.ZodOptional<z.ZodString>;
+        norm_qty: z.ZodOptional<z.ZodString>;
+        qty: z.ZodOptional<z.ZodString>;
+        idle_day_count: z.ZodOptional<z.ZodInt>;
+        store_name: z.ZodOptional<z.ZodString>;
+        target_store_id: z.ZodOptional<z.ZodUUID>;
+        target_store_name: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>;
+    suggestion: z.ZodEnum<{
+        compare_suppliers: "compare_suppliers";
+        view_movement: "view_movement";
+        draft_transfer: "draft_transfer";
+    }>;
+    documents: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        type: z.ZodEnum<{
+            receipt: "receipt";
+            cash_purchase: "cash_purchase";
+            direct_note: "direct_note";
+            transfer: "transfer";
+            consumption: "consumption";
+            production: "production";
+            stocktake: "stocktake";
+        }>;
+        number: z.ZodString;
+        date: z.ZodISODate;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zFindingList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodEnum<{
+            idle_stock: "idle_stock";
+            writeoff_mismatch: "writeoff_mismatch";
+            price_rise: "price_rise";
+        }>;
+        status: z.ZodEnum<{
+            open: "open";
+            dismissed: "dismissed";
+            resolved: "resolved";
+        }>;
+        item_id: z.ZodUUID;
+        item_name: z.ZodString;
+        unit: z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>;
+        store_id: z.ZodOptional<z.ZodUUID>;
+        amount: z.ZodString;
+        detail: z.ZodObject<{
+            from: z.ZodISODate;
+            to: z.ZodISODate;
+            percent: z.ZodOptional<z.ZodString>;
+            price: z.ZodOptional<z.ZodString>;
+            average_price: z.ZodOptional<z.ZodString>;
+            supplier_name: z.ZodOptional<z.ZodString>;
+            cheaper_supplier_name: z.ZodOptional<z.ZodString>;
+            cheaper_price: z.ZodOptional<z.ZodString>;
+            actual_qty: z.ZodOptional<z.ZodString>;
+            norm_qty: z.ZodOptional<z.ZodString>;
+            qty: z.ZodOptional<z.ZodString>;
+            idle_day_count: z.ZodOptional<z.ZodInt>;
+            store_name: z.ZodOptional<z.ZodString>;
+            target_store_id: z.ZodOptional<z.ZodUUID>;
+            target_store_name: z.ZodOptional<z.ZodString>;
+        }, z.core.$strip>;
+        suggestion: z.ZodEnum<{
+            compare_suppliers: "compare_suppliers";
+            view_movement: "view_movement";
+            draft_transfer: "draft_transfer";
+        }>;
+        documents: z.ZodArray<z.ZodObject<{
+            id: z.ZodUUID;
+            type: z.ZodEnum<{
+                receipt: "receipt";
+                cash_purchase: "cash_purchase";
+                direct_note: "direct_note";
+                transfer: "transfer";
+                consumption: "consumption";
+                production: "production";
+                stocktake: "stocktake";
+            }>;
+            number: z.ZodString;
+            date: z.ZodISODate;
+        }, z.core.$strip>>;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+/**
+ * Prices are per stock unit, with VAT. A price above `max_price` is a rise.
+ *
+ */
+export declare const zAveragePrice: z.ZodObject<{
+    item_id: z.ZodUUID;
+    average_price: z.ZodString;
+    max_price: z.ZodString;
+}, z.core.$strip>;
+export declare const zAveragePriceList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        item_id: z.ZodUUID;
+        average_price: z.ZodString;
+        max_price: z.ZodString;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
 /**
  * What awaits the employee at the device's location, within the employee's sections.
  */
@@ -1562,6 +1754,67 @@ export declare const zHomeCounters: z.ZodObject<{
     draft_documents: z.ZodInt;
     open_stocktakes: z.ZodInt;
     unsigned_edi_documents: z.ZodInt;
+}, z.core.$strip>;
+export declare const zDecimalMark: z.ZodEnum<{
+    point: "point";
+    comma: "comma";
+}>;
+export declare const zDateOrder: z.ZodEnum<{
+    day_first: "day_first";
+    month_first: "month_first";
+}>;
+export declare const zImportProblem: z.ZodObject<{
+    row_number: z.ZodInt;
+    column: z.ZodString;
+    code: z.ZodString;
+    value: z.ZodString;
+    suggestion: z.ZodOptional<z.ZodString>;
+}, z.core.$strip>;
+export declare const zImportRow: z.ZodObject<{
+    name: z.ZodString;
+    unit: z.ZodEnum<{
+        kg: "kg";
+        l: "l";
+        pcs: "pcs";
+    }>;
+    date: z.ZodOptional<z.ZodISODate>;
+    qty: z.ZodString;
+    amount: z.ZodString;
+}, z.core.$strip>;
+/**
+ * `row_count` and `amount`, the revenue or the stock's value, cover the valid rows, and `sample` is the
+ * first of them. `problems` lists at most 1,000 cells.
+ *
+ */
+export declare const zImportResult: z.ZodObject<{
+    row_count: z.ZodInt;
+    invalid_row_count: z.ZodInt;
+    problems: z.ZodArray<z.ZodObject<{
+        row_number: z.ZodInt;
+        column: z.ZodString;
+        code: z.ZodString;
+        value: z.ZodString;
+        suggestion: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+    sample: z.ZodArray<z.ZodObject<{
+        name: z.ZodString;
+        unit: z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>;
+        date: z.ZodOptional<z.ZodISODate>;
+        qty: z.ZodString;
+        amount: z.ZodString;
+    }, z.core.$strip>>;
+    amount: z.ZodString;
+    item_count: z.ZodInt;
+    new_item_count: z.ZodInt;
+    day_count: z.ZodInt;
+    replaced_day_count: z.ZodInt;
+    from: z.ZodOptional<z.ZodISODate>;
+    to: z.ZodOptional<z.ZodISODate>;
+    names_without_recipe: z.ZodArray<z.ZodString>;
 }, z.core.$strip>;
 /**
  * Whether the goods moved before or after that day's count; the answer to `count_order_required`.
@@ -1726,6 +1979,348 @@ export declare const zRecipeList: z.ZodObject<{
         external_id: z.ZodNullable<z.ZodString>;
     }, z.core.$strip>>;
     next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zReportKind: z.ZodEnum<{
+    sales: "sales";
+    purchases_by_item: "purchases_by_item";
+    purchases_by_supplier: "purchases_by_supplier";
+    stock_balance: "stock_balance";
+    product_movement: "product_movement";
+    abc: "abc";
+}>;
+export declare const zAbcBasis: z.ZodEnum<{
+    revenue: "revenue";
+    margin: "margin";
+    purchases: "purchases";
+}>;
+export declare const zAbcClass: z.ZodEnum<{
+    A: "A";
+    B: "B";
+    C: "C";
+}>;
+/**
+ * `from` and `to` are inclusive days of the facility, by default the 30 days up to today. Outside
+ * purchases, `supplier_id` selects the items ever bought from that supplier. Only `abc` reads `basis`.
+ *
+ */
+export declare const zReportFilters: z.ZodObject<{
+    from: z.ZodOptional<z.ZodISODate>;
+    to: z.ZodOptional<z.ZodISODate>;
+    store_id: z.ZodOptional<z.ZodUUID>;
+    supplier_id: z.ZodOptional<z.ZodUUID>;
+    item_id: z.ZodOptional<z.ZodUUID>;
+    category: z.ZodOptional<z.ZodString>;
+    basis: z.ZodOptional<z.ZodEnum<{
+        revenue: "revenue";
+        margin: "margin";
+        purchases: "purchases";
+    }>>;
+}, z.core.$strip>;
+/**
+ * A row or the totals. docs/analytics.md lists the fields of each report. Shares are percentages.
+ * Totals have quantities only in a report on one item.
+ *
+ */
+export declare const zReportRow: z.ZodObject<{
+    item_id: z.ZodOptional<z.ZodUUID>;
+    supplier_id: z.ZodOptional<z.ZodUUID>;
+    name: z.ZodOptional<z.ZodString>;
+    unit: z.ZodOptional<z.ZodEnum<{
+        kg: "kg";
+        l: "l";
+        pcs: "pcs";
+    }>>;
+    class: z.ZodOptional<z.ZodEnum<{
+        A: "A";
+        B: "B";
+        C: "C";
+    }>>;
+    document_count: z.ZodOptional<z.ZodInt>;
+    qty: z.ZodOptional<z.ZodString>;
+    amount: z.ZodOptional<z.ZodString>;
+    price: z.ZodOptional<z.ZodString>;
+    last_price: z.ZodOptional<z.ZodString>;
+    share: z.ZodOptional<z.ZodString>;
+    cumulative_share: z.ZodOptional<z.ZodString>;
+    opening_qty: z.ZodOptional<z.ZodString>;
+    opening_value: z.ZodOptional<z.ZodString>;
+    in_qty: z.ZodOptional<z.ZodString>;
+    in_value: z.ZodOptional<z.ZodString>;
+    out_qty: z.ZodOptional<z.ZodString>;
+    out_value: z.ZodOptional<z.ZodString>;
+    closing_qty: z.ZodOptional<z.ZodString>;
+    closing_value: z.ZodOptional<z.ZodString>;
+    days_left: z.ZodOptional<z.ZodString>;
+    revenue: z.ZodOptional<z.ZodString>;
+    cost: z.ZodOptional<z.ZodString>;
+    margin: z.ZodOptional<z.ZodString>;
+    food_cost_percent: z.ZodOptional<z.ZodString>;
+}, z.core.$strip>;
+/**
+ * A step of the chart that starts on `date`: a sum, or the quantity at its end.
+ *
+ */
+export declare const zReportPoint: z.ZodObject<{
+    date: z.ZodISODate;
+    value: z.ZodString;
+}, z.core.$strip>;
+/**
+ * What one document adds to a report. A posting that was made in the inventory control system has no
+ * `document_id`. `qty` and `price` need an item filter.
+ *
+ */
+export declare const zReportEntry: z.ZodObject<{
+    document_id: z.ZodOptional<z.ZodUUID>;
+    type: z.ZodOptional<z.ZodEnum<{
+        receipt: "receipt";
+        cash_purchase: "cash_purchase";
+        direct_note: "direct_note";
+        transfer: "transfer";
+        consumption: "consumption";
+        production: "production";
+        stocktake: "stocktake";
+    }>>;
+    number: z.ZodString;
+    kind: z.ZodString;
+    reason: z.ZodOptional<z.ZodString>;
+    occurred_at: z.ZodISODateTime;
+    supplier_id: z.ZodOptional<z.ZodUUID>;
+    counterpart: z.ZodString;
+    store_name: z.ZodString;
+    qty: z.ZodOptional<z.ZodString>;
+    amount: z.ZodString;
+    price: z.ZodOptional<z.ZodString>;
+}, z.core.$strip>;
+/**
+ * The main figure, and the same figure for the previous period.
+ *
+ */
+export declare const zReportHeadline: z.ZodObject<{
+    value: z.ZodString;
+    previous_value: z.ZodString;
+    previous_from: z.ZodISODate;
+    previous_to: z.ZodISODate;
+}, z.core.$strip>;
+/**
+ * `filters` has its defaults filled in. `entries`, latest first, need an item filter or, in purchases,
+ * a supplier filter. `suppliers` compares the suppliers of one item in `purchases_by_item`.
+ *
+ */
+export declare const zReport: z.ZodObject<{
+    kind: z.ZodEnum<{
+        sales: "sales";
+        purchases_by_item: "purchases_by_item";
+        purchases_by_supplier: "purchases_by_supplier";
+        stock_balance: "stock_balance";
+        product_movement: "product_movement";
+        abc: "abc";
+    }>;
+    filters: z.ZodObject<{
+        from: z.ZodOptional<z.ZodISODate>;
+        to: z.ZodOptional<z.ZodISODate>;
+        store_id: z.ZodOptional<z.ZodUUID>;
+        supplier_id: z.ZodOptional<z.ZodUUID>;
+        item_id: z.ZodOptional<z.ZodUUID>;
+        category: z.ZodOptional<z.ZodString>;
+        basis: z.ZodOptional<z.ZodEnum<{
+            revenue: "revenue";
+            margin: "margin";
+            purchases: "purchases";
+        }>>;
+    }, z.core.$strip>;
+    headline: z.ZodObject<{
+        value: z.ZodString;
+        previous_value: z.ZodString;
+        previous_from: z.ZodISODate;
+        previous_to: z.ZodISODate;
+    }, z.core.$strip>;
+    items: z.ZodArray<z.ZodObject<{
+        item_id: z.ZodOptional<z.ZodUUID>;
+        supplier_id: z.ZodOptional<z.ZodUUID>;
+        name: z.ZodOptional<z.ZodString>;
+        unit: z.ZodOptional<z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>>;
+        class: z.ZodOptional<z.ZodEnum<{
+            A: "A";
+            B: "B";
+            C: "C";
+        }>>;
+        document_count: z.ZodOptional<z.ZodInt>;
+        qty: z.ZodOptional<z.ZodString>;
+        amount: z.ZodOptional<z.ZodString>;
+        price: z.ZodOptional<z.ZodString>;
+        last_price: z.ZodOptional<z.ZodString>;
+        share: z.ZodOptional<z.ZodString>;
+        cumulative_share: z.ZodOptional<z.ZodString>;
+        opening_qty: z.ZodOptional<z.ZodString>;
+        opening_value: z.ZodOptional<z.ZodString>;
+        in_qty: z.ZodOptional<z.ZodString>;
+        in_value: z.ZodOptional<z.ZodString>;
+        out_qty: z.ZodOptional<z.ZodString>;
+        out_value: z.ZodOptional<z.ZodString>;
+        closing_qty: z.ZodOptional<z.ZodString>;
+        closing_value: z.ZodOptional<z.ZodString>;
+        days_left: z.ZodOptional<z.ZodString>;
+        revenue: z.ZodOptional<z.ZodString>;
+        cost: z.ZodOptional<z.ZodString>;
+        margin: z.ZodOptional<z.ZodString>;
+        food_cost_percent: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+    totals: z.ZodObject<{
+        item_id: z.ZodOptional<z.ZodUUID>;
+        supplier_id: z.ZodOptional<z.ZodUUID>;
+        name: z.ZodOptional<z.ZodString>;
+        unit: z.ZodOptional<z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>>;
+        class: z.ZodOptional<z.ZodEnum<{
+            A: "A";
+            B: "B";
+            C: "C";
+        }>>;
+        document_count: z.ZodOptional<z.ZodInt>;
+        qty: z.ZodOptional<z.ZodString>;
+        amount: z.ZodOptional<z.ZodString>;
+        price: z.ZodOptional<z.ZodString>;
+        last_price: z.ZodOptional<z.ZodString>;
+        share: z.ZodOptional<z.ZodString>;
+        cumulative_share: z.ZodOptional<z.ZodString>;
+        opening_qty: z.ZodOptional<z.ZodString>;
+        opening_value: z.ZodOptional<z.ZodString>;
+        in_qty: z.ZodOptional<z.ZodString>;
+        in_value: z.ZodOptional<z.ZodString>;
+        out_qty: z.ZodOptional<z.ZodString>;
+        out_value: z.ZodOptional<z.ZodString>;
+        closing_qty: z.ZodOptional<z.ZodString>;
+        closing_value: z.ZodOptional<z.ZodString>;
+        days_left: z.ZodOptional<z.ZodString>;
+        revenue: z.ZodOptional<z.ZodString>;
+        cost: z.ZodOptional<z.ZodString>;
+        margin: z.ZodOptional<z.ZodString>;
+        food_cost_percent: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>;
+    step_day_count: z.ZodInt;
+    series: z.ZodArray<z.ZodObject<{
+        date: z.ZodISODate;
+        value: z.ZodString;
+    }, z.core.$strip>>;
+    suppliers: z.ZodArray<z.ZodObject<{
+        item_id: z.ZodOptional<z.ZodUUID>;
+        supplier_id: z.ZodOptional<z.ZodUUID>;
+        name: z.ZodOptional<z.ZodString>;
+        unit: z.ZodOptional<z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>>;
+        class: z.ZodOptional<z.ZodEnum<{
+            A: "A";
+            B: "B";
+            C: "C";
+        }>>;
+        document_count: z.ZodOptional<z.ZodInt>;
+        qty: z.ZodOptional<z.ZodString>;
+        amount: z.ZodOptional<z.ZodString>;
+        price: z.ZodOptional<z.ZodString>;
+        last_price: z.ZodOptional<z.ZodString>;
+        share: z.ZodOptional<z.ZodString>;
+        cumulative_share: z.ZodOptional<z.ZodString>;
+        opening_qty: z.ZodOptional<z.ZodString>;
+        opening_value: z.ZodOptional<z.ZodString>;
+        in_qty: z.ZodOptional<z.ZodString>;
+        in_value: z.ZodOptional<z.ZodString>;
+        out_qty: z.ZodOptional<z.ZodString>;
+        out_value: z.ZodOptional<z.ZodString>;
+        closing_qty: z.ZodOptional<z.ZodString>;
+        closing_value: z.ZodOptional<z.ZodString>;
+        days_left: z.ZodOptional<z.ZodString>;
+        revenue: z.ZodOptional<z.ZodString>;
+        cost: z.ZodOptional<z.ZodString>;
+        margin: z.ZodOptional<z.ZodString>;
+        food_cost_percent: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+    entries: z.ZodArray<z.ZodObject<{
+        document_id: z.ZodOptional<z.ZodUUID>;
+        type: z.ZodOptional<z.ZodEnum<{
+            receipt: "receipt";
+            cash_purchase: "cash_purchase";
+            direct_note: "direct_note";
+            transfer: "transfer";
+            consumption: "consumption";
+            production: "production";
+            stocktake: "stocktake";
+        }>>;
+        number: z.ZodString;
+        kind: z.ZodString;
+        reason: z.ZodOptional<z.ZodString>;
+        occurred_at: z.ZodISODateTime;
+        supplier_id: z.ZodOptional<z.ZodUUID>;
+        counterpart: z.ZodString;
+        store_name: z.ZodString;
+        qty: z.ZodOptional<z.ZodString>;
+        amount: z.ZodString;
+        price: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zReorderItem: z.ZodObject<{
+    item_id: z.ZodUUID;
+    name: z.ZodString;
+    unit: z.ZodEnum<{
+        kg: "kg";
+        l: "l";
+        pcs: "pcs";
+    }>;
+    qty: z.ZodString;
+    min_stock: z.ZodOptional<z.ZodString>;
+    days_left: z.ZodOptional<z.ZodString>;
+    order_qty: z.ZodString;
+    pack_name: z.ZodOptional<z.ZodString>;
+    pack_count: z.ZodOptional<z.ZodString>;
+    supplier_id: z.ZodOptional<z.ZodUUID>;
+    supplier_name: z.ZodOptional<z.ZodString>;
+    last_price: z.ZodOptional<z.ZodString>;
+}, z.core.$strip>;
+export declare const zReorderList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        item_id: z.ZodUUID;
+        name: z.ZodString;
+        unit: z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>;
+        qty: z.ZodString;
+        min_stock: z.ZodOptional<z.ZodString>;
+        days_left: z.ZodOptional<z.ZodString>;
+        order_qty: z.ZodString;
+        pack_name: z.ZodOptional<z.ZodString>;
+        pack_count: z.ZodOptional<z.ZodString>;
+        supplier_id: z.ZodOptional<z.ZodUUID>;
+        supplier_name: z.ZodOptional<z.ZodString>;
+        last_price: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zNegativeBalance: z.ZodObject<{
+    store_id: z.ZodUUID;
+    item_id: z.ZodUUID;
+    qty: z.ZodString;
+}, z.core.$strip>;
+export declare const zMonthEnd: z.ZodObject<{
+    date: z.ZodISODate;
+    lock_date: z.ZodOptional<z.ZodISODate>;
+    draft_documents: z.ZodInt;
+    open_stocktakes: z.ZodInt;
+    unsigned_edi_documents: z.ZodInt;
+    negative_balances: z.ZodArray<z.ZodObject<{
+        store_id: z.ZodUUID;
+        item_id: z.ZodUUID;
+        qty: z.ZodString;
+    }, z.core.$strip>>;
 }, z.core.$strip>;
 export declare const zStockBalance: z.ZodObject<{
     store_id: z.ZodUUID;
@@ -1939,6 +2534,36 @@ export declare const zLimit: z.ZodInt;
  * A GTIN-14. A weight barcode has zeros in place of its weight.
  */
 export declare const zBarcode: z.ZodString;
+/**
+ * The store of rows that name none.
+ */
+export declare const zImportStoreId: z.ZodUUID;
+/**
+ * Checks the file and saves nothing.
+ */
+export declare const zImportIsPreview: z.ZodBoolean;
+/**
+ * Saves the valid rows of a file that is otherwise refused with `import_has_problems`.
+ */
+export declare const zImportSkipInvalidRows: z.ZodBoolean;
+/**
+ * The answer to `ambiguous_number`.
+ */
+export declare const zImportDecimalMark: z.ZodEnum<{
+    point: "point";
+    comma: "comma";
+}>;
+/**
+ * The answer to `ambiguous_date`.
+ */
+export declare const zImportDateOrder: z.ZodEnum<{
+    day_first: "day_first";
+    month_first: "month_first";
+}>;
+/**
+ * The answer to `negative_stock`.
+ */
+export declare const zImportConfirmNegativeStock: z.ZodBoolean;
 export declare const zEntryId: z.ZodUUID;
 export declare const zCreateSessionBody: z.ZodObject<{
     email: z.ZodString;
@@ -3435,12 +4060,188 @@ export declare const zMatchMarkCodeResponse: z.ZodObject<{
     }, z.core.$strip>>;
 }, z.core.$strip>;
 /**
+ * The largest amount first.
+ */
+export declare const zListFindingsResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodEnum<{
+            idle_stock: "idle_stock";
+            writeoff_mismatch: "writeoff_mismatch";
+            price_rise: "price_rise";
+        }>;
+        status: z.ZodEnum<{
+            open: "open";
+            dismissed: "dismissed";
+            resolved: "resolved";
+        }>;
+        item_id: z.ZodUUID;
+        item_name: z.ZodString;
+        unit: z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>;
+        store_id: z.ZodOptional<z.ZodUUID>;
+        amount: z.ZodString;
+        detail: z.ZodObject<{
+            from: z.ZodISODate;
+            to: z.ZodISODate;
+            percent: z.ZodOptional<z.ZodString>;
+            price: z.ZodOptional<z.ZodString>;
+            average_price: z.ZodOptional<z.ZodString>;
+            supplier_name: z.ZodOptional<z.ZodString>;
+            cheaper_supplier_name: z.ZodOptional<z.ZodString>;
+            cheaper_price: z.ZodOptional<z.ZodString>;
+            actual_qty: z.ZodOptional<z.ZodString>;
+            norm_qty: z.ZodOptional<z.ZodString>;
+            qty: z.ZodOptional<z.ZodString>;
+            idle_day_count: z.ZodOptional<z.ZodInt>;
+            store_name: z.ZodOptional<z.ZodString>;
+            target_store_id: z.ZodOptional<z.ZodUUID>;
+            target_store_name: z.ZodOptional<z.ZodString>;
+        }, z.core.$strip>;
+        suggestion: z.ZodEnum<{
+            compare_suppliers: "compare_suppliers";
+            view_movement: "view_movement";
+            draft_transfer: "draft_transfer";
+        }>;
+        documents: z.ZodArray<z.ZodObject<{
+            id: z.ZodUUID;
+            type: z.ZodEnum<{
+                receipt: "receipt";
+                cash_purchase: "cash_purchase";
+                direct_note: "direct_note";
+                transfer: "transfer";
+                consumption: "consumption";
+                production: "production";
+                stocktake: "stocktake";
+            }>;
+            number: z.ZodString;
+            date: z.ZodISODate;
+        }, z.core.$strip>>;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zSetFindingDismissalBody: z.ZodObject<{
+    is_dismissed: z.ZodBoolean;
+}, z.core.$strip>;
+export declare const zSetFindingDismissalPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The status is stored.
+ */
+export declare const zSetFindingDismissalResponse: z.ZodVoid;
+/**
+ * One row per item that was bought in those days.
+ */
+export declare const zListAveragePricesResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        item_id: z.ZodUUID;
+        average_price: z.ZodString;
+        max_price: z.ZodString;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+/**
  * The counters.
  */
 export declare const zGetHomeResponse: z.ZodObject<{
     draft_documents: z.ZodInt;
     open_stocktakes: z.ZodInt;
     unsigned_edi_documents: z.ZodInt;
+}, z.core.$strip>;
+export declare const zImportSalesBody: z.ZodString;
+export declare const zImportSalesQuery: z.ZodObject<{
+    store_id: z.ZodUUID;
+    is_preview: z.ZodOptional<z.ZodBoolean>;
+    skip_invalid_rows: z.ZodOptional<z.ZodBoolean>;
+    decimal_mark: z.ZodOptional<z.ZodEnum<{
+        point: "point";
+        comma: "comma";
+    }>>;
+    date_order: z.ZodOptional<z.ZodEnum<{
+        day_first: "day_first";
+        month_first: "month_first";
+    }>>;
+    confirm_negative_stock: z.ZodOptional<z.ZodBoolean>;
+}, z.core.$strip>;
+/**
+ * What was saved, or what would be.
+ */
+export declare const zImportSalesResponse: z.ZodObject<{
+    row_count: z.ZodInt;
+    invalid_row_count: z.ZodInt;
+    problems: z.ZodArray<z.ZodObject<{
+        row_number: z.ZodInt;
+        column: z.ZodString;
+        code: z.ZodString;
+        value: z.ZodString;
+        suggestion: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+    sample: z.ZodArray<z.ZodObject<{
+        name: z.ZodString;
+        unit: z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>;
+        date: z.ZodOptional<z.ZodISODate>;
+        qty: z.ZodString;
+        amount: z.ZodString;
+    }, z.core.$strip>>;
+    amount: z.ZodString;
+    item_count: z.ZodInt;
+    new_item_count: z.ZodInt;
+    day_count: z.ZodInt;
+    replaced_day_count: z.ZodInt;
+    from: z.ZodOptional<z.ZodISODate>;
+    to: z.ZodOptional<z.ZodISODate>;
+    names_without_recipe: z.ZodArray<z.ZodString>;
+}, z.core.$strip>;
+export declare const zImportItemsBody: z.ZodString;
+export declare const zImportItemsQuery: z.ZodObject<{
+    store_id: z.ZodUUID;
+    is_preview: z.ZodOptional<z.ZodBoolean>;
+    skip_invalid_rows: z.ZodOptional<z.ZodBoolean>;
+    decimal_mark: z.ZodOptional<z.ZodEnum<{
+        point: "point";
+        comma: "comma";
+    }>>;
+    date: z.ZodOptional<z.ZodISODate>;
+}, z.core.$strip>;
+/**
+ * What was saved, or what would be.
+ */
+export declare const zImportItemsResponse: z.ZodObject<{
+    row_count: z.ZodInt;
+    invalid_row_count: z.ZodInt;
+    problems: z.ZodArray<z.ZodObject<{
+        row_number: z.ZodInt;
+        column: z.ZodString;
+        code: z.ZodString;
+        value: z.ZodString;
+        suggestion: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+    sample: z.ZodArray<z.ZodObject<{
+        name: z.ZodString;
+        unit: z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>;
+        date: z.ZodOptional<z.ZodISODate>;
+        qty: z.ZodString;
+        amount: z.ZodString;
+    }, z.core.$strip>>;
+    amount: z.ZodString;
+    item_count: z.ZodInt;
+    new_item_count: z.ZodInt;
+    day_count: z.ZodInt;
+    replaced_day_count: z.ZodInt;
+    from: z.ZodOptional<z.ZodISODate>;
+    to: z.ZodOptional<z.ZodISODate>;
+    names_without_recipe: z.ZodArray<z.ZodString>;
 }, z.core.$strip>;
 export declare const zPostDocumentBody: z.ZodObject<{
     operation_id: z.ZodOptional<z.ZodUUID>;
@@ -3941,6 +4742,234 @@ export declare const zApproveRecipeResponse: z.ZodObject<{
     }, z.core.$strip>;
     items_without_nutrition: z.ZodArray<z.ZodString>;
     external_id: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zGetReportPath: z.ZodObject<{
+    kind: z.ZodEnum<{
+        sales: "sales";
+        purchases_by_item: "purchases_by_item";
+        purchases_by_supplier: "purchases_by_supplier";
+        stock_balance: "stock_balance";
+        product_movement: "product_movement";
+        abc: "abc";
+    }>;
+}, z.core.$strip>;
+export declare const zGetReportQuery: z.ZodObject<{
+    from: z.ZodOptional<z.ZodISODate>;
+    to: z.ZodOptional<z.ZodISODate>;
+    store_id: z.ZodOptional<z.ZodUUID>;
+    supplier_id: z.ZodOptional<z.ZodUUID>;
+    item_id: z.ZodOptional<z.ZodUUID>;
+    category: z.ZodOptional<z.ZodString>;
+    basis: z.ZodOptional<z.ZodEnum<{
+        revenue: "revenue";
+        margin: "margin";
+        purchases: "purchases";
+    }>>;
+}, z.core.$strip>;
+/**
+ * All rows of the report.
+ */
+export declare const zGetReportResponse: z.ZodObject<{
+    kind: z.ZodEnum<{
+        sales: "sales";
+        purchases_by_item: "purchases_by_item";
+        purchases_by_supplier: "purchases_by_supplier";
+        stock_balance: "stock_balance";
+        product_movement: "product_movement";
+        abc: "abc";
+    }>;
+    filters: z.ZodObject<{
+        from: z.ZodOptional<z.ZodISODate>;
+        to: z.ZodOptional<z.ZodISODate>;
+        store_id: z.ZodOptional<z.ZodUUID>;
+        supplier_id: z.ZodOptional<z.ZodUUID>;
+        item_id: z.ZodOptional<z.ZodUUID>;
+        category: z.ZodOptional<z.ZodString>;
+        basis: z.ZodOptional<z.ZodEnum<{
+            revenue: "revenue";
+            margin: "margin";
+            purchases: "purchases";
+        }>>;
+    }, z.core.$strip>;
+    headline: z.ZodObject<{
+        value: z.ZodString;
+        previous_value: z.ZodString;
+        previous_from: z.ZodISODate;
+        previous_to: z.ZodISODate;
+    }, z.core.$strip>;
+    items: z.ZodArray<z.ZodObject<{
+        item_id: z.ZodOptional<z.ZodUUID>;
+        supplier_id: z.ZodOptional<z.ZodUUID>;
+        name: z.ZodOptional<z.ZodString>;
+        unit: z.ZodOptional<z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>>;
+        class: z.ZodOptional<z.ZodEnum<{
+            A: "A";
+            B: "B";
+            C: "C";
+        }>>;
+        document_count: z.ZodOptional<z.ZodInt>;
+        qty: z.ZodOptional<z.ZodString>;
+        amount: z.ZodOptional<z.ZodString>;
+        price: z.ZodOptional<z.ZodString>;
+        last_price: z.ZodOptional<z.ZodString>;
+        share: z.ZodOptional<z.ZodString>;
+        cumulative_share: z.ZodOptional<z.ZodString>;
+        opening_qty: z.ZodOptional<z.ZodString>;
+        opening_value: z.ZodOptional<z.ZodString>;
+        in_qty: z.ZodOptional<z.ZodString>;
+        in_value: z.ZodOptional<z.ZodString>;
+        out_qty: z.ZodOptional<z.ZodString>;
+        out_value: z.ZodOptional<z.ZodString>;
+        closing_qty: z.ZodOptional<z.ZodString>;
+        closing_value: z.ZodOptional<z.ZodString>;
+        days_left: z.ZodOptional<z.ZodString>;
+        revenue: z.ZodOptional<z.ZodString>;
+        cost: z.ZodOptional<z.ZodString>;
+        margin: z.ZodOptional<z.ZodString>;
+        food_cost_percent: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+    totals: z.ZodObject<{
+        item_id: z.ZodOptional<z.ZodUUID>;
+        supplier_id: z.ZodOptional<z.ZodUUID>;
+        name: z.ZodOptional<z.ZodString>;
+        unit: z.ZodOptional<z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>>;
+        class: z.ZodOptional<z.ZodEnum<{
+            A: "A";
+            B: "B";
+            C: "C";
+        }>>;
+        document_count: z.ZodOptional<z.ZodInt>;
+        qty: z.ZodOptional<z.ZodString>;
+        amount: z.ZodOptional<z.ZodString>;
+        price: z.ZodOptional<z.ZodString>;
+        last_price: z.ZodOptional<z.ZodString>;
+        share: z.ZodOptional<z.ZodString>;
+        cumulative_share: z.ZodOptional<z.ZodString>;
+        opening_qty: z.ZodOptional<z.ZodString>;
+        opening_value: z.ZodOptional<z.ZodString>;
+        in_qty: z.ZodOptional<z.ZodString>;
+        in_value: z.ZodOptional<z.ZodString>;
+        out_qty: z.ZodOptional<z.ZodString>;
+        out_value: z.ZodOptional<z.ZodString>;
+        closing_qty: z.ZodOptional<z.ZodString>;
+        closing_value: z.ZodOptional<z.ZodString>;
+        days_left: z.ZodOptional<z.ZodString>;
+        revenue: z.ZodOptional<z.ZodString>;
+        cost: z.ZodOptional<z.ZodString>;
+        margin: z.ZodOptional<z.ZodString>;
+        food_cost_percent: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>;
+    step_day_count: z.ZodInt;
+    series: z.ZodArray<z.ZodObject<{
+        date: z.ZodISODate;
+        value: z.ZodString;
+    }, z.core.$strip>>;
+    suppliers: z.ZodArray<z.ZodObject<{
+        item_id: z.ZodOptional<z.ZodUUID>;
+        supplier_id: z.ZodOptional<z.ZodUUID>;
+        name: z.ZodOptional<z.ZodString>;
+        unit: z.ZodOptional<z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>>;
+        class: z.ZodOptional<z.ZodEnum<{
+            A: "A";
+            B: "B";
+            C: "C";
+        }>>;
+        document_count: z.ZodOptional<z.ZodInt>;
+        qty: z.ZodOptional<z.ZodString>;
+        amount: z.ZodOptional<z.ZodString>;
+        price: z.ZodOptional<z.ZodString>;
+        last_price: z.ZodOptional<z.ZodString>;
+        share: z.ZodOptional<z.ZodString>;
+        cumulative_share: z.ZodOptional<z.ZodString>;
+        opening_qty: z.ZodOptional<z.ZodString>;
+        opening_value: z.ZodOptional<z.ZodString>;
+        in_qty: z.ZodOptional<z.ZodString>;
+        in_value: z.ZodOptional<z.ZodString>;
+        out_qty: z.ZodOptional<z.ZodString>;
+        out_value: z.ZodOptional<z.ZodString>;
+        closing_qty: z.ZodOptional<z.ZodString>;
+        closing_value: z.ZodOptional<z.ZodString>;
+        days_left: z.ZodOptional<z.ZodString>;
+        revenue: z.ZodOptional<z.ZodString>;
+        cost: z.ZodOptional<z.ZodString>;
+        margin: z.ZodOptional<z.ZodString>;
+        food_cost_percent: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+    entries: z.ZodArray<z.ZodObject<{
+        document_id: z.ZodOptional<z.ZodUUID>;
+        type: z.ZodOptional<z.ZodEnum<{
+            receipt: "receipt";
+            cash_purchase: "cash_purchase";
+            direct_note: "direct_note";
+            transfer: "transfer";
+            consumption: "consumption";
+            production: "production";
+            stocktake: "stocktake";
+        }>>;
+        number: z.ZodString;
+        kind: z.ZodString;
+        reason: z.ZodOptional<z.ZodString>;
+        occurred_at: z.ZodISODateTime;
+        supplier_id: z.ZodOptional<z.ZodUUID>;
+        counterpart: z.ZodString;
+        store_name: z.ZodString;
+        qty: z.ZodOptional<z.ZodString>;
+        amount: z.ZodString;
+        price: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+/**
+ * The most urgent item first.
+ */
+export declare const zGetReorderListResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        item_id: z.ZodUUID;
+        name: z.ZodString;
+        unit: z.ZodEnum<{
+            kg: "kg";
+            l: "l";
+            pcs: "pcs";
+        }>;
+        qty: z.ZodString;
+        min_stock: z.ZodOptional<z.ZodString>;
+        days_left: z.ZodOptional<z.ZodString>;
+        order_qty: z.ZodString;
+        pack_name: z.ZodOptional<z.ZodString>;
+        pack_count: z.ZodOptional<z.ZodString>;
+        supplier_id: z.ZodOptional<z.ZodUUID>;
+        supplier_name: z.ZodOptional<z.ZodString>;
+        last_price: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zGetMonthEndQuery: z.ZodObject<{
+    date: z.ZodISODate;
+}, z.core.$strip>;
+/**
+ * The checklist.
+ */
+export declare const zGetMonthEndResponse: z.ZodObject<{
+    date: z.ZodISODate;
+    lock_date: z.ZodOptional<z.ZodISODate>;
+    draft_documents: z.ZodInt;
+    open_stocktakes: z.ZodInt;
+    unsigned_edi_documents: z.ZodInt;
+    negative_balances: z.ZodArray<z.ZodObject<{
+        store_id: z.ZodUUID;
+        item_id: z.ZodUUID;
+        qty: z.ZodString;
+    }, z.core.$strip>>;
 }, z.core.$strip>;
 export declare const zListStockQuery: z.ZodObject<{
     store_id: z.ZodOptional<z.ZodUUID>;
