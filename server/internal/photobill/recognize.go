@@ -1,0 +1,60 @@
+package photobill
+
+import (
+	"bytes"
+	"context"
+	"fmt"
+	"image/jpeg"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"zapas/api"
+	"zapas/internal/recognition"
+	"zapas/internal/scan"
+)
+
+// storedResult is the result of a bill's scan. Readings has an entry for each line of Waybill.
+type storedResult struct {
+	Waybill  recognition.Waybill `json:"waybill"`
+	Readings []api.LineReading   `json:"readings"`
+}
+
+// Recognize is the scan.Recognizer of photo bills.
+func Recognize(ctx context.Context, input scan.Input) (scan.Output, error) {
+	waybill, err := recognition.RecognizeWaybill(ctx, input.Files, input.OnProgress)
+	if err != nil {
+		return scan.Output{}, err
+	}
+	result := storedResult{Waybill: waybill}
+	crops := &pgx.Batch{}
+	crops.Queue(`DELETE FROM photo_bill_crops WHERE facility_id = $1 AND scan_id = $2`, input.Principal.FacilityID, input.ID)
+	for _, line := range waybill.Lines {
+		reading := api.LineReading{
+			LineID:             uuid.New(),
+			HasArithmeticError: line.HasArithmeticError,
+			DerivedFields:      listFieldNames(line.DerivedFields),
+			RepairedFields:     listFieldNames(line.RepairedFields),
+		}
+		if size, err := jpeg.DecodeConfig(bytes.NewReader(line.Crop)); err == nil && size.Height > 0 {
+			reading.CropAspectRatio = new(float32(size.Width) / float32(size.Height))
+			crops.Queue(`INSERT INTO photo_bill_crops (facility_id, scan_id, line_id, jpeg) VALUES ($1, $2, $3, $4)`,
+				input.Principal.FacilityID, input.ID, reading.LineID, line.Crop)
+		}
+		result.Readings = append(result.Readings, reading)
+	}
+	return scan.Output{Result: result, Save: func(ctx context.Context, tx pgx.Tx) error {
+		if err := tx.SendBatch(ctx, crops).Close(); err != nil {
+			return fmt.Errorf("save crops of photo bill %s: %w", input.ID, err)
+		}
+		return nil
+	}}, nil
+}
+
+func listFieldNames(fields []recognition.Field) []string {
+	names := make([]string, len(fields))
+	for index, field := range fields {
+		names[index] = string(field)
+	}
+	return names
+}
