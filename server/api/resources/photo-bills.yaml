@@ -67,6 +67,17 @@ paths:
         "204":
           description: The bill is queued, unless it had not failed.
         default: { $ref: "#/components/responses/Problem" }
+  /photo-bills/{id}/link:
+    post:
+      operationId: linkPhotoBill
+      summary: Attach an unsaved bill's pages to the document that it duplicates, and discard the bill
+      x-access: { sections: [photo_bill], roles: [manager, merchandiser] }
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The pages are attached.
+        default: { $ref: "#/components/responses/Problem" }
   /photo-bills/{id}/crops/{line_id}:
     get:
       operationId: getPhotoBillCrop

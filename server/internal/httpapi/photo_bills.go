@@ -45,7 +45,11 @@ func (s *Server) RetryPhotoBill(ctx context.Context, request api.RetryPhotoBillR
 	return api.RetryPhotoBill204Response{}, nil
 }
 
+func (s *Server) LinkPhotoBill(ctx context.Context, request api.LinkPhotoBillRequestObject) (api.LinkPhotoBillResponseObject, error) {
+	return api.LinkPhotoBill204Response{}, photobill.LinkToDuplicate(ctx, s.pool, getPrincipal(ctx), request.ID)
+}
+
 func (s *Server) GetPhotoBillCrop(ctx context.Context, request api.GetPhotoBillCropRequestObject) (api.GetPhotoBillCropResponseObject, error) {
 	jpeg, err := photobill.GetCrop(ctx, s.pool, getPrincipal(ctx), request.ID, request.LineID)
-	return api.GetPhotoBillCrop200ImagejpegResponse{Body: bytes.NewReader(jpeg), ContentLength: int64(len(jpeg))}, err
+	return api.GetPhotoBillCrop200ImageJpegResponse{Body: bytes.NewReader(jpeg), ContentLength: int64(len(jpeg))}, err
 }

@@ -14,6 +14,7 @@ import (
 	"zapas/api"
 	"zapas/internal/auth"
 	"zapas/internal/database"
+	"zapas/internal/document"
 	"zapas/internal/page"
 	"zapas/internal/problem"
 	"zapas/internal/scan"
@@ -21,8 +22,9 @@ import (
 
 // Refusals that the state of a bill causes.
 var (
-	ErrSaved     = problem.Conflict("photo_bill_saved", "the pages cannot change after the receipt is saved")
-	ErrDiscarded = problem.New(http.StatusGone, "photo_bill_discarded", "the bill was discarded")
+	ErrSaved       = problem.Conflict("photo_bill_saved", "the pages cannot change after the receipt is saved")
+	ErrNoDuplicate = problem.Conflict("photo_bill_no_duplicate", "the bill is saved or repeats no document")
+	ErrDiscarded   = problem.New(http.StatusGone, "photo_bill_discarded", "the bill was discarded")
 )
 
 const (
@@ -75,6 +77,23 @@ func Retry(ctx context.Context, db database.Querier, principal auth.Principal, i
 // Discard removes a bill from the list.
 func Discard(ctx context.Context, db database.Querier, principal auth.Principal, id uuid.UUID) error {
 	return scan.Remove(ctx, db, newKey(principal, id))
+}
+
+// LinkToDuplicate attaches the pages of an unsaved bill to the document that it repeats, and discards the bill.
+func LinkToDuplicate(ctx context.Context, db database.Querier, principal auth.Principal, id uuid.UUID) error {
+	return pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
+		bill, err := Get(ctx, tx, principal, id)
+		if err != nil {
+			return err
+		}
+		if bill.Result == nil || bill.Result.DuplicateOfID == nil {
+			return ErrNoDuplicate
+		}
+		if err := document.Attach(ctx, tx, principal, *bill.Result.DuplicateOfID, bill.AttachmentIds...); err != nil {
+			return err
+		}
+		return Discard(ctx, tx, principal, id)
+	})
 }
 
 // List returns a page of the bills that have no document yet, or a draft.

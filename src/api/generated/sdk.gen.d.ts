@@ -1,5 +1,5 @@
 import type { Client, Options as Options2, TDataShape } from './client';
-import type { ApproveRecipeData, ApproveRecipeErrors, ApproveRecipeResponses, BindDeviceData, BindDeviceErrors, BindDeviceResponses, CancelDocumentData, CancelDocumentErrors, CancelDocumentResponses, CheckMarkCodesData, CheckMarkCodesErrors, CheckMarkCodesResponses, CreateEdiReceiptsData, CreateEdiReceiptsErrors, CreateEdiReceiptsResponses, CreateItemData, CreateItemErrors, CreateItemResponses, CreateSessionData, CreateSessionErrors, CreateSessionResponses, CreateStoreData, CreateStoreErrors, CreateStoreResponses, CreateSupplierData, CreateSupplierErrors, CreateSupplierResponses, DeleteBarcodeLinkData, DeleteBarcodeLinkErrors, DeleteBarcodeLinkResponses, DeleteDocumentData, DeleteDocumentErrors, DeleteDocumentResponses, DeleteRecipeData, DeleteRecipeErrors, DeleteRecipeResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DownloadAttachmentData, DownloadAttachmentErrors, DownloadAttachmentResponses, GetDocumentData, GetDocumentErrors, GetDocumentHistoryData, GetDocumentHistoryErrors, GetDocumentHistoryResponses, GetDocumentResponses, GetEdiDocumentData, GetEdiDocumentErrors, GetEdiDocumentResponses, GetEdiInboxData, GetEdiInboxErrors, GetEdiInboxResponses, GetHomeData, GetHomeErrors, GetHomeResponses, GetLockDateData, GetLockDateErrors, GetLockDateResponses, GetMonthEndData, GetMonthEndErrors, GetMonthEndResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetRecipeData, GetRecipeErrors, GetRecipeResponses, GetReorderListData, GetReorderListErrors, GetReorderListResponses, GetReportData, GetReportErrors, GetReportResponses, GetStocktakeData, GetStocktakeErrors, GetStocktakeResponses, GetStocktakeReviewData, GetStocktakeReviewErrors, GetStocktakeReviewResponses, ImportEdiFileData, ImportEdiFileErrors, ImportEdiFileResponses, ImportItemsData, ImportItemsErrors, ImportItemsResponses, ImportSalesData, ImportSalesErrors, ImportSalesResponses, LinkEdiDocumentsData, LinkEdiDocumentsErrors, LinkEdiDocumentsResponses, LinkEdiReceiptData, LinkEdiReceiptErrors, LinkEdiReceiptResponses, ListAveragePricesData, ListAveragePricesErrors, ListAveragePricesResponses, ListBarcodeLinksData, ListBarcodeLinksErrors, ListBarcodeLinksResponses, ListDocumentsData, ListDocumentsErrors, ListDocumentsResponses, ListEdiDocumentsData, ListEdiDocumentsErrors, ListEdiDocumentsResponses, ListFindingsData, ListFindingsErrors, ListFindingsResponses, ListItemsData, ListItemsErrors, ListItemsResponses, ListMarkCodesData, ListMarkCodesErrors, ListMarkCodesResponses, ListRecipesData, ListRecipesErrors, ListRecipesResponses, ListStockData, ListStockErrors, ListStockResponses, ListStocktakesData, ListStocktakesErrors, ListStocktakesResponses, ListStoresData, ListStoresErrors, ListStoresResponses, ListSuppliersData, ListSuppliersErrors, ListSuppliersResponses, MatchMarkCodeData, MatchMarkCodeErrors, MatchMarkCodeResponses, OpenStocktakeData, OpenStocktakeErrors, OpenStocktakeResponses, PostDocumentData, PostDocumentErrors, PostDocumentResponses, RejectEdiDocumentsData, RejectEdiDocumentsErrors, RejectEdiDocumentsResponses, SaveBarcodeLinkData, SaveBarcodeLinkErrors, SaveBarcodeLinkResponses, SaveCountEntryData, SaveCountEntryErrors, SaveCountEntryResponses, SaveDocumentData, SaveDocumentErrors, SaveDocumentResponses, SaveRecipeData, SaveRecipeErrors, SaveRecipeResponses, SetFindingDismissalData, SetFindingDismissalErrors, SetFindingDismissalResponses, SetLockDateData, SetLockDateErrors, SetLockDateResponses, SignEdiDocumentsData, SignEdiDocumentsErrors, SignEdiDocumentsResponses, SyncEdiInboxData, SyncEdiInboxErrors, SyncEdiInboxResponses, UnbindDeviceData, UnbindDeviceErrors, UnbindDeviceResponses, UndoCountEntryData, UndoCountEntryErrors, UndoCountEntryResponses, UnlinkEdiDocumentsData, UnlinkEdiDocumentsErrors, UnlinkEdiDocumentsResponses, UpdateItemData, UpdateItemErrors, UpdateItemResponses, UpdateSupplierData, UpdateSupplierErrors, UpdateSupplierResponses, UploadAttachmentData, UploadAttachmentErrors, UploadAttachmentResponses, ZeroUncountedItemsData, ZeroUncountedItemsErrors, ZeroUncountedItemsResponses } from './types.gen';
+import type { AddCashReceiptData, AddCashReceiptErrors, AddCashReceiptResponses, ApproveRecipeData, ApproveRecipeErrors, ApproveRecipeResponses, BindDeviceData, BindDeviceErrors, BindDeviceResponses, CancelDocumentData, CancelDocumentErrors, CancelDocumentResponses, CheckMarkCodesData, CheckMarkCodesErrors, CheckMarkCodesResponses, ConfirmCashReceiptsData, ConfirmCashReceiptsErrors, ConfirmCashReceiptsResponses, CreateEdiReceiptsData, CreateEdiReceiptsErrors, CreateEdiReceiptsResponses, CreateItemData, CreateItemErrors, CreateItemResponses, CreateSessionData, CreateSessionErrors, CreateSessionResponses, CreateStoreData, CreateStoreErrors, CreateStoreResponses, CreateSupplierData, CreateSupplierErrors, CreateSupplierResponses, DeleteBarcodeLinkData, DeleteBarcodeLinkErrors, DeleteBarcodeLinkResponses, DeleteDocumentData, DeleteDocumentErrors, DeleteDocumentResponses, DeletePhotoBillData, DeletePhotoBillErrors, DeletePhotoBillResponses, DeleteRecipeData, DeleteRecipeErrors, DeleteRecipeResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DownloadAttachmentData, DownloadAttachmentErrors, DownloadAttachmentResponses, GetDocumentData, GetDocumentErrors, GetDocumentHistoryData, GetDocumentHistoryErrors, GetDocumentHistoryResponses, GetDocumentResponses, GetEdiDocumentData, GetEdiDocumentErrors, GetEdiDocumentResponses, GetEdiInboxData, GetEdiInboxErrors, GetEdiInboxResponses, GetHomeData, GetHomeErrors, GetHomeResponses, GetLockDateData, GetLockDateErrors, GetLockDateResponses, GetMonthEndData, GetMonthEndErrors, GetMonthEndResponses, GetPhotoBillCropData, GetPhotoBillCropErrors, GetPhotoBillCropResponses, GetPhotoBillData, GetPhotoBillErrors, GetPhotoBillResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetRecipeData, GetRecipeErrors, GetRecipeResponses, GetReorderListData, GetReorderListErrors, GetReorderListResponses, GetReportData, GetReportErrors, GetReportResponses, GetStocktakeData, GetStocktakeErrors, GetStocktakeResponses, GetStocktakeReviewData, GetStocktakeReviewErrors, GetStocktakeReviewResponses, ImportEdiFileData, ImportEdiFileErrors, ImportEdiFileResponses, ImportItemsData, ImportItemsErrors, ImportItemsResponses, ImportSalesData, ImportSalesErrors, ImportSalesResponses, LinkEdiDocumentsData, LinkEdiDocumentsErrors, LinkEdiDocumentsResponses, LinkEdiReceiptData, LinkEdiReceiptErrors, LinkEdiReceiptResponses, LinkPhotoBillData, LinkPhotoBillErrors, LinkPhotoBillResponses, ListAveragePricesData, ListAveragePricesErrors, ListAveragePricesResponses, ListBarcodeLinksData, ListBarcodeLinksErrors, ListBarcodeLinksResponses, ListCashReceiptFilesData, ListCashReceiptFilesErrors, ListCashReceiptFilesResponses, ListCashReceiptsData, ListCashReceiptsErrors, ListCashReceiptsResponses, ListDocumentsData, ListDocumentsErrors, ListDocumentsResponses, ListEdiDocumentsData, ListEdiDocumentsErrors, ListEdiDocumentsResponses, ListFindingsData, ListFindingsErrors, ListFindingsResponses, ListItemsData, ListItemsErrors, ListItemsResponses, ListMarkCodesData, ListMarkCodesErrors, ListMarkCodesResponses, ListPhotoBillsData, ListPhotoBillsErrors, ListPhotoBillsResponses, ListRecipesData, ListRecipesErrors, ListRecipesResponses, ListStockData, ListStockErrors, ListStockResponses, ListStocktakesData, ListStocktakesErrors, ListStocktakesResponses, ListStoresData, ListStoresErrors, ListStoresResponses, ListSuppliersData, ListSuppliersErrors, ListSuppliersResponses, MatchMarkCodeData, MatchMarkCodeErrors, MatchMarkCodeResponses, OpenStocktakeData, OpenStocktakeErrors, OpenStocktakeResponses, PostDocumentData, PostDocumentErrors, PostDocumentResponses, RejectEdiDocumentsData, RejectEdiDocumentsErrors, RejectEdiDocumentsResponses, RemoveCashReceiptData, RemoveCashReceiptErrors, RemoveCashReceiptFileData, RemoveCashReceiptFileErrors, RemoveCashReceiptFileResponses, RemoveCashReceiptResponses, RetryCashReceiptData, RetryCashReceiptErrors, RetryCashReceiptResponses, RetryPhotoBillData, RetryPhotoBillErrors, RetryPhotoBillResponses, SaveBarcodeLinkData, SaveBarcodeLinkErrors, SaveBarcodeLinkResponses, SaveCountEntryData, SaveCountEntryErrors, SaveCountEntryResponses, SaveDocumentData, SaveDocumentErrors, SaveDocumentResponses, SavePhotoBillData, SavePhotoBillErrors, SavePhotoBillResponses, SaveRecipeData, SaveRecipeErrors, SaveRecipeResponses, ScanCashReceiptFileData, ScanCashReceiptFileErrors, ScanCashReceiptFileResponses, SetFindingDismissalData, SetFindingDismissalErrors, SetFindingDismissalResponses, SetLockDateData, SetLockDateErrors, SetLockDateResponses, SignEdiDocumentsData, SignEdiDocumentsErrors, SignEdiDocumentsResponses, SyncEdiInboxData, SyncEdiInboxErrors, SyncEdiInboxResponses, UnbindDeviceData, UnbindDeviceErrors, UnbindDeviceResponses, UndoCountEntryData, UndoCountEntryErrors, UndoCountEntryResponses, UnlinkEdiDocumentsData, UnlinkEdiDocumentsErrors, UnlinkEdiDocumentsResponses, UpdateItemData, UpdateItemErrors, UpdateItemResponses, UpdateSupplierData, UpdateSupplierErrors, UpdateSupplierResponses, UploadAttachmentData, UploadAttachmentErrors, UploadAttachmentResponses, ZeroUncountedItemsData, ZeroUncountedItemsErrors, ZeroUncountedItemsResponses } from './types.gen';
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
      * You can provide a client instance returned by `createClient()` instead of
@@ -61,6 +61,38 @@ export declare const deleteBarcodeLink: <ThrowOnError extends boolean = true>(op
  * Link a barcode. A different link is refused with `barcode_linked` unless `replace` is set.
  */
 export declare const saveBarcodeLink: <ThrowOnError extends boolean = true>(options: Options<SaveBarcodeLinkData, ThrowOnError>) => import("./client").RequestResult<SaveBarcodeLinkResponses, SaveBarcodeLinkErrors, ThrowOnError>;
+/**
+ * List the location's receipts that are not confirmed yet or are still drafts, newest first
+ */
+export declare const listCashReceipts: <ThrowOnError extends boolean = true>(options?: Options<ListCashReceiptsData, ThrowOnError>) => import("./client").RequestResult<ListCashReceiptsResponses, ListCashReceiptsErrors, ThrowOnError>;
+/**
+ * Remove an unconfirmed receipt from the list. It can be scanned again.
+ */
+export declare const removeCashReceipt: <ThrowOnError extends boolean = true>(options: Options<RemoveCashReceiptData, ThrowOnError>) => import("./client").RequestResult<RemoveCashReceiptResponses, RemoveCashReceiptErrors, ThrowOnError>;
+/**
+ * Add a receipt by its QR text and fetch its lines. Repeating an id changes nothing.
+ */
+export declare const addCashReceipt: <ThrowOnError extends boolean = true>(options: Options<AddCashReceiptData, ThrowOnError>) => import("./client").RequestResult<AddCashReceiptResponses, AddCashReceiptErrors, ThrowOnError>;
+/**
+ * Ask the tax service again for a receipt with `can_retry`
+ */
+export declare const retryCashReceipt: <ThrowOnError extends boolean = true>(options: Options<RetryCashReceiptData, ThrowOnError>) => import("./client").RequestResult<RetryCashReceiptResponses, RetryCashReceiptErrors, ThrowOnError>;
+/**
+ * Create a draft cash purchase from each receipt. A confirmed receipt keeps its document.
+ */
+export declare const confirmCashReceipts: <ThrowOnError extends boolean = true>(options: Options<ConfirmCashReceiptsData, ThrowOnError>) => import("./client").RequestResult<ConfirmCashReceiptsResponses, ConfirmCashReceiptsErrors, ThrowOnError>;
+/**
+ * List the location's files that are waiting, being searched or failed, newest first
+ */
+export declare const listCashReceiptFiles: <ThrowOnError extends boolean = true>(options?: Options<ListCashReceiptFilesData, ThrowOnError>) => import("./client").RequestResult<ListCashReceiptFilesResponses, ListCashReceiptFilesErrors, ThrowOnError>;
+/**
+ * Remove a file from the list. The receipts found in it stay.
+ */
+export declare const removeCashReceiptFile: <ThrowOnError extends boolean = true>(options: Options<RemoveCashReceiptFileData, ThrowOnError>) => import("./client").RequestResult<RemoveCashReceiptFileResponses, RemoveCashReceiptFileErrors, ThrowOnError>;
+/**
+ * Search the attachment `id` for fiscal QR codes. Repeating it restarts only a failed search.
+ */
+export declare const scanCashReceiptFile: <ThrowOnError extends boolean = true>(options: Options<ScanCashReceiptFileData, ThrowOnError>) => import("./client").RequestResult<ScanCashReceiptFileResponses, ScanCashReceiptFileErrors, ThrowOnError>;
 /**
  * List the facility's items by name, archived ones included
  */
@@ -143,6 +175,34 @@ export declare const importSales: <ThrowOnError extends boolean = true>(options:
  * Import items and their opening balances from an xlsx or csv file
  */
 export declare const importItems: <ThrowOnError extends boolean = true>(options: Options<ImportItemsData, ThrowOnError>) => import("./client").RequestResult<ImportItemsResponses, ImportItemsErrors, ThrowOnError>;
+/**
+ * List the location's bills that are not saved yet or are still drafts, newest first
+ */
+export declare const listPhotoBills: <ThrowOnError extends boolean = true>(options?: Options<ListPhotoBillsData, ThrowOnError>) => import("./client").RequestResult<ListPhotoBillsResponses, ListPhotoBillsErrors, ThrowOnError>;
+/**
+ * Discard a bill. A draft that was saved from it stays.
+ */
+export declare const deletePhotoBill: <ThrowOnError extends boolean = true>(options: Options<DeletePhotoBillData, ThrowOnError>) => import("./client").RequestResult<DeletePhotoBillResponses, DeletePhotoBillErrors, ThrowOnError>;
+/**
+ * Get a bill with the receipt that it proposes
+ */
+export declare const getPhotoBill: <ThrowOnError extends boolean = true>(options: Options<GetPhotoBillData, ThrowOnError>) => import("./client").RequestResult<GetPhotoBillResponses, GetPhotoBillErrors, ThrowOnError>;
+/**
+ * Set a bill's pages and recognise them. Repeating the same pages changes nothing.
+ */
+export declare const savePhotoBill: <ThrowOnError extends boolean = true>(options: Options<SavePhotoBillData, ThrowOnError>) => import("./client").RequestResult<SavePhotoBillResponses, SavePhotoBillErrors, ThrowOnError>;
+/**
+ * Recognise a failed bill again
+ */
+export declare const retryPhotoBill: <ThrowOnError extends boolean = true>(options: Options<RetryPhotoBillData, ThrowOnError>) => import("./client").RequestResult<RetryPhotoBillResponses, RetryPhotoBillErrors, ThrowOnError>;
+/**
+ * Attach an unsaved bill's pages to the document that it duplicates, and discard the bill
+ */
+export declare const linkPhotoBill: <ThrowOnError extends boolean = true>(options: Options<LinkPhotoBillData, ThrowOnError>) => import("./client").RequestResult<LinkPhotoBillResponses, LinkPhotoBillErrors, ThrowOnError>;
+/**
+ * Get the part of the page that a line was read from
+ */
+export declare const getPhotoBillCrop: <ThrowOnError extends boolean = true>(options: Options<GetPhotoBillCropData, ThrowOnError>) => import("./client").RequestResult<GetPhotoBillCropResponses, GetPhotoBillCropErrors, ThrowOnError>;
 /**
  * Posts a draft, or a cancelled document again. docs/ledger.md lists the refusals.
  */

@@ -146,6 +146,86 @@ export type BarcodeLinkList = {
     items: Array<BarcodeLink>;
     next_cursor: string | null;
 };
+export type CashReceiptStatus = 'found' | 'fetched' | 'failed' | 'duplicate';
+export type CashReceiptInput = {
+    payload: string;
+};
+export type CashReceiptLine = {
+    name: string;
+    qty: Decimal;
+    /**
+     * Empty for a fractional quantity without a stated unit.
+     */
+    unit: string;
+    amount: Decimal;
+    vat_rate: NullableDecimal;
+    vat: NullableDecimal;
+    gtin: string;
+};
+export type CashReceipt = {
+    id: string;
+    fiscal_key: string;
+    /**
+     * The fiscal document number.
+     */
+    number: string;
+    sum: Decimal;
+    /**
+     * The printed time, taken to be in the facility's time zone.
+     */
+    issued_at: string;
+    status: CashReceiptStatus;
+    error: JobError;
+    /**
+     * A request to the tax service is running or scheduled.
+     */
+    is_fetching: boolean;
+    can_retry: boolean;
+    can_confirm: boolean;
+    seller_name: string;
+    lines: Array<CashReceiptLine>;
+    document_id: string | null;
+    /**
+     * For a duplicate, the first copy's document, if it is in this location.
+     */
+    original_document_id: string | null;
+    created_at: string;
+};
+export type CashReceiptList = {
+    items: Array<CashReceipt>;
+    next_cursor: string | null;
+};
+export type CashReceiptSelection = {
+    id: string;
+    /**
+     * Personal lines, counted from 0.
+     */
+    excluded_line_indexes?: Array<number>;
+};
+export type CashReceiptConfirmation = {
+    receipts: Array<CashReceiptSelection>;
+};
+export type CashPurchaseResult = {
+    id: string;
+    document_id: string | null;
+    error: JobError;
+};
+export type CashPurchaseResultList = {
+    items: Array<CashPurchaseResult>;
+};
+export type CashReceiptFile = {
+    id: string;
+    file_name: string;
+    status: RecognitionStatus;
+    error: JobError;
+    done_page_count: number;
+    page_count: number;
+    created_at: string;
+};
+export type CashReceiptFileList = {
+    items: Array<CashReceiptFile>;
+    next_cursor: string | null;
+};
 export type NullableDecimal = string | null;
 /**
  * The unit in which an item's stock is held.
@@ -761,6 +841,95 @@ export type ImportResult = {
     from?: string;
     to?: string;
     names_without_recipe: Array<string>;
+};
+export type RecognitionStatus = 'queued' | 'running' | 'done' | 'failed';
+/**
+ * Why background work failed, as the `code` and `params` of a Problem.
+ */
+export type JobError = {
+    code: string;
+    params?: {
+        [key: string]: unknown;
+    };
+} | null;
+export type PhotoBillInput = {
+    /**
+     * The uploaded photos and PDFs of one document, in page order.
+     */
+    attachment_ids: Array<string>;
+};
+/**
+ * The draft receipt of a bill has the bill's id, so a bill gives one document at most.
+ */
+export type PhotoBillSummary = {
+    id: string;
+    status: RecognitionStatus;
+    error: JobError;
+    attachment_ids: Array<string>;
+    done_page_count: number;
+    page_count: number;
+    /**
+     * As read; empty if not found.
+     */
+    supplier_name: string;
+    /**
+     * As read; empty if not found.
+     */
+    supplier_tax_id: string;
+    number: string;
+    line_sum: NullableDecimal;
+    /**
+     * Whether the document with this id exists.
+     */
+    is_saved: boolean;
+    created_at: string;
+};
+export type PhotoBill = PhotoBillSummary & {
+    result?: PhotoBillResult;
+};
+/**
+ * Present once `status` is `done`. Items are matched on each request.
+ */
+export type PhotoBillResult = {
+    draft: DocumentInput;
+    readings: Array<LineReading>;
+    /**
+     * If false, the draft has the day of the photo.
+     */
+    has_date: boolean;
+    /**
+     * Pages, from 1, that repeat a page or follow a complete document.
+     */
+    skipped_pages: Array<number>;
+    unreadable_pages: Array<number>;
+    duplicate_of_id: string | null;
+    /**
+     * The first attachment that is an image.
+     */
+    thumbnail_id?: string;
+};
+/**
+ * How a line of the draft was read.
+ */
+export type LineReading = {
+    line_id: string;
+    has_arithmetic_error: boolean;
+    /**
+     * Those of `qty`, `price` and `amount` that were unreadable and are computed.
+     */
+    derived_fields: Array<string>;
+    /**
+     * Those that were read differently and are replaced to satisfy the arithmetic.
+     */
+    repaired_fields: Array<string>;
+    /**
+     * Width over height; absent if the line has no crop.
+     */
+    crop_aspect_ratio?: number;
+};
+export type PhotoBillList = {
+    items: Array<PhotoBillSummary>;
+    next_cursor: string | null;
 };
 /**
  * Whether the goods moved before or after that day's count; the answer to `count_order_required`.
@@ -1411,6 +1580,188 @@ export type SaveBarcodeLinkResponses = {
     204: void;
 };
 export type SaveBarcodeLinkResponse = SaveBarcodeLinkResponses[keyof SaveBarcodeLinkResponses];
+export type ListCashReceiptsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * The `next_cursor` of the previous page.
+         */
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/cash-receipts';
+};
+export type ListCashReceiptsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListCashReceiptsError = ListCashReceiptsErrors[keyof ListCashReceiptsErrors];
+export type ListCashReceiptsResponses = {
+    /**
+     * A page, by default of 50. A duplicate is listed for a day.
+     */
+    200: CashReceiptList;
+};
+export type ListCashReceiptsResponse = ListCashReceiptsResponses[keyof ListCashReceiptsResponses];
+export type RemoveCashReceiptData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/cash-receipts/{id}';
+};
+export type RemoveCashReceiptErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type RemoveCashReceiptError = RemoveCashReceiptErrors[keyof RemoveCashReceiptErrors];
+export type RemoveCashReceiptResponses = {
+    /**
+     * The receipt is removed, now or earlier.
+     */
+    204: void;
+};
+export type RemoveCashReceiptResponse = RemoveCashReceiptResponses[keyof RemoveCashReceiptResponses];
+export type AddCashReceiptData = {
+    body: CashReceiptInput;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/cash-receipts/{id}';
+};
+export type AddCashReceiptErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type AddCashReceiptError = AddCashReceiptErrors[keyof AddCashReceiptErrors];
+export type AddCashReceiptResponses = {
+    /**
+     * The receipt.
+     */
+    200: CashReceipt;
+};
+export type AddCashReceiptResponse = AddCashReceiptResponses[keyof AddCashReceiptResponses];
+export type RetryCashReceiptData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/cash-receipts/{id}/retry';
+};
+export type RetryCashReceiptErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type RetryCashReceiptError = RetryCashReceiptErrors[keyof RetryCashReceiptErrors];
+export type RetryCashReceiptResponses = {
+    /**
+     * The request is queued.
+     */
+    204: void;
+};
+export type RetryCashReceiptResponse = RetryCashReceiptResponses[keyof RetryCashReceiptResponses];
+export type ConfirmCashReceiptsData = {
+    body: CashReceiptConfirmation;
+    path?: never;
+    query?: never;
+    url: '/cash-purchases';
+};
+export type ConfirmCashReceiptsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ConfirmCashReceiptsError = ConfirmCashReceiptsErrors[keyof ConfirmCashReceiptsErrors];
+export type ConfirmCashReceiptsResponses = {
+    /**
+     * One result for each receipt, in the request's order.
+     */
+    200: CashPurchaseResultList;
+};
+export type ConfirmCashReceiptsResponse = ConfirmCashReceiptsResponses[keyof ConfirmCashReceiptsResponses];
+export type ListCashReceiptFilesData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * The `next_cursor` of the previous page.
+         */
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/cash-receipt-files';
+};
+export type ListCashReceiptFilesErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListCashReceiptFilesError = ListCashReceiptFilesErrors[keyof ListCashReceiptFilesErrors];
+export type ListCashReceiptFilesResponses = {
+    /**
+     * A page, by default of 50.
+     */
+    200: CashReceiptFileList;
+};
+export type ListCashReceiptFilesResponse = ListCashReceiptFilesResponses[keyof ListCashReceiptFilesResponses];
+export type RemoveCashReceiptFileData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/cash-receipt-files/{id}';
+};
+export type RemoveCashReceiptFileErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type RemoveCashReceiptFileError = RemoveCashReceiptFileErrors[keyof RemoveCashReceiptFileErrors];
+export type RemoveCashReceiptFileResponses = {
+    /**
+     * The file is removed, now or earlier.
+     */
+    204: void;
+};
+export type RemoveCashReceiptFileResponse = RemoveCashReceiptFileResponses[keyof RemoveCashReceiptFileResponses];
+export type ScanCashReceiptFileData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/cash-receipt-files/{id}';
+};
+export type ScanCashReceiptFileErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ScanCashReceiptFileError = ScanCashReceiptFileErrors[keyof ScanCashReceiptFileErrors];
+export type ScanCashReceiptFileResponses = {
+    /**
+     * The search is queued.
+     */
+    204: void;
+};
+export type ScanCashReceiptFileResponse = ScanCashReceiptFileResponses[keyof ScanCashReceiptFileResponses];
 export type ListItemsData = {
     body?: never;
     path?: never;
@@ -2169,6 +2520,165 @@ export type ImportItemsResponses = {
     200: ImportResult;
 };
 export type ImportItemsResponse = ImportItemsResponses[keyof ImportItemsResponses];
+export type ListPhotoBillsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * The `next_cursor` of the previous page.
+         */
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/photo-bills';
+};
+export type ListPhotoBillsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListPhotoBillsError = ListPhotoBillsErrors[keyof ListPhotoBillsErrors];
+export type ListPhotoBillsResponses = {
+    /**
+     * A page, by default of 50.
+     */
+    200: PhotoBillList;
+};
+export type ListPhotoBillsResponse = ListPhotoBillsResponses[keyof ListPhotoBillsResponses];
+export type DeletePhotoBillData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/photo-bills/{id}';
+};
+export type DeletePhotoBillErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type DeletePhotoBillError = DeletePhotoBillErrors[keyof DeletePhotoBillErrors];
+export type DeletePhotoBillResponses = {
+    /**
+     * The bill is discarded, now or earlier.
+     */
+    204: void;
+};
+export type DeletePhotoBillResponse = DeletePhotoBillResponses[keyof DeletePhotoBillResponses];
+export type GetPhotoBillData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/photo-bills/{id}';
+};
+export type GetPhotoBillErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetPhotoBillError = GetPhotoBillErrors[keyof GetPhotoBillErrors];
+export type GetPhotoBillResponses = {
+    /**
+     * The bill.
+     */
+    200: PhotoBill;
+};
+export type GetPhotoBillResponse = GetPhotoBillResponses[keyof GetPhotoBillResponses];
+export type SavePhotoBillData = {
+    body: PhotoBillInput;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/photo-bills/{id}';
+};
+export type SavePhotoBillErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type SavePhotoBillError = SavePhotoBillErrors[keyof SavePhotoBillErrors];
+export type SavePhotoBillResponses = {
+    /**
+     * The bill.
+     */
+    200: PhotoBill;
+};
+export type SavePhotoBillResponse = SavePhotoBillResponses[keyof SavePhotoBillResponses];
+export type RetryPhotoBillData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/photo-bills/{id}/retry';
+};
+export type RetryPhotoBillErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type RetryPhotoBillError = RetryPhotoBillErrors[keyof RetryPhotoBillErrors];
+export type RetryPhotoBillResponses = {
+    /**
+     * The bill is queued, unless it had not failed.
+     */
+    204: void;
+};
+export type RetryPhotoBillResponse = RetryPhotoBillResponses[keyof RetryPhotoBillResponses];
+export type LinkPhotoBillData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/photo-bills/{id}/link';
+};
+export type LinkPhotoBillErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type LinkPhotoBillError = LinkPhotoBillErrors[keyof LinkPhotoBillErrors];
+export type LinkPhotoBillResponses = {
+    /**
+     * The pages are attached.
+     */
+    204: void;
+};
+export type LinkPhotoBillResponse = LinkPhotoBillResponses[keyof LinkPhotoBillResponses];
+export type GetPhotoBillCropData = {
+    body?: never;
+    path: {
+        id: string;
+        line_id: string;
+    };
+    query?: never;
+    url: '/photo-bills/{id}/crops/{line_id}';
+};
+export type GetPhotoBillCropErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetPhotoBillCropError = GetPhotoBillCropErrors[keyof GetPhotoBillCropErrors];
+export type GetPhotoBillCropResponses = {
+    /**
+     * The upright row.
+     */
+    200: Blob | File;
+};
+export type GetPhotoBillCropResponse = GetPhotoBillCropResponses[keyof GetPhotoBillCropResponses];
 export type PostDocumentData = {
     body?: PostingRequest;
     path: {

@@ -294,7 +294,35 @@ export declare const zBarcodeLinkList: z.ZodObject<{
     }, z.core.$strip>>;
     next_cursor: z.ZodNullable<z.ZodString>;
 }, z.core.$strip>;
+export declare const zCashReceiptStatus: z.ZodEnum<{
+    failed: "failed";
+    found: "found";
+    fetched: "fetched";
+    duplicate: "duplicate";
+}>;
+export declare const zCashReceiptInput: z.ZodObject<{
+    payload: z.ZodString;
+}, z.core.$strip>;
+export declare const zCashReceiptSelection: z.ZodObject<{
+    id: z.ZodUUID;
+    excluded_line_indexes: z.ZodOptional<z.ZodArray<z.ZodInt>>;
+}, z.core.$strip>;
+export declare const zCashReceiptConfirmation: z.ZodObject<{
+    receipts: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        excluded_line_indexes: z.ZodOptional<z.ZodArray<z.ZodInt>>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
 export declare const zNullableDecimal: z.ZodNullable<z.ZodString>;
+export declare const zCashReceiptLine: z.ZodObject<{
+    name: z.ZodString;
+    qty: z.ZodString;
+    unit: z.ZodString;
+    amount: z.ZodString;
+    vat_rate: z.ZodNullable<z.ZodString>;
+    vat: z.ZodNullable<z.ZodString>;
+    gtin: z.ZodString;
+}, z.core.$strip>;
 /**
  * The unit in which an item's stock is held.
  */
@@ -1450,8 +1478,8 @@ export declare const zEdiImportResult: z.ZodObject<{
     file_name: z.ZodString;
     status: z.ZodEnum<{
         failed: "failed";
-        imported: "imported";
         duplicate: "duplicate";
+        imported: "imported";
         skipped: "skipped";
     }>;
     id: z.ZodOptional<z.ZodUUID>;
@@ -1465,8 +1493,8 @@ export declare const zEdiImportResultList: z.ZodObject<{
         file_name: z.ZodString;
         status: z.ZodEnum<{
             failed: "failed";
-            imported: "imported";
             duplicate: "duplicate";
+            imported: "imported";
             skipped: "skipped";
         }>;
         id: z.ZodOptional<z.ZodUUID>;
@@ -1815,6 +1843,422 @@ export declare const zImportResult: z.ZodObject<{
     from: z.ZodOptional<z.ZodISODate>;
     to: z.ZodOptional<z.ZodISODate>;
     names_without_recipe: z.ZodArray<z.ZodString>;
+}, z.core.$strip>;
+export declare const zRecognitionStatus: z.ZodEnum<{
+    failed: "failed";
+    queued: "queued";
+    running: "running";
+    done: "done";
+}>;
+/**
+ * Why background work failed, as the `code` and `params` of a Problem.
+ */
+export declare const zJobError: z.ZodNullable<z.ZodObject<{
+    code: z.ZodString;
+    params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+}, z.core.$strip>>;
+export declare const zCashReceipt: z.ZodObject<{
+    id: z.ZodUUID;
+    fiscal_key: z.ZodString;
+    number: z.ZodString;
+    sum: z.ZodString;
+    issued_at: z.ZodISODateTime;
+    status: z.ZodEnum<{
+        failed: "failed";
+        found: "found";
+        fetched: "fetched";
+        duplicate: "duplicate";
+    }>;
+    error: z.ZodNullable<z.ZodObject<{
+        code: z.ZodString;
+        params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+    }, z.core.$strip>>;
+    is_fetching: z.ZodBoolean;
+    can_retry: z.ZodBoolean;
+    can_confirm: z.ZodBoolean;
+    seller_name: z.ZodString;
+    lines: z.ZodArray<z.ZodObject<{
+        name: z.ZodString;
+        qty: z.ZodString;
+        unit: z.ZodString;
+        amount: z.ZodString;
+        vat_rate: z.ZodNullable<z.ZodString>;
+        vat: z.ZodNullable<z.ZodString>;
+        gtin: z.ZodString;
+    }, z.core.$strip>>;
+    document_id: z.ZodNullable<z.ZodUUID>;
+    original_document_id: z.ZodNullable<z.ZodUUID>;
+    created_at: z.ZodISODateTime;
+}, z.core.$strip>;
+export declare const zCashReceiptList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        fiscal_key: z.ZodString;
+        number: z.ZodString;
+        sum: z.ZodString;
+        issued_at: z.ZodISODateTime;
+        status: z.ZodEnum<{
+            failed: "failed";
+            found: "found";
+            fetched: "fetched";
+            duplicate: "duplicate";
+        }>;
+        error: z.ZodNullable<z.ZodObject<{
+            code: z.ZodString;
+            params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+        }, z.core.$strip>>;
+        is_fetching: z.ZodBoolean;
+        can_retry: z.ZodBoolean;
+        can_confirm: z.ZodBoolean;
+        seller_name: z.ZodString;
+        lines: z.ZodArray<z.ZodObject<{
+            name: z.ZodString;
+            qty: z.ZodString;
+            unit: z.ZodString;
+            amount: z.ZodString;
+            vat_rate: z.ZodNullable<z.ZodString>;
+            vat: z.ZodNullable<z.ZodString>;
+            gtin: z.ZodString;
+        }, z.core.$strip>>;
+        document_id: z.ZodNullable<z.ZodUUID>;
+        original_document_id: z.ZodNullable<z.ZodUUID>;
+        created_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zCashPurchaseResult: z.ZodObject<{
+    id: z.ZodUUID;
+    document_id: z.ZodNullable<z.ZodUUID>;
+    error: z.ZodNullable<z.ZodObject<{
+        code: z.ZodString;
+        params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zCashPurchaseResultList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        document_id: z.ZodNullable<z.ZodUUID>;
+        error: z.ZodNullable<z.ZodObject<{
+            code: z.ZodString;
+            params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+        }, z.core.$strip>>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zCashReceiptFile: z.ZodObject<{
+    id: z.ZodUUID;
+    file_name: z.ZodString;
+    status: z.ZodEnum<{
+        failed: "failed";
+        queued: "queued";
+        running: "running";
+        done: "done";
+    }>;
+    error: z.ZodNullable<z.ZodObject<{
+        code: z.ZodString;
+        params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+    }, z.core.$strip>>;
+    done_page_count: z.ZodInt;
+    page_count: z.ZodInt;
+    created_at: z.ZodISODateTime;
+}, z.core.$strip>;
+export declare const zCashReceiptFileList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        file_name: z.ZodString;
+        status: z.ZodEnum<{
+            failed: "failed";
+            queued: "queued";
+            running: "running";
+            done: "done";
+        }>;
+        error: z.ZodNullable<z.ZodObject<{
+            code: z.ZodString;
+            params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+        }, z.core.$strip>>;
+        done_page_count: z.ZodInt;
+        page_count: z.ZodInt;
+        created_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zPhotoBillInput: z.ZodObject<{
+    attachment_ids: z.ZodArray<z.ZodUUID>;
+}, z.core.$strip>;
+/**
+ * The draft receipt of a bill has the bill's id, so a bill gives one document at most.
+ */
+export declare const zPhotoBillSummary: z.ZodObject<{
+    id: z.ZodUUID;
+    status: z.ZodEnum<{
+        failed: "failed";
+        queued: "queued";
+        running: "running";
+        done: "done";
+    }>;
+    error: z.ZodNullable<z.ZodObject<{
+        code: z.ZodString;
+        params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+    }, z.core.$strip>>;
+    attachment_ids: z.ZodArray<z.ZodUUID>;
+    done_page_count: z.ZodInt;
+    page_count: z.ZodInt;
+    supplier_name: z.ZodString;
+    supplier_tax_id: z.ZodString;
+    number: z.ZodString;
+    line_sum: z.ZodNullable<z.ZodString>;
+    is_saved: z.ZodBoolean;
+    created_at: z.ZodISODateTime;
+}, z.core.$strip>;
+/**
+ * How a line of the draft was read.
+ */
+export declare const zLineReading: z.ZodObject<{
+    line_id: z.ZodUUID;
+    has_arithmetic_error: z.ZodBoolean;
+    derived_fields: z.ZodArray<z.ZodString>;
+    repaired_fields: z.ZodArray<z.ZodString>;
+    crop_aspect_ratio: z.ZodOptional<z.ZodNumber>;
+}, z.core.$strip>;
+/**
+ * Present once `status` is `done`. Items are matched on each request.
+ */
+export declare const zPhotoBillResult: z.ZodObject<{
+    draft: z.ZodObject<{
+        operation_id: z.ZodOptional<z.ZodUUID>;
+        version: z.ZodOptional<z.ZodNullable<z.ZodInt>>;
+        type: z.ZodEnum<{
+            receipt: "receipt";
+            cash_purchase: "cash_purchase";
+            direct_note: "direct_note";
+            transfer: "transfer";
+            consumption: "consumption";
+            production: "production";
+            stocktake: "stocktake";
+        }>;
+        source: z.ZodOptional<z.ZodEnum<{
+            photo: "photo";
+            edi: "edi";
+            qr: "qr";
+            voice: "voice";
+            scanner: "scanner";
+            assistant: "assistant";
+            manual: "manual";
+        }>>;
+        date: z.ZodISODate;
+        occurred_at: z.ZodOptional<z.ZodNullable<z.ZodISODateTime>>;
+        is_time_defaulted: z.ZodOptional<z.ZodBoolean>;
+        created_at: z.ZodOptional<z.ZodISODateTime>;
+        number: z.ZodOptional<z.ZodString>;
+        supplier_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+        store_from_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+        store_to_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+        reason: z.ZodOptional<z.ZodNullable<z.ZodEnum<{
+            kitchen_use: "kitchen_use";
+            sales: "sales";
+            spoilage: "spoilage";
+            staff_meal: "staff_meal";
+            breakage: "breakage";
+        }>>>;
+        recipe_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+        portions: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        comment: z.ZodOptional<z.ZodString>;
+        printed_total: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        attachment_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+        lines: z.ZodOptional<z.ZodArray<z.ZodObject<{
+            id: z.ZodUUID;
+            kind: z.ZodOptional<z.ZodEnum<{
+                goods: "goods";
+                output: "output";
+                ingredient: "ingredient";
+                trim_loss: "trim_loss";
+            }>>;
+            item_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+            raw_text: z.ZodOptional<z.ZodString>;
+            qty: z.ZodString;
+            qty_expr: z.ZodOptional<z.ZodString>;
+            unit: z.ZodOptional<z.ZodString>;
+            factor: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            price: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            amount: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            vat_rate: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            accepted_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            shortage_reason: z.ZodOptional<z.ZodString>;
+            article: z.ZodOptional<z.ZodString>;
+            gtin: z.ZodOptional<z.ZodString>;
+            confidence: z.ZodOptional<z.ZodNullable<z.ZodNumber>>;
+            is_verified: z.ZodOptional<z.ZodBoolean>;
+            region: z.ZodOptional<z.ZodNullable<z.ZodObject<{
+                attachment_id: z.ZodUUID;
+                x: z.ZodNumber;
+                y: z.ZodNumber;
+                width: z.ZodNumber;
+                height: z.ZodNumber;
+            }, z.core.$strip>>>;
+            suggested_item_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+            vat: z.ZodOptional<z.ZodString>;
+            stock_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            stock_amount: z.ZodOptional<z.ZodString>;
+            stock_vat: z.ZodOptional<z.ZodString>;
+            claim_amount: z.ZodOptional<z.ZodString>;
+        }, z.core.$strip>>>;
+    }, z.core.$strip>;
+    readings: z.ZodArray<z.ZodObject<{
+        line_id: z.ZodUUID;
+        has_arithmetic_error: z.ZodBoolean;
+        derived_fields: z.ZodArray<z.ZodString>;
+        repaired_fields: z.ZodArray<z.ZodString>;
+        crop_aspect_ratio: z.ZodOptional<z.ZodNumber>;
+    }, z.core.$strip>>;
+    has_date: z.ZodBoolean;
+    skipped_pages: z.ZodArray<z.ZodInt>;
+    unreadable_pages: z.ZodArray<z.ZodInt>;
+    duplicate_of_id: z.ZodNullable<z.ZodUUID>;
+    thumbnail_id: z.ZodOptional<z.ZodUUID>;
+}, z.core.$strip>;
+export declare const zPhotoBill: z.ZodIntersection<z.ZodObject<{
+    id: z.ZodUUID;
+    status: z.ZodEnum<{
+        failed: "failed";
+        queued: "queued";
+        running: "running";
+        done: "done";
+    }>;
+    error: z.ZodNullable<z.ZodObject<{
+        code: z.ZodString;
+        params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+    }, z.core.$strip>>;
+    attachment_ids: z.ZodArray<z.ZodUUID>;
+    done_page_count: z.ZodInt;
+    page_count: z.ZodInt;
+    supplier_name: z.ZodString;
+    supplier_tax_id: z.ZodString;
+    number: z.ZodString;
+    line_sum: z.ZodNullable<z.ZodString>;
+    is_saved: z.ZodBoolean;
+    created_at: z.ZodISODateTime;
+}, z.core.$strip>, z.ZodObject<{
+    result: z.ZodOptional<z.ZodObject<{
+        draft: z.ZodObject<{
+            operation_id: z.ZodOptional<z.ZodUUID>;
+            version: z.ZodOptional<z.ZodNullable<z.ZodInt>>;
+            type: z.ZodEnum<{
+                receipt: "receipt";
+                cash_purchase: "cash_purchase";
+                direct_note: "direct_note";
+                transfer: "transfer";
+                consumption: "consumption";
+                production: "production";
+                stocktake: "stocktake";
+            }>;
+            source: z.ZodOptional<z.ZodEnum<{
+                photo: "photo";
+                edi: "edi";
+                qr: "qr";
+                voice: "voice";
+                scanner: "scanner";
+                assistant: "assistant";
+                manual: "manual";
+            }>>;
+            date: z.ZodISODate;
+            occurred_at: z.ZodOptional<z.ZodNullable<z.ZodISODateTime>>;
+            is_time_defaulted: z.ZodOptional<z.ZodBoolean>;
+            created_at: z.ZodOptional<z.ZodISODateTime>;
+            number: z.ZodOptional<z.ZodString>;
+            supplier_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+            store_from_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+            store_to_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+            reason: z.ZodOptional<z.ZodNullable<z.ZodEnum<{
+                kitchen_use: "kitchen_use";
+                sales: "sales";
+                spoilage: "spoilage";
+                staff_meal: "staff_meal";
+                breakage: "breakage";
+            }>>>;
+            recipe_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+            portions: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            comment: z.ZodOptional<z.ZodString>;
+            printed_total: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            attachment_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+            lines: z.ZodOptional<z.ZodArray<z.ZodObject<{
+                id: z.ZodUUID;
+                kind: z.ZodOptional<z.ZodEnum<{
+                    goods: "goods";
+                    output: "output";
+                    ingredient: "ingredient";
+                    trim_loss: "trim_loss";
+                }>>;
+                item_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+                raw_text: z.ZodOptional<z.ZodString>;
+                qty: z.ZodString;
+                qty_expr: z.ZodOptional<z.ZodString>;
+                unit: z.ZodOptional<z.ZodString>;
+                factor: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                price: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                amount: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                vat_rate: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                accepted_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                shortage_reason: z.ZodOptional<z.ZodString>;
+                article: z.ZodOptional<z.ZodString>;
+                gtin: z.ZodOptional<z.ZodString>;
+                confidence: z.ZodOptional<z.ZodNullable<z.ZodNumber>>;
+                is_verified: z.ZodOptional<z.ZodBoolean>;
+                region: z.ZodOptional<z.ZodNullable<z.ZodObject<{
+                    attachment_id: z.ZodUUID;
+                    x: z.ZodNumber;
+                    y: z.ZodNumber;
+                    width: z.ZodNumber;
+                    height: z.ZodNumber;
+                }, z.core.$strip>>>;
+                suggested_item_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+                vat: z.ZodOptional<z.ZodString>;
+                stock_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                stock_amount: z.ZodOptional<z.ZodString>;
+                stock_vat: z.ZodOptional<z.ZodString>;
+                claim_amount: z.ZodOptional<z.ZodString>;
+            }, z.core.$strip>>>;
+        }, z.core.$strip>;
+        readings: z.ZodArray<z.ZodObject<{
+            line_id: z.ZodUUID;
+            has_arithmetic_error: z.ZodBoolean;
+            derived_fields: z.ZodArray<z.ZodString>;
+            repaired_fields: z.ZodArray<z.ZodString>;
+            crop_aspect_ratio: z.ZodOptional<z.ZodNumber>;
+        }, z.core.$strip>>;
+        has_date: z.ZodBoolean;
+        skipped_pages: z.ZodArray<z.ZodInt>;
+        unreadable_pages: z.ZodArray<z.ZodInt>;
+        duplicate_of_id: z.ZodNullable<z.ZodUUID>;
+        thumbnail_id: z.ZodOptional<z.ZodUUID>;
+    }, z.core.$strip>>;
+}, z.core.$strip>>;
+export declare const zPhotoBillList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        status: z.ZodEnum<{
+            failed: "failed";
+            queued: "queued";
+            running: "running";
+            done: "done";
+        }>;
+        error: z.ZodNullable<z.ZodObject<{
+            code: z.ZodString;
+            params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+        }, z.core.$strip>>;
+        attachment_ids: z.ZodArray<z.ZodUUID>;
+        done_page_count: z.ZodInt;
+        page_count: z.ZodInt;
+        supplier_name: z.ZodString;
+        supplier_tax_id: z.ZodString;
+        number: z.ZodString;
+        line_sum: z.ZodNullable<z.ZodString>;
+        is_saved: z.ZodBoolean;
+        created_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
 }, z.core.$strip>;
 /**
  * Whether the goods moved before or after that day's count; the answer to `count_order_required`.
@@ -2869,6 +3313,165 @@ export declare const zSaveBarcodeLinkPath: z.ZodObject<{
  * The link is saved.
  */
 export declare const zSaveBarcodeLinkResponse: z.ZodVoid;
+export declare const zListCashReceiptsQuery: z.ZodObject<{
+    cursor: z.ZodOptional<z.ZodString>;
+    limit: z.ZodOptional<z.ZodInt>;
+}, z.core.$strip>;
+/**
+ * A page, by default of 50. A duplicate is listed for a day.
+ */
+export declare const zListCashReceiptsResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        fiscal_key: z.ZodString;
+        number: z.ZodString;
+        sum: z.ZodString;
+        issued_at: z.ZodISODateTime;
+        status: z.ZodEnum<{
+            failed: "failed";
+            found: "found";
+            fetched: "fetched";
+            duplicate: "duplicate";
+        }>;
+        error: z.ZodNullable<z.ZodObject<{
+            code: z.ZodString;
+            params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+        }, z.core.$strip>>;
+        is_fetching: z.ZodBoolean;
+        can_retry: z.ZodBoolean;
+        can_confirm: z.ZodBoolean;
+        seller_name: z.ZodString;
+        lines: z.ZodArray<z.ZodObject<{
+            name: z.ZodString;
+            qty: z.ZodString;
+            unit: z.ZodString;
+            amount: z.ZodString;
+            vat_rate: z.ZodNullable<z.ZodString>;
+            vat: z.ZodNullable<z.ZodString>;
+            gtin: z.ZodString;
+        }, z.core.$strip>>;
+        document_id: z.ZodNullable<z.ZodUUID>;
+        original_document_id: z.ZodNullable<z.ZodUUID>;
+        created_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zRemoveCashReceiptPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The receipt is removed, now or earlier.
+ */
+export declare const zRemoveCashReceiptResponse: z.ZodVoid;
+export declare const zAddCashReceiptBody: z.ZodObject<{
+    payload: z.ZodString;
+}, z.core.$strip>;
+export declare const zAddCashReceiptPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The receipt.
+ */
+export declare const zAddCashReceiptResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    fiscal_key: z.ZodString;
+    number: z.ZodString;
+    sum: z.ZodString;
+    issued_at: z.ZodISODateTime;
+    status: z.ZodEnum<{
+        failed: "failed";
+        found: "found";
+        fetched: "fetched";
+        duplicate: "duplicate";
+    }>;
+    error: z.ZodNullable<z.ZodObject<{
+        code: z.ZodString;
+        params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+    }, z.core.$strip>>;
+    is_fetching: z.ZodBoolean;
+    can_retry: z.ZodBoolean;
+    can_confirm: z.ZodBoolean;
+    seller_name: z.ZodString;
+    lines: z.ZodArray<z.ZodObject<{
+        name: z.ZodString;
+        qty: z.ZodString;
+        unit: z.ZodString;
+        amount: z.ZodString;
+        vat_rate: z.ZodNullable<z.ZodString>;
+        vat: z.ZodNullable<z.ZodString>;
+        gtin: z.ZodString;
+    }, z.core.$strip>>;
+    document_id: z.ZodNullable<z.ZodUUID>;
+    original_document_id: z.ZodNullable<z.ZodUUID>;
+    created_at: z.ZodISODateTime;
+}, z.core.$strip>;
+export declare const zRetryCashReceiptPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The request is queued.
+ */
+export declare const zRetryCashReceiptResponse: z.ZodVoid;
+export declare const zConfirmCashReceiptsBody: z.ZodObject<{
+    receipts: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        excluded_line_indexes: z.ZodOptional<z.ZodArray<z.ZodInt>>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+/**
+ * One result for each receipt, in the request's order.
+ */
+export declare const zConfirmCashReceiptsResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        document_id: z.ZodNullable<z.ZodUUID>;
+        error: z.ZodNullable<z.ZodObject<{
+            code: z.ZodString;
+            params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+        }, z.core.$strip>>;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zListCashReceiptFilesQuery: z.ZodObject<{
+    cursor: z.ZodOptional<z.ZodString>;
+    limit: z.ZodOptional<z.ZodInt>;
+}, z.core.$strip>;
+/**
+ * A page, by default of 50.
+ */
+export declare const zListCashReceiptFilesResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        file_name: z.ZodString;
+        status: z.ZodEnum<{
+            failed: "failed";
+            queued: "queued";
+            running: "running";
+            done: "done";
+        }>;
+        error: z.ZodNullable<z.ZodObject<{
+            code: z.ZodString;
+            params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+        }, z.core.$strip>>;
+        done_page_count: z.ZodInt;
+        page_count: z.ZodInt;
+        created_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zRemoveCashReceiptFilePath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The file is removed, now or earlier.
+ */
+export declare const zRemoveCashReceiptFileResponse: z.ZodVoid;
+export declare const zScanCashReceiptFilePath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The search is queued.
+ */
+export declare const zScanCashReceiptFileResponse: z.ZodVoid;
 export declare const zListItemsQuery: z.ZodObject<{
     cursor: z.ZodOptional<z.ZodString>;
     limit: z.ZodOptional<z.ZodInt>;
@@ -3558,8 +4161,8 @@ export declare const zImportEdiFileResponse: z.ZodObject<{
         file_name: z.ZodString;
         status: z.ZodEnum<{
             failed: "failed";
-            imported: "imported";
             duplicate: "duplicate";
+            imported: "imported";
             skipped: "skipped";
         }>;
         id: z.ZodOptional<z.ZodUUID>;
@@ -4243,6 +4846,318 @@ export declare const zImportItemsResponse: z.ZodObject<{
     to: z.ZodOptional<z.ZodISODate>;
     names_without_recipe: z.ZodArray<z.ZodString>;
 }, z.core.$strip>;
+export declare const zListPhotoBillsQuery: z.ZodObject<{
+    cursor: z.ZodOptional<z.ZodString>;
+    limit: z.ZodOptional<z.ZodInt>;
+}, z.core.$strip>;
+/**
+ * A page, by default of 50.
+ */
+export declare const zListPhotoBillsResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        status: z.ZodEnum<{
+            failed: "failed";
+            queued: "queued";
+            running: "running";
+            done: "done";
+        }>;
+        error: z.ZodNullable<z.ZodObject<{
+            code: z.ZodString;
+            params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+        }, z.core.$strip>>;
+        attachment_ids: z.ZodArray<z.ZodUUID>;
+        done_page_count: z.ZodInt;
+        page_count: z.ZodInt;
+        supplier_name: z.ZodString;
+        supplier_tax_id: z.ZodString;
+        number: z.ZodString;
+        line_sum: z.ZodNullable<z.ZodString>;
+        is_saved: z.ZodBoolean;
+        created_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zDeletePhotoBillPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The bill is discarded, now or earlier.
+ */
+export declare const zDeletePhotoBillResponse: z.ZodVoid;
+export declare const zGetPhotoBillPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The bill.
+ */
+export declare const zGetPhotoBillResponse: z.ZodIntersection<z.ZodObject<{
+    id: z.ZodUUID;
+    status: z.ZodEnum<{
+        failed: "failed";
+        queued: "queued";
+        running: "running";
+        done: "done";
+    }>;
+    error: z.ZodNullable<z.ZodObject<{
+        code: z.ZodString;
+        params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+    }, z.core.$strip>>;
+    attachment_ids: z.ZodArray<z.ZodUUID>;
+    done_page_count: z.ZodInt;
+    page_count: z.ZodInt;
+    supplier_name: z.ZodString;
+    supplier_tax_id: z.ZodString;
+    number: z.ZodString;
+    line_sum: z.ZodNullable<z.ZodString>;
+    is_saved: z.ZodBoolean;
+    created_at: z.ZodISODateTime;
+}, z.core.$strip>, z.ZodObject<{
+    result: z.ZodOptional<z.ZodObject<{
+        draft: z.ZodObject<{
+            operation_id: z.ZodOptional<z.ZodUUID>;
+            version: z.ZodOptional<z.ZodNullable<z.ZodInt>>;
+            type: z.ZodEnum<{
+                receipt: "receipt";
+                cash_purchase: "cash_purchase";
+                direct_note: "direct_note";
+                transfer: "transfer";
+                consumption: "consumption";
+                production: "production";
+                stocktake: "stocktake";
+            }>;
+            source: z.ZodOptional<z.ZodEnum<{
+                photo: "photo";
+                edi: "edi";
+                qr: "qr";
+                voice: "voice";
+                scanner: "scanner";
+                assistant: "assistant";
+                manual: "manual";
+            }>>;
+            date: z.ZodISODate;
+            occurred_at: z.ZodOptional<z.ZodNullable<z.ZodISODateTime>>;
+            is_time_defaulted: z.ZodOptional<z.ZodBoolean>;
+            created_at: z.ZodOptional<z.ZodISODateTime>;
+            number: z.ZodOptional<z.ZodString>;
+            supplier_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+            store_from_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+            store_to_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+            reason: z.ZodOptional<z.ZodNullable<z.ZodEnum<{
+                kitchen_use: "kitchen_use";
+                sales: "sales";
+                spoilage: "spoilage";
+                staff_meal: "staff_meal";
+                breakage: "breakage";
+            }>>>;
+            recipe_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+            portions: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            comment: z.ZodOptional<z.ZodString>;
+            printed_total: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            attachment_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+            lines: z.ZodOptional<z.ZodArray<z.ZodObject<{
+                id: z.ZodUUID;
+                kind: z.ZodOptional<z.ZodEnum<{
+                    goods: "goods";
+                    output: "output";
+                    ingredient: "ingredient";
+                    trim_loss: "trim_loss";
+                }>>;
+                item_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+                raw_text: z.ZodOptional<z.ZodString>;
+                qty: z.ZodString;
+                qty_expr: z.ZodOptional<z.ZodString>;
+                unit: z.ZodOptional<z.ZodString>;
+                factor: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                price: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                amount: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                vat_rate: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                accepted_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                shortage_reason: z.ZodOptional<z.ZodString>;
+                article: z.ZodOptional<z.ZodString>;
+                gtin: z.ZodOptional<z.ZodString>;
+                confidence: z.ZodOptional<z.ZodNullable<z.ZodNumber>>;
+                is_verified: z.ZodOptional<z.ZodBoolean>;
+                region: z.ZodOptional<z.ZodNullable<z.ZodObject<{
+                    attachment_id: z.ZodUUID;
+                    x: z.ZodNumber;
+                    y: z.ZodNumber;
+                    width: z.ZodNumber;
+                    height: z.ZodNumber;
+                }, z.core.$strip>>>;
+                suggested_item_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+                vat: z.ZodOptional<z.ZodString>;
+                stock_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                stock_amount: z.ZodOptional<z.ZodString>;
+                stock_vat: z.ZodOptional<z.ZodString>;
+                claim_amount: z.ZodOptional<z.ZodString>;
+            }, z.core.$strip>>>;
+        }, z.core.$strip>;
+        readings: z.ZodArray<z.ZodObject<{
+            line_id: z.ZodUUID;
+            has_arithmetic_error: z.ZodBoolean;
+            derived_fields: z.ZodArray<z.ZodString>;
+            repaired_fields: z.ZodArray<z.ZodString>;
+            crop_aspect_ratio: z.ZodOptional<z.ZodNumber>;
+        }, z.core.$strip>>;
+        has_date: z.ZodBoolean;
+        skipped_pages: z.ZodArray<z.ZodInt>;
+        unreadable_pages: z.ZodArray<z.ZodInt>;
+        duplicate_of_id: z.ZodNullable<z.ZodUUID>;
+        thumbnail_id: z.ZodOptional<z.ZodUUID>;
+    }, z.core.$strip>>;
+}, z.core.$strip>>;
+export declare const zSavePhotoBillBody: z.ZodObject<{
+    attachment_ids: z.ZodArray<z.ZodUUID>;
+}, z.core.$strip>;
+export declare const zSavePhotoBillPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The bill.
+ */
+export declare const zSavePhotoBillResponse: z.ZodIntersection<z.ZodObject<{
+    id: z.ZodUUID;
+    status: z.ZodEnum<{
+        failed: "failed";
+        queued: "queued";
+        running: "running";
+        done: "done";
+    }>;
+    error: z.ZodNullable<z.ZodObject<{
+        code: z.ZodString;
+        params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+    }, z.core.$strip>>;
+    attachment_ids: z.ZodArray<z.ZodUUID>;
+    done_page_count: z.ZodInt;
+    page_count: z.ZodInt;
+    supplier_name: z.ZodString;
+    supplier_tax_id: z.ZodString;
+    number: z.ZodString;
+    line_sum: z.ZodNullable<z.ZodString>;
+    is_saved: z.ZodBoolean;
+    created_at: z.ZodISODateTime;
+}, z.core.$strip>, z.ZodObject<{
+    result: z.ZodOptional<z.ZodObject<{
+        draft: z.ZodObject<{
+            operation_id: z.ZodOptional<z.ZodUUID>;
+            version: z.ZodOptional<z.ZodNullable<z.ZodInt>>;
+            type: z.ZodEnum<{
+                receipt: "receipt";
+                cash_purchase: "cash_purchase";
+                direct_note: "direct_note";
+                transfer: "transfer";
+                consumption: "consumption";
+                production: "production";
+                stocktake: "stocktake";
+            }>;
+            source: z.ZodOptional<z.ZodEnum<{
+                photo: "photo";
+                edi: "edi";
+                qr: "qr";
+                voice: "voice";
+                scanner: "scanner";
+                assistant: "assistant";
+                manual: "manual";
+            }>>;
+            date: z.ZodISODate;
+            occurred_at: z.ZodOptional<z.ZodNullable<z.ZodISODateTime>>;
+            is_time_defaulted: z.ZodOptional<z.ZodBoolean>;
+            created_at: z.ZodOptional<z.ZodISODateTime>;
+            number: z.ZodOptional<z.ZodString>;
+            supplier_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+            store_from_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+            store_to_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+            reason: z.ZodOptional<z.ZodNullable<z.ZodEnum<{
+                kitchen_use: "kitchen_use";
+                sales: "sales";
+                spoilage: "spoilage";
+                staff_meal: "staff_meal";
+                breakage: "breakage";
+            }>>>;
+            recipe_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+            portions: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            comment: z.ZodOptional<z.ZodString>;
+            printed_total: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            attachment_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+            lines: z.ZodOptional<z.ZodArray<z.ZodObject<{
+                id: z.ZodUUID;
+                kind: z.ZodOptional<z.ZodEnum<{
+                    goods: "goods";
+                    output: "output";
+                    ingredient: "ingredient";
+                    trim_loss: "trim_loss";
+                }>>;
+                item_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+                raw_text: z.ZodOptional<z.ZodString>;
+                qty: z.ZodString;
+                qty_expr: z.ZodOptional<z.ZodString>;
+                unit: z.ZodOptional<z.ZodString>;
+                factor: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                price: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                amount: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                vat_rate: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                accepted_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                shortage_reason: z.ZodOptional<z.ZodString>;
+                article: z.ZodOptional<z.ZodString>;
+                gtin: z.ZodOptional<z.ZodString>;
+                confidence: z.ZodOptional<z.ZodNullable<z.ZodNumber>>;
+                is_verified: z.ZodOptional<z.ZodBoolean>;
+                region: z.ZodOptional<z.ZodNullable<z.ZodObject<{
+                    attachment_id: z.ZodUUID;
+                    x: z.ZodNumber;
+                    y: z.ZodNumber;
+                    width: z.ZodNumber;
+                    height: z.ZodNumber;
+                }, z.core.$strip>>>;
+                suggested_item_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+                vat: z.ZodOptional<z.ZodString>;
+                stock_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+                stock_amount: z.ZodOptional<z.ZodString>;
+                stock_vat: z.ZodOptional<z.ZodString>;
+                claim_amount: z.ZodOptional<z.ZodString>;
+            }, z.core.$strip>>>;
+        }, z.core.$strip>;
+        readings: z.ZodArray<z.ZodObject<{
+            line_id: z.ZodUUID;
+            has_arithmetic_error: z.ZodBoolean;
+            derived_fields: z.ZodArray<z.ZodString>;
+            repaired_fields: z.ZodArray<z.ZodString>;
+            crop_aspect_ratio: z.ZodOptional<z.ZodNumber>;
+        }, z.core.$strip>>;
+        has_date: z.ZodBoolean;
+        skipped_pages: z.ZodArray<z.ZodInt>;
+        unreadable_pages: z.ZodArray<z.ZodInt>;
+        duplicate_of_id: z.ZodNullable<z.ZodUUID>;
+        thumbnail_id: z.ZodOptional<z.ZodUUID>;
+    }, z.core.$strip>>;
+}, z.core.$strip>>;
+export declare const zRetryPhotoBillPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The bill is queued, unless it had not failed.
+ */
+export declare const zRetryPhotoBillResponse: z.ZodVoid;
+export declare const zLinkPhotoBillPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The pages are attached.
+ */
+export declare const zLinkPhotoBillResponse: z.ZodVoid;
+export declare const zGetPhotoBillCropPath: z.ZodObject<{
+    id: z.ZodUUID;
+    line_id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The upright row.
+ */
+export declare const zGetPhotoBillCropResponse: z.ZodString;
 export declare const zPostDocumentBody: z.ZodObject<{
     operation_id: z.ZodOptional<z.ZodUUID>;
     version: z.ZodOptional<z.ZodInt>;

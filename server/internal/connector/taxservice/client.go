@@ -143,11 +143,13 @@ func (c *Client) requestTicket(ctx context.Context, query Query) (*ticketResult,
 
 // callTicketService authenticates on first use, and again if the token has expired.
 func (c *Client) callTicketService(ctx context.Context, action, content string) (response, error) {
-	if c.token != "" {
-		reply, err := c.call(ctx, TicketPath, NamespaceAsync, action, content)
-		if !errors.Is(err, errTokenRefused) {
-			return reply, err
+	if c.token == "" {
+		if err := c.Authenticate(ctx); err != nil {
+			return response{}, err
 		}
+	}
+	if reply, err := c.call(ctx, TicketPath, NamespaceAsync, action, content); !errors.Is(err, errTokenRefused) {
+		return reply, err
 	}
 	if err := c.Authenticate(ctx); err != nil {
 		return response{}, err
