@@ -101,6 +101,8 @@ func runDevServer(ctx context.Context) error {
 		mux.Handle("POST /v1/devices", reissueAccessCodes(environment, accounts, next))
 		mux.Handle("POST /dev/facilities", handleCreateFacility(environment))
 		mux.Handle("GET /dev/mail", mailbox)
+		mux.HandleFunc("GET /dev/waybill.jpg", handleWaybillPhoto)
+		mux.HandleFunc("GET /dev/receipts.pdf", handleReceiptsPDF)
 		return allowLocalOrigins(mux)
 	}
 	fmt.Printf("API: http://%s/v1 (test logins are in dev/accounts.json)\n", listener.Addr())

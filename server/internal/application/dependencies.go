@@ -63,7 +63,7 @@ func Open(ctx context.Context, settings config.Config, logger *slog.Logger) (Dep
 
 // GetJobResources returns the services that jobs use.
 func (d Dependencies) GetJobResources() jobs.Resources {
-	return jobs.Resources{Pool: d.Pool, Attachments: d.Attachments, Connections: d.Connections, EDI: d.EDI}
+	return jobs.Resources{Pool: d.Pool, Attachments: d.Attachments, Connections: d.Connections, EDI: d.EDI, Queue: d.Jobs}
 }
 
 // Close releases what Open created.

@@ -35,6 +35,8 @@ type Resources struct {
 	Attachments *attachment.Service
 	Connections *connection.Service
 	EDI         *edi.Service
+	// Queue starts follow-up jobs. If it is nil, they wait for the sweep.
+	Queue *Queue
 }
 
 // Kind describes one kind of job.
