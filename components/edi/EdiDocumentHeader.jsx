@@ -42,7 +42,7 @@ function listDetails({ summary, content, last_answer: answer }, t, format) {
 		["address", content.transport?.delivery_address],
 		[
 			answer?.action,
-			answer && `${answer.employee_name} · ${format.formatDateTime(answer.requested_at)}`,
+			answer && `${answer.employee_name}\n${format.formatDateTime(answer.requested_at)}`,
 		],
 		["reason", answer?.reason],
 	].filter(([, value]) => value);

@@ -9,7 +9,6 @@ import { linkEdiDocuments, unlinkEdiDocuments } from "../../src/api/generated";
 import { useFormat } from "../../src/i18n/useFormat";
 import { Button, Group, GroupedList, QueryState, Row, Sheet, useSnackbar } from "../ui";
 import EdiDocumentRow from "./EdiDocumentRow";
-import { formatEdiTitle } from "./formatEdiDocument";
 
 /** What a document of each form can be linked with. */
 const LINK_TARGETS = {
@@ -43,7 +42,7 @@ export default function LinkGroup({ document: { summary, links, suggested_links 
 				key={other.id}
 				icon={isLinked ? "link" : "sparkles-outline"}
 				tone={isLinked ? "info" : "neutral"}
-				title={formatEdiTitle(other, t)}
+				title={t("pills.number", { number: other.number })}
 				subtitle={`${t(isLinked ? "links.linked" : "links.suggested")} · ${formatRelativeDay(other.date)}`}
 				accessory={
 					<Button

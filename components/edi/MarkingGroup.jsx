@@ -24,6 +24,7 @@ export default function MarkingGroup({ document }) {
 	const { records: markCodes } = useMarkCodes(summary.id);
 	const [isScanning, setIsScanning] = useState(false);
 	const checking = useEdiAction(() => checkMarkCodes({ path: { id: summary.id } }));
+	const canCheck = summary.code_count > 0 && inbox?.is_marking_connected;
 	const isChecking = summary.is_checking || checking.isPending;
 
 	function describeCheck() {
@@ -63,8 +64,8 @@ export default function MarkingGroup({ document }) {
 							: t("filters.marked")
 					}
 					subtitle={describeCheck()}
-					hasChevron
-					accessory={summary.code_count > 0 && inbox?.is_marking_connected && checkButton}
+					hasChevron={!canCheck}
+					accessory={canCheck && checkButton}
 					onPress={() => navigation.navigate(MARK_CODES_ROUTE, { id: summary.id })}
 				/>
 				{markCodes

@@ -4,7 +4,6 @@ CREATE TABLE edi_feeds (
     -- cursor is valid for this box only.
     box_id text NOT NULL DEFAULT '',
     cursor text NOT NULL DEFAULT '',
-    synced_at timestamptz,
     sync_error text
 );
 

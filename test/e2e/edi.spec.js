@@ -91,7 +91,7 @@ test.describe("connected to the simulators", () => {
 		await expect(page.getByText("61,150.50 ₽")).toBeVisible();
 		await getButton(page, "Confirm and sign").click();
 
-		for (const title of ["document No. 4480", "document No. 918", "waybill No. T-77"]) {
+		for (const title of ["document No.\\s4480", "document No.\\s918", "waybill No.\\sT-77"]) {
 			await expect(getButton(page, new RegExp(`${title}.*Signed`))).toBeVisible();
 		}
 	});

@@ -173,11 +173,10 @@ components:
       enum: [sign, reject]
     EdiInbox:
       type: object
-      required: [is_operator_connected, is_marking_connected, synced_at, sync_error]
+      required: [is_operator_connected, is_marking_connected, sync_error]
       properties:
         is_operator_connected: { type: boolean }
         is_marking_connected: { type: boolean }
-        synced_at: { type: string, format: date-time, nullable: true }
         sync_error: { type: string, nullable: true, description: A problem code. }
     EdiDocumentSummary:
       type: object

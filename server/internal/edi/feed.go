@@ -34,16 +34,12 @@ func (s *Service) SyncInbox(ctx context.Context, facilityID uuid.UUID) error {
 		return feedError
 	}
 
-	var hasChanged bool
-	err = s.pool.QueryRow(ctx, `
-		UPDATE edi_feeds feed SET sync_error = nullif($2, ''), synced_at = CASE WHEN $2 = '' THEN now() ELSE feed.synced_at END
-		FROM edi_feeds previous WHERE feed.facility_id = $1 AND previous.facility_id = $1
-		RETURNING feed.sync_error IS DISTINCT FROM previous.sync_error OR previous.synced_at IS NULL AND $2 = ''`,
-		facilityID, errorCode).Scan(&hasChanged)
+	result, err := s.pool.Exec(ctx, `
+		UPDATE edi_feeds SET sync_error = nullif($2, '') WHERE facility_id = $1 AND coalesce(sync_error, '') <> $2`, facilityID, errorCode)
 	if err != nil {
 		return fmt.Errorf("store result of the feed: %w", err)
 	}
-	if hasChanged {
+	if result.RowsAffected() > 0 {
 		err = notifyChange(ctx, s.pool, facilityID)
 	}
 	return errors.Join(err, s.connections.RecordResult(ctx, facilityID, source.account, feedError))

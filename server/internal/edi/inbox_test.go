@@ -139,6 +139,22 @@ func TestListFiltersAndPages(t *testing.T) {
 	f.expectEqual("awaiting", []uuid.UUID{awaitingID}, listIDs(edi.Filter{Signature: new(api.EdiSignatureAwaiting)}))
 }
 
+func TestCountUnsignedLeavesOutSignedRevokedAndImportedDocuments(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	_, keys := f.receiveDocuments(4)
+	f.box.SetStatus(keys[0], diadoc.StatusSigned)
+	f.box.SetStatus(keys[1], diadoc.StatusInvalidSignature)
+	f.box.Revoke(keys[2])
+	f.syncInbox()
+	f.importDocument(createTransfer("imported"))
+
+	unsignedCount, err := edi.CountUnsigned(t.Context(), f.pool, f.Accountant)
+
+	f.requireNoError(err)
+	f.expectEqual("unsigned count", 2, unsignedCount)
+}
+
 func TestExactReferenceLinksInEitherOrderOfArrival(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)

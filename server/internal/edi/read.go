@@ -115,8 +115,7 @@ func GetInbox(ctx context.Context, db database.Querier, facilityID uuid.UUID) (i
 	if inbox.IsOperatorConnected, err = connection.IsConfigured(ctx, db, facilityID, api.ConnectionKindEdi); err != nil || !inbox.IsOperatorConnected {
 		return inbox, err
 	}
-	err = db.QueryRow(ctx, `SELECT max(synced_at), max(sync_error) FROM edi_feeds WHERE facility_id = $1`, facilityID).
-		Scan(&inbox.SyncedAt, &inbox.SyncError)
+	err = db.QueryRow(ctx, `SELECT (SELECT sync_error FROM edi_feeds WHERE facility_id = $1)`, facilityID).Scan(&inbox.SyncError)
 	if err != nil {
 		return inbox, fmt.Errorf("read feed of facility %s: %w", facilityID, err)
 	}

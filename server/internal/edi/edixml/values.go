@@ -6,6 +6,7 @@ import (
 	"strconv"
 	"strings"
 	"time"
+	"unicode/utf8"
 
 	openapitypes "github.com/oapi-codegen/runtime/types"
 	"github.com/shopspring/decimal"
@@ -13,7 +14,11 @@ import (
 	"zapas/internal/amount"
 )
 
-const dateLayout = "02.01.2006"
+const (
+	dateLayout = "02.01.2006"
+	// maxTextLength is the schemas' limit for a document number.
+	maxTextLength = 1000
+)
 
 var (
 	decimalPattern = regexp.MustCompile(`^[+-]?(\d{1,15}(\.\d{0,20})?|\.\d{1,20})$`)
@@ -38,7 +43,7 @@ func (r *valueReader) recordError(field, text string) {
 
 func (r *valueReader) readRequiredText(field, text string) string {
 	text = cleanText(text)
-	if text == "" {
+	if text == "" || utf8.RuneCountInString(text) > maxTextLength {
 		r.recordError(field, text)
 	}
 	return text
