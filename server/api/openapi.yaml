@@ -3287,17 +3287,12 @@ components:
       required:
         - is_operator_connected
         - is_marking_connected
-        - synced_at
         - sync_error
       properties:
         is_operator_connected:
           type: boolean
         is_marking_connected:
           type: boolean
-        synced_at:
-          type: string
-          format: date-time
-          nullable: true
         sync_error:
           type: string
           nullable: true

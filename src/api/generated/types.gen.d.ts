@@ -551,7 +551,6 @@ export type EdiAction = 'sign' | 'reject';
 export type EdiInbox = {
     is_operator_connected: boolean;
     is_marking_connected: boolean;
-    synced_at: string | null;
     /**
      * A problem code.
      */

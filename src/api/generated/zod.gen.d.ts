@@ -1055,7 +1055,6 @@ export declare const zEdiAction: z.ZodEnum<{
 export declare const zEdiInbox: z.ZodObject<{
     is_operator_connected: z.ZodBoolean;
     is_marking_connected: z.ZodBoolean;
-    synced_at: z.ZodNullable<z.ZodISODateTime>;
     sync_error: z.ZodNullable<z.ZodString>;
 }, z.core.$strip>;
 export declare const zEdiDocumentSummary: z.ZodObject<{
@@ -4139,7 +4138,6 @@ export declare const zGetDocumentHistoryResponse: z.ZodObject<{
 export declare const zGetEdiInboxResponse: z.ZodObject<{
     is_operator_connected: z.ZodBoolean;
     is_marking_connected: z.ZodBoolean;
-    synced_at: z.ZodNullable<z.ZodISODateTime>;
     sync_error: z.ZodNullable<z.ZodString>;
 }, z.core.$strip>;
 /**

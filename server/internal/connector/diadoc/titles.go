@@ -97,7 +97,8 @@ type cargoAcceptance struct {
 
 // GenerateTitle returns the recipient's title of document: the bytes to sign and pass to PostTitle.
 func (c *Client) GenerateTitle(ctx context.Context, document Document, acceptance Acceptance) ([]byte, error) {
-	titleIndex, title := "1", any(nil)
+	var title any
+	titleIndex := "1"
 	switch {
 	case document.TypeNamedID == TypeWaybill:
 		// The shipper and the carrier sign titles 0 and 1.
