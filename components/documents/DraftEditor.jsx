@@ -8,15 +8,7 @@ import { useDocumentNames } from "../../hooks/useDocumentNames";
 import { usePosting } from "../../hooks/usePosting";
 import { useAdapters } from "../../src/config/adapters";
 import { useFormat } from "../../src/i18n/useFormat";
-import {
-	createLine,
-	findMissingField,
-	formatDocumentTitle,
-	isPurchase,
-	MAX_LINE_COUNT,
-} from "../../utils/documents";
-import ItemPicker from "../modals/ItemPicker";
-import LineEditorSheet from "../modals/LineEditorSheet";
+import { findMissingField, formatDocumentTitle } from "../../utils/documents";
 import {
 	Button,
 	EmptyState,
@@ -35,13 +27,7 @@ import DocumentNotices from "./DocumentNotices";
 import { DOCUMENT_ICONS } from "./documentStyle";
 import DraftHeaderFields from "./DraftHeaderFields";
 import PostingDialog from "./PostingDialog";
-
-function upsertLine(lines, line, index = lines.length) {
-	if (lines.some(({ id }) => id === line.id)) {
-		return lines.map((other) => (other.id === line.id ? line : other));
-	}
-	return [...lines.slice(0, index), line, ...lines.slice(index)];
-}
+import { useLineEditor } from "./useLineEditor";
 
 function getStatusKey({ unmapped_line_count, queuedOperation, version }) {
 	if (unmapped_line_count > 0) return "editor.attention";
@@ -57,40 +43,14 @@ export default function DraftEditor({ document, query, firstLine, onUpdate }) {
 	const { t } = useTranslation("documents");
 	const navigation = useNavigation();
 	const { haptics } = useAdapters();
-	const { showMessage, showError } = useSnackbar();
+	const { showError } = useSnackbar();
 	const commands = useDocumentCommands(document);
 	const posting = usePosting(document);
 	const listRef = useRef(null);
-	const [editedLine, setEditedLine] = useState(firstLine ?? null);
-	const [isAdding, setIsAdding] = useState(false);
+	const lineEditor = useLineEditor({ document, firstLine, onUpdate });
 	const [hasTriedPosting, setHasTriedPosting] = useState(false);
 	const title = formatDocumentTitle(document, t);
 	const isSaved = Boolean(document.version || document.queuedOperation);
-
-	const saveLine = (line, index) =>
-		onUpdate(({ lines }) => ({ lines: upsertLine(lines, line, index) }));
-
-	async function finishLine(line, { keepsAdding }) {
-		await saveLine(line);
-		haptics.tick();
-		setEditedLine(null);
-		setIsAdding(keepsAdding && document.lines.length + 1 < MAX_LINE_COUNT);
-	}
-
-	async function removeLine(line) {
-		const index = document.lines.findIndex(({ id }) => id === line.id);
-		await onUpdate(({ lines }) => ({ lines: lines.filter(({ id }) => id !== line.id) }));
-		setEditedLine(null);
-		showMessage(t("editor.lineRemoved"), {
-			label: t("actions.undo"),
-			onPress: () => saveLine(line, index).catch(showError),
-		});
-	}
-
-	function startAdding() {
-		if (document.lines.length >= MAX_LINE_COUNT) showError({ code: "too_many_lines" });
-		else setIsAdding(true);
-	}
 
 	function post() {
 		setHasTriedPosting(true);
@@ -101,19 +61,6 @@ export default function DraftEditor({ document, query, firstLine, onUpdate }) {
 		if (!isIncomplete) showError({ code: "unmapped_lines" });
 	}
 
-	const lineSheet = editedLine && (
-		<LineEditorSheet
-			key={editedLine.id}
-			line={editedLine}
-			hasPrices={isPurchase(document)}
-			canBeShort={document.type === "receipt"}
-			storeId={document.store_from_id}
-			onSave={(line) => finishLine(line, { keepsAdding: false })}
-			onSaveAndNext={editedLine.qty ? undefined : (line) => finishLine(line, { keepsAdding: true })}
-			onRemove={editedLine.qty ? () => removeLine(editedLine).catch(showError) : undefined}
-			onClose={() => setEditedLine(null)}
-		/>
-	);
 	const detailsAction = {
 		label: t("editor.details"),
 		icon: "time-outline",
@@ -138,7 +85,7 @@ export default function DraftEditor({ document, query, firstLine, onUpdate }) {
 							icon="add"
 							variant={hasLines ? "secondary" : "primary"}
 							isWide
-							onPress={startAdding}
+							onPress={lineEditor.startAdding}
 						/>
 					)}
 					{(hasLines || isProduction) && (
@@ -155,8 +102,8 @@ export default function DraftEditor({ document, query, firstLine, onUpdate }) {
 			<DocumentLineList
 				ref={listRef}
 				document={document}
-				onChangeLine={(line) => saveLine(line).catch(showError)}
-				onEditLine={setEditedLine}
+				onChangeLine={lineEditor.changeLine}
+				onEditLine={lineEditor.editLine}
 				ListHeaderComponent={
 					<Stack>
 						<StaleDataNotice query={query} />
@@ -176,19 +123,7 @@ export default function DraftEditor({ document, query, firstLine, onUpdate }) {
 					/>
 				}
 			/>
-			{isAdding ? (
-				<ItemPicker
-					storeId={document.store_from_id}
-					onSelect={(item) =>
-						setEditedLine(createLine(item, { vat_rate: document.lines.at(-1)?.vat_rate }))
-					}
-					onClose={() => setIsAdding(false)}
-				>
-					{lineSheet}
-				</ItemPicker>
-			) : (
-				lineSheet
-			)}
+			{lineEditor.sheets}
 			<PostingDialog posting={posting} />
 		</Screen>
 	);
