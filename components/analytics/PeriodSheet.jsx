@@ -1,0 +1,56 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { SPACING } from "../../constants/theme";
+import { useReportContext } from "../../hooks/useReport";
+import { DEFAULT_PRESET, PERIOD_PRESETS, resolvePreset } from "../../utils/analytics/period";
+import { Button, Chip, DateField, Inline, Sheet } from "../ui";
+
+/** Chooses a preset or two dates, as `onChange({ period, from, to })`. It is open while mounted. */
+export default function PeriodSheet({ preset, period, onChange, onClose }) {
+	const { t, format } = useReportContext();
+	const today = format.getToday();
+	const [{ from, to }, setDates] = useState(period ?? resolvePreset(DEFAULT_PRESET, today));
+
+	function applyPeriod(filters) {
+		onClose();
+		onChange({ period: undefined, from: undefined, to: undefined, ...filters });
+	}
+
+	const footer = <Button label={t("filters.apply")} onPress={() => applyPeriod({ from, to })} />;
+	return (
+		<Sheet isOpen title={t("filters.period")} footer={footer} onClose={onClose}>
+			<Inline isWrapping style={styles.presets}>
+				{PERIOD_PRESETS.map((name) => (
+					<Chip
+						key={name}
+						label={t(`presets.${name}`)}
+						isSelected={name === preset}
+						onPress={() => applyPeriod({ period: name })}
+					/>
+				))}
+			</Inline>
+			<Inline gap="md" align="flex-start">
+				<DateField
+					label={t("filters.from")}
+					value={from}
+					maximum={today}
+					style={styles.date}
+					onChange={(day) => setDates({ from: day, to: day > to ? day : to })}
+				/>
+				<DateField
+					label={t("filters.to")}
+					value={to}
+					maximum={today}
+					style={styles.date}
+					onChange={(day) => setDates({ from: day < from ? day : from, to: day })}
+				/>
+			</Inline>
+		</Sheet>
+	);
+}
+
+const styles = StyleSheet.create({
+	presets: { rowGap: 0, columnGap: SPACING.sm },
+	date: { flex: 1 },
+});
