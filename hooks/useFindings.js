@@ -30,18 +30,22 @@ export function useFindingDismissal() {
 	const { t } = useTranslation("analytics");
 	const { showMessage } = useSnackbar();
 	const queryClient = useQueryClient();
-	const { mutate } = useOnlineAction(async ({ id, is_dismissed }) => {
+
+	async function saveDismissal(id, is_dismissed) {
 		await setFindingDismissal({ path: { id }, body: { is_dismissed } });
-		if (is_dismissed) {
-			queryClient.setQueryData(QUERY_KEY, (findings) =>
-				findings?.filter((finding) => finding.id !== id),
-			);
-			showMessage(t("findings.dismissed"), {
-				label: t("actions.undo"),
-				onPress: () => mutate({ id, is_dismissed: false }),
-			});
-		}
-		await queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+		queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+	}
+
+	const reopening = useOnlineAction((id) => saveDismissal(id, false));
+	const dismissing = useOnlineAction(async (id) => {
+		await saveDismissal(id, true);
+		queryClient.setQueryData(QUERY_KEY, (findings) =>
+			findings?.filter((finding) => finding.id !== id),
+		);
+		showMessage(t("findings.dismissed"), {
+			label: t("actions.undo"),
+			onPress: () => reopening.mutate(id),
+		});
 	});
-	return (id) => mutate({ id, is_dismissed: true });
+	return dismissing.mutate;
 }

@@ -54,9 +54,7 @@ test("lists", async ({ demo, openPhone, capture, t }) => {
 	await capture(page, "reorder");
 
 	await page.goto("/month-end");
-	await expect(
-		page.getByText(t("analytics:monthEnd.draft_documents.title"), { exact: true }),
-	).toBeVisible();
+	await expect(page.getByText(t("analytics:monthEnd.negative_balances.title"))).toBeVisible();
 	await capture(page, "month-end");
 	await page
 		.getByRole("button", { name: t("analytics:monthEnd.lock").split("{")[0].trim() })
