@@ -76,12 +76,29 @@ func measureLegibility(words layout.Words) float64 {
 func readFragments(ctx context.Context, page *raster.Page, fragments []raster.Fragment, language string) (layout.Words, error) {
 	images := make([]*image.Gray, len(fragments))
 	for index, fragment := range fragments {
-		images[index] = raster.Invert(page.RenderFragment(fragment, ocrMargin))
+		images[index] = page.RenderFragment(fragment, ocrMargin)
 	}
-	readings, err := program.ReadWords(ctx, images, program.OCROptions{Language: language, Mode: program.ModeBlock})
+	readings, err := readInk(ctx, images, program.OCROptions{Language: language, Mode: program.ModeBlock})
 	if err != nil {
 		return nil, err
 	}
+
+	// Tesseract discards a short word whose letters have blurred into one blob.
+	var emptyIndexes []int
+	var sharpened []*image.Gray
+	for index, reading := range readings {
+		if size := fragments[index].Box.Size(); len(reading) == 0 && size.X > size.Y && size.Y < 3*page.TextHeight {
+			emptyIndexes, sharpened = append(emptyIndexes, index), append(sharpened, sharpenInk(images[index], 0.15))
+		}
+	}
+	retried, err := readInk(ctx, sharpened, program.OCROptions{Language: language, Mode: program.ModeLine})
+	if err != nil {
+		return nil, err
+	}
+	for position, index := range emptyIndexes {
+		readings[index] = retried[position]
+	}
+
 	var words layout.Words
 	for index, reading := range readings {
 		box := fragments[index].Box
@@ -98,6 +115,19 @@ func readFragments(ctx context.Context, page *raster.Page, fragments []raster.Fr
 		words = append(words, reading...)
 	}
 	return words, nil
+}
+
+func readInk(ctx context.Context, inks []*image.Gray, options program.OCROptions) ([]layout.Words, error) {
+	images := make([]*image.Gray, len(inks))
+	for index, ink := range inks {
+		images[index] = raster.Invert(ink)
+	}
+	return program.ReadWords(ctx, images, options)
+}
+
+// sharpenInk separates blurred letters, and drops ink up to floorShare of the darkest.
+func sharpenInk(ink *image.Gray, floorShare float64) *image.Gray {
+	return raster.StretchContrast(raster.Sharpen(ink, 2), floorShare)
 }
 
 func isSingleLine(words layout.Words) bool {
@@ -122,50 +152,4 @@ func fitWordBoxes(words layout.Words, box image.Rectangle, textHeight int) {
 		}
 	}
 	words[0].Box.Min.X, words[len(words)-1].Box.Max.X = box.Min.X, box.Max.X
-}
-
-// rereader reads areas of a page's ink again.
-type rereader struct{ ink *image.Gray }
-
-const numberCharacters = "0123456789,.-%/ "
-
-// numberAttempts lists the ways to read a number, the most successful first.
-var numberAttempts = [waybill.AttemptCount]struct {
-	language string
-	mode     int
-	filter   func(ink *image.Gray) *image.Gray
-}{
-	{"eng", program.ModeLine, func(ink *image.Gray) *image.Gray { return ink }},
-	// Sharpening separates blurred digits, and the raised floor removes a faded stamp.
-	{"eng", program.ModeLine, func(ink *image.Gray) *image.Gray { return raster.StretchContrast(raster.Sharpen(ink, 2), 0.3) }},
-	{"rus", program.ModeLine, func(ink *image.Gray) *image.Gray { return raster.StretchContrast(raster.Sharpen(ink, 2), 0.2) }},
-	// Blurring joins the dots of halftone and dot-matrix print.
-	{"eng", program.ModeLine, func(ink *image.Gray) *image.Gray { return raster.StretchContrast(raster.Blur(ink, 1.5), 0.15) }},
-	{"eng", program.ModeRawLine, func(ink *image.Gray) *image.Gray { return raster.StretchContrast(ink, 0.45) }},
-}
-
-func (r rereader) cropArea(box image.Rectangle) *image.Gray {
-	return raster.Pad(raster.Crop(r.ink, box.Inset(-2)), ocrMargin)
-}
-
-func (r rereader) RereadNumbers(ctx context.Context, boxes []image.Rectangle, attempt int) ([]string, error) {
-	method := numberAttempts[attempt]
-	images := make([]*image.Gray, len(boxes))
-	for index, box := range boxes {
-		images[index] = raster.Invert(method.filter(r.cropArea(box)))
-	}
-	readings, err := program.ReadWords(ctx, images, program.OCROptions{Language: method.language, Mode: method.mode, Characters: numberCharacters})
-	texts := make([]string, len(readings))
-	for index, words := range readings {
-		texts[index] = words.Text()
-	}
-	return texts, err
-}
-
-func (r rereader) RereadLatin(ctx context.Context, boxes []image.Rectangle) ([]layout.Words, error) {
-	images := make([]*image.Gray, len(boxes))
-	for index, box := range boxes {
-		images[index] = raster.Invert(r.cropArea(box))
-	}
-	return program.ReadWords(ctx, images, program.OCROptions{Language: "eng", Mode: program.ModeLine})
 }

@@ -6,6 +6,8 @@ import (
 	"zapas/internal/recognition/layout"
 )
 
+const maxCreaseDarkness = 170
+
 // ruleEraser subtracts horizontal rules from ink and passes each result to setPixel. Only ink that
 // continues along a rule is subtracted, so letters that touch it keep their shape.
 type ruleEraser struct {
@@ -20,16 +22,26 @@ func newRuleEraser(ink *image.Gray, textHeight int, setPixel func(x, y int, valu
 	return &ruleEraser{ink, textHeight, setPixel, make([][]uint8, ink.Rect.Dy())}
 }
 
-// eraseAll erases rules and returns the printed ones. A crease is faint and runs well past both
-// sides of textBox; an edge of the paper lies outside textBox and runs past a side.
+// eraseAll erases rules and returns the printed ones. A crease is faint and runs across and
+// well past textBox; an edge of the paper lies outside textBox and runs past a side.
 func (e *ruleEraser) eraseAll(rules []layout.Rule, textBox image.Rectangle) []layout.Rule {
 	var printed []layout.Rule
+	darknesses := []float64{0}
+	for _, rule := range rules {
+		darknesses = append(darknesses, e.measureDarkness(rule))
+	}
+	typicalDarkness := findMedian(darknesses)
 	outer := textBox.Inset(-4 * e.textHeight)
 	for _, rule := range rules {
 		startsOutside, endsOutside := rule.Start() < outer.Min.X, rule.End() > outer.Max.X
 		y := rule.At((rule.Start() + rule.End()) / 2)
 		isEdge := (startsOutside || endsOutside) && (y < outer.Min.Y || y > outer.Max.Y)
-		isCrease := startsOutside && endsOutside && e.measureDarkness(rule) < solidInkThreshold
+		isCrease := false
+		if darkness := e.measureDarkness(rule); startsOutside && endsOutside {
+			isCrease = darkness < maxCreaseDarkness
+		} else if startsOutside || endsOutside {
+			isCrease = rule.Start() < textBox.Min.X && rule.End() > textBox.Max.X && darkness < 0.6*typicalDarkness
+		}
 		for x := max(rule.Start()-2, 0); x <= min(rule.End()+2, e.ink.Rect.Dx()-1); x++ {
 			middle := rule.At(x)
 			e.eraseSide(x, middle, -1, isCrease)

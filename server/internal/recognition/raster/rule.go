@@ -74,7 +74,10 @@ func traceRules(ink *image.Gray, textHeight int) []layout.Rule {
 	}
 	var rules []layout.Rule
 	for _, stroke := range connectRuns(runs) {
-		rules = append(rules, traceMiddle(stroke, ink, textHeight))
+		// A word of small blurred print is as even as a rule, but thicker.
+		if rule := traceMiddle(stroke, ink, textHeight); rule.Length() >= 14*textHeight || measureThickness(rule, ink, textHeight) <= 0.45*float64(textHeight) {
+			rules = append(rules, rule)
+		}
 	}
 	return layout.JoinRules(rules, textHeight, textHeight/4)
 }
@@ -138,4 +141,18 @@ func traceMiddle(stroke component, ink *image.Gray, step int) layout.Rule {
 		rule = append(rule, image.Pt(right, rule[len(rule)-1].Y))
 	}
 	return rule
+}
+
+// measureThickness returns the median number of pixels across rule that are at least half as dark as its middle.
+func measureThickness(rule layout.Rule, ink *image.Gray, maxDistance int) float64 {
+	thicknesses := make([]float64, len(rule))
+	for index, p := range rule {
+		threshold := ink.GrayAt(p.X, p.Y).Y / 2
+		for _, direction := range []int{-1, 1} {
+			for distance := max(direction, 0); distance < maxDistance && ink.GrayAt(p.X, p.Y+direction*distance).Y > threshold; distance++ {
+				thicknesses[index]++
+			}
+		}
+	}
+	return findMedian(thicknesses)
 }

@@ -7,7 +7,6 @@ import (
 	"github.com/shopspring/decimal"
 
 	"zapas/internal/amount"
-	"zapas/internal/recognition/layout"
 )
 
 type role int
@@ -33,6 +32,8 @@ type columns struct {
 	isVATIncluded bool
 	// matchCount is the number of rows whose arithmetic confirms the columns.
 	matchCount int
+	// isTrusted means that more than a chance product identifies the columns, and no header objects.
+	isTrusted bool
 }
 
 func (c columns) has(r role) bool {
@@ -47,128 +48,47 @@ func (c columns) getAmountRole() role {
 	return roleSum
 }
 
-// cellTable is a table parsed as numbers, with the header text of each column.
-type cellTable struct {
-	rows    layout.Table
-	cells   [][]*cell
-	headers []string
-	// firstRecord is the index of the first row below the header.
-	firstRecord int
-}
-
-func newCellTable(rows layout.Table, isExact bool) *cellTable {
-	table := &cellTable{rows: rows, headers: make([]string, len(rows[0]))}
-	for table.firstRecord < len(rows) && !isRecordRow(rows[table.firstRecord]) {
-		for column, words := range rows[table.firstRecord] {
-			table.headers[column] += " " + words.Text()
-		}
-		table.firstRecord++
-	}
-	table.cells = make([][]*cell, len(rows))
-	for column := range table.headers {
-		decimalCount := findDecimalCount(rows[table.firstRecord:], column)
-		for index, row := range rows {
-			table.cells[index] = append(table.cells[index], newCell(row[column], isExact, decimalCount))
-		}
-	}
-	return table
-}
-
-// isRecordRow tells a row of goods or totals from a header row and from a row of column numbers.
-func isRecordRow(row layout.Row) bool {
-	numberCount, shortCount, filledCount, hasDecimals, hasText := 0, 0, 0, false, false
-	for _, words := range row {
-		text := words.Text()
-		if number, isNumber := parseNumber(text); isNumber {
-			numberCount++
-			hasDecimals = hasDecimals || number.decimalCount >= 2
-		}
-		hasText = hasText || countLetters(text) >= 4
-		if text != "" {
-			filledCount++
-			if len([]rune(text)) <= 3 {
-				shortCount++
-			}
-		}
-	}
-	if filledCount >= 9 && 5*shortCount >= 4*filledCount {
-		return false
-	}
-	return numberCount >= 2 && hasDecimals ||
-		numberCount >= 3 && hasText && !containsKeyword(row.Words().Text(), "наименование", "количество")
-}
-
-// findDecimalCount returns the number of decimals that most numbers of column have, or 0 if none
-// prevails. Quantities that mix "2" and "2,500" have none.
-func findDecimalCount(rows layout.Table, column int) int {
-	counts := map[int]int{}
-	total := 0
-	for _, row := range rows {
-		text := row[column].Text()
-		if number, isNumber := parseNumber(text); isNumber {
-			if number.decimalCount == 0 && countDigits(text) <= 2 {
-				total += 2
-			}
-			counts[number.decimalCount]++
-			total++
-		}
-	}
-	for _, decimalCount := range []int{2, 3} {
-		if counts[decimalCount] > 0 && 2*counts[decimalCount] >= total {
-			return decimalCount
-		}
-	}
-	return 0
-}
-
-// listSampleRows returns the records that column inference tests.
-func (table *cellTable) listSampleRows() [][]*cell {
-	const maxSampleCount = 16
-	records := table.cells[table.firstRecord:]
-	return records[:min(len(records), maxSampleCount)]
-}
-
-func (table *cellTable) countRows(isMatch func(row []*cell) bool) int {
-	count := 0
-	for _, row := range table.listSampleRows() {
-		if isMatch(row) {
-			count++
-		}
-	}
-	return count
-}
-
-// rateHeader returns 1 if the header of column suggests r, -1 if it excludes r, and otherwise 0.
 func (table *cellTable) rateHeader(column int, r role) float64 {
-	header := table.headers[column]
+	return table.ratings[column][r]
+}
+
+// rateRoles returns 1 for each role that header suggests, -1 for each that it excludes, and otherwise 0.
+func rateRoles(header string) (ratings [roleCount]float64) {
 	isQty := containsKeyword(header, "количество", "колво", "нетто", "объем") || extractLetters(header) == "кол"
 	isPrice := containsExactly(header, "цена", "тариф")
 	isMoney := !isPrice && containsKeyword(header, "сумма", "стоимость", "всего", "итого")
 	isNet := containsExactly(header, "безндс", "безнал", "безуч")
-	isGross := !isNet && containsExactly(header, "сндс", "сналог", "сучет")
+	isGross := !isNet && isGrossHeader(header)
 	isRate := containsKeyword(header, "ставка") || containsExactly(header, "ндс") && strings.Contains(header, "%") && !isMoney
 	isVAT := !isRate && !isNet && !isGross && !isPrice && containsExactly(header, "ндс", "налога")
 	isDiscount := containsExactly(header, "скидк") && !isPrice && !containsExactly(header, "безскидк", "соскидк", "учетомскидк")
 	isOther := containsExactly(header, "код", "артикул", "номер", "пп", "брутто", "мест", "акциз", "безскидк") && !isPrice ||
 		strings.Contains(header, "№")
 
-	isSuggested := map[role]bool{
+	isSuggested := [roleCount]bool{
 		roleQty: isQty, rolePrice: isPrice, roleDiscount: isDiscount, roleRate: isRate, roleVAT: isVAT,
 		roleSum: isMoney && !isVAT && !isDiscount, roleGross: isMoney && !isVAT && !isDiscount && !isNet,
 	}
-	switch {
-	case isOther:
-		return -1
-	case isSuggested[r]:
-		return 1
-	case isQty || isPrice || isMoney || isRate || isVAT || isDiscount:
-		return -1
+	for r := range roleCount {
+		if isSuggested[r] && !isOther {
+			ratings[r] = 1
+		} else if isOther || isQty || isPrice || isMoney || isRate || isVAT || isDiscount {
+			ratings[r] = -1
+		}
 	}
-	return 0
+	return ratings
+}
+
+func isGrossHeader(header string) bool {
+	return containsExactly(header, "сндс", "сналог", "сучет")
 }
 
 // inferColumns finds the roles of the columns, by arithmetic first and by header text second.
 func (table *cellTable) inferColumns() (columns, bool) {
+	table.ratings = nil
+	for _, header := range table.headers {
+		table.ratings = append(table.ratings, rateRoles(header))
+	}
 	var result columns
 	for r := range roleCount {
 		result.indexes[r] = noColumn
@@ -199,7 +119,7 @@ func (table *cellTable) inferProductColumns(result *columns, numeric []int) bool
 	for _, qty := range numeric {
 		for _, price := range numeric {
 			for _, product := range numeric {
-				if qty == price || product <= max(qty, price) {
+				if product <= max(qty, price) || !table.isPlausibleOrder(qty, price) {
 					continue
 				}
 				plainCount, taxedCount := table.countProducts(qty, price, result.indexes[roleDiscount], product)
@@ -208,13 +128,12 @@ func (table *cellTable) inferProductColumns(result *columns, numeric []int) bool
 					r, matchCount, score = roleGross, taxedCount, 1.2*float64(taxedCount)
 				}
 				weight := 0.7 + 0.1*float64(len(table.listSampleRows()))
-				score += weight * (table.rateHeader(qty, roleQty) + table.rateHeader(price, rolePrice) + table.rateHeader(product, r))
-				// Ties go to the usual order and to neighbouring columns.
+				ratings := []float64{table.rateHeader(qty, roleQty), table.rateHeader(price, rolePrice), table.rateHeader(product, r)}
+				score += weight * (ratings[0] + ratings[1] + ratings[2])
+				// Ties go to neighbouring columns.
 				score -= 0.02 * float64(product-min(qty, price))
-				if qty > price {
-					score -= 0.1
-				}
-				if table.cells[0][price].decimalCount == 2 {
+				isMoney := table.cells[0][price].decimalCount == 2
+				if isMoney {
 					score += 0.15
 				}
 				if score > bestScore {
@@ -222,11 +141,24 @@ func (table *cellTable) inferProductColumns(result *columns, numeric []int) bool
 					result.indexes[roleQty], result.indexes[rolePrice] = qty, price
 					result.indexes[roleSum], result.indexes[roleGross] = noColumn, noColumn
 					result.indexes[r] = product
+					result.isTrusted = slices.Min(ratings) >= 0 && (slices.Max(ratings) > 0 || isMoney && matchCount >= 2)
 				}
 			}
 		}
 	}
 	return bestScore > minScore
+}
+
+// isPlausibleOrder requires a column of names on the left. Arithmetic cannot tell a quantity from
+// a price, so the price comes first only if the headers say so.
+func (table *cellTable) isPlausibleOrder(qty, price int) bool {
+	qtyRating, priceRating := table.rateHeader(qty, roleQty), table.rateHeader(price, rolePrice)
+	if qty == price || qty > price && qtyRating+priceRating <= 0 || table.rateHeader(qty, rolePrice) > 0 {
+		return false
+	}
+	return table.countRows(func(row []*cell) bool {
+		return slices.ContainsFunc(row[:min(qty, price)], func(c *cell) bool { return countLetters(c.texts[0]) >= 3 })
+	}) > 0
 }
 
 // countProducts counts the rows in which the product column is qty × price, and those in which it

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"image"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -20,6 +21,11 @@ const doubtfulConfidence = 0.85
 
 // minLatinConfidence keeps a blurred Russian word from turning into Latin look-alikes.
 const minLatinConfidence = 0.7
+
+var (
+	russianWordPattern   = regexp.MustCompile(`^\PL*[А-ЯЁ]?[а-яё]+\PL*$`)
+	russianNumberPattern = regexp.MustCompile(`^[А-ЯЁ]*[\d/-]+[А-ЯЁ]*$`)
+)
 
 // readText fills the header fields that earlier pages left empty, and improves the item names.
 func (r *Reader) readText(ctx context.Context, page Page, items []*item) error {
@@ -84,13 +90,15 @@ func readTitle(ctx context.Context, rereader Rereader, found title) (number, dat
 		if err := voteOnDigits(ctx, rereader, words); err != nil {
 			return "", "", err
 		}
-		if err := rereadInLatin(ctx, rereader, words[:len(found.number)]); err != nil {
-			return "", "", err
+		if !russianNumberPattern.MatchString(cleanNumber(words[:len(found.number)].Text())) {
+			if err := rereadInLatin(ctx, rereader, words[:len(found.number)]); err != nil {
+				return "", "", err
+			}
 		}
 	}
 	number = cleanNumber(words[:len(found.number)].Text())
 	if rereader != nil {
-		number = restoreZeros(number)
+		number = restoreDigits(number)
 	}
 	return number, parseDate(words[len(found.number):].Text()), nil
 }
@@ -143,7 +151,11 @@ func rereadInLatin(ctx context.Context, rereader Rereader, groups ...layout.Word
 	}
 	readings, err := rereader.RereadLatin(ctx, boxes)
 	for index, words := range readings {
-		if len(words) > 0 && words.MinConfidence() > max(doubtful[index].Confidence+0.1, minLatinConfidence) && hasLatinOnlyLetter(words.Text()) {
+		margin := 0.1
+		if russianWordPattern.MatchString(doubtful[index].Text) {
+			margin = 0.35
+		}
+		if words.MinConfidence() > max(doubtful[index].Confidence+margin, minLatinConfidence) && hasLatinOnlyLetter(words.Text()) {
 			doubtful[index].Text = words.Text()
 		}
 	}

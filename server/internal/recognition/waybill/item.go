@@ -1,6 +1,7 @@
 package waybill
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 
@@ -55,7 +56,11 @@ func splitRows(table *cellTable, c columns) (items []*item, totalRows []*item) {
 
 // getLabel returns the text to the left of the row's amounts.
 func (it *item) getLabel() string {
-	return it.row[:it.columns.indexes[it.columns.getAmountRole()]].Words().Text()
+	end := it.columns.indexes[it.columns.getAmountRole()]
+	if it.columns.has(roleSum) {
+		end = it.columns.indexes[roleSum]
+	}
+	return it.row[:end].Words().Text()
 }
 
 func (it *item) isTotalRow() bool {
@@ -83,82 +88,6 @@ func (it *item) isGoodsRow() bool {
 		numberCount >= 1 && countLetters(it.name.Text()) >= 4 && it.cells[it.columns.getAmountRole()].hasValue()
 }
 
-// findNameColumn returns the column with the most letters among those left of the amounts.
-func findNameColumn(table *cellTable, c columns) int {
-	best, bestCount := noColumn, 0
-	for column := range min(c.indexes[roleQty], c.indexes[rolePrice]) {
-		count := 0
-		for _, row := range table.rows[table.firstRecord:] {
-			if len(row[c.indexes[rolePrice]]) > 0 && countDigits(row[c.indexes[rolePrice]].Text()) > 0 {
-				count += countLetters(row[column].Text())
-			}
-		}
-		if containsKeyword(table.headers[column], "наименование", "товары") && !containsExactly(table.headers[column], "код") {
-			count *= 2
-		}
-		if count > bestCount {
-			best, bestCount = column, count
-		}
-	}
-	return best
-}
-
-// describeItems sets the name, article and unit of each item.
-func describeItems(table *cellTable, items []*item, nameColumn int) {
-	findColumn := func(values map[string]string, getKey func(string) string) int {
-		best, bestCount := noColumn, 0
-		for column, header := range table.headers {
-			count := 0
-			for _, it := range items {
-				if column != nameColumn && values[getKey(it.row[column].Text())] != "" {
-					count++
-				}
-			}
-			if count > bestCount && !containsKeyword(header, "упаковки") {
-				best, bestCount = column, count
-			}
-		}
-		return best
-	}
-	unitColumn := findColumn(units, extractLetters)
-	codeColumn := findColumn(unitsByCode, strings.TrimSpace)
-	if unitColumn == noColumn {
-		unitColumn = slices.IndexFunc(table.headers, func(header string) bool {
-			return slices.Contains([]string{"ед", "едизм", "единица"}, extractLetters(header))
-		})
-	}
-	articleColumn := noColumn
-	for column, header := range table.headers {
-		isCode := containsExactly(header, "код") && !containsExactly(header, "вида", "океи", "един", "цифр", "стран")
-		if column != nameColumn && column != codeColumn && (containsKeyword(header, "артикул") || isCode && articleColumn == noColumn && column <= nameColumn+1) {
-			articleColumn = column
-		}
-	}
-
-	for _, it := range items {
-		getText := func(column int) string {
-			if column == noColumn {
-				return ""
-			}
-			return it.row[column].Text()
-		}
-		it.hasGrossHeader = containsExactly(table.headers[it.columns.indexes[it.columns.getAmountRole()]], "сндс", "сналог", "сучет")
-		it.line.Article = strings.Trim(getText(articleColumn), " -—–|_")
-		it.line.Unit = chooseUnit(getText(unitColumn), getText(codeColumn))
-	}
-}
-
-func chooseUnit(text, code string) string {
-	unit, unitOfCode := units[extractLetters(text)], unitsByCode[code]
-	switch {
-	case unitOfCode != "" && (unit == "" || countLetters(text) == 1):
-		return unitOfCode
-	case unit != "" && !strings.ContainsAny(strings.TrimLeft(text, "0123456789., "), "23²³"):
-		return unit
-	}
-	return strings.ToLower(strings.Trim(strings.TrimLeft(text, "0123456789., "), " .-—|"))
-}
-
 // getAmount returns the amount with VAT under the current solution.
 func (it *item) getAmount() decimal.Decimal {
 	return it.getAmountOf(it.solutions[0])
@@ -171,6 +100,8 @@ func (it *item) getAmountOf(s solution) decimal.Decimal {
 	return s.values[roleGross]
 }
 
+var barcodePattern = regexp.MustCompile(`(?i)[ ,;(]*(?:штрих-?код|шк|gtin|ean):? ?(\d{13,14}|\d{8})\b\)?`)
+
 // Confidence of a line by the outcome of its checks.
 const (
 	confidenceVerified  = 0.99
@@ -182,7 +113,11 @@ const (
 
 func (it *item) buildLine(isTotalMatched bool) Line {
 	s, line := it.solutions[0], it.line
-	line.RawText = strings.Trim(it.name.Text(), " |_")
+	line.RawText = it.name.Text()
+	if match := barcodePattern.FindStringSubmatch(line.RawText); match != nil {
+		line.RawText, line.GTIN = strings.Replace(line.RawText, match[0], "", 1), match[1]
+	}
+	line.RawText = strings.Trim(line.RawText, " |_'‚")
 	line.Qty, line.PrintedPrice, line.Amount = s.values[roleQty], s.values[rolePrice], it.getAmount()
 	if line.Qty.IsPositive() {
 		line.Price = line.Amount.DivRound(line.Qty, amount.PricePlaces)
@@ -208,7 +143,7 @@ func (it *item) buildLine(isTotalMatched bool) Line {
 	}
 
 	line.HasArithmeticError = !s.isConsistent
-	line.IsVerified = it.isVerified(s, isTotalMatched) && (isTotalMatched || !it.mayExcludeVAT)
+	line.IsVerified = it.isVerified(s, isTotalMatched) && (isTotalMatched || !it.mayExcludeVAT && it.columns.isTrusted)
 	switch {
 	case line.IsVerified:
 		line.Confidence = confidenceVerified

@@ -16,11 +16,9 @@ var vatRates = []decimal.Decimal{
 
 var (
 	digitReplacer = strings.NewReplacer(
-		"О", "0", "о", "0", "O", "0", "o", "0", "З", "3", "з", "3", "б", "6", "l", "1", "I", "1", "S", "5", "В", "8", "B", "8", "‚", ",")
+		"О", "0", "о", "0", "O", "0", "o", "0", "З", "3", "з", "3", "б", "6", "l", "1", "I", "1", "S", "5", "$", "8", "В", "8", "B", "8", "‚", ",")
 	numberPattern = regexp.MustCompile(`\d(?:[\d '’]|[.,=:;-] ?\d)*`)
 	ratePattern   = regexp.MustCompile(`^\D*(\d{1,2})(?:[.,]0+)?(?: ?%|/1\d\d|9[06]|\D*$)`)
-	// A number may touch its unit, as in "5шт".
-	unitSuffixPattern = regexp.MustCompile(`\p{L}{2,}.*$`)
 )
 
 // printedNumber is a number and how many decimals it was printed with.
@@ -82,19 +80,4 @@ func isWithoutVAT(text string) bool {
 
 func isWithin(a, b, tolerance decimal.Decimal) bool {
 	return a.Sub(b).Abs().LessThanOrEqual(tolerance)
-}
-
-// units maps the spellings of a unit, frequent OCR errors included, to its abbreviation.
-var units = map[string]string{
-	"шт": "шт", "штук": "шт", "штука": "шт", "шг": "шт", "щт": "шт", "ш": "шт", "wт": "шт", "шп": "шт",
-	"кг": "кг", "кт": "кг", "кr": "кг", "килограмм": "кг", "г": "г", "гр": "г", "т": "т",
-	"л": "л", "литр": "л", "мл": "мл", "м": "м", "пог": "м", "погм": "м",
-	"уп": "уп", "упак": "упак", "улак": "упак", "упаковка": "упак", "кор": "кор", "короб": "кор", "ящ": "ящ",
-	"бут": "бут", "бан": "бан", "банка": "бан", "пач": "пач", "пачка": "пач", "пак": "пак", "меш": "меш",
-	"рул": "рул", "компл": "компл", "пар": "пар", "пара": "пар", "набор": "набор", "дес": "дес", "порц": "порц",
-}
-
-// unitsByCode maps codes of the national classifier (ОКЕИ) to units.
-var unitsByCode = map[string]string{
-	"796": "шт", "166": "кг", "163": "г", "112": "л", "111": "мл", "006": "м", "778": "упак", "868": "бут", "839": "компл",
 }

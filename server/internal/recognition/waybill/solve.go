@@ -3,6 +3,7 @@ package waybill
 import (
 	"cmp"
 	"slices"
+	"strings"
 
 	"github.com/shopspring/decimal"
 
@@ -12,7 +13,6 @@ import (
 var (
 	kopeck       = decimal.New(1, -2)
 	vatTolerance = decimal.New(2, -2)
-	hundred      = decimal.NewFromInt(100)
 )
 
 // getProductTolerance allows for a price that was rounded after the sum was computed.
@@ -90,7 +90,7 @@ func (r *record) rateValue(of role, value decimal.Decimal) float64 {
 }
 
 func (r *record) readLiterally() solution {
-	literal := solution{score: -inconsistencyPenalty, hasRate: r.cells[roleRate].hasValue()}
+	literal := solution{hasRate: r.cells[roleRate].hasValue()}
 	for of, c := range r.cells {
 		literal.values[of] = c.getBestValue()
 		if c.hasValue() && role(of) != roleDiscount {
@@ -104,7 +104,31 @@ func (r *record) readLiterally() solution {
 		}
 	}
 	literal.values[roleGross] = amount.RoundMoney(literal.values[roleGross])
+	literal.score -= inconsistencyPenalty * float64(max(1, r.countViolations(literal)))
 	return literal
+}
+
+// countViolations returns how many of the line's three equations s breaks.
+func (r *record) countViolations(s solution) int {
+	qty, sum, vat := s.values[roleQty], s.values[roleSum], s.values[roleVAT]
+	if !r.cells[roleSum].hasValue() {
+		return 1
+	}
+	count := 0
+	if !slices.ContainsFunc(listProducts(qty, s.values[rolePrice], r.cells[roleDiscount]), func(product decimal.Decimal) bool {
+		return isWithin(product, sum, getProductTolerance(qty))
+	}) {
+		count++
+	}
+	if r.cells[roleVAT].hasValue() && !slices.ContainsFunc(vatRates, func(rate decimal.Decimal) bool {
+		return slices.ContainsFunc(r.listTaxes(sum, rate), vat.Equal)
+	}) {
+		count++
+	}
+	if r.cells[roleVAT].hasValue() && r.cells[roleGross].hasValue() && !sum.Add(vat).Equal(s.values[roleGross]) {
+		count++
+	}
+	return count
 }
 
 // listSums returns every value of the sum that some cells imply.
@@ -256,13 +280,15 @@ func (r *record) isVerified(s solution, isTotalMatched bool) bool {
 		return false
 	}
 	qty, amountRole := s.values[roleQty], r.columns.getAmountRole()
-	if !s.isProductExact && !qty.IsInteger() && !r.cells[roleQty].isCertain() && s.values[rolePrice].Shift(-3).LessThan(getProductTolerance(qty).Mul(decimal.NewFromInt(2))) {
+	// At a low price, the tolerance would also pass a quantity that is a few grams off.
+	isQtyLoose := !s.isProductExact && !qty.IsInteger() && s.values[rolePrice].Shift(-3).Div(decimal.NewFromInt(2)).LessThan(getProductTolerance(qty))
+	if isQtyLoose && !r.cells[roleQty].isCertain() {
 		return false
 	}
 	if isTotalMatched {
 		return true
 	}
-	hasSameDigits := qty.Shift(countDecimals(qty)).Equal(decimal.NewFromInt(1)) || qty.Equal(decimal.NewFromInt(10)) || qty.Equal(hundred)
+	hasSameDigits := strings.Trim(qty.String(), "0.") == "1"
 	if s.values[roleGross].Equal(s.values[roleSum]) {
 		return s.isProductExact && !hasSameDigits || r.cells[amountRole].isCertain() && r.cells[rolePrice].isCertain()
 	}

@@ -93,7 +93,10 @@ func findTaxIDMentions(lines []layout.Words) []*taxIDMention {
 			digitCount := countDigits(word.Text)
 			context := line[max(0, wordIndex-3) : wordIndex+1].Text()
 			isLabelled := containsExactly(context, "инн", "иин", "кпп") || strings.Contains(word.Text, "/")
-			if digitCount < 8 && (digitCount < 4 || wordIndex == 0 || !containsExactly(line[wordIndex-1].Text, "инн")) {
+			// A blurred number may have been read as letters.
+			followsLabel := wordIndex > 0 && word.Box.Dx() > 3*word.Box.Dy() && classifyParty(word.Text) == partyUnknown &&
+				(containsExactly(line[wordIndex-1].Text, "инн") || containsKeyword(line[wordIndex-1].Text, "продавца") && isLabelled)
+			if digitCount < 8 && !followsLabel {
 				continue
 			}
 			// OCR may split a number at a wide digit.

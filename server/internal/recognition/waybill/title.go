@@ -16,8 +16,8 @@ var monthNames = []string{
 
 var (
 	numericDatePattern = regexp.MustCompile(`(?:^|\D)(\d{1,2}) ?[.,/-] ?(\d\d) ?[.,/-] ?(20\d\d|\d\d)(?:\D|$)`)
-	compactDatePattern = regexp.MustCompile(`^\D*(\d\d)[.,]?(\d\d)[.,]?(20\d\d)(?:\D|$)`)
-	writtenDatePattern = regexp.MustCompile(`([\dЗзОоб]{1,2})[^\d\p{L}]*(\p{L}{3,9})\.? *(20 ?\d\d)`)
+	compactDatePattern = regexp.MustCompile(`^\D*(\d\d)[., ]{0,2}(\d\d)[., ]{0,2}(20\d\d)(?:\D|$)`)
+	writtenDatePattern = regexp.MustCompile(`([\dЗзОоб$]{1,2})[^\d\p{L}]*(\p{L}{3,9})\.? *(20 ?\d\d)`)
 	isoDatePattern     = regexp.MustCompile(`(20\d\d)-(\d\d)-(\d\d)`)
 	numberSignPattern  = regexp.MustCompile(`^(?:№|#|N[oеe°º2]\.?$|N[oe°º]|N$|М[еo°º]$|Мо$)+[.:]?`)
 )
@@ -218,9 +218,9 @@ func cleanNumber(text string) string {
 	return strings.Trim(spacedSeparatorPattern.ReplaceAllString(strings.Join(words, " "), "$1"), ` _.,:;|'"‘’«»-()[]`)
 }
 
-var zeroPattern = regexp.MustCompile(`[ОOоo]+0|\d[ОOоo]+\d`)
+var misreadDigitPattern = regexp.MustCompile(`[ОOоo]+0|\d[ОOоo]+\d|\$`)
 
-// restoreZeros corrects the padding zeros that OCR takes for letters after a prefix, as in "РН000123".
-func restoreZeros(number string) string {
-	return zeroPattern.ReplaceAllStringFunc(number, digitReplacer.Replace)
+// restoreDigits corrects the digits that OCR takes for letters after a prefix, as in "РН000123".
+func restoreDigits(number string) string {
+	return misreadDigitPattern.ReplaceAllStringFunc(number, digitReplacer.Replace)
 }

@@ -134,9 +134,11 @@ func findMoneySpans(line layout.Words) [][2]int {
 			end++
 		}
 		text := line[start:end].Text()
-		isLabelled := classifyLabel(line[:start].Text()) != kindUnlabelled
+		// Without kopecks, only its label and its position show that a number is money.
+		label := line[:start].Text()
+		isLabelled := classifyLabel(label) != kindUnlabelled && !containsExactly(label, "мест", "отпущено")
 		isLast := end == len(line) || containsExactly(line[end].Text, "руб")
-		if moneyPattern.MatchString(text) && !datePattern.MatchString(text) || isLabelled && isLast && countDigits(text) >= 3 && !datePattern.MatchString(text) && !containsExactly(line[:start].Text(), "мест", "отпущено") {
+		if !datePattern.MatchString(text) && (moneyPattern.MatchString(text) || isLabelled && isLast && countDigits(text) >= 3) {
 			spans = append(spans, [2]int{start, end})
 		}
 		start = end - 1

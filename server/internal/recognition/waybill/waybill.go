@@ -45,9 +45,11 @@ const (
 
 // Line is a row of goods. A quantity or amount that could be neither read nor derived is zero.
 type Line struct {
-	RawText string          `json:"raw_text"`
-	Article string          `json:"article"`
-	Qty     decimal.Decimal `json:"qty"`
+	RawText string `json:"raw_text"`
+	Article string `json:"article"`
+	// GTIN is a barcode that is printed with the name. Its check digit is not tested.
+	GTIN string          `json:"gtin,omitempty"`
+	Qty  decimal.Decimal `json:"qty"`
 	// Unit is the supplier's word, such as "кг" or "упак".
 	Unit string `json:"unit"`
 	// Price is Amount / Qty, so it includes VAT. PrintedPrice may exclude it.
