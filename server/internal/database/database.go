@@ -5,6 +5,8 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
+	"net"
 	"strings"
 
 	"github.com/jackc/pgerrcode"
@@ -56,4 +58,15 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 func IsUniqueViolation(err error, constraintName string) bool {
 	postgresError, ok := errors.AsType[*pgconn.PgError](err)
 	return ok && postgresError.Code == pgerrcode.UniqueViolation && postgresError.ConstraintName == constraintName
+}
+
+// IsUnavailable reports whether err is a lost or refused connection, or a transaction that
+// PostgreSQL gave up, so that the same work can succeed later.
+func IsUnavailable(err error) bool {
+	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
+	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok && !isConnectError {
+		return pgerrcode.IsOperatorIntervention(postgresError.Code) || pgerrcode.IsTransactionRollback(postgresError.Code)
+	}
+	_, isNetworkError := errors.AsType[*net.OpError](err)
+	return isConnectError || isNetworkError || errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, io.ErrUnexpectedEOF)
 }

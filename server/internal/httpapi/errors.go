@@ -12,7 +12,9 @@ import (
 
 	"zapas/api"
 	"zapas/internal/attachment"
+	"zapas/internal/database"
 	"zapas/internal/problem"
+	"zapas/internal/storage"
 )
 
 var (
@@ -68,8 +70,8 @@ func classifyError(err error) *problem.Error {
 			return errValueOutOfRange
 		}
 	}
-	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
-	if isConnectError || errors.Is(err, context.DeadlineExceeded) || errors.Is(err, context.Canceled) {
+	if database.IsUnavailable(err) || errors.Is(err, storage.ErrUnavailable) ||
+		errors.Is(err, context.DeadlineExceeded) || errors.Is(err, context.Canceled) {
 		return errUnavailable
 	}
 	return errInternal

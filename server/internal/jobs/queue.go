@@ -39,15 +39,15 @@ func NewQueue(redisURL string, logger *slog.Logger) (*Queue, error) {
 func (q *Queue) Enqueue(ctx context.Context, kind *Kind, ids ...uuid.UUID) {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), enqueueTimeout)
 	defer cancel()
-	if err := q.enqueueTasks(ctx, kind, ids, asynq.MaxRetry(maxBusyRetries)); err != nil {
+	if err := enqueueTasks(ctx, q.client, kind, ids, asynq.MaxRetry(maxBusyRetries)); err != nil {
 		q.logger.WarnContext(ctx, "job is left for the sweep", "kind", kind.name, "error", err)
 	}
 }
 
-func (q *Queue) enqueueTasks(ctx context.Context, kind *Kind, ids []uuid.UUID, options ...asynq.Option) error {
+func enqueueTasks(ctx context.Context, client *asynq.Client, kind *Kind, ids []uuid.UUID, options ...asynq.Option) error {
 	for _, id := range ids {
 		task := asynq.NewTask(kind.name, id[:], asynq.Queue(kind.queue), asynq.Timeout(kind.timeout))
-		if _, err := q.client.EnqueueContext(ctx, task, options...); err != nil && !errors.Is(err, asynq.ErrDuplicateTask) {
+		if _, err := client.EnqueueContext(ctx, task, options...); err != nil {
 			return fmt.Errorf("enqueue %s job %s: %w", kind.name, id, err)
 		}
 	}

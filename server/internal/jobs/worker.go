@@ -59,7 +59,9 @@ func (q *Queue) runWorker(ctx context.Context, resources Resources, kinds []*Kin
 	}
 
 	for {
-		q.sweep(ctx, resources, kinds)
+		if err := q.sweep(ctx, resources, kinds); err != nil && ctx.Err() == nil {
+			q.logger.ErrorContext(ctx, "sweep failed", "error", err)
+		}
 		select {
 		case <-ctx.Done():
 			return nil
@@ -68,28 +70,20 @@ func (q *Queue) runWorker(ctx context.Context, resources Resources, kinds []*Kin
 	}
 }
 
-// sweep enqueues every pending row. A row whose swept task is still queued is skipped.
-func (q *Queue) sweep(ctx context.Context, resources Resources, kinds []*Kind) {
-	for _, kind := range kinds {
-		ids, err := kind.listPending(ctx, resources.Pool)
-		if err == nil {
-			err = q.enqueueTasks(ctx, kind, ids, asynq.MaxRetry(0), asynq.Unique(kind.timeout+sweepInterval))
-		}
-		if err != nil && ctx.Err() == nil {
-			q.logger.ErrorContext(ctx, "sweep failed", "kind", kind.name, "error", err)
-		}
-	}
-}
-
 // handleTask logs a failure instead of returning it, because the sweep repeats unfinished rows.
 func (q *Queue) handleTask(ctx context.Context, resources Resources, kind *Kind, task *asynq.Task) error {
+	maxRetries, _ := asynq.GetMaxRetry(ctx)
+	isSwept := maxRetries == 0
+	if isSwept {
+		kind = kind.limitToPending()
+	}
 	id, err := uuid.FromBytes(task.Payload())
 	if err == nil {
 		err = runExclusively(ctx, resources, kind, id)
 	}
 	if errors.Is(err, errBusy) {
 		// The row may have become pending again after the other worker read it.
-		if maxRetries, _ := asynq.GetMaxRetry(ctx); maxRetries > 0 {
+		if !isSwept {
 			return err
 		}
 	} else if err != nil {

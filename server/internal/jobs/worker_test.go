@@ -134,5 +134,8 @@ func TestEveryPendingQueryIsValid(t *testing.T) {
 		if _, err := kind.listPending(t.Context(), pool); err != nil {
 			t.Error(err)
 		}
+		if err := kind.limitToPending().run(t.Context(), Resources{Pool: pool}, uuid.New()); err != nil {
+			t.Errorf("%s: %v", kind.name, err)
+		}
 	}
 }

@@ -4,13 +4,18 @@ package storage
 import (
 	"bytes"
 	"context"
+	"errors"
 	"fmt"
 	"io"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
 	"github.com/aws/aws-sdk-go-v2/credentials"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
+	"github.com/aws/aws-sdk-go-v2/service/s3/types"
 )
+
+// ErrUnavailable marks a failure of the service rather than of one object.
+var ErrUnavailable = errors.New("the file store is unavailable")
 
 // Config addresses an existing bucket.
 type Config struct {
@@ -44,7 +49,7 @@ func NewBucket(config Config) *Bucket {
 // Put creates or replaces the object at key.
 func (b *Bucket) Put(ctx context.Context, key string, content []byte) error {
 	if _, err := b.client.PutObject(ctx, &s3.PutObjectInput{Bucket: &b.name, Key: &key, Body: bytes.NewReader(content)}); err != nil {
-		return fmt.Errorf("put object %s: %w", key, err)
+		return fmt.Errorf("put object %s: %w", key, markOutage(err))
 	}
 	return nil
 }
@@ -53,12 +58,12 @@ func (b *Bucket) Put(ctx context.Context, key string, content []byte) error {
 func (b *Bucket) Get(ctx context.Context, key string) ([]byte, error) {
 	object, err := b.client.GetObject(ctx, &s3.GetObjectInput{Bucket: &b.name, Key: &key})
 	if err != nil {
-		return nil, fmt.Errorf("get object %s: %w", key, err)
+		return nil, fmt.Errorf("get object %s: %w", key, markOutage(err))
 	}
 	defer object.Body.Close()
 	content, err := io.ReadAll(object.Body)
 	if err != nil {
-		return nil, fmt.Errorf("read object %s: %w", key, err)
+		return nil, fmt.Errorf("read object %s: %w", key, markOutage(err))
 	}
 	return content, nil
 }
@@ -66,7 +71,14 @@ func (b *Bucket) Get(ctx context.Context, key string) ([]byte, error) {
 // Delete removes the object at key. An absent object is not an error.
 func (b *Bucket) Delete(ctx context.Context, key string) error {
 	if _, err := b.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: &b.name, Key: &key}); err != nil {
-		return fmt.Errorf("delete object %s: %w", key, err)
+		return fmt.Errorf("delete object %s: %w", key, markOutage(err))
 	}
 	return nil
+}
+
+func markOutage(err error) error {
+	if _, isAbsent := errors.AsType[*types.NoSuchKey](err); isAbsent {
+		return err
+	}
+	return fmt.Errorf("%w: %w", ErrUnavailable, err)
 }
