@@ -1,0 +1,163 @@
+package reliability
+
+import (
+	"bytes"
+	"context"
+	"fmt"
+	"math/rand/v2"
+	"net/http"
+	"slices"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+
+	"zapas/api"
+	"zapas/dev/cluster"
+	"zapas/dev/demo"
+	"zapas/dev/simulator/taxservice"
+	"zapas/internal/finding"
+)
+
+const (
+	phonesPerFacility = 3
+	// itemCount is small, so that concurrent documents meet in the same balances.
+	itemCount = 12
+)
+
+// workload is one facility and the phones that write to it.
+type workload struct {
+	facility    demo.Facility
+	reader      *cluster.Phone
+	itemIDs     []uuid.UUID
+	stocktakeID uuid.UUID
+	writers     []*writer
+}
+
+func createWorkload(t *testing.T, c *cluster.Cluster, taxServiceURL string, counters *requestCounters, seed uint64) *workload {
+	ctx := t.Context()
+	facility, err := c.CreateFacility(ctx)
+	requireNoError(t, err)
+	requireNoError(t, c.Services.Connections.Save(ctx, facility.Manager, taxservice.DescribeConnection(taxServiceURL)))
+	w := &workload{facility: facility, stocktakeID: uuid.New()}
+	w.reader, err = c.SignIn(ctx, facility.Manager)
+	requireNoError(t, err)
+	for index := range itemCount {
+		var item api.Item
+		requireNoError(t, w.reader.Send(ctx, http.MethodPost, "/items", api.ItemInput{Name: fmt.Sprint("Item ", index), Unit: api.UnitKg}, &item))
+		w.itemIDs = append(w.itemIDs, item.ID)
+	}
+	requireNoError(t, w.reader.Send(ctx, http.MethodPost, "/stocktakes", api.StocktakeInput{ID: w.stocktakeID, StoreID: facility.BarID}, nil))
+	for index := range uint64(phonesPerFacility) {
+		phone, err := c.SignIn(ctx, facility.Manager)
+		requireNoError(t, err)
+		w.writers = append(w.writers, &writer{
+			workload: w, phone: phone, random: rand.New(rand.NewPCG(seed, index)), counters: counters, billFiles: map[uuid.UUID][]byte{},
+		})
+	}
+	return w
+}
+
+func (w *workload) checkJobsFinished(ctx context.Context, c *cluster.Cluster) error {
+	var unfinished []string
+	err := c.Services.Pool.QueryRow(ctx, `SELECT array(
+		SELECT 'scan ' || status FROM scans WHERE facility_id = $1 AND status <> 'done'
+		UNION ALL SELECT 'cash receipt ' || status FROM cash_receipts WHERE facility_id = $1 AND status <> 'fetched'
+		UNION ALL SELECT 'findings' WHERE $1 IN (`+finding.StaleFacilitiesQuery+`))`, w.facility.ID).Scan(&unfinished)
+	if len(unfinished) > 0 {
+		return fmt.Errorf("unfinished jobs of facility %s: %q", w.facility.ID, unfinished)
+	}
+	return err
+}
+
+func readResource[T any](t *testing.T, phone *cluster.Phone, path string) (result T) {
+	t.Helper()
+	requireNoError(t, phone.Send(t.Context(), http.MethodGet, path, nil, &result))
+	return result
+}
+
+func (w *workload) expectAcknowledgedWrites(t *testing.T) {
+	var documents []*expectedDocument
+	var countEntryIDs, cashReceiptIDs []uuid.UUID
+	for _, writer := range w.writers {
+		documents = append(documents, writer.documents...)
+		countEntryIDs = append(countEntryIDs, writer.countEntryIDs...)
+		cashReceiptIDs = append(cashReceiptIDs, writer.cashReceiptIDs...)
+		for id, content := range writer.billFiles {
+			w.expectPhotoBill(t, id, content)
+		}
+	}
+	w.expectDocuments(t, documents)
+	w.expectStock(t, documents)
+	expectSameIDs(t, readResource[api.Stocktake](t, w.reader, "/stocktakes/"+w.stocktakeID.String()).Entries,
+		func(entry api.CountEntry) uuid.UUID { return entry.ID }, countEntryIDs)
+	expectSameIDs(t, readResource[api.CashReceiptList](t, w.reader, "/cash-receipts?limit=2000").Items,
+		func(receipt api.CashReceipt) uuid.UUID { return receipt.ID }, cashReceiptIDs)
+}
+
+// expectDocuments relies on each change raising the version and adding one step to the history.
+func (w *workload) expectDocuments(t *testing.T, documents []*expectedDocument) {
+	for _, expected := range documents {
+		path := "/documents/" + expected.id.String()
+		actual := readResource[api.Document](t, w.reader, path)
+		if actual.State != expected.state || actual.Version != expected.version || len(actual.Lines) != len(expected.input.Lines) {
+			t.Errorf("document %s is %s at version %d with %d lines, expected %s at version %d with %d", expected.id,
+				actual.State, actual.Version, len(actual.Lines), expected.state, expected.version, len(expected.input.Lines))
+		}
+		history := readResource[struct{ Items []api.AuditEntry }](t, w.reader, path+"/history").Items
+		changes := slices.DeleteFunc(history, func(entry api.AuditEntry) bool { return entry.Action == "document.negative_stock_confirmed" })
+		if len(changes) != expected.version {
+			t.Errorf("document %s has %d changes in its history, expected %d", expected.id, len(changes), expected.version)
+		}
+	}
+}
+
+// expectStock sums the posted documents without the ledger's code.
+func (w *workload) expectStock(t *testing.T, documents []*expectedDocument) {
+	type balanceKey struct{ storeID, itemID uuid.UUID }
+	differences := map[balanceKey]decimal.Decimal{}
+	addQty := func(storeID *uuid.UUID, itemID uuid.UUID, qty decimal.Decimal) {
+		if storeID != nil {
+			key := balanceKey{*storeID, itemID}
+			differences[key] = differences[key].Add(qty)
+		}
+	}
+	for _, balance := range readResource[struct{ Items []api.StockBalance }](t, w.reader, "/stock").Items {
+		addQty(&balance.StoreID, balance.ItemID, balance.Qty)
+	}
+	for _, document := range documents {
+		if document.state != api.DocumentStatePosted {
+			continue
+		}
+		for _, line := range document.input.Lines {
+			addQty(document.input.StoreToID, *line.ItemID, line.Qty.Neg())
+			addQty(document.input.StoreFromID, *line.ItemID, line.Qty)
+		}
+	}
+	for key, difference := range differences {
+		if !difference.IsZero() {
+			t.Errorf("stock of item %s in store %s differs from the acknowledged documents by %s", key.itemID, key.storeID, difference)
+		}
+	}
+}
+
+func (w *workload) expectPhotoBill(t *testing.T, id uuid.UUID, expectedContent []byte) {
+	if bill := readResource[api.PhotoBill](t, w.reader, "/photo-bills/"+id.String()); bill.Result == nil || len(bill.Result.Draft.Lines) != 3 {
+		t.Errorf("result of photo bill %s = %+v, expected 3 lines", id, bill.Result)
+	}
+	if file := readResource[bytes.Buffer](t, w.reader, "/attachments/"+id.String()); !bytes.Equal(file.Bytes(), expectedContent) {
+		t.Errorf("attachment %s differs from its upload", id)
+	}
+}
+
+func expectSameIDs[Record any](t *testing.T, records []Record, getID func(Record) uuid.UUID, expectedIDs []uuid.UUID) {
+	t.Helper()
+	if len(records) != len(expectedIDs) {
+		t.Errorf("%T has %d records, expected %d", records, len(records), len(expectedIDs))
+	}
+	for _, record := range records {
+		if !slices.Contains(expectedIDs, getID(record)) {
+			t.Errorf("%T %s was never written", record, getID(record))
+		}
+	}
+}
