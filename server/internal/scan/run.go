@@ -17,6 +17,7 @@ import (
 	"zapas/internal/database"
 	"zapas/internal/problem"
 	"zapas/internal/recognition"
+	"zapas/internal/storage"
 )
 
 const (
@@ -100,6 +101,9 @@ func (r Runner) RunNext(ctx context.Context, facilityID uuid.UUID) error {
 	err = r.recognize(ctx, current)
 	if refusal := problem.ToJobError(err); refusal != nil {
 		err = current.update(ctx, r.Pool, `status = 'failed', error = $3`, refusal)
+	} else if errors.Is(err, storage.ErrUnavailable) || database.IsUnavailable(err) {
+		// An outage says nothing about the file, so it uses no attempt.
+		err = errors.Join(err, current.update(ctx, r.Pool, `status = 'queued', attempt_count = attempt_count - 1`))
 	}
 	if errors.Is(err, errSuperseded) {
 		err = nil

@@ -13,6 +13,7 @@ import (
 	"zapas/internal/attachment"
 	"zapas/internal/auth"
 	"zapas/internal/scan"
+	"zapas/internal/storage"
 	"zapas/internal/testdb"
 	"zapas/internal/testrecords"
 	"zapas/internal/teststorage"
@@ -118,4 +119,20 @@ func TestScanFailsAfterThreeServerFailures(t *testing.T) {
 	if failureCount != 3 || code != scan.ErrFailed.Code {
 		t.Errorf("failureCount = %d, code = %s, expected 3 and %s", failureCount, code, scan.ErrFailed.Code)
 	}
+}
+
+func TestOutageOfFileStoreUsesNoAttempt(t *testing.T) {
+	f := newFixture(t)
+	f.submit(f.Manager, api.SectionPhotoBill, uuid.New(), "bill")
+	remainingFailureCount := 5
+	f.onRecognize = func(scan.Input) error {
+		if remainingFailureCount--; remainingFailureCount >= 0 {
+			return storage.ErrUnavailable
+		}
+		return nil
+	}
+
+	f.runAll()
+
+	f.expectSavedFiles("bill")
 }
