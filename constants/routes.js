@@ -24,6 +24,7 @@ export const ROUTES = {
 	directNote: "DirectNote",
 	barcodeLinks: "BarcodeLinks",
 	photoBill: "PhotoBill",
+	photoBillReview: "PhotoBillReview",
 	cashReceipts: "CashReceipts",
 	ediDocuments: "EdiDocuments",
 	ediDocumentDetail: "EdiDocumentDetail",

@@ -41,6 +41,8 @@ const MEASURES = [...vocabulary.ru.units, ...vocabulary.en.units];
 
 export const isPurchase = (document) => PURCHASE_TYPES.includes(document.type);
 export const isLineUnmapped = (line) => !line.item_id || !isPresent(line.factor);
+/** True for a recognised line whose figures neither the arithmetic nor a person has confirmed. */
+export const isLineUnchecked = (line) => isPresent(line.confidence) && !line.is_verified;
 export const isShortLine = (line) =>
 	isPresent(line.accepted_qty) && new Big(line.accepted_qty).lt(line.qty);
 

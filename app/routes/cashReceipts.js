@@ -1,1 +1,10 @@
-export default [];
+import { ROUTES } from "../../constants/routes";
+
+export default [
+	{
+		name: ROUTES.cashReceipts,
+		path: "cash-receipts",
+		sections: ["cash_receipts"],
+		getComponent: () => require("../../components/screens/CashReceiptsScreen").default,
+	},
+];

@@ -1,2 +1,45 @@
-/** @type {Record<string, import("../outbox").Handler>} */
-export const cashReceiptsOperations = {};
+import { ROUTES } from "../../../constants/routes";
+import { addCashReceipt, scanCashReceiptFile } from "../../../src/api/generated";
+import { summarizeFiscalCode } from "../../../utils/fiscalCode";
+import {
+	cashReceiptFilesQuery,
+	cashReceiptsQuery,
+	updateCachedList,
+} from "../../cache/receivingQueries";
+import { uploadFile } from "../../uploadService";
+
+export const ADD_CASH_RECEIPT = "add_cash_receipt";
+export const UPLOAD_RECEIPT_FILE = "upload_receipt_file";
+
+const removeFile = ({ payload }, { adapters }) => adapters.files.remove(payload.file);
+
+export const cashReceiptsOperations = {
+	[ADD_CASH_RECEIPT]: {
+		send: async ({ subject_id, payload }) =>
+			(await addCashReceipt({ path: { id: subject_id }, body: payload })).data,
+		onSuccess: (receipt, _operation, { queryClient }) =>
+			updateCachedList(queryClient, cashReceiptsQuery, receipt.id, receipt),
+		describe: ({ payload }, t) => ({
+			title: t("cashReceipts:numberedTitle", summarizeFiscalCode(payload.payload)),
+			route: [ROUTES.cashReceipts],
+		}),
+	},
+	[UPLOAD_RECEIPT_FILE]: {
+		async send({ subject_id: id, payload: { file } }, { adapters }) {
+			await uploadFile(adapters.files, { id, file, section: "cash_receipts" });
+			await scanCashReceiptFile({ path: { id } });
+		},
+		onSuccess(_result, operation, context) {
+			const { subject_id: id, payload } = operation;
+			const file = { id, file_name: payload.file.name, status: "queued" };
+			updateCachedList(context.queryClient, cashReceiptFilesQuery, id, file);
+			return removeFile(operation, context);
+		},
+		onDiscard: removeFile,
+		describe: ({ payload }, t) => ({
+			title: t("sections.cash_receipts"),
+			subtitle: payload.file.name,
+			route: [ROUTES.cashReceipts],
+		}),
+	},
+};

@@ -1,0 +1,76 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../constants/theme";
+import { useItems } from "../../hooks/useCatalog";
+import { isLineUnchecked, isLineUnmapped } from "../../utils/documents";
+import PriceRisePill from "../analytics/PriceRisePill";
+import LineMappingCard from "../documents/LineMappingCard";
+import LineRow from "../documents/LineRow";
+import { Chip, Inline, Pill, Stack } from "../ui";
+import LineCrop from "./LineCrop";
+
+const hasFigures = ({ qty, amount }) => Number(qty) > 0 && Number(amount) > 0;
+
+/** Returns the translation keys of the reasons why `line` is not proven. */
+function listDoubts(line, reading) {
+	if (!hasFigures(line)) return ["doubts.missing"];
+	if (reading?.has_arithmetic_error) return ["doubts.arithmetic"];
+	const doubts = [
+		...(reading?.derived_fields ?? []).map((field) => `doubts.derived.${field}`),
+		...(reading?.repaired_fields ?? []).map((field) => `doubts.repaired.${field}`),
+	];
+	return doubts.length > 0 ? doubts : ["doubts.unproven"];
+}
+
+/** A line of a bill. One that `needsAttention` shows its crop and asks one question at a time. */
+export default function BillLine({ billId, line, reading, needsAttention, onChange, onEdit }) {
+	const { t } = useTranslation("photoBill");
+	const { itemsById } = useItems();
+	const rowProps = { line, item: itemsById.get(line.item_id), hasPrices: true, onPress: onEdit };
+	if (!needsAttention) return <LineRow {...rowProps} />;
+
+	const isUnchecked = isLineUnchecked(line);
+	const preview = (
+		<Stack gap="sm">
+			<LineCrop billId={billId} line={line} aspectRatio={reading?.crop_aspect_ratio} />
+			{isUnchecked && (
+				<Inline isWrapping>
+					{listDoubts(line, reading).map((key) => (
+						<Pill key={key} tone="accent" icon="alert-circle" label={t(key)} />
+					))}
+				</Inline>
+			)}
+		</Stack>
+	);
+	if (isLineUnmapped(line)) {
+		return <LineMappingCard line={line} preview={preview} onChange={onChange} onEdit={onEdit} />;
+	}
+	return (
+		<View style={styles.card}>
+			<View style={styles.inset}>{preview}</View>
+			<LineRow {...rowProps}>
+				<PriceRisePill line={line} />
+			</LineRow>
+			{isUnchecked && (
+				<Inline isWrapping style={[styles.inset, styles.answers]}>
+					{hasFigures(line) && (
+						<Chip
+							icon="checkmark"
+							color="accent"
+							label={t("review.accept")}
+							onPress={() => onChange({ ...line, is_verified: true })}
+						/>
+					)}
+					<Chip icon="create-outline" label={t("review.correct")} onPress={onEdit} />
+				</Inline>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { paddingTop: SPACING.md },
+	inset: { paddingHorizontal: 14 },
+	answers: { rowGap: 0, marginTop: -SPACING.md, paddingBottom: SPACING.sm },
+});

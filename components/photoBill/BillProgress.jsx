@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { useNetworkStore } from "../../src/stores/useNetworkStore";
+import {
+	ActionBar,
+	Button,
+	Card,
+	IconTile,
+	Inline,
+	ProgressBar,
+	Screen,
+	Skeleton,
+	Stack,
+	Text,
+} from "../ui";
+import BillMenu from "./BillMenu";
+import { useScanStatus } from "./scanStatus";
+
+/** A bill that is waiting, being sent or being read. */
+export default function BillProgress({ bill, pageActions, onDiscard, children }) {
+	const { t } = useTranslation("photoBill");
+	const navigation = useNavigation();
+	const { label } = useScanStatus(bill);
+	const isOnline = useNetworkStore((network) => network.isOnline);
+	const progress = bill.page_count > 1 ? bill.done_page_count / bill.page_count : undefined;
+	return (
+		<Screen
+			title={t("sections.photo_bill")}
+			subtitle={t("fileCount", { count: bill.attachment_ids.length })}
+			headerRight={<BillMenu onRetake={pageActions.onRetake} onDiscard={onDiscard} />}
+			footer={
+				<ActionBar>
+					<Button
+						label={t("pages.add")}
+						variant="tonal"
+						icon="add"
+						onPress={pageActions.onAddPage}
+					/>
+					<Button label={t("progress.leave")} variant="secondary" onPress={navigation.goBack} />
+				</ActionBar>
+			}
+		>
+			{children}
+			<Card>
+				<Stack>
+					<Inline gap="md">
+						<IconTile icon={isOnline ? "scan-outline" : "cloud-offline-outline"} tone="info" />
+						<Text variant="subheading" aria-live="polite" style={{ flex: 1 }}>
+							{label}
+						</Text>
+					</Inline>
+					{isOnline && <ProgressBar progress={progress} label={label} />}
+					<Text color="secondary">{t(isOnline ? "progress.online" : "progress.offline")}</Text>
+				</Stack>
+			</Card>
+			{isOnline && <Skeleton rowCount={4} />}
+		</Screen>
+	);
+}

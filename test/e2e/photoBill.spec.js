@@ -1,0 +1,81 @@
+import { chooseFiles, expect, setOffline, test } from "./support";
+import { BLANK_PHOTO, fetchWaybillPhoto } from "./support/paper";
+
+const RECOGNITION = { timeout: 60_000 };
+test.describe.configure({ timeout: 120_000 });
+
+const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+
+async function createItems(api, mozzarellaName) {
+	await api.post("/items", { name: "Томаты", unit: "kg" });
+	await api.post("/items", { name: "Молоко 3,2%", unit: "l" });
+	await api.post("/items", { name: mozzarellaName, unit: "kg" });
+}
+
+test("acceptance 3: a known supplier's photo becomes one receipt, posted in four taps and the camera's two", async ({
+	facility,
+	api,
+	openPhone,
+}) => {
+	await api.post("/suppliers", { name: "Northern Farm", tax_id: "7700000023" });
+	await createItems(api, "Сыр Моцарелла");
+	const page = await openPhone(facility.merchandiser);
+
+	await page.getByRole("button", { name: /Photo bill/ }).click();
+	await chooseFiles(getButton(page, "Take a photo"), await fetchWaybillPhoto());
+	await expect(page.getByText("No. 418 · 8 Jan 2027 · to Kitchen")).toBeVisible(RECOGNITION);
+	await expect(page.getByText("3 lines · VAT 1,155.91")).toBeVisible();
+	await getButton(page, "Save draft receipt").click();
+
+	const listDocuments = async () => (await api.get("/documents")).items;
+	await expect
+		.poll(listDocuments)
+		.toMatchObject([
+			{ state: "draft", total: "12715", line_count: 3, attachment_ids: [expect.any(String)] },
+		]);
+	await getButton(page, "Post").click();
+	await expect.poll(listDocuments).toMatchObject([{ state: "posted" }]);
+});
+
+test("a photo taken offline is read later, and one tap maps its unknown line", async ({
+	facility,
+	api,
+	openPhone,
+}) => {
+	await createItems(api, "Моцарелла");
+	const photo = await fetchWaybillPhoto();
+	const page = await openPhone(facility.merchandiser, "/photo-bills");
+	await expect(page.getByText("Photograph a paper waybill")).toBeVisible();
+	await setOffline(page, true);
+	await chooseFiles(getButton(page, "Take a photo"), photo);
+	await getButton(page, "Review later").click();
+	await page.reload();
+	await expect(page.getByText("Waiting for connection")).toBeVisible();
+
+	await setOffline(page, false);
+	await page.getByText("Ready for review").click(RECOGNITION);
+	await expect(page.getByRole("img", { name: "Сыр Моцарелла" })).toBeVisible();
+	await getButton(page, "Моцарелла").click();
+	await getButton(page, "Save draft receipt").click();
+
+	await expect
+		.poll(async () => (await api.get("/documents")).items)
+		.toMatchObject([{ unmapped_line_count: 0, supplier_id: expect.any(String) }]);
+});
+
+test("an unreadable photo says how to retake it and offers manual entry", async ({
+	facility,
+	api,
+	openPhone,
+}) => {
+	const page = await openPhone(facility.merchandiser, "/photo-bills");
+
+	await chooseFiles(getButton(page, "Take a photo"), BLANK_PHOTO);
+	await expect(page.getByText(/Retake it in good light/)).toBeVisible(RECOGNITION);
+	await getButton(page, "Enter by hand").click();
+
+	await expect(getButton(page, "Add item")).toBeVisible();
+	await expect
+		.poll(async () => (await api.get("/documents")).items)
+		.toMatchObject([{ type: "receipt", attachment_ids: [expect.any(String)] }]);
+});
