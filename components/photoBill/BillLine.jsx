@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useItems } from "../../hooks/useCatalog";
 import { isLineUnchecked, isLineUnmapped } from "../../utils/documents";
-import PriceRisePill from "../analytics/PriceRisePill";
+import { PriceRisePill } from "../analytics/PriceRisePill";
 import LineMappingCard from "../documents/LineMappingCard";
 import LineRow from "../documents/LineRow";
 import { Chip, Inline, Pill, Stack } from "../ui";
