@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { ROUTES } from "../../constants/routes";
 import { useSuppliers } from "../../hooks/useCatalog";
 import { useDraftActions } from "../../hooks/useDrafts";
-import { usePriceRise } from "../../hooks/usePriceRise";
 import { useSubmit } from "../../hooks/useSubmit";
 import { isLineUnchecked, isLineUnmapped, toLocalDocument } from "../../utils/documents";
 import DocumentActionBar from "../documents/DocumentActionBar";
@@ -26,7 +25,6 @@ export default function BillReview({ bill, savedDraft, pageActions, onDiscard, c
 	const { showError } = useSnackbar();
 	const { updateDraft } = useDraftActions();
 	const { createSupplier } = useSuppliers();
-	const findPriceRise = usePriceRise();
 	const { draft, readings, duplicate_of_id } = bill.result;
 	const document = savedDraft ?? toLocalDocument(bill.id, { ...draft, duplicate_of_id });
 	const update = (getChanges) => updateDraft(bill.id, getChanges, document);
@@ -42,8 +40,7 @@ export default function BillReview({ bill, savedDraft, pageActions, onDiscard, c
 	});
 
 	const readingsById = new Map(readings.map((reading) => [reading.line_id, reading]));
-	const needsAttention = (line) =>
-		isLineUnmapped(line) || isLineUnchecked(line) || Boolean(findPriceRise(line));
+	const needsAttention = (line) => isLineUnmapped(line) || isLineUnchecked(line);
 	const attentionLines = document.lines.filter(needsAttention);
 	const sections = [
 		{ title: t("documents:lineSections.attention"), tone: "accent", data: attentionLines },
