@@ -25,7 +25,7 @@ function mergeQueued(records = [], operations, describePayload) {
 			id: subject_id,
 			isQueued: true,
 			status: is_refused ? "refused" : "unsent",
-			error: is_refused ? last_error : null,
+			error: last_error,
 			...describePayload(payload),
 		}));
 	return [...queued.reverse(), ...records];

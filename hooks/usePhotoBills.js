@@ -19,7 +19,7 @@ function toLocalBill(operations) {
 	return {
 		id: subject_id,
 		status: refusal ? "refused" : "unsent",
-		error: refusal?.last_error,
+		error: (refusal ?? operations[0]).last_error,
 		attachment_ids: payload.attachment_ids,
 		created_at,
 	};

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { useNetworkStore } from "../../src/stores/useNetworkStore";
 import {
 	ActionBar,
 	Button,
@@ -21,8 +20,7 @@ import { useScanStatus } from "./scanStatus";
 export default function BillProgress({ bill, pageActions, onDiscard, children }) {
 	const { t } = useTranslation("photoBill");
 	const navigation = useNavigation();
-	const { label } = useScanStatus(bill);
-	const isOnline = useNetworkStore((network) => network.isOnline);
+	const { label, isWaiting } = useScanStatus(bill);
 	const progress = bill.page_count > 1 ? bill.done_page_count / bill.page_count : undefined;
 	return (
 		<Screen
@@ -45,16 +43,16 @@ export default function BillProgress({ bill, pageActions, onDiscard, children })
 			<Card>
 				<Stack>
 					<Inline gap="md">
-						<IconTile icon={isOnline ? "scan-outline" : "cloud-offline-outline"} tone="info" />
+						<IconTile icon={isWaiting ? "cloud-offline-outline" : "scan-outline"} tone="info" />
 						<Text variant="subheading" aria-live="polite" style={{ flex: 1 }}>
 							{label}
 						</Text>
 					</Inline>
-					{isOnline && <ProgressBar progress={progress} label={label} />}
-					<Text color="secondary">{t(isOnline ? "progress.online" : "progress.offline")}</Text>
+					{!isWaiting && <ProgressBar progress={progress} label={label} />}
+					<Text color="secondary">{t(isWaiting ? "progress.offline" : "progress.online")}</Text>
 				</Stack>
 			</Card>
-			{isOnline && <Skeleton rowCount={4} />}
+			{!isWaiting && <Skeleton rowCount={4} />}
 		</Screen>
 	);
 }

@@ -6,14 +6,15 @@ import { createThemedStyles, Text } from "../ui";
 import ServerImage from "./ServerImage";
 
 // A whole row of ТОРГ-12 is illegible at the width of a phone, so a long crop scrolls sideways.
-const MIN_HEIGHT = 30;
+const MIN_HEIGHT = 24;
+const MAX_HEIGHT = 72;
 
 /** The row of the paper that `line` was read from, or its text if the image is unavailable. */
 export default function LineCrop({ billId, line, aspectRatio }) {
 	const styles = useStyles();
 	const [frameWidth, setFrameWidth] = useState(0);
 	const [failedLineId, setFailedLineId] = useState(null);
-	const width = Math.max(frameWidth, MIN_HEIGHT * aspectRatio);
+	const width = Math.min(Math.max(frameWidth, MIN_HEIGHT * aspectRatio), MAX_HEIGHT * aspectRatio);
 	const hasImage = Boolean(aspectRatio) && failedLineId !== line.id;
 	if (!hasImage && !line.raw_text) return null;
 	return (

@@ -14,13 +14,13 @@ export const hasFailed = ({ status }) => status === "failed" || status === "refu
 /** True if the same file can succeed later, because the cause is on the server. */
 export const canRetryScan = ({ error }) => SERVER_FAULT_CODES.includes(error?.code);
 
-/** Returns the `label` and `tone` of the status of a bill or of a file of receipts. */
-export function useScanStatus({ status, done_page_count, page_count }) {
+/** Returns the `label` and `tone` of a bill or a file of receipts, and whether it `isWaiting` for a connection. */
+export function useScanStatus({ status, error, done_page_count, page_count }) {
 	const { t } = useTranslation("photoBill");
 	const isOnline = useNetworkStore((network) => network.isOnline);
-	let key = status;
-	if (status === "unsent" && !isOnline) key = "offline";
+	const isWaiting = status === "unsent" && (!isOnline || Boolean(error));
+	let key = isWaiting ? "offline" : status;
 	if (status === "running" && page_count > 1) key = "page";
 	const pages = { page: Math.min(done_page_count + 1, page_count), total: page_count };
-	return { label: t(`status.${key}`, pages), tone: TONES[status] ?? "info" };
+	return { label: t(`status.${key}`, pages), tone: TONES[status] ?? "info", isWaiting };
 }

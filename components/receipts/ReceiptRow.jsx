@@ -26,7 +26,7 @@ export default function ReceiptRow({ receipt, personalCount, onPress, onRetry })
 		receipt.issued_at && formatDateTime(receipt.issued_at),
 		receipt.lines.length > 0 && t("documents:lineCount", { count: receipt.lines.length }),
 	];
-	const hasCause = Boolean(receipt.error) && !isUnconnected(receipt);
+	const hasCause = Boolean(receipt.error) && !isUnconnected(receipt) && receipt.status !== "unsent";
 	const retryButton = (
 		<IconButton icon="refresh" color="accent" label={t("actions.retry")} onPress={onRetry} />
 	);

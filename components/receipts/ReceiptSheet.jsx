@@ -122,6 +122,7 @@ function ReceiptNotice({ receipt, onRetry, onOpenDocument }) {
 			/>
 		);
 	}
+	if (status === "unsent") return <Banner message={t("sheet.unsent")} />;
 	if (error) {
 		const laterAttempt = receipt.is_fetching ? ` ${t("sheet.retriesLater")}` : "";
 		return (
@@ -132,6 +133,5 @@ function ReceiptNotice({ receipt, onRetry, onOpenDocument }) {
 			/>
 		);
 	}
-	if (status === "unsent") return <Banner message={t("sheet.unsent")} />;
 	return isFetchingReceipt(receipt) && <Banner message={t("sheet.fetching")} />;
 }

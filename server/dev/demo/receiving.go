@@ -3,6 +3,7 @@ package demo
 import (
 	"context"
 	"fmt"
+	"strconv"
 	"time"
 
 	"github.com/google/uuid"
@@ -47,7 +48,7 @@ func seedCashReceipts(ctx context.Context, environment Environment, facility Fac
 func seedPhotoBill(ctx context.Context, environment Environment, facility Facility) error {
 	buildLine := func(english, russian, unit, qty string, price int64) paper.Line {
 		return paper.Line{
-			Name: facility.Translate(english, russian), Unit: unit,
+			Name: facility.Translate(english, russian), Article: strconv.FormatInt(1000+price, 10), Unit: unit,
 			Qty: decimal.RequireFromString(qty), Price: decimal.NewFromInt(price), VATRate: 10,
 		}
 	}

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	openapi "github.com/oapi-codegen/runtime/types"
+	"github.com/shopspring/decimal"
 
 	"zapas/api"
 	"zapas/internal/attachment"
@@ -17,6 +18,7 @@ import (
 	"zapas/internal/database"
 	"zapas/internal/document"
 	"zapas/internal/recognition"
+	"zapas/internal/vocabulary"
 )
 
 // CreateDraft recognises one waybill in attachments of any section and saves it, without a review,
@@ -119,7 +121,7 @@ func buildReceipt(ctx context.Context, db database.Querier, principal auth.Princ
 			RawText:    line.RawText,
 			Article:    line.Article,
 			Qty:        line.Qty,
-			Unit:       line.Unit,
+			Unit:       normalizeUnit(line.Unit),
 			Amount:     &line.Amount,
 			VatRate:    line.VATRate,
 			PrintedVat: line.VAT,
@@ -138,6 +140,14 @@ func buildReceipt(ctx context.Context, db database.Querier, principal auth.Princ
 		return input, err
 	}
 	return input, catalog.MatchLines(ctx, db, principal.FacilityID, input.SupplierID, input.Lines)
+}
+
+// normalizeUnit replaces a word for a stock unit with its code, which the app translates.
+func normalizeUnit(word string) string {
+	if measure, isMeasure := vocabulary.FindMeasure(word); isMeasure && measure.Factor.Equal(decimal.NewFromInt(1)) {
+		return string(measure.Unit)
+	}
+	return word
 }
 
 // chooseDate returns the printed date, or the day of the photo if there is none or it is misread

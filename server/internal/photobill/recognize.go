@@ -1,10 +1,8 @@
 package photobill
 
 import (
-	"bytes"
 	"context"
 	"fmt"
-	"image/jpeg"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -36,10 +34,11 @@ func Recognize(ctx context.Context, input scan.Input) (scan.Output, error) {
 			DerivedFields:      listFieldNames(line.DerivedFields),
 			RepairedFields:     listFieldNames(line.RepairedFields),
 		}
-		if size, err := jpeg.DecodeConfig(bytes.NewReader(line.Crop)); err == nil && size.Height > 0 {
-			reading.CropAspectRatio = new(float32(size.Width) / float32(size.Height))
+		// A line whose crop is empty is reviewed by its text.
+		if crop, aspectRatio, err := compactCrop(line.Crop); err == nil {
+			reading.CropAspectRatio = &aspectRatio
 			crops.Queue(`INSERT INTO photo_bill_crops (facility_id, scan_id, line_id, jpeg) VALUES ($1, $2, $3, $4)`,
-				input.Principal.FacilityID, input.ID, reading.LineID, line.Crop)
+				input.Principal.FacilityID, input.ID, reading.LineID, crop)
 		}
 		result.Readings = append(result.Readings, reading)
 	}
