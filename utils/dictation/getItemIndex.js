@@ -2,7 +2,7 @@ import { getWordKeys } from "./getWordKeys.js";
 import { readNumbers } from "./readNumbers.js";
 import { tokenize } from "./tokenize.js";
 
-/** Grammar tokens that are words of a name in «Коробка для пиццы» or «Морковь по-корейски». */
+/** Grammar tokens that are words of a name in «Коробка для пиццы» or «Шашлык на шпажке». */
 export const RESERVED_NAME_TYPES = new Set(["pack", "at", "on", "minus", "none", "correction"]);
 
 const indexByItems = new WeakMap();
@@ -42,9 +42,16 @@ function addItem(index, item) {
 	const numbers = tokens.flatMap((token, position) =>
 		token.type === "number" ? [{ value: token.value, measure: tokens[position + 1] }] : [],
 	);
-	const entry = { item, words, numbers };
+	const keys = new Set(words.flatMap((word) => word.keys));
+	const entry = {
+		item,
+		words,
+		keys,
+		numbers,
+		numberKeys: numbers.map(({ value }) => String(value)),
+	};
 
-	for (const key of new Set(words.flatMap(({ keys }) => keys))) {
+	for (const key of keys) {
 		if (!index.entriesByKey.has(key)) {
 			index.entriesByKey.set(key, []);
 		}

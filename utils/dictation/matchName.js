@@ -17,10 +17,14 @@ const DERIVED_PRODUCT_KEYS = new Set(
 
 /** Returns the index entries whose names contain every one of `words`, in any form and order. */
 export function findCandidates(index, words) {
-	const [first, ...others] = words
-		.map((word) => new Set(getKnownKeys(index, word).flatMap((key) => index.entriesByKey.get(key))))
-		.sort((left, right) => left.size - right.size);
-	return [...(first ?? [])].filter((entry) => others.every((entries) => entries.has(entry)));
+	const keyLists = words.map((word) => getKnownKeys(index, word));
+	const [rarest = []] = keyLists
+		.map((keys) => keys.map((key) => index.entriesByKey.get(key)))
+		.sort((left, right) => (left[0]?.length ?? 0) - (right[0]?.length ?? 0));
+	const entries = rarest.length === 1 ? rarest[0] : [...new Set(rarest.flat())];
+	return words.length === 1
+		? entries
+		: entries.filter((entry) => keyLists.every((keys) => keys.some((key) => entry.keys.has(key))));
 }
 
 function getKnownKeys(index, word) {
@@ -38,7 +42,15 @@ function getKnownKeys(index, word) {
 	);
 }
 
-export const hasNumber = (entry, value) => entry.numbers.some((number) => number.value.eq(value));
+/** Returns the `candidates` whose names contain every one of `numbers`. */
+export function filterByNumbers(candidates, numbers) {
+	return numbers
+		.map(String)
+		.reduce(
+			(entries, key) => entries.filter(({ numberKeys }) => numberKeys.includes(key)),
+			candidates,
+		);
+}
 
 /**
  * Returns the one entry that `words` and `numbers` name, or null. A name spoken in full wins over
@@ -47,15 +59,15 @@ export const hasNumber = (entry, value) => entry.numbers.some((number) => number
  */
 export function chooseEntry(index, candidates, words, numbers) {
 	const spokenKeys = new Set(words.flatMap((word) => getKnownKeys(index, word)));
-	const getUnspokenWords = (entry) =>
-		entry.words.filter(({ keys }) => !keys.some((key) => spokenKeys.has(key)));
+	const isSpoken = ({ keys }) => keys.some((key) => spokenKeys.has(key));
 
-	const matches = candidates.filter((entry) => numbers.every((value) => hasNumber(entry, value)));
+	const matches = filterByNumbers(candidates, numbers);
 	if (matches.length === 1) {
-		return isSafePartialName(matches[0], getUnspokenWords(matches[0]), words) ? matches[0] : null;
+		const unspokenWords = matches[0].words.filter((word) => !isSpoken(word));
+		return isSafePartialName(matches[0], unspokenWords, words) ? matches[0] : null;
 	}
 	const criteria = [
-		(entry) => getUnspokenWords(entry).length === 0,
+		(entry) => entry.words.every(isSpoken),
 		(entry) => entry.numbers.length === numbers.length,
 		(entry) => entry.words.every(({ text }) => words.includes(text)),
 	];
@@ -82,6 +94,7 @@ function isSafePartialName(entry, unspokenWords, words) {
 
 /** Returns the ids of the items nearest to `words`; a matching number or `unit` breaks ties. */
 export function suggestItems(index, words, numbers, unit) {
+	const numberKeys = numbers.map(String);
 	const scores = new Map();
 	for (const word of words) {
 		for (const [entry, similarity] of findSimilarEntries(index, word)) {
@@ -93,7 +106,7 @@ export function suggestItems(index, words, numbers, unit) {
 			id: entry.item.id,
 			score:
 				similarity +
-				0.2 * numbers.filter((value) => hasNumber(entry, value)).length +
+				0.2 * numberKeys.filter((key) => entry.numberKeys.includes(key)).length +
 				(entry.item.unit === unit ? 0.1 : 0) -
 				0.02 * entry.words.length,
 		}))

@@ -4,7 +4,7 @@ import { MONEY_PLACES, PRICE_PLACES, QUANTITY_PLACES, roundDecimal } from "../am
 import { findPackCount } from "./evaluateQuantity.js";
 import { getItemIndex } from "./getItemIndex.js";
 import { UNDO_COMMANDS } from "./grammarWords.js";
-import { chooseEntry, findCandidates, suggestItems } from "./matchName.js";
+import { chooseEntry, filterByNumbers, findCandidates, suggestItems } from "./matchName.js";
 import { prepareTokens } from "./prepareTokens.js";
 import { readFigures } from "./readFigures.js";
 import { splitLines } from "./splitLines.js";
@@ -99,6 +99,11 @@ function createNameLookup(index) {
 	const getCached = (key, compute) => (cache.has(key) ? cache : cache.set(key, compute())).get(key);
 	const names = {
 		findCandidates: (words) => getCached(words.join(), () => findCandidates(index, words)),
+		hasNumbers: (words, numbers) =>
+			getCached(
+				`${words}?${numbers}`,
+				() => filterByNumbers(names.findCandidates(words), numbers).length > 0,
+			),
 		chooseEntry: (words, numbers) =>
 			getCached(`${words}|${numbers}`, () =>
 				chooseEntry(index, names.findCandidates(words), words, numbers),

@@ -70,7 +70,11 @@ function readSum(tokens, position) {
 	const kopecksPosition = tokens[next]?.type === "and" ? next + 1 : next;
 	const kopecks = tokens[kopecksPosition];
 	const hasKopecksWord = isKopecks(tokens[kopecksPosition + 1]);
-	if (kopecks?.type === "number" && kopecks.value.lt(100) && (hasCurrency || hasKopecksWord)) {
+	if (
+		kopecks?.type === "number" &&
+		kopecks.value.lt(100) &&
+		(hasCurrency || hasKopecksWord || value.gte(100))
+	) {
 		return {
 			value: value.plus(kopecks.value.div(100)),
 			next: kopecksPosition + (hasKopecksWord ? 2 : 1),

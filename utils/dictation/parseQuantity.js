@@ -60,6 +60,15 @@ function readProduct(tokens, start, stockUnit) {
 
 function readFactor(tokens, position, stockUnit) {
 	const [first, second, third, fourth] = tokens.slice(position, position + 4);
+	// «Килограмма три» is about three kilograms, while «кило двести» is 1.2.
+	if (
+		isMeasure(first) &&
+		second?.type === "number" &&
+		!isMeasure(third) &&
+		(second.value.lt(10) || isSmallUnit(first))
+	) {
+		return { factors: [{ value: second.value, measure: first }], next: position + 2 };
+	}
 	if (isMeasure(first)) {
 		return {
 			factors: [{ value: Big(1).plus(first.addend ?? 0), measure: first }],
@@ -85,7 +94,9 @@ function readFactor(tokens, position, stockUnit) {
 		];
 		return { factors, next: position + 4 };
 	}
-	const joined = joinNumbers(first, second, third, fourth, stockUnit);
+	// «Два и пять» is a decimal, but «десять и два и три» is a sum.
+	const isEnumeration = fourth?.text === "и" || tokens[position - 1]?.text === "и";
+	const joined = !isEnumeration && joinNumbers(first, second, third, fourth, stockUnit);
 	if (joined) {
 		const number = { type: "number", value: joined.value };
 		const factor = readFactor([number, ...tokens.slice(position + joined.length)], 0, stockUnit);

@@ -14,7 +14,9 @@ export function readFigures(tokens, entry, hasMoney) {
 	if (tokens.length === 0) {
 		return { problem: "missing_quantity" };
 	}
-	const figures = (hasMoney && readWithMoney(tokens, entry)) || readQuantity(tokens, entry);
+	const figures = hasMoney
+		? (readWithMoney(tokens, entry) ?? readQuantity(tokens, entry))
+		: readQuantity(dropOuterTotal(tokens), entry);
 	if (figures) {
 		return figures;
 	}
@@ -22,6 +24,13 @@ export function readFigures(tokens, entry, hasMoney) {
 	return money
 		? { amount: money.total, problem: "missing_quantity" }
 		: { problem: "unclear_quantity" };
+}
+
+/** Without money, "five litres total" and «итого пять» only stress the quantity. */
+function dropOuterTotal(tokens) {
+	return tokens.filter(
+		({ type }, position) => type !== "total" || (position > 0 && position < tokens.length - 1),
+	);
 }
 
 function readQuantity(tokens, entry) {

@@ -1,4 +1,3 @@
-import { hasNumber } from "./matchName.js";
 import { readFigures } from "./readFigures.js";
 
 const CONNECTOR_TYPES = new Set(["separator", "and"]);
@@ -24,17 +23,19 @@ export function readLine(tokens, { names, hasMoney }) {
 
 	const inside = rest.slice(nameStart, nameEnd).filter((token) => !isWord(token));
 	const insideNumbers = inside.filter(isNumber).map(({ value }) => value);
-	const isOneName = candidates.some((entry) =>
-		insideNumbers.every((value) => hasNumber(entry, value)),
-	);
-	if (inside.length > 0 && !isOneName) {
+	if (inside.length > 0 && !names.hasNumbers(words, insideNumbers)) {
 		return null;
 	}
 
 	const name = takeNameNumbers(
 		trimConnectors(rest.slice(0, nameStart)),
 		trimConnectors(rest.slice(nameEnd), { keepsLeading: nameStart > 0 }),
-		{ candidates, hasMoney, hasPercentage: percentages.length > 0 },
+		{
+			candidates,
+			hasMoney,
+			hasPercentage: percentages.length > 0,
+			isKnown: (value) => names.hasNumbers(words, [value]),
+		},
 	);
 	const numbers = [...percentages, ...insideNumbers, ...name.numbers];
 	const entry = names.chooseEntry(words, numbers);
@@ -81,7 +82,7 @@ function trimConnectors(tokens, { keepsLeading = false } = {}) {
 function takeNameNumbers(sourceBefore, sourceAfter, context) {
 	let [before, after] = [sourceBefore, sourceAfter];
 	const numbers = [];
-	const isKnown = (value) => context.candidates.some((entry) => hasNumber(entry, value));
+	const { isKnown } = context;
 
 	const last = before.at(-1);
 	const isLeadingNumber =
@@ -95,7 +96,6 @@ function takeNameNumbers(sourceBefore, sourceAfter, context) {
 	for (;;) {
 		const number = readNameNumber(after, before.length > 0, {
 			...context,
-			isKnown,
 			isFirst: numbers.length === 0,
 		});
 		if (!number) {

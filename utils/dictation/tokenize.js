@@ -2,7 +2,7 @@ import Big from "big.js";
 import { LEXICON, MAX_PHRASE_WORD_COUNT, PHRASE_STARTS } from "./lexicon.js";
 
 const LEXEME_PATTERN =
-	/\d+\/\d+|\d+(?:[.,]\d+|[\u00a0\u202f]\d{3}(?!\d))*|[a-zà-öø-ÿа-я]+(?:'[a-z]+)?|[½¼¾]|[-–—−+×*@&%₽/.,;:!?\n]/g;
+	/по-[а-я]+ски|\d+\/\d+|(?<!\S)\.\d+|\d+(?:[.,]\d+|[\u00a0\u202f]\d{3}(?!\d))*|[a-zà-öø-ÿа-я]+(?:'[a-z]+)?|[½¼¾]|[-–—−+×*@&%₽/.,;:!?\n]/g;
 const FRACTION_SIGNS = { "½": "1/2", "¼": "1/4", "¾": "3/4" };
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
 const PUNCTUATION = /^[.,;:!?\n]$/;
@@ -51,7 +51,7 @@ function getPhraseLength(lexemes, index) {
 
 function classifyLexeme(lexeme, previous, next, language) {
 	const { text } = lexeme;
-	if (/^[\d½¼¾]/.test(text)) {
+	if (/^(\.?\d|[½¼¾])/.test(text)) {
 		return [{ ...lexeme, ...parseDigits(FRACTION_SIGNS[text] ?? text, language) }];
 	}
 	if (DASH.test(text)) {
@@ -63,7 +63,11 @@ function classifyLexeme(lexeme, previous, next, language) {
 			text === "." && ["unit", "pack", "money", "scale"].includes(previous?.type);
 		return isAbbreviation ? [] : [{ ...lexeme, type: "separator" }];
 	}
-	// The adjective ending of «33%-ные».
+	// The case ending of «33-х процентные» and the adjective ending of «33%-ные».
+	if (previous?.type === "digits" && /^(х|ти)$/.test(text) && next?.text.startsWith("процент")) {
+		return [];
+	}
+
 	if (previous?.type === "percent" && /^н?(ы[ейх]|о[ей]|ого|ая)$/.test(text)) {
 		return [];
 	}
@@ -91,7 +95,7 @@ function parseDigits(text, language) {
 		};
 	}
 	const decimal = digits.replace(/[.,](?=\d{3}[.,])/g, "").replace(",", ".");
-	return /^\d+(\.\d+)?$/.test(decimal) ? { type: "digits", value: Big(decimal) } : { type: "word" };
+	return /^\d*(\.\d+)?$/.test(decimal) ? { type: "digits", value: Big(decimal) } : { type: "word" };
 }
 
 /** Splits «полкило» and «тридцатитрехпроцентные»; any other word is a possible item name. */
