@@ -29,7 +29,7 @@ function isOtherCodeOfPackage(code, last) {
  * Scans goods and links unknown codes. `onGoods({ item, qty, isWeight })` stores one package, with
  * `qty` in the item's unit, and resolves to the function that removes it again.
  */
-export default function GoodsScanner({ onGoods, isPaused }) {
+export default function GoodsScanner({ onGoods, isPaused, viewfinderStyle }) {
 	const { t } = useTranslation("barcodes");
 	const { formatQuantity } = useFormat();
 	const { haptics } = useAdapters();
@@ -119,6 +119,7 @@ export default function GoodsScanner({ onGoods, isPaused }) {
 			)}
 			<BarcodeScanner
 				barcodeTypes={GOODS_BARCODE_TYPES}
+				style={viewfinderStyle}
 				isPaused={isPaused || linking !== null}
 				onScan={(scan) => handleScan(scan).catch(showError)}
 			/>

@@ -23,10 +23,11 @@ import ModeTabs from "../stocktake/ModeTabs";
 import {
 	ActionBar,
 	Button,
+	Chip,
+	ChipBar,
 	EmptyState,
 	IconButton,
 	Inline,
-	PickerField,
 	Screen,
 	Stack,
 	Text,
@@ -132,21 +133,24 @@ export default function DirectNoteScreen({ navigation }) {
 					idleHint={t("note.idleHint")}
 				/>
 			) : (
-				<GoodsScanner isPaused={Boolean(editedLine || openPicker)} onGoods={addScan} />
+				<GoodsScanner
+					isPaused={Boolean(editedLine || openPicker)}
+					onGoods={addScan}
+					viewfinderStyle={styles.viewfinder}
+				/>
 			)}
-			{document.lines.length > 0 && (
-				<Inline gap="md">
-					<Stack style={styles.total}>
-						<Text variant="caption" color="secondary">
-							{t("documents:lineCount", { count: document.lines.length })}
-						</Text>
-						<Text variant="heading" isNumeric>
-							{formatCurrency(document.total)}
-						</Text>
-					</Stack>
-					<Button label={t("note.save")} onPress={finish} />
-				</Inline>
-			)}
+
+			<Inline gap="md">
+				<Stack style={styles.total}>
+					<Text variant="caption" color="secondary">
+						{t("documents:lineCount", { count: document.lines.length })}
+					</Text>
+					<Text variant="heading" isNumeric>
+						{formatCurrency(document.total)}
+					</Text>
+				</Stack>
+				<Button label={t("note.save")} isDisabled={document.lines.length === 0} onPress={finish} />
+			</Inline>
 		</ActionBar>
 	);
 	return (
@@ -163,14 +167,32 @@ export default function DirectNoteScreen({ navigation }) {
 				/>
 			}
 			toolbar={
-				<ModeTabs
-					modes={MODES}
-					value={mode}
-					onChange={(nextMode) => {
-						speech.stop();
-						setMode(nextMode);
-					}}
-				/>
+				<>
+					<ModeTabs
+						modes={MODES}
+						value={mode}
+						onChange={(nextMode) => {
+							speech.stop();
+							setMode(nextMode);
+						}}
+					/>
+					<ChipBar>
+						<Chip
+							hasChevron
+							icon="business-outline"
+							label={names.supplier?.name ?? t("documents:header.supplier_id")}
+							isSelected={Boolean(names.supplier)}
+							onPress={() => setOpenPicker("supplier")}
+						/>
+						<Chip
+							hasChevron
+							icon="cube-outline"
+							label={names.storeTo || t("documents:header.store")}
+							isSelected={Boolean(names.storeTo)}
+							onPress={() => setOpenPicker("store")}
+						/>
+					</ChipBar>
+				</>
 			}
 			footer={footer}
 		>
@@ -178,22 +200,7 @@ export default function DirectNoteScreen({ navigation }) {
 				document={document}
 				onChangeLine={mapLine}
 				onEditLine={setEditedLine}
-				ListHeaderComponent={
-					<Inline align="flex-start">
-						<PickerField
-							label={t("documents:header.supplier_id")}
-							value={names.supplier?.name}
-							style={styles.supplier}
-							onPress={() => setOpenPicker("supplier")}
-						/>
-						<PickerField
-							label={t("documents:header.store")}
-							value={names.storeTo}
-							style={styles.store}
-							onPress={() => setOpenPicker("store")}
-						/>
-					</Inline>
-				}
+
 				ListEmptyComponent={
 					<EmptyState
 						icon={mode === "voice" ? "mic-outline" : "barcode-outline"}
@@ -229,6 +236,5 @@ export default function DirectNoteScreen({ navigation }) {
 
 const styles = StyleSheet.create({
 	total: { flex: 1, gap: 0 },
-	supplier: { flex: 3 },
-	store: { flex: 2 },
+	viewfinder: { minHeight: 130 },
 });

@@ -83,5 +83,5 @@ export default function UnresolvedLines({ lines, onResolve, onDismiss }) {
 
 const styles = StyleSheet.create({
 	row: { paddingBottom: 0 },
-	chips: { rowGap: 0, paddingHorizontal: 14, paddingBottom: SPACING.sm },
+	chips: { gap: 0, columnGap: SPACING.sm, paddingHorizontal: 14, paddingBottom: SPACING.sm },
 });

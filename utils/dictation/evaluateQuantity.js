@@ -39,7 +39,7 @@ export function evaluateQuantity(terms, entry) {
 export function findPackCount(terms) {
 	const measures = terms.map(({ factors }) => factors.at(-1).measure);
 	const isPackCount = measures.every(
-		(measure) => measure?.pack && measure.pack === measures[0].pack,
+		(measure, index) => measure?.pack && measure.pack === measures[0].pack && terms[index].sign > 0,
 	);
 	return isPackCount
 		? { name: measures[0].name, count: evaluateQuantity(terms, null).value.round(3).toFixed() }
