@@ -36,7 +36,7 @@ export function useSpeech({ onPhrase, getContextualStrings = () => [] }) {
 		latest.current = { onPhrase, getContextualStrings };
 	});
 
-	async function start() {
+	const start = useCallback(async () => {
 		if (listening.current || (permission !== "granted" && !(await requestPermission()))) {
 			return;
 		}
@@ -60,7 +60,7 @@ export function useSpeech({ onPhrase, getContextualStrings = () => [] }) {
 				}
 			},
 		});
-	}
+	}, [speech, language, permission, requestPermission, setAvailability, volume]);
 
 	const stop = useCallback(() => listening.current?.stop(), []);
 	const isFocused = useIsFocused();

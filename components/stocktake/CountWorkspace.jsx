@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useMemo, useState } from "react";
+import { memo, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ROUTES } from "../../constants/routes";
 import { useStock, useStores } from "../../hooks/useCatalog";
 import { useCountActions } from "../../hooks/useCount";
 import { useDictation } from "../../hooks/useDictation";
@@ -10,16 +9,18 @@ import { useUnresolvedLines } from "../../hooks/useUnresolvedLines";
 import { assignItem } from "../../utils/dictation/parseDictation";
 import GoodsScanner from "../barcodes/GoodsScanner";
 import VoicePanel from "../speech/VoicePanel";
-import { ActionBar, Button, ConfirmDialog, ProgressBar, Screen, Stack, useSnackbar } from "../ui";
+import { ActionBar, ProgressBar, Screen, Stack, useSnackbar } from "../ui";
 import CountedList from "./CountedList";
 import CountItemSheet from "./CountItemSheet";
 import CountSyncBanner from "./CountSyncBanner";
+import FinishButton from "./FinishButton";
 import ModeTabs from "./ModeTabs";
 import StoreItemList from "./StoreItemList";
 import UnmappedSheetRows from "./UnmappedSheetRows";
 import UnresolvedLines from "./UnresolvedLines";
 
 const MODES = ["voice", "scanner", "list"];
+const CountProgress = memo(ProgressBar);
 
 /** Returns the items with stock in the store, by name; they are what a count is expected to cover. */
 function useStockedItems(storeId, items) {
@@ -45,7 +46,6 @@ export default function CountWorkspace({ count, catalog: { items, itemsById }, r
 	const stockedItems = useStockedItems(summary.store_id, items);
 	const [mode, setMode] = useState("voice");
 	const [sheet, setSheet] = useState(null);
-	const [isFinishAsked, setIsFinishAsked] = useState(false);
 
 	const linesByItemId = useMemo(() => new Map(lines.map((line) => [line.id, line])), [lines]);
 	const uncountedItems = useMemo(
@@ -96,15 +96,14 @@ export default function CountWorkspace({ count, catalog: { items, itemsById }, r
 		[itemsById, forgetLastLine, undoEntry, addEntry, showMessage, showError, t],
 	);
 
-	function changeMode(nextMode) {
-		speech.stop();
-		setMode(nextMode);
-	}
-
-	function openReview() {
-		setIsFinishAsked(false);
-		navigation.navigate(ROUTES.stocktakeReview, { id: summary.id });
-	}
+	const stopListening = speech.stop;
+	const changeMode = useCallback(
+		(nextMode) => {
+			stopListening();
+			setMode(nextMode);
+		},
+		[stopListening],
+	);
 
 	const shownSheet =
 		sheet ?? (itemsById.has(recountItemId) ? { item: itemsById.get(recountItemId) } : null);
@@ -154,16 +153,13 @@ export default function CountWorkspace({ count, catalog: { items, itemsById }, r
 			isScrollable={false}
 			title={t("count.title", { store: storesById.get(summary.store_id)?.name ?? "" })}
 			subtitle={[progressText, participants].filter(Boolean).join(" · ")}
-			headerRight={
-				<Button
-					variant="link"
-					label={t("count.finish")}
-					onPress={() => (unresolved.lines.length > 0 ? setIsFinishAsked(true) : openReview())}
-				/>
-			}
+			headerRight={<FinishButton id={summary.id} unresolved={unresolved} />}
 			toolbar={
 				<>
-					<ProgressBar progress={lines.length / Math.max(expectedCount, 1)} label={progressText} />
+					<CountProgress
+						progress={lines.length / Math.max(expectedCount, 1)}
+						label={progressText}
+					/>
 					<CountSyncBanner queuedCount={count.queuedCount} />
 					<ModeTabs modes={MODES} value={mode} onChange={changeMode} />
 				</>
@@ -208,19 +204,6 @@ export default function CountWorkspace({ count, catalog: { items, itemsById }, r
 					onClose={() => closeSheet(null)}
 				/>
 			)}
-			<ConfirmDialog
-				isOpen={isFinishAsked}
-				title={t("unresolved.finishTitle", { count: unresolved.lines.length })}
-				message={t("unresolved.finishMessage")}
-				confirmLabel={t("unresolved.finishAnyway")}
-				cancelLabel={t("unresolved.keepCounting")}
-				isDestructive
-				onConfirm={() => {
-					unresolved.lines.forEach(({ id }) => unresolved.removeLine(id));
-					openReview();
-				}}
-				onClose={() => setIsFinishAsked(false)}
-			/>
 		</Screen>
 	);
 }

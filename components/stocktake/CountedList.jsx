@@ -1,12 +1,32 @@
+import { FlashList } from "@shopify/flash-list";
 import { memo, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
-import { EmptyState, GroupedList } from "../ui";
+import { SPACING } from "../../constants/theme";
+import { EmptyState, GroupCell } from "../ui";
 import CountRow from "./CountRow";
 
 const EMPTY_ICONS = { voice: "mic-outline", scanner: "barcode-outline" };
+const KEEPS_NO_POSITION = { disabled: true };
+/** Every entry moves all rendered rows, so few are kept outside the viewport. */
+const DRAW_DISTANCE = 120;
 
-/** The counted items, the latest first. */
+const getLineId = ({ id }) => id;
+
+const CountCell = memo(function CountCell({ isFirst, isLast, item, ...rowProps }) {
+	const { t } = useTranslation("stocktake");
+	return (
+		<GroupCell isFirst={isFirst} isLast={isLast}>
+			<CountRow
+				item={item ?? { id: rowProps.line.id, name: t("count.newItem"), packs: [] }}
+				{...rowProps}
+			/>
+		</GroupCell>
+	);
+});
+
+/** The counted items, the latest first. Unlike in GroupedList, a row that only moves does not render. */
 export default memo(function CountedList({
 	mode,
 	lines,
@@ -25,10 +45,12 @@ export default memo(function CountedList({
 		listRef.current?.scrollToOffset({ offset: 0, animated: true });
 	}, [lastOwnEntryId, hasHeader]);
 
-	function renderLine({ item: line }) {
+	function renderLine({ item: line, index }) {
 		return (
-			<CountRow
-				item={itemsById.get(line.id) ?? { id: line.id, name: t("count.newItem"), packs: [] }}
+			<CountCell
+				isFirst={index === 0}
+				isLast={index === lines.length - 1}
+				item={itemsById.get(line.id)}
 				line={line}
 				undoableEntry={line.entries.find(({ id }) => id === lastOwnEntryId)}
 				onOpenItem={onOpenItem}
@@ -38,20 +60,32 @@ export default memo(function CountedList({
 	}
 
 	return (
-		<GroupedList
-			ref={listRef}
-			data={lines}
-			renderItem={renderLine}
-			ListHeaderComponent={header}
-			ListEmptyComponent={
-				hasHeader ? null : (
-					<EmptyState
-						icon={EMPTY_ICONS[mode]}
-						title={t("count.emptyTitle")}
-						message={t(`count.empty.${mode}`)}
-					/>
-				)
-			}
-		/>
+		<View style={styles.list}>
+			<FlashList
+				ref={listRef}
+				data={lines}
+				renderItem={renderLine}
+				keyExtractor={getLineId}
+				drawDistance={DRAW_DISTANCE}
+				maintainVisibleContentPosition={KEEPS_NO_POSITION}
+				contentContainerStyle={styles.content}
+				ListHeaderComponent={header}
+				ListHeaderComponentStyle={styles.content}
+				ListEmptyComponent={
+					hasHeader || lines.length > 0 ? null : (
+						<EmptyState
+							icon={EMPTY_ICONS[mode]}
+							title={t("count.emptyTitle")}
+							message={t(`count.empty.${mode}`)}
+						/>
+					)
+				}
+			/>
+		</View>
 	);
+});
+
+const styles = StyleSheet.create({
+	list: { flex: 1 },
+	content: { paddingBottom: SPACING.md },
 });
