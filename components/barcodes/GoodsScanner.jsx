@@ -44,13 +44,14 @@ export default function GoodsScanner({ onGoods, isPaused, viewfinderStyle }) {
 	const [linking, setLinking] = useState(null);
 	const countedPackages = useRef(new Set());
 
-	async function findLink(barcode) {
-		if (linksByBarcode.has(barcode) || !useNetworkStore.getState().isOnline) {
-			return linksByBarcode.get(barcode);
+	async function findLink({ gtin, barcode }) {
+		const findIn = (links) => links.get(gtin) ?? links.get(barcode);
+		if (findIn(linksByBarcode) || !useNetworkStore.getState().isOnline) {
+			return findIn(linksByBarcode);
 		}
 		const timeout = new Promise((resolve) => setTimeout(resolve, LINK_REFRESH_TIMEOUT_MS));
 		const result = await Promise.race([query.refetch(), timeout]);
-		return result?.data?.find((link) => link.barcode === barcode);
+		return findIn(new Map(result?.data?.map((link) => [link.barcode, link])));
 	}
 
 	async function acceptPackage(code, item, packQty) {
@@ -79,7 +80,7 @@ export default function GoodsScanner({ onGoods, isPaused, viewfinderStyle }) {
 			);
 			return;
 		}
-		const link = await findLink(code.barcode);
+		const link = await findLink(code);
 		const item = itemsById.get(link?.item_id);
 		if (item) {
 			await acceptPackage(code, item, link.pack_qty);

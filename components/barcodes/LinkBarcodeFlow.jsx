@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useBarcodeLinks } from "../../hooks/useBarcodeLinks";
 import { useItems } from "../../hooks/useCatalog";
 import { useFormat } from "../../src/i18n/useFormat";
-import { formatBarcode } from "../../utils/barcode/parseBarcode";
+import { formatBarcode, getLinkKey } from "../../utils/barcode/parseBarcode";
 import { parsePositiveField } from "../../utils/lineForm";
 import ItemPicker from "../modals/ItemPicker";
 import { Banner, Button, Chip, ChipBar, DecimalField, Sheet, Text, useSnackbar } from "../ui";
@@ -19,7 +19,7 @@ export default function LinkBarcodeFlow({ code, onLinked, onClose }) {
 	return (
 		<ItemPicker
 			title={t("link.title")}
-			subtitle={t("link.subtitle", { barcode: formatBarcode(code.barcode) })}
+			subtitle={t("link.subtitle", { barcode: formatBarcode(code.gtin) })}
 			onSelect={setItem}
 			onClose={onClose}
 		>
@@ -39,7 +39,9 @@ function PackSheet({ code, item, onLinked, onClose }) {
 	const [text, setText] = useState("1");
 	const [error, setError] = useState(null);
 	const [isSaving, setIsSaving] = useState(false);
-	const currentLink = isSaving ? undefined : linksByBarcode.get(code.barcode);
+	// A whole in-store code that is already linked stays the key, since a scan finds that link first.
+	const key = linksByBarcode.has(code.gtin) ? code.gtin : getLinkKey(code, item);
+	const currentLink = isSaving ? undefined : linksByBarcode.get(key);
 	const currentItem = itemsById.get(currentLink?.item_id);
 	const isWeighed = code.weight && item.unit === "kg";
 
@@ -51,7 +53,7 @@ function PackSheet({ code, item, onLinked, onClose }) {
 		}
 		setIsSaving(true);
 		try {
-			await saveLink(code.barcode, { item, packQty, replace: Boolean(currentLink) });
+			await saveLink(key, { item, packQty, replace: Boolean(currentLink) });
 			await onLinked(item, packQty);
 		} catch (cause) {
 			setIsSaving(false);

@@ -142,7 +142,10 @@ export default function CountWorkspace({ count, catalog: { items, itemsById }, r
 				<UnresolvedLines
 					lines={unresolved.lines}
 					onResolve={(line, item) => resolveLine(line, item).catch(showError)}
-					onDismiss={unresolved.removeLine}
+					onDismiss={(lineId) => {
+						forgetLastLine();
+						unresolved.removeLine(lineId);
+					}}
 				/>
 				{summary.unmapped_line_count > 0 && <UnmappedSheetRows summary={summary} />}
 			</Stack>

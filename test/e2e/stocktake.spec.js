@@ -169,3 +169,58 @@ test("two phones, one offline, count one store while the kitchen works", async (
 	const stock = (await api.get(`/stock?store_id=${kitchen}`)).items;
 	expect(stock.map(({ qty }) => qty).sort()).toEqual(["14", "4"]);
 });
+
+test("a count sheet is completed, recounted and posted with the rest zeroed", async ({
+	facility,
+	api,
+	openPhone,
+}) => {
+	const { kitchen } = facility.stores;
+	await receiveItems(api, kitchen, [
+		["Milk", "l", "20", "90"],
+		["Butter", "kg", "4", "800"],
+	]);
+	const id = randomUUID();
+	const lines = [{ id: randomUUID(), raw_text: "Moloko", qty: "18" }];
+	await api.put(`/documents/${id}`, {
+		type: "stocktake",
+		date: new Date().toISOString().slice(0, 10),
+		occurred_at: new Date().toISOString(),
+		store_to_id: kitchen,
+		lines,
+	});
+	const page = await openPhone(facility.manager, `/stocktakes/${id}`);
+
+	await getButton(page, /^Choose/).click();
+	await page.getByRole("dialog").getByRole("button", { name: /^Milk/ }).click();
+	await expect(page.getByText("1 of 2 items")).toBeVisible();
+	await getButton(page, "Finish").click();
+	await getButton(page, /^Milk.*Counted 18/).click();
+	await page.getByRole("button", { name: "1", exact: true }).click();
+	await page.getByRole("button", { name: "Add", exact: true }).click();
+	await getButton(page, "Finish").click();
+	await getButton(page, "Post").click();
+	await getButton(page, /^Count as zero/).click();
+	await expect(getButton(page, /^Butter.*Counted 0/)).toBeVisible();
+	await getButton(page, "Post").click();
+
+	await expect(page.getByText("Posted. Stock now follows this count.")).toBeVisible();
+	const stock = (await api.get(`/stock?store_id=${kitchen}`)).items;
+	expect(stock.map(({ qty }) => qty).filter((qty) => qty !== "0")).toEqual(["19"]);
+});
+
+test("a manager finds and deletes a barcode link", async ({ facility, api, openPhone }) => {
+	const milk = await api.post("/items", { name: "Milk", unit: "l" });
+	for (const barcode of ["04600000000015", "00041273005187"]) {
+		await api.put(`/barcode-links/${barcode}`, { item_id: milk.id, pack_qty: "1" });
+	}
+	const page = await openPhone(facility.manager, "/barcode-links");
+	await page.getByRole("searchbox").fill("41273");
+	await expect(getButton(page, "Delete the link: Milk")).toHaveCount(1);
+
+	await getButton(page, "Delete the link: Milk").click();
+	await page.getByRole("button", { name: "Delete", exact: true }).click();
+
+	await expect(page.getByText("No such link")).toBeVisible();
+	expect((await api.get("/barcode-links")).items).toMatchObject([{ barcode: "04600000000015" }]);
+});

@@ -1,5 +1,5 @@
 import { createRepeatFilter, REPEAT_INTERVAL_MS } from "./createRepeatFilter";
-import { parseBarcode } from "./parseBarcode";
+import { getLinkKey, parseBarcode } from "./parseBarcode";
 
 const WEIGHT_LAYOUT = { prefixes: ["22"], item_digits: 5, weight_decimals: 3 };
 
@@ -46,6 +46,14 @@ describe("parseBarcode", () => {
 		["on a case label", "0104600000000015172703013103000352"],
 	])("reads the net weight of a GS1 code %s", (_, data) => {
 		expect(parseBarcode({ data }).weight).toBe("0.352");
+	});
+
+	test("keeps the in-store codes of two piece goods apart", () => {
+		const keys = ["2200417012506", "2200417008400"].map((data) =>
+			getLinkKey(parseBarcode({ data }, WEIGHT_LAYOUT), { unit: "pcs" }),
+		);
+
+		expect(keys).toEqual(["02200417012506", "02200417008400"]);
 	});
 
 	test("does not take digits of a serial number for a weight", () => {

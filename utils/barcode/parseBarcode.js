@@ -35,9 +35,9 @@ export const GOODS_BARCODE_TYPES = [
 /**
  * Normalises a scan. `weightLayout` is the facility's WeightBarcodeLayout.
  *
- * Returns `{ barcode, weight, serial }`: the GTIN-14 that links are keyed by, the kilograms that the
- * code carries or null, and the serial number of a marked package or null. A weight barcode's key
- * has zeros in place of its weight. Otherwise returns `{ error: "check_digit" | "unsupported" }`.
+ * Returns `{ gtin, barcode, weight, serial }`: the GTIN-14, the same with zeros in place of an
+ * in-store code's weight, the kilograms that the code carries or null, and the serial number of a
+ * marked package or null. Otherwise returns `{ error: "check_digit" | "unsupported" }`.
  */
 export function parseBarcode({ data, type }, weightLayout) {
 	const text = data
@@ -47,7 +47,7 @@ export function parseBarcode({ data, type }, weightLayout) {
 	const [, gtin, fields] = text.match(/^01(\d{14})([^]*)$/) ?? [];
 	if (gtin) {
 		return hasValidCheckDigit(gtin)
-			? { barcode: gtin, ...parseFields(fields) }
+			? { gtin, barcode: gtin, ...parseFields(fields) }
 			: { error: "check_digit" };
 	}
 	if (!/^(\d{8}|\d{12,14})$/.test(text)) {
@@ -59,10 +59,21 @@ export function parseBarcode({ data, type }, weightLayout) {
 	if (!hasValidCheckDigit(barcode)) {
 		return { error: "check_digit" };
 	}
-	const hasWeight = weightLayout?.prefixes.some((prefix) => barcode.startsWith(`0${prefix}`));
-	return hasWeight
+	return isInStoreCode(barcode, weightLayout)
 		? parseWeightBarcode(barcode, weightLayout)
-		: { barcode, weight: null, serial: null };
+		: { gtin: barcode, barcode, weight: null, serial: null };
+}
+
+export function isInStoreCode(gtin, weightLayout) {
+	return Boolean(weightLayout?.prefixes.some((prefix) => gtin.startsWith(`0${prefix}`)));
+}
+
+/**
+ * Returns the key under which `code` is linked to `item`. In-store prefixes also number piece
+ * goods, whose last digits tell items apart, so only an item kept in kilograms drops them.
+ */
+export function getLinkKey(code, item) {
+	return item.unit === "kg" ? code.barcode : code.gtin;
 }
 
 /** Returns a GTIN-14 as it is printed under the bars. */
@@ -99,6 +110,7 @@ function parseWeightBarcode(gtin, { item_digits, weight_decimals }) {
 	const key = gtin.slice(0, weightStart).padEnd(GTIN_LENGTH - 1, "0");
 	const weight = Big(gtin.slice(weightStart, -1)).div(10 ** weight_decimals);
 	return {
+		gtin,
 		barcode: key + calculateCheckDigit(key),
 		weight: weight.gt(0) ? weight.toFixed() : null,
 		serial: null,

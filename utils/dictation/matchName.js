@@ -4,6 +4,8 @@ import { splitList } from "./grammarWords.js";
 
 const SUGGESTION_COUNT = 3;
 const MIN_SUGGESTION_SIMILARITY = 0.55;
+/** Keeps «оливки» out of the suggestions when «сливки» matches exactly. */
+const MIN_SHARE_OF_BEST = 0.85;
 /** Shorter stems that differ by one letter are often different products: butter, batter. */
 const MIN_MISSPELLED_KEY_LENGTH = 7;
 
@@ -101,7 +103,9 @@ export function suggestItems(index, words, numbers, unit) {
 			scores.set(entry, (scores.get(entry) ?? 0) + similarity);
 		}
 	}
+	const bestSimilarity = [...scores.values()].reduce((best, score) => Math.max(best, score), 0);
 	return [...scores]
+		.filter(([, similarity]) => similarity >= bestSimilarity * MIN_SHARE_OF_BEST)
 		.map(([entry, similarity]) => ({
 			id: entry.item.id,
 			score:

@@ -9,7 +9,8 @@ import { useOutbox } from "../../../hooks/useOutbox";
 import { invalidateResources } from "../../../services/cache/queryClient";
 import { deleteBarcodeLink } from "../../../src/api/generated";
 import { useFormat } from "../../../src/i18n/useFormat";
-import { formatBarcode } from "../../../utils/barcode/parseBarcode";
+import { useSessionStore } from "../../../src/stores/useSessionStore";
+import { formatBarcode, isInStoreCode } from "../../../utils/barcode/parseBarcode";
 import { createSearchIndex, searchIndex } from "../../../utils/search";
 import LinkBarcodeFlow from "../../barcodes/LinkBarcodeFlow";
 import {
@@ -32,6 +33,9 @@ export default function BarcodeLinksScreen() {
 	const { showMessage } = useSnackbar();
 	const queryClient = useQueryClient();
 	const outbox = useOutbox();
+	const weightLayout = useSessionStore(
+		(session) => session.profile?.facility.weight_barcode_layout,
+	);
 	const { itemsById } = useItems();
 	const { query, linksByBarcode } = useBarcodeLinks();
 	const [search, setSearch] = useState("");
@@ -58,7 +62,11 @@ export default function BarcodeLinksScreen() {
 			<Row
 				title={link.item.name}
 				subtitle={[formatBarcode(link.barcode), link.author_name].filter(Boolean).join(" · ")}
-				value={formatQuantity(link.pack_qty, link.item.unit)}
+				value={
+					link.item.unit === "kg" && isInStoreCode(link.barcode, weightLayout)
+						? t("list.byWeight")
+						: formatQuantity(link.pack_qty, link.item.unit)
+				}
 				onPress={() => setEditedLink(link)}
 				accessory={
 					<IconButton
@@ -104,7 +112,7 @@ export default function BarcodeLinksScreen() {
 			</QueryState>
 			{editedLink && (
 				<LinkBarcodeFlow
-					code={editedLink}
+					code={{ gtin: editedLink.barcode, barcode: editedLink.barcode }}
 					onLinked={() => setEditedLink(null)}
 					onClose={() => setEditedLink(null)}
 				/>
