@@ -145,7 +145,7 @@ test("a queued link that a colleague made first asks to replace", async () => {
 	await scanAndLinkMilk(app);
 
 	await app.press(/was not accepted/);
-	await app.press(/Barcode 4600000000015/);
+	await app.press("Fix");
 	await app.press("Replace link");
 
 	await waitFor(() => expect(app.backend.state.barcodeLinks).toMatchObject([{ item_id: MILK.id }]));

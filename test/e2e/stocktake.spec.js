@@ -2,6 +2,11 @@ import { randomUUID } from "node:crypto";
 import { expect, setOffline, test } from "./support";
 import { say, scan } from "./support/devices";
 
+const DAIRY = [
+	["Milk", "l", "20", "90"],
+	["Butter", "kg", "4", "800"],
+];
+
 const getButton = (page, name) => page.getByRole("button", { name });
 
 async function receiveItems(api, storeId, goods) {
@@ -119,10 +124,7 @@ test("two phones, one offline, count one store while the kitchen works", async (
 	openPhone,
 }) => {
 	const { kitchen } = facility.stores;
-	await receiveItems(api, kitchen, [
-		["Milk", "l", "20", "90"],
-		["Butter", "kg", "4", "800"],
-	]);
+	await receiveItems(api, kitchen, DAIRY);
 	const [milk] = (await api.get("/items")).items.filter(({ name }) => name === "Milk");
 	async function consumeMilk(qty) {
 		const [path, now] = [`/documents/${randomUUID()}`, new Date().toISOString()];
@@ -176,10 +178,7 @@ test("a count sheet is completed, recounted and posted with the rest zeroed", as
 	openPhone,
 }) => {
 	const { kitchen } = facility.stores;
-	await receiveItems(api, kitchen, [
-		["Milk", "l", "20", "90"],
-		["Butter", "kg", "4", "800"],
-	]);
+	await receiveItems(api, kitchen, DAIRY);
 	const id = randomUUID();
 	const lines = [{ id: randomUUID(), raw_text: "Moloko", qty: "18" }];
 	await api.put(`/documents/${id}`, {
