@@ -538,6 +538,73 @@ paths:
                 $ref: "#/components/schemas/Supplier"
         default:
           $ref: "#/components/responses/Problem"
+  /connections:
+    get:
+      operationId: listConnections
+      summary: List every kind of connection with its form and state, in one page
+      x-access:
+        admin: true
+      responses:
+        "200":
+          description: The connections, without secrets.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ConnectionList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /connections/{kind}:
+    put:
+      operationId: saveConnection
+      summary: Create or replace a connection
+      x-access:
+        admin: true
+      parameters:
+        - $ref: "#/components/parameters/ConnectionKindParameter"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ConnectionInput"
+      responses:
+        "200":
+          description: The connection.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Connection"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteConnection
+      summary: Remove a connection and its secrets
+      x-access:
+        admin: true
+      parameters:
+        - $ref: "#/components/parameters/ConnectionKindParameter"
+      responses:
+        "204":
+          description: The facility has no such connection.
+        default:
+          $ref: "#/components/responses/Problem"
+  /connections/{kind}/test:
+    post:
+      operationId: testConnection
+      summary: Sign in to the outside system and record the result
+      x-access:
+        admin: true
+      parameters:
+        - $ref: "#/components/parameters/ConnectionKindParameter"
+      responses:
+        "200":
+          description: The result, also of a failed test.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ConnectionTest"
+        default:
+          $ref: "#/components/responses/Problem"
   /documents:
     get:
       operationId: listDocuments
@@ -980,6 +1047,284 @@ paths:
                 $ref: "#/components/schemas/MarkCodeMatch"
         default:
           $ref: "#/components/responses/Problem"
+  /employees:
+    get:
+      operationId: listEmployees
+      summary: List the facility's employees, in one page
+      x-access:
+        admin: true
+      responses:
+        "200":
+          description: The employees by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EmployeeList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createEmployee
+      summary: Add an employee, who then sets a password with a password code
+      x-access:
+        admin: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EmployeeInput"
+      responses:
+        "200":
+          description: The employee.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Employee"
+        default:
+          $ref: "#/components/responses/Problem"
+  /employees/{id}:
+    put:
+      operationId: updateEmployee
+      summary: Change or deactivate an employee
+      x-access:
+        admin: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EmployeeInput"
+      responses:
+        "200":
+          description: The employee.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Employee"
+        default:
+          $ref: "#/components/responses/Problem"
+  /access-codes:
+    get:
+      operationId: listAccessCodes
+      summary: List the access codes that can still be used, in one page
+      x-access:
+        admin: true
+      responses:
+        "200":
+          description: The codes without their digits, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AccessCodeList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: issueAccessCode
+      summary: Issue an access code, which replaces the employee's earlier one
+      x-access:
+        admin: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AccessCodeInput"
+      responses:
+        "200":
+          description: The code. It cannot be read again.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssuedCode"
+        default:
+          $ref: "#/components/responses/Problem"
+  /access-codes/{id}:
+    delete:
+      operationId: expireAccessCode
+      summary: Expire an access code
+      x-access:
+        admin: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The code no longer works.
+        default:
+          $ref: "#/components/responses/Problem"
+  /bound-devices:
+    get:
+      operationId: listDevices
+      summary: List the facility's bound devices, in one page
+      x-access:
+        admin: true
+      responses:
+        "200":
+          description: The devices, most recently seen first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DeviceList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /bound-devices/{id}:
+    delete:
+      operationId: revokeDevice
+      summary: Revoke another device and its sessions
+      x-access:
+        admin: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The device has no access.
+        default:
+          $ref: "#/components/responses/Problem"
+  /facility:
+    put:
+      operationId: updateFacility
+      summary: Change the facility's name, trading hours and weight-barcode layout
+      x-access:
+        admin: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/FacilityInput"
+      responses:
+        "200":
+          description: The facility.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Facility"
+        default:
+          $ref: "#/components/responses/Problem"
+  /facility/setup:
+    get:
+      operationId: getSetupProgress
+      summary: Read which first steps the facility has taken
+      x-access:
+        admin: true
+      responses:
+        "200":
+          description: The progress.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SetupProgress"
+        default:
+          $ref: "#/components/responses/Problem"
+  /locations:
+    get:
+      operationId: listLocations
+      summary: List the facility's locations with their stores, in one page
+      x-access:
+        admin: true
+      responses:
+        "200":
+          description: The locations, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LocationList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createLocation
+      summary: Create a location
+      x-access:
+        admin: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NameInput"
+      responses:
+        "200":
+          description: The location.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Location"
+        default:
+          $ref: "#/components/responses/Problem"
+  /locations/{id}:
+    put:
+      operationId: renameLocation
+      summary: Rename a location
+      x-access:
+        admin: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NameInput"
+      responses:
+        "200":
+          description: The location.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Location"
+        default:
+          $ref: "#/components/responses/Problem"
+  /stores/{id}:
+    put:
+      operationId: renameStore
+      summary: Rename a store
+      x-access:
+        admin: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NameInput"
+      responses:
+        "200":
+          description: The store.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Store"
+        default:
+          $ref: "#/components/responses/Problem"
+  /audit-log:
+    get:
+      operationId: listAuditLog
+      summary: List the facility's audit log
+      x-access:
+        admin: true
+      parameters:
+        - name: category
+          in: query
+          schema:
+            $ref: "#/components/schemas/AuditCategory"
+        - name: employee_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of entries, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuditLog"
+        default:
+          $ref: "#/components/responses/Problem"
   /findings:
     get:
       operationId: listFindings
@@ -1126,6 +1471,81 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ImportResult"
+        default:
+          $ref: "#/components/responses/Problem"
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Change the caller's password and end their other sessions
+      x-access: {}
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordChange"
+      responses:
+        "204":
+          description: The password is changed.
+        default:
+          $ref: "#/components/responses/Problem"
+  /employees/{id}/password-codes:
+    post:
+      operationId: issuePasswordCode
+      summary: Issue an invitation or reset code, and mail it if the server sends mail
+      x-access:
+        admin: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordCodeInput"
+      responses:
+        "200":
+          description: The code. It cannot be read again.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssuedPasswordCode"
+        default:
+          $ref: "#/components/responses/Problem"
+  /password-reset-requests:
+    post:
+      operationId: requestPasswordReset
+      summary: Ask for a password code by mail
+      x-access:
+        public: true
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordResetRequest"
+      responses:
+        "204":
+          description: The request is accepted, whether or not the email is an employee's.
+        default:
+          $ref: "#/components/responses/Problem"
+  /password-resets:
+    post:
+      operationId: resetPassword
+      summary: Set a password with a password code and end all sessions
+      x-access:
+        public: true
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordReset"
+      responses:
+        "204":
+          description: The password is set.
         default:
           $ref: "#/components/responses/Problem"
   /photo-bills:
@@ -1797,6 +2217,12 @@ components:
       schema:
         type: string
         pattern: ^\d{14}$
+    ConnectionKindParameter:
+      name: kind
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/ConnectionKind"
     ImportStoreID:
       name: store_id
       in: query
@@ -1976,6 +2402,7 @@ components:
         - sections
         - is_admin
         - is_active
+        - has_password
       properties:
         id:
           type: string
@@ -1993,6 +2420,8 @@ components:
         is_admin:
           type: boolean
         is_active:
+          type: boolean
+        has_password:
           type: boolean
     Facility:
       type: object
@@ -2638,6 +3067,93 @@ components:
           items:
             $ref: "#/components/schemas/Supplier"
         next_cursor:
+          type: string
+          nullable: true
+    ConnectionInput:
+      type: object
+      required:
+        - values
+      properties:
+        values:
+          description: "By field name. An empty secret keeps the stored one, unless an
+            address changes: secrets go only to the addresses that they were
+            entered for."
+          type: object
+          additionalProperties:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: max=30,dive,max=4000
+    ConnectionFieldType:
+      description: A `flag` is "true" or empty.
+      type: string
+      enum:
+        - url
+        - text
+        - secret
+        - flag
+    ConnectionField:
+      type: object
+      required:
+        - name
+        - type
+        - is_required
+        - value
+      properties:
+        name:
+          type: string
+        type:
+          $ref: "#/components/schemas/ConnectionFieldType"
+        is_required:
+          type: boolean
+        value:
+          description: The stored value, or the usual one before the first save. Empty for
+            a secret.
+          type: string
+    Connection:
+      type: object
+      required:
+        - kind
+        - is_configured
+        - fields
+        - last_error
+        - last_used_at
+      properties:
+        kind:
+          $ref: "#/components/schemas/ConnectionKind"
+        is_configured:
+          type: boolean
+        fields:
+          type: array
+          items:
+            $ref: "#/components/schemas/ConnectionField"
+        last_error:
+          type: string
+          nullable: true
+        last_used_at:
+          description: The last call since the connection was saved.
+          type: string
+          format: date-time
+          nullable: true
+    ConnectionList:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Connection"
+        next_cursor:
+          type: string
+          nullable: true
+    ConnectionTest:
+      type: object
+      required:
+        - error_code
+      properties:
+        error_code:
+          description: Null after a successful test.
           type: string
           nullable: true
     DocumentType:
@@ -3694,6 +4210,285 @@ components:
             - absent
         mark_code:
           $ref: "#/components/schemas/MarkCode"
+    EmployeeInput:
+      type: object
+      required:
+        - name
+        - email
+        - role
+      properties:
+        name:
+          type: string
+          pattern: \S
+          maxLength: 100
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+        role:
+          $ref: "#/components/schemas/Role"
+        sections:
+          description: By default those of the role, or for an existing employee the
+            current ones.
+          type: array
+          items:
+            $ref: "#/components/schemas/Section"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,unique
+        is_admin:
+          description: Only a manager can be an administrator. An update keeps an absent
+            value.
+          type: boolean
+        is_active:
+          description: Ignored for a new employee. An update keeps an absent value.
+          type: boolean
+    EmployeeList:
+      type: object
+      required:
+        - items
+        - next_cursor
+        - default_sections
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Employee"
+        next_cursor:
+          type: string
+          nullable: true
+        default_sections:
+          description: The sections of a new employee, by role.
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              $ref: "#/components/schemas/Section"
+    AccessCodeInput:
+      type: object
+      required:
+        - employee_id
+        - location_id
+      properties:
+        employee_id:
+          type: string
+          format: uuid
+        location_id:
+          type: string
+          format: uuid
+    IssuedCode:
+      type: object
+      required:
+        - code
+        - expires_at
+      properties:
+        code:
+          type: string
+        expires_at:
+          type: string
+          format: date-time
+    AccessCode:
+      type: object
+      required:
+        - id
+        - employee_id
+        - employee_name
+        - location_name
+        - expires_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        employee_id:
+          type: string
+          format: uuid
+        employee_name:
+          type: string
+        location_name:
+          type: string
+        expires_at:
+          type: string
+          format: date-time
+    AccessCodeList:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AccessCode"
+        next_cursor:
+          type: string
+          nullable: true
+    Device:
+      type: object
+      required:
+        - id
+        - name
+        - employee_id
+        - employee_name
+        - location_name
+        - last_seen_at
+        - is_current
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        employee_id:
+          type: string
+          format: uuid
+        employee_name:
+          type: string
+        location_name:
+          type: string
+        last_seen_at:
+          description: The time of the last request, to 5 minutes.
+          type: string
+          format: date-time
+        is_current:
+          type: boolean
+    DeviceList:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Device"
+        next_cursor:
+          type: string
+          nullable: true
+    FacilityInput:
+      type: object
+      required:
+        - name
+        - opens_at
+        - closes_at
+        - weight_barcode_layout
+      properties:
+        name:
+          type: string
+          pattern: \S
+          maxLength: 100
+        opens_at:
+          $ref: "#/components/schemas/TimeOfDay"
+        closes_at:
+          $ref: "#/components/schemas/TimeOfDay"
+        weight_barcode_layout:
+          $ref: "#/components/schemas/WeightBarcodeLayout"
+    SetupProgress:
+      type: object
+      required:
+        - has_stores
+        - has_items
+        - has_colleagues
+        - has_stock_history
+      properties:
+        has_stores:
+          description: At the device's location.
+          type: boolean
+        has_items:
+          type: boolean
+        has_colleagues:
+          type: boolean
+        has_stock_history:
+          type: boolean
+    NameInput:
+      type: object
+      required:
+        - name
+      properties:
+        name:
+          type: string
+          pattern: \S
+          maxLength: 100
+    LocationWithStores:
+      type: object
+      required:
+        - id
+        - name
+        - stores
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        stores:
+          type: array
+          items:
+            $ref: "#/components/schemas/Store"
+    LocationList:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/LocationWithStores"
+        next_cursor:
+          type: string
+          nullable: true
+    AuditCategory:
+      type: string
+      enum:
+        - administration
+        - records
+    AuditLogEntry:
+      type: object
+      required:
+        - id
+        - action
+        - entity_id
+        - entity_name
+        - employee_name
+        - details
+        - created_at
+      properties:
+        id:
+          type: integer
+          format: int64
+        action:
+          type: string
+          example: document.posted
+        entity_id:
+          type: string
+          format: uuid
+        entity_name:
+          description: The current name or number of the record, or of the employee whom
+            it is for.
+          type: string
+          nullable: true
+        employee_name:
+          description: Null for the system or the operator.
+          type: string
+          nullable: true
+        details:
+          type: object
+          additionalProperties: true
+        created_at:
+          type: string
+          format: date-time
+    AuditLog:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AuditLogEntry"
+        next_cursor:
+          type: string
+          nullable: true
     FindingKind:
       type: string
       enum:
@@ -3980,6 +4775,86 @@ components:
           type: array
           items:
             type: string
+    MailLanguage:
+      type: string
+      enum:
+        - ru
+        - en
+    NewPassword:
+      description: At most 72 bytes in UTF-8.
+      type: string
+      minLength: 8
+      maxLength: 72
+    PasswordChange:
+      type: object
+      required:
+        - current_password
+        - new_password
+      properties:
+        current_password:
+          type: string
+          minLength: 1
+          maxLength: 200
+        new_password:
+          allOf:
+            - $ref: "#/components/schemas/NewPassword"
+          x-oapi-codegen-extra-tags:
+            validate: nefield=CurrentPassword
+    PasswordCodeInput:
+      type: object
+      required:
+        - language
+      properties:
+        language:
+          $ref: "#/components/schemas/MailLanguage"
+    IssuedPasswordCode:
+      type: object
+      required:
+        - code
+        - expires_at
+        - mail_status
+      properties:
+        code:
+          type: string
+        expires_at:
+          type: string
+          format: date-time
+        mail_status:
+          $ref: "#/components/schemas/MailStatus"
+    MailStatus:
+      type: string
+      enum:
+        - sent
+        - failed
+        - not_configured
+    PasswordResetRequest:
+      type: object
+      required:
+        - email
+        - language
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+        language:
+          $ref: "#/components/schemas/MailLanguage"
+    PasswordReset:
+      type: object
+      required:
+        - email
+        - code
+        - new_password
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          pattern: ^\d{10}$
+        new_password:
+          $ref: "#/components/schemas/NewPassword"
     RecognitionStatus:
       type: string
       enum:

@@ -19,6 +19,7 @@ import (
 	"github.com/alicebob/miniredis/v2"
 
 	"zapas/dev/demo"
+	"zapas/dev/mailsink"
 	"zapas/dev/simulator/signing"
 	"zapas/internal/application"
 	"zapas/internal/config"
@@ -78,8 +79,8 @@ func runDevServer(ctx context.Context) error {
 	if settings.Storage, err = startStorage(environment, dataDirectory); err != nil {
 		return err
 	}
-	mailbox := &mailSink{logger: logger}
-	if settings.SMTPURL, err = mailbox.start(lifetime); err != nil {
+	mailbox := &mailsink.Sink{Logger: logger}
+	if settings.SMTPURL, err = mailbox.Start(lifetime); err != nil {
 		return err
 	}
 

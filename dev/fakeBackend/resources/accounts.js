@@ -17,6 +17,7 @@ export function createState() {
 				sections: zSection.options,
 				is_admin: true,
 				is_active: true,
+				has_password: true,
 			},
 			facility: {
 				id: randomUUID(),

@@ -155,7 +155,7 @@ components:
           type: integer
     Employee:
       type: object
-      required: [id, name, email, role, sections, is_admin, is_active]
+      required: [id, name, email, role, sections, is_admin, is_active, has_password]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
@@ -164,6 +164,7 @@ components:
         sections: { type: array, items: { $ref: "#/components/schemas/Section" } }
         is_admin: { type: boolean }
         is_active: { type: boolean }
+        has_password: { type: boolean }
     Facility:
       type: object
       required:

@@ -3,8 +3,6 @@ package main
 import (
 	"context"
 	"net"
-
-	"zapas/internal/application"
 )
 
 func init() {
@@ -24,5 +22,5 @@ func runServe(ctx context.Context, arguments []string) error {
 	if dependencies.Listener, err = net.Listen("tcp", net.JoinHostPort(settings.Host, settings.Port)); err != nil {
 		return err
 	}
-	return application.Run(ctx, dependencies)
+	return runApplication(ctx, dependencies, settings)
 }

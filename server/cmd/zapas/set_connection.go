@@ -23,7 +23,7 @@ func runSetConnection(ctx context.Context, arguments []string) error {
 	flags := flag.NewFlagSet(`zapas set-connection < {"url": "...", "settings": {...}, "secrets": {...}}`, flag.ExitOnError)
 	facility := flags.String("facility", "", "the facility's id")
 	kind := flags.String("kind", "", "iiko, edi, marking or tax_service")
-	if err := flags.Parse(arguments); err != nil {
+	if err := parseFlags(flags, arguments, "facility", "kind"); err != nil {
 		return err
 	}
 	facilityID, err := uuid.Parse(*facility)

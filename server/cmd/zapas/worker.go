@@ -2,8 +2,6 @@ package main
 
 import (
 	"context"
-
-	"zapas/internal/application"
 )
 
 func init() {
@@ -14,12 +12,12 @@ func runWorker(ctx context.Context, arguments []string) error {
 	if err := refuseArguments(arguments); err != nil {
 		return err
 	}
-	dependencies, _, err := openApplication(ctx)
+	dependencies, settings, err := openApplication(ctx)
 	if err != nil {
 		return err
 	}
 	defer dependencies.Close()
 
 	dependencies.RunsWorker = true
-	return application.Run(ctx, dependencies)
+	return runApplication(ctx, dependencies, settings)
 }

@@ -72,11 +72,13 @@ func (l attemptLimit) getLockSeconds(ctx context.Context, db database.Querier) (
 	return secondsLeft, nil
 }
 
-// DeleteExpiredRows removes the attempt counters, access codes and sessions that no longer matter.
+// DeleteExpiredRows removes the attempt counters, codes, mail requests and sessions that no longer matter.
 func DeleteExpiredRows(ctx context.Context, db database.Querier) error {
 	_, err := db.Exec(ctx, `
 		DELETE FROM attempt_counters WHERE expires_at < now();
 		DELETE FROM access_codes WHERE expires_at < now() - interval '30 days';
+		DELETE FROM password_codes WHERE expires_at < now();
+		DELETE FROM password_reset_requests WHERE expires_at < now();
 		DELETE FROM sessions WHERE expires_at < now()`)
 	if err != nil {
 		return fmt.Errorf("delete expired account rows: %w", err)

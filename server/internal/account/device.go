@@ -23,6 +23,7 @@ var (
 	ErrAccessCodeInvalid = problem.Invalid("access_code_invalid", "the access code is wrong, used or expired")
 	ErrDeviceLocked      = problem.New(http.StatusTooManyRequests, "device_locked", "too many wrong access codes")
 	ErrDeviceNotBound    = problem.New(http.StatusForbidden, "device_not_bound", "the device is not bound to a location")
+	ErrCurrentDevice     = problem.Conflict("current_device", "the calling device can be unbound but not revoked")
 )
 
 // newBindingLimit counts per employee as well as per device, so that reinstalling the app does not
@@ -86,7 +87,7 @@ func BindDevice(ctx context.Context, tx database.Querier, principal auth.Princip
 		return fmt.Errorf("bind device of employee %s: %w", principal.EmployeeID, err)
 	}
 	details := audit.Details{"location_id": principal.LocationID, "name": deviceName}
-	if err := audit.Record(ctx, tx, principal, "device.bound", deviceID, details); err != nil {
+	if err := recordChange(ctx, tx, principal, resourceDevices, "device.bound", deviceID, details); err != nil {
 		return err
 	}
 	return notifyProfileChange(ctx, tx, principal.FacilityID, principal.EmployeeID)
@@ -101,9 +102,52 @@ func UnbindDevice(ctx context.Context, db database.Querier, principal auth.Princ
 		if _, err := tx.Exec(ctx, `UPDATE devices SET revoked_at = now() WHERE id = $1`, principal.DeviceID); err != nil {
 			return fmt.Errorf("unbind device %s: %w", principal.DeviceID, err)
 		}
-		if err := audit.Record(ctx, tx, principal, "device.unbound", principal.DeviceID, nil); err != nil {
+		if err := notifyProfileChange(ctx, tx, principal.FacilityID, principal.EmployeeID); err != nil {
 			return err
 		}
-		return notifyProfileChange(ctx, tx, principal.FacilityID, principal.EmployeeID)
+		return recordChange(ctx, tx, principal, resourceDevices, "device.unbound", principal.DeviceID, nil)
+	})
+}
+
+// ListDevices returns the bound devices of the principal's facility, most recently seen first.
+func ListDevices(ctx context.Context, db database.Querier, principal auth.Principal) ([]api.Device, error) {
+	rows, _ := db.Query(ctx, `
+		SELECT d.id, d.name, d.employee_id, e.name AS employee_name, l.name AS location_name, d.last_seen_at, d.id = $2 AS is_current
+		FROM devices d JOIN employees e ON e.id = d.employee_id JOIN locations l ON l.id = d.location_id
+		WHERE d.facility_id = $1 AND d.revoked_at IS NULL
+		ORDER BY is_current DESC, d.last_seen_at DESC, d.id`, principal.FacilityID, principal.DeviceID)
+	devices, err := pgx.CollectRows(rows, pgx.RowToStructByName[api.Device])
+	if err != nil {
+		return nil, fmt.Errorf("list devices of facility %s: %w", principal.FacilityID, err)
+	}
+	return devices, nil
+}
+
+// RevokeDevice ends the binding and the sessions of device id. Its next request is refused with
+// ErrAccessRevoked.
+func RevokeDevice(ctx context.Context, db database.Querier, actor auth.Principal, id uuid.UUID) error {
+	if id == actor.DeviceID {
+		return ErrCurrentDevice
+	}
+	return pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
+		var employeeID uuid.UUID
+		err := tx.QueryRow(ctx, `
+			WITH device AS (
+				UPDATE devices SET revoked_at = now() WHERE facility_id = $1 AND id = $2 AND revoked_at IS NULL
+				RETURNING employee_id, installation_id
+			), revoked_sessions AS (
+				UPDATE sessions SET revoked_at = now() WHERE (employee_id, installation_id) IN (TABLE device)
+			)
+			SELECT employee_id FROM device`, actor.FacilityID, id).Scan(&employeeID)
+		if errors.Is(err, pgx.ErrNoRows) {
+			return problem.ErrNotFound
+		}
+		if err != nil {
+			return fmt.Errorf("revoke device %s: %w", id, err)
+		}
+		if err := notifyProfileChange(ctx, tx, actor.FacilityID, employeeID); err != nil {
+			return err
+		}
+		return recordChange(ctx, tx, actor, resourceDevices, "device.revoked", id, audit.Details{"employee_id": employeeID})
 	})
 }

@@ -17,10 +17,15 @@ import (
 	"zapas/internal/problem"
 )
 
-const employeeColumns = `id, name, email, role, sections, is_admin, is_active`
+const employeeColumns = `id, name, email, role, sections, is_admin, is_active, password_hash IS NOT NULL AS has_password`
 
-// ErrEmailTaken means that an employee of any facility already signs in with the email.
-var ErrEmailTaken = problem.Conflict("email_taken", "an employee with this email exists")
+// Errors of creating and updating employees.
+var (
+	// ErrEmailTaken means that an employee of any facility already signs in with the email.
+	ErrEmailTaken        = problem.Conflict("email_taken", "an employee with this email exists")
+	ErrAdministratorRole = problem.Invalid("administrator_not_manager", "only a manager can be an administrator")
+	ErrLastAdministrator = problem.Conflict("last_administrator", "no other administrator can sign in")
+)
 
 // NewEmployee is the input of CreateEmployee.
 type NewEmployee struct {
@@ -36,9 +41,12 @@ type NewEmployee struct {
 
 // CreateEmployee adds an employee to the actor's facility.
 func CreateEmployee(ctx context.Context, db database.Querier, actor auth.Principal, input NewEmployee) (employee api.Employee, err error) {
-	email := normalizeEmail(input.Email)
-	if address, err := mail.ParseAddress(email); err != nil || address.Address != email {
-		return api.Employee{}, problem.InvalidField("email", "email")
+	email, err := parseEmail(input.Email)
+	if err != nil {
+		return api.Employee{}, err
+	}
+	if input.IsAdmin && input.Role != api.RoleManager {
+		return api.Employee{}, ErrAdministratorRole
 	}
 	if input.Sections == nil {
 		input.Sections = auth.GetDefaultSections(input.Role)
@@ -56,8 +64,7 @@ func CreateEmployee(ctx context.Context, db database.Querier, actor auth.Princip
 		if err != nil {
 			return fmt.Errorf("create employee: %w", err)
 		}
-		return audit.Record(ctx, tx, actor, "employee.created", employee.ID,
-			audit.Details{"name": employee.Name, "role": employee.Role, "is_admin": employee.IsAdmin})
+		return recordChange(ctx, tx, actor, resourceEmployees, "employee.created", employee.ID, describeEmployee(employee))
 	})
 	return employee, err
 }
@@ -73,4 +80,41 @@ func GetEmployee(ctx context.Context, db database.Querier, facilityID, employeeI
 		return api.Employee{}, fmt.Errorf("read employee %s: %w", employeeID, err)
 	}
 	return employee, nil
+}
+
+// ListEmployees returns the facility's employees by name, including deactivated ones.
+func ListEmployees(ctx context.Context, db database.Querier, facilityID uuid.UUID) ([]api.Employee, error) {
+	rows, _ := db.Query(ctx, `SELECT `+employeeColumns+` FROM employees WHERE facility_id = $1 ORDER BY lower(name), id`, facilityID)
+	employees, err := pgx.CollectRows(rows, pgx.RowToStructByName[api.Employee])
+	if err != nil {
+		return nil, fmt.Errorf("list employees of facility %s: %w", facilityID, err)
+	}
+	return employees, nil
+}
+
+// FindEmployee returns problem.ErrNotFound unless an active employee of any facility has email.
+func FindEmployee(ctx context.Context, db database.Querier, email string) (facilityID, employeeID uuid.UUID, err error) {
+	err = db.QueryRow(ctx, `SELECT facility_id, id FROM employees WHERE email = $1 AND is_active`, normalizeEmail(email)).
+		Scan(&facilityID, &employeeID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return uuid.Nil, uuid.Nil, problem.ErrNotFound
+	}
+	if err != nil {
+		return uuid.Nil, uuid.Nil, fmt.Errorf("find employee by email: %w", err)
+	}
+	return facilityID, employeeID, nil
+}
+
+func parseEmail(text string) (string, error) {
+	email := normalizeEmail(text)
+	if address, err := mail.ParseAddress(email); err != nil || address.Address != email {
+		return "", problem.InvalidField("email", "email")
+	}
+	return email, nil
+}
+
+func describeEmployee(employee api.Employee) audit.Details {
+	return audit.Details{
+		"name": employee.Name, "email": employee.Email, "role": employee.Role, "sections": employee.Sections, "is_admin": employee.IsAdmin,
+	}
 }

@@ -13,6 +13,7 @@ import (
 	"zapas/internal/audit"
 	"zapas/internal/auth"
 	"zapas/internal/database"
+	"zapas/internal/live"
 	"zapas/internal/problem"
 )
 
@@ -74,4 +75,64 @@ func GetFacility(ctx context.Context, db database.Querier, facilityID uuid.UUID)
 		return api.Facility{}, fmt.Errorf("read facility %s: %w", facilityID, err)
 	}
 	return facility, nil
+}
+
+// UpdateFacility changes the settings of the actor's facility.
+func UpdateFacility(ctx context.Context, db database.Querier, actor auth.Principal, input api.FacilityInput) (facility api.Facility, err error) {
+	if input.Name, err = parseName(input.Name); err != nil {
+		return api.Facility{}, err
+	}
+	err = pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
+		_, err := tx.Exec(ctx, `
+			UPDATE facilities SET name = $2, opens_at = $3::text::time, closes_at = $4::text::time, weight_barcode_layout = $5
+			WHERE id = $1`, actor.FacilityID, input.Name, input.OpensAt, input.ClosesAt, input.WeightBarcodeLayout)
+		if err != nil {
+			return fmt.Errorf("update facility %s: %w", actor.FacilityID, err)
+		}
+		if facility, err = GetFacility(ctx, tx, actor.FacilityID); err != nil {
+			return err
+		}
+		return recordChange(ctx, tx, actor, live.ResourceProfile, "facility.updated", actor.FacilityID, audit.Details{
+			"name": input.Name, "opens_at": input.OpensAt, "closes_at": input.ClosesAt, "weight_barcode_layout": input.WeightBarcodeLayout,
+		})
+	})
+	return facility, err
+}
+
+// SetPlan changes the plan of the actor's facility.
+func SetPlan(ctx context.Context, db database.Querier, actor auth.Principal, plan api.Plan) error {
+	if !plan.Valid() {
+		return problem.InvalidField("plan", "enum")
+	}
+	return pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
+		if _, err := tx.Exec(ctx, `UPDATE facilities SET plan = $2 WHERE id = $1`, actor.FacilityID, plan); err != nil {
+			return fmt.Errorf("set plan of facility %s: %w", actor.FacilityID, err)
+		}
+		return recordChange(ctx, tx, actor, live.ResourceProfile, "facility.plan_set", actor.FacilityID, audit.Details{"plan": plan})
+	})
+}
+
+// ListFacilities returns the id, name, plan and time zone of every facility, oldest first.
+func ListFacilities(ctx context.Context, db database.Querier) ([]api.Facility, error) {
+	rows, _ := db.Query(ctx, `SELECT id, name, plan, timezone FROM facilities ORDER BY created_at, id`)
+	facilities, err := pgx.CollectRows(rows, pgx.RowToStructByNameLax[api.Facility])
+	if err != nil {
+		return nil, fmt.Errorf("list facilities: %w", err)
+	}
+	return facilities, nil
+}
+
+// GetSetupProgress reports which first steps the principal's facility has taken.
+func GetSetupProgress(ctx context.Context, db database.Querier, principal auth.Principal) (api.SetupProgress, error) {
+	rows, _ := db.Query(ctx, `
+		SELECT EXISTS (SELECT FROM stores WHERE facility_id = $1 AND location_id = $2) AS has_stores,
+			EXISTS (SELECT FROM items WHERE facility_id = $1) AS has_items,
+			EXISTS (SELECT FROM employees WHERE facility_id = $1 AND id <> $3) AS has_colleagues,
+			EXISTS (SELECT FROM balances WHERE facility_id = $1) AS has_stock_history`,
+		principal.FacilityID, principal.LocationID, principal.EmployeeID)
+	progress, err := pgx.CollectExactlyOneRow(rows, pgx.RowToStructByName[api.SetupProgress])
+	if err != nil {
+		return api.SetupProgress{}, fmt.Errorf("read setup progress of facility %s: %w", principal.FacilityID, err)
+	}
+	return progress, nil
 }

@@ -5,14 +5,26 @@ import (
 	"context"
 	"crypto/hmac"
 	"crypto/sha256"
+	"fmt"
 	"runtime"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"golang.org/x/sync/semaphore"
 
+	"zapas/internal/audit"
+	"zapas/internal/auth"
 	"zapas/internal/database"
 	"zapas/internal/live"
+)
+
+// The resources of live events.
+const (
+	resourceAccessCodes = "access-codes"
+	resourceDevices     = "bound-devices"
+	resourceEmployees   = "employees"
+	resourceLocations   = "locations"
+	resourceStores      = "stores"
 )
 
 // Service performs the operations that need the server's secret.
@@ -44,4 +56,20 @@ func computeMAC(key []byte, message string) []byte {
 // it reaches the whole facility.
 func notifyProfileChange(ctx context.Context, tx database.Querier, facilityID, employeeID uuid.UUID) error {
 	return live.Notify(ctx, tx, live.Event{Resource: live.ResourceProfile, FacilityID: facilityID, EmployeeID: employeeID})
+}
+
+// recordChange writes action to the audit log and tells the facility that resource changed.
+func recordChange(ctx context.Context, tx database.Querier, actor auth.Principal, resource, action string, entityID uuid.UUID, details audit.Details) error {
+	if err := audit.Record(ctx, tx, actor, action, entityID, details); err != nil {
+		return err
+	}
+	return live.Notify(ctx, tx, live.Event{Resource: resource, ID: entityID, FacilityID: actor.FacilityID})
+}
+
+// lockAdministration serialises, until tx ends, the changes whose rules span several rows of a facility.
+func lockAdministration(ctx context.Context, tx database.Querier, facilityID uuid.UUID) error {
+	if _, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtextextended($1, 0))`, "administration:"+facilityID.String()); err != nil {
+		return fmt.Errorf("lock administration of facility %s: %w", facilityID, err)
+	}
+	return nil
 }

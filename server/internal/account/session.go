@@ -39,12 +39,7 @@ var (
 // the same way as wrong passwords.
 func (s *Service) SignIn(ctx context.Context, credentials api.Credentials) (api.Session, error) {
 	email := normalizeEmail(credentials.Email)
-	limit := attemptLimit{
-		// The key is a MAC because users sometimes type their password as the email.
-		keys:        []string{"sign-in:" + hex.EncodeToString(computeMAC(s.accessCodeKey, email))},
-		maxFailures: maxSignInFailures,
-		errLocked:   ErrTooManyAttempts,
-	}
+	limit := s.newSignInLimit(email)
 	if _, err := limit.consume(ctx, s.pool); err != nil {
 		return api.Session{}, err
 	}
@@ -63,6 +58,20 @@ func (s *Service) SignIn(ctx context.Context, credentials api.Credentials) (api.
 		return api.Session{}, err
 	}
 	return s.CreateSession(ctx, employeeID, credentials.DeviceID)
+}
+
+func (s *Service) newSignInLimit(email string) attemptLimit {
+	return s.newEmailLimit("sign-in", email, maxSignInFailures)
+}
+
+// newEmailLimit counts the attempts at action for email, whether or not an employee has it.
+func (s *Service) newEmailLimit(action, email string, maxFailures int) attemptLimit {
+	return attemptLimit{
+		// The key is a MAC because users sometimes type their password as the email.
+		keys:        []string{action + ":" + hex.EncodeToString(computeMAC(s.accessCodeKey, normalizeEmail(email)))},
+		maxFailures: maxFailures,
+		errLocked:   ErrTooManyAttempts,
+	}
 }
 
 // CreateSession starts a session for an employee whose identity the caller has verified.

@@ -5,12 +5,14 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"net"
 	"net/http"
 	"time"
 
 	"golang.org/x/sync/errgroup"
 
 	"zapas/internal/httpapi"
+	"zapas/internal/metrics"
 )
 
 const (
@@ -24,11 +26,14 @@ const (
 func Run(ctx context.Context, dependencies Dependencies) error {
 	group, ctx := errgroup.WithContext(ctx)
 	if dependencies.Listener != nil {
-		group.Go(func() error { return serveHTTP(ctx, dependencies) })
+		group.Go(func() error { return serveAPI(ctx, dependencies) })
 		group.Go(func() error {
 			dependencies.Hub.Run(ctx)
 			return nil
 		})
+	}
+	if dependencies.MetricsListener != nil {
+		group.Go(func() error { return serveMetrics(ctx, dependencies) })
 	}
 	if dependencies.RunsWorker {
 		group.Go(func() error { return dependencies.Jobs.RunWorker(ctx, dependencies.GetJobResources()) })
@@ -36,7 +41,7 @@ func Run(ctx context.Context, dependencies Dependencies) error {
 	return group.Wait()
 }
 
-func serveHTTP(ctx context.Context, dependencies Dependencies) error {
+func serveAPI(ctx context.Context, dependencies Dependencies) error {
 	handler, err := httpapi.NewHandler(dependencies.Dependencies)
 	if err != nil {
 		return err
@@ -44,6 +49,18 @@ func serveHTTP(ctx context.Context, dependencies Dependencies) error {
 	if dependencies.Middleware != nil {
 		handler = dependencies.Middleware(handler)
 	}
+	return serveHTTP(ctx, dependencies.Listener, handler, dependencies.Logger.With("server", "api"))
+}
+
+// serveMetrics also answers the health check, which a worker has no other address for.
+func serveMetrics(ctx context.Context, dependencies Dependencies) error {
+	mux := http.NewServeMux()
+	mux.Handle("GET /metrics", metrics.NewHandler(dependencies.Pool))
+	mux.HandleFunc("GET /healthz", httpapi.HandleHealth)
+	return serveHTTP(ctx, dependencies.MetricsListener, mux, dependencies.Logger.With("server", "metrics"))
+}
+
+func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {
 	server := &http.Server{
 		Handler:           handler,
 		ReadHeaderTimeout: readHeaderTimeout,
@@ -51,12 +68,12 @@ func serveHTTP(ctx context.Context, dependencies Dependencies) error {
 		WriteTimeout:      httpapi.TransferTimeout,
 		IdleTimeout:       idleTimeout,
 		MaxHeaderBytes:    maxHeaderBytes,
-		ErrorLog:          slog.NewLogLogger(dependencies.Logger.Handler(), slog.LevelWarn),
+		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelWarn),
 	}
 
-	dependencies.Logger.InfoContext(ctx, "listening", "address", dependencies.Listener.Addr().String())
+	logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
 	serveErrors := make(chan error, 1)
-	go func() { serveErrors <- server.Serve(dependencies.Listener) }()
+	go func() { serveErrors <- server.Serve(listener) }()
 	select {
 	case err := <-serveErrors:
 		return fmt.Errorf("serve HTTP: %w", err)

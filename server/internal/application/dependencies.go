@@ -17,16 +17,18 @@ import (
 	"zapas/internal/httpapi"
 	"zapas/internal/jobs"
 	"zapas/internal/live"
+	"zapas/internal/mailer"
 	"zapas/internal/storage"
 )
 
 // Dependencies holds the services that Open creates and the parts that the entry point chooses.
 type Dependencies struct {
 	httpapi.Dependencies
-	EDI *edi.Service
 
 	// Listener is nil in a process that serves no HTTP.
 	Listener net.Listener
+	// MetricsListener is nil in a process that serves no metrics.
+	MetricsListener net.Listener
 	// Middleware wraps the whole handler. It may be nil.
 	Middleware func(http.Handler) http.Handler
 	RunsWorker bool
@@ -34,6 +36,10 @@ type Dependencies struct {
 
 // Open connects to PostgreSQL and creates the services. Redis and S3 are contacted on first use.
 func Open(ctx context.Context, settings config.Config, logger *slog.Logger) (Dependencies, error) {
+	mail, err := mailer.NewSender(settings.SMTPURL, settings.MailFrom)
+	if err != nil {
+		return Dependencies{}, err
+	}
 	pool, err := database.Open(ctx, settings.DatabaseURL)
 	if err != nil {
 		return Dependencies{}, err
@@ -49,12 +55,13 @@ func Open(ctx context.Context, settings config.Config, logger *slog.Logger) (Dep
 		return Dependencies{}, err
 	}
 	attachments := attachment.NewService(pool, storage.NewBucket(settings.Storage))
-	ediService := edi.NewService(pool, attachments, connections, signer.Program{Path: settings.SignerProgram})
-	return Dependencies{EDI: ediService, Dependencies: httpapi.Dependencies{
+	return Dependencies{Dependencies: httpapi.Dependencies{
 		Pool:        pool,
 		Accounts:    account.NewService(pool, string(settings.SessionSecret)),
 		Attachments: attachments,
 		Connections: connections,
+		EDI:         edi.NewService(pool, attachments, connections, signer.Program{Path: settings.SignerProgram}),
+		Mail:        mail,
 		Jobs:        queue,
 		Hub:         live.NewHub(pool, logger),
 		Logger:      logger,
@@ -63,7 +70,9 @@ func Open(ctx context.Context, settings config.Config, logger *slog.Logger) (Dep
 
 // GetJobResources returns the services that jobs use.
 func (d Dependencies) GetJobResources() jobs.Resources {
-	return jobs.Resources{Pool: d.Pool, Attachments: d.Attachments, Connections: d.Connections, EDI: d.EDI, Queue: d.Jobs}
+	return jobs.Resources{
+		Pool: d.Pool, Accounts: d.Accounts, Mail: d.Mail, Attachments: d.Attachments, Connections: d.Connections, EDI: d.EDI, Queue: d.Jobs,
+	}
 }
 
 // Close releases what Open created.

@@ -2,11 +2,14 @@
 package config
 
 import (
+	"errors"
 	"fmt"
 	"log/slog"
+	"net/url"
 
 	"github.com/caarlos0/env/v11"
 
+	"zapas/internal/connection"
 	"zapas/internal/storage"
 )
 
@@ -15,6 +18,12 @@ const minSecretLength = 32
 // Database is all that the migrate command needs.
 type Database struct {
 	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
+}
+
+// Accounts is all that the commands on facilities and employees need.
+type Accounts struct {
+	Database
+	SessionSecret Secret `env:"SESSION_SECRET,notEmpty"`
 }
 
 // Config is the settings of the server and the worker. No secret has a default.
@@ -26,7 +35,7 @@ type Config struct {
 	SMTPURL  string `env:"SMTP_URL"`
 	MailFrom string `env:"MAIL_FROM"`
 
-	// SessionSecret signs tokens and hashes access codes.
+	// SessionSecret signs tokens and hashes codes.
 	SessionSecret Secret `env:"SESSION_SECRET,notEmpty"`
 	// EncryptionKey encrypts the secrets of connections.
 	EncryptionKey Secret `env:"ENCRYPTION_KEY,notEmpty"`
@@ -35,9 +44,11 @@ type Config struct {
 	// SignerProgram is the path of the signing program, or empty if the server signs nothing. See signer.Program.
 	SignerProgram string `env:"SIGNER_PROGRAM"`
 
-	Host     string     `env:"HOST" envDefault:"127.0.0.1"`
-	Port     string     `env:"PORT" envDefault:"8080"`
-	LogLevel slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	Host string `env:"HOST" envDefault:"127.0.0.1"`
+	Port string `env:"PORT" envDefault:"8080"`
+	// MetricsAddress is host:port, or empty if the process serves no metrics.
+	MetricsAddress string     `env:"METRICS_ADDRESS"`
+	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 }
 
 // Secret is a key that is too long to guess.
@@ -52,7 +63,17 @@ func (s *Secret) UnmarshalText(text []byte) error {
 	return nil
 }
 
-// Load reads Config or Database. Its error names every variable that is missing or invalid.
-func Load[Settings Config | Database]() (Settings, error) {
+// Load reads Config or one of its parts. Its error names every setting that is missing or invalid.
+func Load[Settings Config | Accounts | Database]() (Settings, error) {
 	return env.ParseAs[Settings]()
+}
+
+// CheckAddresses refuses the addresses that would otherwise fail only at their first use.
+func (c Config) CheckAddresses() error {
+	var endpointError error
+	endpoint, err := url.Parse(c.Storage.Endpoint)
+	if err != nil || endpoint.Host == "" || (endpoint.Scheme != "https" && endpoint.Scheme != "http") {
+		endpointError = errors.New("S3_ENDPOINT must have the form https://host[:port]")
+	}
+	return errors.Join(endpointError, connection.Allowlist(c.AllowedOrigins).Validate())
 }

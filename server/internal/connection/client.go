@@ -2,6 +2,7 @@ package connection
 
 import (
 	"errors"
+	"fmt"
 	"net/http"
 	"net/url"
 	"slices"
@@ -29,14 +30,33 @@ func (a Allowlist) Check(address *url.URL) error {
 	return ErrHostNotAllowed.With("host", address.Host)
 }
 
-func matchOrigin(entry string, address *url.URL) bool {
+// Validate refuses an entry that is not an origin. Blank entries are ignored.
+func (a Allowlist) Validate() error {
+	for index, entry := range a {
+		if origin, _ := parseOrigin(entry); origin == nil && strings.TrimSpace(entry) != "" {
+			return fmt.Errorf("entry %d of ALLOWED_ORIGINS must have the form [scheme://]host[:port]", index+1)
+		}
+	}
+	return nil
+}
+
+// parseOrigin returns nil for an entry that is not an origin.
+func parseOrigin(entry string) (origin *url.URL, allowsAnyPort bool) {
 	entry = strings.ToLower(strings.TrimSpace(entry))
 	if !strings.Contains(entry, "://") {
 		entry = "https://" + entry
 	}
-	entry, allowsAnyPort := strings.CutSuffix(entry, ":*")
+	entry, allowsAnyPort = strings.CutSuffix(entry, ":*")
 	origin, err := url.Parse(entry)
-	if err != nil || origin.Hostname() == "" || origin.Scheme != address.Scheme {
+	if err != nil || origin.Hostname() == "" || strings.Trim(origin.Path, "/") != "" {
+		return nil, false
+	}
+	return origin, allowsAnyPort
+}
+
+func matchOrigin(entry string, address *url.URL) bool {
+	origin, allowsAnyPort := parseOrigin(entry)
+	if origin == nil || origin.Scheme != address.Scheme {
 		return false
 	}
 	if !allowsAnyPort && getPort(origin) != getPort(address) {

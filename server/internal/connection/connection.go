@@ -26,8 +26,14 @@ import (
 	"zapas/internal/problem"
 )
 
-// ErrNotConfigured has the parameter "kind".
-var ErrNotConfigured = problem.Conflict("connection_not_configured", "the facility has no connection to this system")
+// Errors of loading and saving connections.
+var (
+	// ErrNotConfigured has the parameter "kind".
+	ErrNotConfigured = problem.Conflict("connection_not_configured", "the facility has no connection to this system")
+	ErrUndecryptable = problem.Conflict("connection_undecryptable", "ENCRYPTION_KEY does not decrypt the connection's secrets")
+	// ErrSecretRequired has the parameter "field".
+	ErrSecretRequired = problem.Invalid("connection_secret_required", "no secret is stored for this address")
+)
 
 // Connection is one facility's account at one outside system. Its connector defines the keys of
 // Settings and Secrets.
@@ -62,18 +68,24 @@ func NewService(pool *pgxpool.Pool, encryptionKey string, allowlist Allowlist) (
 	return &Service{pool: pool, cipher: gcm, allowlist: allowlist, HTTPClient: client}, nil
 }
 
+// ParseURL returns the value of the field fieldName without a trailing slash, if the allowlist admits it.
+func (s *Service) ParseURL(fieldName, value string) (string, error) {
+	value = strings.TrimRight(strings.TrimSpace(value), "/")
+	address, err := url.Parse(value)
+	// The URL is stored and shown in plain text, so it must not carry credentials.
+	if err != nil || address.Host == "" || address.User != nil || address.RawQuery != "" {
+		return "", problem.InvalidField(fieldName, "url")
+	}
+	return value, s.allowlist.Check(address)
+}
+
 // Save creates or replaces the connection of the actor's facility and clears its last error.
 func (s *Service) Save(ctx context.Context, actor auth.Principal, connection Connection) error {
 	if !connection.Kind.Valid() {
 		return problem.InvalidField("kind", "enum")
 	}
-	connection.URL = strings.TrimRight(strings.TrimSpace(connection.URL), "/")
-	address, err := url.Parse(connection.URL)
-	// The URL is stored and shown in plain text, so it must not carry credentials.
-	if err != nil || address.Host == "" || address.User != nil || address.RawQuery != "" {
-		return problem.InvalidField("url", "url")
-	}
-	if err := s.allowlist.Check(address); err != nil {
+	var err error
+	if connection.URL, err = s.ParseURL("url", connection.URL); err != nil {
 		return err
 	}
 	secrets, err := json.Marshal(map[string]string(connection.Secrets))
@@ -87,7 +99,7 @@ func (s *Service) Save(ctx context.Context, actor auth.Principal, connection Con
 			INSERT INTO connections (facility_id, kind, url, settings, secrets)
 			VALUES ($1, $2, $3, coalesce($4::jsonb, '{}'), $5)
 			ON CONFLICT (facility_id, kind) DO UPDATE SET url = excluded.url, settings = excluded.settings,
-				secrets = excluded.secrets, last_error = NULL, updated_at = now()`,
+				secrets = excluded.secrets, last_error = NULL, last_used_at = NULL, updated_at = now()`,
 			actor.FacilityID, connection.Kind, connection.URL, connection.Settings, encryptedSecrets)
 		if err != nil {
 			return fmt.Errorf("save %s connection: %w", connection.Kind, err)
@@ -110,7 +122,7 @@ func (s *Service) Load(ctx context.Context, facilityID uuid.UUID, kind api.Conne
 	}
 	secrets, err := s.cipher.Open(nil, nil, encryptedSecrets, formatAssociatedData(facilityID, kind))
 	if err != nil {
-		return Connection{}, fmt.Errorf("decrypt secrets of the %s connection with ENCRYPTION_KEY: %w", kind, err)
+		return Connection{}, ErrUndecryptable.With("kind", kind)
 	}
 	if err := json.Unmarshal(secrets, &connection.Secrets); err != nil {
 		return Connection{}, fmt.Errorf("decode secrets of the %s connection: %w", kind, err)
@@ -149,6 +161,9 @@ func (s *Service) RecordResult(ctx context.Context, facilityID uuid.UUID, connec
 	if callError != nil {
 		lastError = new(connection.Secrets.Redact(callError))
 	}
+	// The call may have failed because ctx ended.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), requestTimeout)
+	defer cancel()
 	_, err := s.pool.Exec(ctx, `UPDATE connections SET last_error = $3, last_used_at = now() WHERE facility_id = $1 AND kind = $2`,
 		facilityID, connection.Kind, lastError)
 	if err != nil {

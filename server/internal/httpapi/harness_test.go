@@ -18,23 +18,28 @@ import (
 	"github.com/google/uuid"
 
 	"zapas/api"
+	"zapas/dev/mailsink"
+	"zapas/dev/simulator/signing"
 	"zapas/internal/account"
 	"zapas/internal/attachment"
 	"zapas/internal/auth"
 	"zapas/internal/connection"
+	"zapas/internal/edi"
 	"zapas/internal/httpapi"
 	"zapas/internal/jobs"
 	"zapas/internal/live"
+	"zapas/internal/mailer"
 	"zapas/internal/testdb"
 	"zapas/internal/teststorage"
 )
 
-// testServer is the real handler on its own database, bucket and Redis, with one facility. No
+// testServer is the real handler on its own database, bucket, Redis and mailbox, with one facility. No
 // worker runs: a test calls runJobs. Connections may reach loopback simulators only.
 type testServer struct {
 	httpapi.Dependencies
 	t        testing.TB
 	handler  http.Handler
+	mailbox  *mailsink.Sink
 	facility testdb.Facility
 }
 
@@ -48,24 +53,33 @@ func newTestServer(t testing.TB) *testServer {
 	requireNoError(t, err)
 	t.Cleanup(func() { requireNoError(t, queue.Close()) })
 
+	mailbox := &mailsink.Sink{Logger: logger}
+	smtpURL, err := mailbox.Start(t.Context())
+	requireNoError(t, err)
+	mail, err := mailer.NewSender(smtpURL, "zapas@example.com")
+	requireNoError(t, err)
+
+	attachments := attachment.NewService(pool, teststorage.Create(t))
 	dependencies := httpapi.Dependencies{
 		Pool:        pool,
 		Accounts:    account.NewService(pool, "test session secret"),
-		Attachments: attachment.NewService(pool, teststorage.Create(t)),
+		Attachments: attachments,
 		Connections: connections,
+		EDI:         edi.NewService(pool, attachments, connections, signing.Signer{}),
+		Mail:        mail,
 		Jobs:        queue,
 		Hub:         live.NewHub(pool, logger),
 		Logger:      logger,
 	}
 	handler, err := httpapi.NewHandler(dependencies)
 	requireNoError(t, err)
-	return &testServer{Dependencies: dependencies, t: t, handler: handler, facility: testdb.CreateFacility(t, pool)}
+	return &testServer{Dependencies: dependencies, t: t, handler: handler, mailbox: mailbox, facility: testdb.CreateFacility(t, pool)}
 }
 
 // runJobs runs the pending rows of kind to completion.
 func (s *testServer) runJobs(kind *jobs.Kind) {
 	s.t.Helper()
-	resources := jobs.Resources{Pool: s.Pool, Attachments: s.Attachments, Connections: s.Connections}
+	resources := jobs.Resources{Pool: s.Pool, Accounts: s.Accounts, Mail: s.Mail, Attachments: s.Attachments, Connections: s.Connections}
 	requireNoError(s.t, kind.RunPending(s.t.Context(), resources))
 }
 

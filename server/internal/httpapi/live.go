@@ -10,6 +10,7 @@ import (
 
 	"zapas/internal/auth"
 	"zapas/internal/live"
+	"zapas/internal/metrics"
 )
 
 const (
@@ -37,6 +38,8 @@ func (s *Server) handleLive(w http.ResponseWriter, r *http.Request) {
 		return // Upgrade has sent the response.
 	}
 	defer socket.Close()
+	metrics.OpenSockets.Inc()
+	defer metrics.OpenSockets.Dec()
 
 	err = s.streamEvents(r.Context(), socket)
 	getRequestState(r.Context()).err = err

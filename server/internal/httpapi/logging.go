@@ -8,11 +8,13 @@ import (
 	"net"
 	"net/http"
 	"runtime/debug"
+	"strconv"
 	"time"
 
 	"github.com/google/uuid"
 
 	"zapas/internal/auth"
+	"zapas/internal/metrics"
 )
 
 // requestState collects what the inner handlers learn about a request.
@@ -27,8 +29,8 @@ func getRequestState(ctx context.Context) *requestState {
 	return ctx.Value(requestStateKey{}).(*requestState)
 }
 
-// logRequests gives each request an id, turns a panic into an internal error and logs one line. The
-// line has no headers, query or body, which can hold secrets.
+// logRequests gives each request an id, turns a panic into an internal error, measures it and logs one
+// line. The line has no headers, query or body, which can hold secrets.
 func (s *Server) logRequests(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		start, requestID, state := time.Now(), uuid.NewString(), &requestState{}
@@ -41,6 +43,9 @@ func (s *Server) logRequests(next http.Handler) http.Handler {
 		defer func() {
 			if cause := recover(); cause != nil {
 				writeError(recorder, r, fmt.Errorf("panic: %v\n%s", cause, debug.Stack()))
+			}
+			if recorder.status != http.StatusSwitchingProtocols {
+				metrics.RequestDuration.WithLabelValues(r.Pattern, strconv.Itoa(recorder.status)).Observe(time.Since(start).Seconds())
 			}
 			attributes := []slog.Attr{
 				slog.String("request_id", requestID),

@@ -15,8 +15,11 @@ import (
 	"zapas/internal/account"
 	"zapas/internal/attachment"
 	"zapas/internal/connection"
+	"zapas/internal/connectionform"
+	"zapas/internal/edi"
 	"zapas/internal/jobs"
 	"zapas/internal/live"
+	"zapas/internal/mailer"
 	"zapas/internal/problem"
 )
 
@@ -33,6 +36,8 @@ type Dependencies struct {
 	Accounts    *account.Service
 	Attachments *attachment.Service
 	Connections *connection.Service
+	EDI         *edi.Service
+	Mail        mailer.Sender
 	Jobs        *jobs.Queue
 	Hub         *live.Hub
 	Logger      *slog.Logger
@@ -40,33 +45,38 @@ type Dependencies struct {
 
 // Server implements api.StrictServerInterface.
 type Server struct {
-	pool        *pgxpool.Pool
-	accounts    *account.Service
-	attachments *attachment.Service
-	connections *connection.Service
-	jobs        *jobs.Queue
-	hub         *live.Hub
-	logger      *slog.Logger
+	pool            *pgxpool.Pool
+	accounts        *account.Service
+	attachments     *attachment.Service
+	connections     *connection.Service
+	connectionForms connectionform.Service
+	mail            mailer.Sender
+	jobs            *jobs.Queue
+	hub             *live.Hub
+	logger          *slog.Logger
 }
 
-// NewHandler returns the handler of the API, the live socket and the health check.
+// NewHandler returns the handler of the API, the live socket and the health checks.
 func NewHandler(dependencies Dependencies) (http.Handler, error) {
 	operations, err := loadOperations()
 	if err != nil {
 		return nil, err
 	}
 	s := &Server{
-		pool:        dependencies.Pool,
-		accounts:    dependencies.Accounts,
-		attachments: dependencies.Attachments,
-		connections: dependencies.Connections,
-		jobs:        dependencies.Jobs,
-		hub:         dependencies.Hub,
-		logger:      dependencies.Logger,
+		pool:            dependencies.Pool,
+		accounts:        dependencies.Accounts,
+		attachments:     dependencies.Attachments,
+		connections:     dependencies.Connections,
+		connectionForms: connectionform.Service{Pool: dependencies.Pool, Connections: dependencies.Connections, EDI: dependencies.EDI},
+		mail:            dependencies.Mail,
+		jobs:            dependencies.Jobs,
+		hub:             dependencies.Hub,
+		logger:          dependencies.Logger,
 	}
 
 	mux := http.NewServeMux()
-	mux.HandleFunc("GET /healthz", s.handleHealth)
+	mux.HandleFunc("GET /healthz", HandleHealth)
+	mux.HandleFunc("GET /readyz", s.handleReadiness)
 	mux.HandleFunc("GET "+basePath+"/live", s.handleLive)
 	mux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) { writeError(w, r, problem.ErrNotFound) })
 	strictHandler := api.NewStrictHandlerWithOptions(s, []api.StrictMiddlewareFunc{validateDecodedRequest},
@@ -108,12 +118,4 @@ func (m guardedMux) HandleFunc(pattern string, handler func(http.ResponseWriter,
 		}
 		handler(w, r)
 	})
-}
-
-func (s *Server) handleHealth(w http.ResponseWriter, r *http.Request) {
-	if !s.hub.IsListening() || s.pool.Ping(r.Context()) != nil {
-		writeError(w, r, errUnavailable)
-		return
-	}
-	w.WriteHeader(http.StatusOK)
 }

@@ -14,9 +14,11 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"zapas/internal/account"
 	"zapas/internal/attachment"
 	"zapas/internal/connection"
 	"zapas/internal/edi"
+	"zapas/internal/mailer"
 )
 
 // Each queue has its own workers, so that one kind of slow work cannot delay the others.
@@ -32,6 +34,8 @@ const (
 // Resources is what a job may use.
 type Resources struct {
 	Pool        *pgxpool.Pool
+	Accounts    *account.Service
+	Mail        mailer.Sender
 	Attachments *attachment.Service
 	Connections *connection.Service
 	EDI         *edi.Service
@@ -48,7 +52,7 @@ type Kind struct {
 	pendingQuery string
 	// run processes one row, and does nothing if the row is no longer pending. It never runs twice at
 	// once for one id. It stores a permanent failure in the row: after a returned error the row is
-	// tried again on each sweep.
+	// tried again with a growing delay.
 	run func(ctx context.Context, resources Resources, id uuid.UUID) error
 }
 

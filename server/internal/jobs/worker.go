@@ -47,6 +47,7 @@ func (q *Queue) runWorker(ctx context.Context, resources Resources, kinds []*Kin
 			TaskCheckInterval:        pollInterval,
 			DelayedTaskCheckInterval: time.Second,
 			RetryDelayFunc:           func(int, error, *asynq.Task) time.Duration { return time.Second },
+			Logger:                   asynqLogger{q.logger},
 			LogLevel:                 asynq.ErrorLevel,
 		})
 		if err := server.Start(handlers); err != nil {
@@ -109,5 +110,5 @@ func runExclusively(ctx context.Context, resources Resources, kind *Kind, id uui
 	if !isLocked {
 		return errBusy
 	}
-	return kind.run(ctx, resources, id)
+	return kind.runWithBackoff(ctx, resources, id)
 }

@@ -1,5 +1,5 @@
 import type { Client, Options as Options2, TDataShape } from './client';
-import type { AddCashReceiptData, AddCashReceiptErrors, AddCashReceiptResponses, ApproveRecipeData, ApproveRecipeErrors, ApproveRecipeResponses, BindDeviceData, BindDeviceErrors, BindDeviceResponses, CancelDocumentData, CancelDocumentErrors, CancelDocumentResponses, CheckMarkCodesData, CheckMarkCodesErrors, CheckMarkCodesResponses, ConfirmCashReceiptsData, ConfirmCashReceiptsErrors, ConfirmCashReceiptsResponses, CreateEdiReceiptsData, CreateEdiReceiptsErrors, CreateEdiReceiptsResponses, CreateItemData, CreateItemErrors, CreateItemResponses, CreateSessionData, CreateSessionErrors, CreateSessionResponses, CreateStoreData, CreateStoreErrors, CreateStoreResponses, CreateSupplierData, CreateSupplierErrors, CreateSupplierResponses, DeleteBarcodeLinkData, DeleteBarcodeLinkErrors, DeleteBarcodeLinkResponses, DeleteDocumentData, DeleteDocumentErrors, DeleteDocumentResponses, DeletePhotoBillData, DeletePhotoBillErrors, DeletePhotoBillResponses, DeleteRecipeData, DeleteRecipeErrors, DeleteRecipeResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DownloadAttachmentData, DownloadAttachmentErrors, DownloadAttachmentResponses, GetDocumentData, GetDocumentErrors, GetDocumentHistoryData, GetDocumentHistoryErrors, GetDocumentHistoryResponses, GetDocumentResponses, GetEdiDocumentData, GetEdiDocumentErrors, GetEdiDocumentResponses, GetEdiInboxData, GetEdiInboxErrors, GetEdiInboxResponses, GetHomeData, GetHomeErrors, GetHomeResponses, GetLockDateData, GetLockDateErrors, GetLockDateResponses, GetMonthEndData, GetMonthEndErrors, GetMonthEndResponses, GetPhotoBillCropData, GetPhotoBillCropErrors, GetPhotoBillCropResponses, GetPhotoBillData, GetPhotoBillErrors, GetPhotoBillResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetRecipeData, GetRecipeErrors, GetRecipeResponses, GetReorderListData, GetReorderListErrors, GetReorderListResponses, GetReportData, GetReportErrors, GetReportResponses, GetStocktakeData, GetStocktakeErrors, GetStocktakeResponses, GetStocktakeReviewData, GetStocktakeReviewErrors, GetStocktakeReviewResponses, ImportEdiFileData, ImportEdiFileErrors, ImportEdiFileResponses, ImportItemsData, ImportItemsErrors, ImportItemsResponses, ImportSalesData, ImportSalesErrors, ImportSalesResponses, LinkEdiDocumentsData, LinkEdiDocumentsErrors, LinkEdiDocumentsResponses, LinkEdiReceiptData, LinkEdiReceiptErrors, LinkEdiReceiptResponses, LinkPhotoBillData, LinkPhotoBillErrors, LinkPhotoBillResponses, ListAveragePricesData, ListAveragePricesErrors, ListAveragePricesResponses, ListBarcodeLinksData, ListBarcodeLinksErrors, ListBarcodeLinksResponses, ListCashReceiptFilesData, ListCashReceiptFilesErrors, ListCashReceiptFilesResponses, ListCashReceiptsData, ListCashReceiptsErrors, ListCashReceiptsResponses, ListDocumentsData, ListDocumentsErrors, ListDocumentsResponses, ListEdiDocumentsData, ListEdiDocumentsErrors, ListEdiDocumentsResponses, ListFindingsData, ListFindingsErrors, ListFindingsResponses, ListItemsData, ListItemsErrors, ListItemsResponses, ListMarkCodesData, ListMarkCodesErrors, ListMarkCodesResponses, ListPhotoBillsData, ListPhotoBillsErrors, ListPhotoBillsResponses, ListRecipesData, ListRecipesErrors, ListRecipesResponses, ListStockData, ListStockErrors, ListStockResponses, ListStocktakesData, ListStocktakesErrors, ListStocktakesResponses, ListStoresData, ListStoresErrors, ListStoresResponses, ListSuppliersData, ListSuppliersErrors, ListSuppliersResponses, MatchMarkCodeData, MatchMarkCodeErrors, MatchMarkCodeResponses, OpenStocktakeData, OpenStocktakeErrors, OpenStocktakeResponses, PostDocumentData, PostDocumentErrors, PostDocumentResponses, RejectEdiDocumentsData, RejectEdiDocumentsErrors, RejectEdiDocumentsResponses, RemoveCashReceiptData, RemoveCashReceiptErrors, RemoveCashReceiptFileData, RemoveCashReceiptFileErrors, RemoveCashReceiptFileResponses, RemoveCashReceiptResponses, RetryCashReceiptData, RetryCashReceiptErrors, RetryCashReceiptResponses, RetryPhotoBillData, RetryPhotoBillErrors, RetryPhotoBillResponses, SaveBarcodeLinkData, SaveBarcodeLinkErrors, SaveBarcodeLinkResponses, SaveCountEntryData, SaveCountEntryErrors, SaveCountEntryResponses, SaveDocumentData, SaveDocumentErrors, SaveDocumentResponses, SavePhotoBillData, SavePhotoBillErrors, SavePhotoBillResponses, SaveRecipeData, SaveRecipeErrors, SaveRecipeResponses, ScanCashReceiptFileData, ScanCashReceiptFileErrors, ScanCashReceiptFileResponses, SetFindingDismissalData, SetFindingDismissalErrors, SetFindingDismissalResponses, SetLockDateData, SetLockDateErrors, SetLockDateResponses, SignEdiDocumentsData, SignEdiDocumentsErrors, SignEdiDocumentsResponses, SyncEdiInboxData, SyncEdiInboxErrors, SyncEdiInboxResponses, UnbindDeviceData, UnbindDeviceErrors, UnbindDeviceResponses, UndoCountEntryData, UndoCountEntryErrors, UndoCountEntryResponses, UnlinkEdiDocumentsData, UnlinkEdiDocumentsErrors, UnlinkEdiDocumentsResponses, UpdateItemData, UpdateItemErrors, UpdateItemResponses, UpdateSupplierData, UpdateSupplierErrors, UpdateSupplierResponses, UploadAttachmentData, UploadAttachmentErrors, UploadAttachmentResponses, ZeroUncountedItemsData, ZeroUncountedItemsErrors, ZeroUncountedItemsResponses } from './types.gen';
+import type { AddCashReceiptData, AddCashReceiptErrors, AddCashReceiptResponses, ApproveRecipeData, ApproveRecipeErrors, ApproveRecipeResponses, BindDeviceData, BindDeviceErrors, BindDeviceResponses, CancelDocumentData, CancelDocumentErrors, CancelDocumentResponses, ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CheckMarkCodesData, CheckMarkCodesErrors, CheckMarkCodesResponses, ConfirmCashReceiptsData, ConfirmCashReceiptsErrors, ConfirmCashReceiptsResponses, CreateEdiReceiptsData, CreateEdiReceiptsErrors, CreateEdiReceiptsResponses, CreateEmployeeData, CreateEmployeeErrors, CreateEmployeeResponses, CreateItemData, CreateItemErrors, CreateItemResponses, CreateLocationData, CreateLocationErrors, CreateLocationResponses, CreateSessionData, CreateSessionErrors, CreateSessionResponses, CreateStoreData, CreateStoreErrors, CreateStoreResponses, CreateSupplierData, CreateSupplierErrors, CreateSupplierResponses, DeleteBarcodeLinkData, DeleteBarcodeLinkErrors, DeleteBarcodeLinkResponses, DeleteConnectionData, DeleteConnectionErrors, DeleteConnectionResponses, DeleteDocumentData, DeleteDocumentErrors, DeleteDocumentResponses, DeletePhotoBillData, DeletePhotoBillErrors, DeletePhotoBillResponses, DeleteRecipeData, DeleteRecipeErrors, DeleteRecipeResponses, DeleteSessionData, DeleteSessionErrors, DeleteSessionResponses, DownloadAttachmentData, DownloadAttachmentErrors, DownloadAttachmentResponses, ExpireAccessCodeData, ExpireAccessCodeErrors, ExpireAccessCodeResponses, GetDocumentData, GetDocumentErrors, GetDocumentHistoryData, GetDocumentHistoryErrors, GetDocumentHistoryResponses, GetDocumentResponses, GetEdiDocumentData, GetEdiDocumentErrors, GetEdiDocumentResponses, GetEdiInboxData, GetEdiInboxErrors, GetEdiInboxResponses, GetHomeData, GetHomeErrors, GetHomeResponses, GetLockDateData, GetLockDateErrors, GetLockDateResponses, GetMonthEndData, GetMonthEndErrors, GetMonthEndResponses, GetPhotoBillCropData, GetPhotoBillCropErrors, GetPhotoBillCropResponses, GetPhotoBillData, GetPhotoBillErrors, GetPhotoBillResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetRecipeData, GetRecipeErrors, GetRecipeResponses, GetReorderListData, GetReorderListErrors, GetReorderListResponses, GetReportData, GetReportErrors, GetReportResponses, GetSetupProgressData, GetSetupProgressErrors, GetSetupProgressResponses, GetStocktakeData, GetStocktakeErrors, GetStocktakeResponses, GetStocktakeReviewData, GetStocktakeReviewErrors, GetStocktakeReviewResponses, ImportEdiFileData, ImportEdiFileErrors, ImportEdiFileResponses, ImportItemsData, ImportItemsErrors, ImportItemsResponses, ImportSalesData, ImportSalesErrors, ImportSalesResponses, IssueAccessCodeData, IssueAccessCodeErrors, IssueAccessCodeResponses, IssuePasswordCodeData, IssuePasswordCodeErrors, IssuePasswordCodeResponses, LinkEdiDocumentsData, LinkEdiDocumentsErrors, LinkEdiDocumentsResponses, LinkEdiReceiptData, LinkEdiReceiptErrors, LinkEdiReceiptResponses, LinkPhotoBillData, LinkPhotoBillErrors, LinkPhotoBillResponses, ListAccessCodesData, ListAccessCodesErrors, ListAccessCodesResponses, ListAuditLogData, ListAuditLogErrors, ListAuditLogResponses, ListAveragePricesData, ListAveragePricesErrors, ListAveragePricesResponses, ListBarcodeLinksData, ListBarcodeLinksErrors, ListBarcodeLinksResponses, ListCashReceiptFilesData, ListCashReceiptFilesErrors, ListCashReceiptFilesResponses, ListCashReceiptsData, ListCashReceiptsErrors, ListCashReceiptsResponses, ListConnectionsData, ListConnectionsErrors, ListConnectionsResponses, ListDevicesData, ListDevicesErrors, ListDevicesResponses, ListDocumentsData, ListDocumentsErrors, ListDocumentsResponses, ListEdiDocumentsData, ListEdiDocumentsErrors, ListEdiDocumentsResponses, ListEmployeesData, ListEmployeesErrors, ListEmployeesResponses, ListFindingsData, ListFindingsErrors, ListFindingsResponses, ListItemsData, ListItemsErrors, ListItemsResponses, ListLocationsData, ListLocationsErrors, ListLocationsResponses, ListMarkCodesData, ListMarkCodesErrors, ListMarkCodesResponses, ListPhotoBillsData, ListPhotoBillsErrors, ListPhotoBillsResponses, ListRecipesData, ListRecipesErrors, ListRecipesResponses, ListStockData, ListStockErrors, ListStockResponses, ListStocktakesData, ListStocktakesErrors, ListStocktakesResponses, ListStoresData, ListStoresErrors, ListStoresResponses, ListSuppliersData, ListSuppliersErrors, ListSuppliersResponses, MatchMarkCodeData, MatchMarkCodeErrors, MatchMarkCodeResponses, OpenStocktakeData, OpenStocktakeErrors, OpenStocktakeResponses, PostDocumentData, PostDocumentErrors, PostDocumentResponses, RejectEdiDocumentsData, RejectEdiDocumentsErrors, RejectEdiDocumentsResponses, RemoveCashReceiptData, RemoveCashReceiptErrors, RemoveCashReceiptFileData, RemoveCashReceiptFileErrors, RemoveCashReceiptFileResponses, RemoveCashReceiptResponses, RenameLocationData, RenameLocationErrors, RenameLocationResponses, RenameStoreData, RenameStoreErrors, RenameStoreResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, RetryCashReceiptData, RetryCashReceiptErrors, RetryCashReceiptResponses, RetryPhotoBillData, RetryPhotoBillErrors, RetryPhotoBillResponses, RevokeDeviceData, RevokeDeviceErrors, RevokeDeviceResponses, SaveBarcodeLinkData, SaveBarcodeLinkErrors, SaveBarcodeLinkResponses, SaveConnectionData, SaveConnectionErrors, SaveConnectionResponses, SaveCountEntryData, SaveCountEntryErrors, SaveCountEntryResponses, SaveDocumentData, SaveDocumentErrors, SaveDocumentResponses, SavePhotoBillData, SavePhotoBillErrors, SavePhotoBillResponses, SaveRecipeData, SaveRecipeErrors, SaveRecipeResponses, ScanCashReceiptFileData, ScanCashReceiptFileErrors, ScanCashReceiptFileResponses, SetFindingDismissalData, SetFindingDismissalErrors, SetFindingDismissalResponses, SetLockDateData, SetLockDateErrors, SetLockDateResponses, SignEdiDocumentsData, SignEdiDocumentsErrors, SignEdiDocumentsResponses, SyncEdiInboxData, SyncEdiInboxErrors, SyncEdiInboxResponses, TestConnectionData, TestConnectionErrors, TestConnectionResponses, UnbindDeviceData, UnbindDeviceErrors, UnbindDeviceResponses, UndoCountEntryData, UndoCountEntryErrors, UndoCountEntryResponses, UnlinkEdiDocumentsData, UnlinkEdiDocumentsErrors, UnlinkEdiDocumentsResponses, UpdateEmployeeData, UpdateEmployeeErrors, UpdateEmployeeResponses, UpdateFacilityData, UpdateFacilityErrors, UpdateFacilityResponses, UpdateItemData, UpdateItemErrors, UpdateItemResponses, UpdateSupplierData, UpdateSupplierErrors, UpdateSupplierResponses, UploadAttachmentData, UploadAttachmentErrors, UploadAttachmentResponses, ZeroUncountedItemsData, ZeroUncountedItemsErrors, ZeroUncountedItemsResponses } from './types.gen';
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
      * You can provide a client instance returned by `createClient()` instead of
@@ -118,6 +118,22 @@ export declare const createSupplier: <ThrowOnError extends boolean = true>(optio
  */
 export declare const updateSupplier: <ThrowOnError extends boolean = true>(options: Options<UpdateSupplierData, ThrowOnError>) => import("./client").RequestResult<UpdateSupplierResponses, UpdateSupplierErrors, ThrowOnError>;
 /**
+ * List every kind of connection with its form and state, in one page
+ */
+export declare const listConnections: <ThrowOnError extends boolean = true>(options?: Options<ListConnectionsData, ThrowOnError>) => import("./client").RequestResult<ListConnectionsResponses, ListConnectionsErrors, ThrowOnError>;
+/**
+ * Remove a connection and its secrets
+ */
+export declare const deleteConnection: <ThrowOnError extends boolean = true>(options: Options<DeleteConnectionData, ThrowOnError>) => import("./client").RequestResult<DeleteConnectionResponses, DeleteConnectionErrors, ThrowOnError>;
+/**
+ * Create or replace a connection
+ */
+export declare const saveConnection: <ThrowOnError extends boolean = true>(options: Options<SaveConnectionData, ThrowOnError>) => import("./client").RequestResult<SaveConnectionResponses, SaveConnectionErrors, ThrowOnError>;
+/**
+ * Sign in to the outside system and record the result
+ */
+export declare const testConnection: <ThrowOnError extends boolean = true>(options: Options<TestConnectionData, ThrowOnError>) => import("./client").RequestResult<TestConnectionResponses, TestConnectionErrors, ThrowOnError>;
+/**
  * List the location's documents, latest movement first
  */
 export declare const listDocuments: <ThrowOnError extends boolean = true>(options?: Options<ListDocumentsData, ThrowOnError>) => import("./client").RequestResult<ListDocumentsResponses, ListDocumentsErrors, ThrowOnError>;
@@ -152,6 +168,66 @@ export declare const listMarkCodes: <ThrowOnError extends boolean = true>(option
 export declare const checkMarkCodes: <ThrowOnError extends boolean = true>(options: Options<CheckMarkCodesData, ThrowOnError>) => import("./client").RequestResult<CheckMarkCodesResponses, CheckMarkCodesErrors, ThrowOnError>;
 export declare const matchMarkCode: <ThrowOnError extends boolean = true>(options: Options<MatchMarkCodeData, ThrowOnError>) => import("./client").RequestResult<MatchMarkCodeResponses, MatchMarkCodeErrors, ThrowOnError>;
 /**
+ * List the facility's employees, in one page
+ */
+export declare const listEmployees: <ThrowOnError extends boolean = true>(options?: Options<ListEmployeesData, ThrowOnError>) => import("./client").RequestResult<ListEmployeesResponses, ListEmployeesErrors, ThrowOnError>;
+/**
+ * Add an employee, who then sets a password with a password code
+ */
+export declare const createEmployee: <ThrowOnError extends boolean = true>(options: Options<CreateEmployeeData, ThrowOnError>) => import("./client").RequestResult<CreateEmployeeResponses, CreateEmployeeErrors, ThrowOnError>;
+/**
+ * Change or deactivate an employee
+ */
+export declare const updateEmployee: <ThrowOnError extends boolean = true>(options: Options<UpdateEmployeeData, ThrowOnError>) => import("./client").RequestResult<UpdateEmployeeResponses, UpdateEmployeeErrors, ThrowOnError>;
+/**
+ * List the access codes that can still be used, in one page
+ */
+export declare const listAccessCodes: <ThrowOnError extends boolean = true>(options?: Options<ListAccessCodesData, ThrowOnError>) => import("./client").RequestResult<ListAccessCodesResponses, ListAccessCodesErrors, ThrowOnError>;
+/**
+ * Issue an access code, which replaces the employee's earlier one
+ */
+export declare const issueAccessCode: <ThrowOnError extends boolean = true>(options: Options<IssueAccessCodeData, ThrowOnError>) => import("./client").RequestResult<IssueAccessCodeResponses, IssueAccessCodeErrors, ThrowOnError>;
+/**
+ * Expire an access code
+ */
+export declare const expireAccessCode: <ThrowOnError extends boolean = true>(options: Options<ExpireAccessCodeData, ThrowOnError>) => import("./client").RequestResult<ExpireAccessCodeResponses, ExpireAccessCodeErrors, ThrowOnError>;
+/**
+ * List the facility's bound devices, in one page
+ */
+export declare const listDevices: <ThrowOnError extends boolean = true>(options?: Options<ListDevicesData, ThrowOnError>) => import("./client").RequestResult<ListDevicesResponses, ListDevicesErrors, ThrowOnError>;
+/**
+ * Revoke another device and its sessions
+ */
+export declare const revokeDevice: <ThrowOnError extends boolean = true>(options: Options<RevokeDeviceData, ThrowOnError>) => import("./client").RequestResult<RevokeDeviceResponses, RevokeDeviceErrors, ThrowOnError>;
+/**
+ * Change the facility's name, trading hours and weight-barcode layout
+ */
+export declare const updateFacility: <ThrowOnError extends boolean = true>(options: Options<UpdateFacilityData, ThrowOnError>) => import("./client").RequestResult<UpdateFacilityResponses, UpdateFacilityErrors, ThrowOnError>;
+/**
+ * Read which first steps the facility has taken
+ */
+export declare const getSetupProgress: <ThrowOnError extends boolean = true>(options?: Options<GetSetupProgressData, ThrowOnError>) => import("./client").RequestResult<GetSetupProgressResponses, GetSetupProgressErrors, ThrowOnError>;
+/**
+ * List the facility's locations with their stores, in one page
+ */
+export declare const listLocations: <ThrowOnError extends boolean = true>(options?: Options<ListLocationsData, ThrowOnError>) => import("./client").RequestResult<ListLocationsResponses, ListLocationsErrors, ThrowOnError>;
+/**
+ * Create a location
+ */
+export declare const createLocation: <ThrowOnError extends boolean = true>(options: Options<CreateLocationData, ThrowOnError>) => import("./client").RequestResult<CreateLocationResponses, CreateLocationErrors, ThrowOnError>;
+/**
+ * Rename a location
+ */
+export declare const renameLocation: <ThrowOnError extends boolean = true>(options: Options<RenameLocationData, ThrowOnError>) => import("./client").RequestResult<RenameLocationResponses, RenameLocationErrors, ThrowOnError>;
+/**
+ * Rename a store
+ */
+export declare const renameStore: <ThrowOnError extends boolean = true>(options: Options<RenameStoreData, ThrowOnError>) => import("./client").RequestResult<RenameStoreResponses, RenameStoreErrors, ThrowOnError>;
+/**
+ * List the facility's audit log
+ */
+export declare const listAuditLog: <ThrowOnError extends boolean = true>(options?: Options<ListAuditLogData, ThrowOnError>) => import("./client").RequestResult<ListAuditLogResponses, ListAuditLogErrors, ThrowOnError>;
+/**
  * List the open findings of the device's location
  */
 export declare const listFindings: <ThrowOnError extends boolean = true>(options?: Options<ListFindingsData, ThrowOnError>) => import("./client").RequestResult<ListFindingsResponses, ListFindingsErrors, ThrowOnError>;
@@ -175,6 +251,22 @@ export declare const importSales: <ThrowOnError extends boolean = true>(options:
  * Import items and their opening balances from an xlsx or csv file
  */
 export declare const importItems: <ThrowOnError extends boolean = true>(options: Options<ImportItemsData, ThrowOnError>) => import("./client").RequestResult<ImportItemsResponses, ImportItemsErrors, ThrowOnError>;
+/**
+ * Change the caller's password and end their other sessions
+ */
+export declare const changePassword: <ThrowOnError extends boolean = true>(options: Options<ChangePasswordData, ThrowOnError>) => import("./client").RequestResult<ChangePasswordResponses, ChangePasswordErrors, ThrowOnError>;
+/**
+ * Issue an invitation or reset code, and mail it if the server sends mail
+ */
+export declare const issuePasswordCode: <ThrowOnError extends boolean = true>(options: Options<IssuePasswordCodeData, ThrowOnError>) => import("./client").RequestResult<IssuePasswordCodeResponses, IssuePasswordCodeErrors, ThrowOnError>;
+/**
+ * Ask for a password code by mail
+ */
+export declare const requestPasswordReset: <ThrowOnError extends boolean = true>(options: Options<RequestPasswordResetData, ThrowOnError>) => import("./client").RequestResult<RequestPasswordResetResponses, RequestPasswordResetErrors, ThrowOnError>;
+/**
+ * Set a password with a password code and end all sessions
+ */
+export declare const resetPassword: <ThrowOnError extends boolean = true>(options: Options<ResetPasswordData, ThrowOnError>) => import("./client").RequestResult<ResetPasswordResponses, ResetPasswordErrors, ThrowOnError>;
 /**
  * List the location's bills that are not saved yet or are still drafts, newest first
  */

@@ -57,6 +57,7 @@ export type Employee = {
     sections: Array<Section>;
     is_admin: boolean;
     is_active: boolean;
+    has_password: boolean;
 };
 export type Facility = {
     id: string;
@@ -303,6 +304,47 @@ export type Supplier = {
 export type SupplierList = {
     items: Array<Supplier>;
     next_cursor: string | null;
+};
+export type ConnectionInput = {
+    /**
+     * By field name. An empty secret keeps the stored one, unless an address changes: secrets go only to the addresses that they were entered for.
+     */
+    values: {
+        [key: string]: string;
+    };
+};
+/**
+ * A `flag` is "true" or empty.
+ */
+export type ConnectionFieldType = 'url' | 'text' | 'secret' | 'flag';
+export type ConnectionField = {
+    name: string;
+    type: ConnectionFieldType;
+    is_required: boolean;
+    /**
+     * The stored value, or the usual one before the first save. Empty for a secret.
+     */
+    value: string;
+};
+export type Connection = {
+    kind: ConnectionKind;
+    is_configured: boolean;
+    fields: Array<ConnectionField>;
+    last_error: string | null;
+    /**
+     * The last call since the connection was saved.
+     */
+    last_used_at: string | null;
+};
+export type ConnectionList = {
+    items: Array<Connection>;
+    next_cursor: string | null;
+};
+export type ConnectionTest = {
+    /**
+     * Null after a successful test.
+     */
+    error_code: string | null;
 };
 export type DocumentType = 'receipt' | 'cash_purchase' | 'direct_note' | 'transfer' | 'consumption' | 'production' | 'stocktake';
 export type DocumentState = 'draft' | 'posted' | 'cancelled';
@@ -729,6 +771,117 @@ export type MarkCodeMatch = {
     result: 'listed' | 'counted' | 'other_unit' | 'packaged' | 'absent';
     mark_code?: MarkCode;
 };
+export type EmployeeInput = {
+    name: string;
+    email: string;
+    role: Role;
+    /**
+     * By default those of the role, or for an existing employee the current ones.
+     */
+    sections?: Array<Section>;
+    /**
+     * Only a manager can be an administrator. An update keeps an absent value.
+     */
+    is_admin?: boolean;
+    /**
+     * Ignored for a new employee. An update keeps an absent value.
+     */
+    is_active?: boolean;
+};
+export type EmployeeList = {
+    items: Array<Employee>;
+    next_cursor: string | null;
+    /**
+     * The sections of a new employee, by role.
+     */
+    default_sections: {
+        [key: string]: Array<Section>;
+    };
+};
+export type AccessCodeInput = {
+    employee_id: string;
+    location_id: string;
+};
+export type IssuedCode = {
+    code: string;
+    expires_at: string;
+};
+export type AccessCode = {
+    id: string;
+    employee_id: string;
+    employee_name: string;
+    location_name: string;
+    expires_at: string;
+};
+export type AccessCodeList = {
+    items: Array<AccessCode>;
+    next_cursor: string | null;
+};
+export type Device = {
+    id: string;
+    name: string;
+    employee_id: string;
+    employee_name: string;
+    location_name: string;
+    /**
+     * The time of the last request, to 5 minutes.
+     */
+    last_seen_at: string;
+    is_current: boolean;
+};
+export type DeviceList = {
+    items: Array<Device>;
+    next_cursor: string | null;
+};
+export type FacilityInput = {
+    name: string;
+    opens_at: TimeOfDay;
+    closes_at: TimeOfDay;
+    weight_barcode_layout: WeightBarcodeLayout;
+};
+export type SetupProgress = {
+    /**
+     * At the device's location.
+     */
+    has_stores: boolean;
+    has_items: boolean;
+    has_colleagues: boolean;
+    has_stock_history: boolean;
+};
+export type NameInput = {
+    name: string;
+};
+export type LocationWithStores = {
+    id: string;
+    name: string;
+    stores: Array<Store>;
+};
+export type LocationList = {
+    items: Array<LocationWithStores>;
+    next_cursor: string | null;
+};
+export type AuditCategory = 'administration' | 'records';
+export type AuditLogEntry = {
+    id: number;
+    action: string;
+    entity_id: string;
+    /**
+     * The current name or number of the record, or of the employee whom it is for.
+     */
+    entity_name: string | null;
+    /**
+     * Null for the system or the operator.
+     */
+    employee_name: string | null;
+    details: {
+        [key: string]: unknown;
+    };
+    created_at: string;
+};
+export type AuditLog = {
+    items: Array<AuditLogEntry>;
+    next_cursor: string | null;
+};
 export type FindingKind = 'idle_stock' | 'writeoff_mismatch' | 'price_rise';
 export type FindingStatus = 'open' | 'dismissed' | 'resolved';
 export type FindingSuggestion = 'compare_suppliers' | 'view_movement' | 'draft_transfer';
@@ -840,6 +993,33 @@ export type ImportResult = {
     from?: string;
     to?: string;
     names_without_recipe: Array<string>;
+};
+export type MailLanguage = 'ru' | 'en';
+/**
+ * At most 72 bytes in UTF-8.
+ */
+export type NewPassword = string;
+export type PasswordChange = {
+    current_password: string;
+    new_password: NewPassword;
+};
+export type PasswordCodeInput = {
+    language: MailLanguage;
+};
+export type IssuedPasswordCode = {
+    code: string;
+    expires_at: string;
+    mail_status: MailStatus;
+};
+export type MailStatus = 'sent' | 'failed' | 'not_configured';
+export type PasswordResetRequest = {
+    email: string;
+    language: MailLanguage;
+};
+export type PasswordReset = {
+    email: string;
+    code: string;
+    new_password: NewPassword;
 };
 export type RecognitionStatus = 'queued' | 'running' | 'done' | 'failed';
 /**
@@ -1288,6 +1468,7 @@ export type Limit = number;
  * A GTIN-14. A weight barcode has zeros in place of its weight.
  */
 export type Barcode = string;
+export type ConnectionKindParameter = ConnectionKind;
 /**
  * The store of rows that name none.
  */
@@ -1897,6 +2078,92 @@ export type UpdateSupplierResponses = {
     200: Supplier;
 };
 export type UpdateSupplierResponse = UpdateSupplierResponses[keyof UpdateSupplierResponses];
+export type ListConnectionsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/connections';
+};
+export type ListConnectionsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListConnectionsError = ListConnectionsErrors[keyof ListConnectionsErrors];
+export type ListConnectionsResponses = {
+    /**
+     * The connections, without secrets.
+     */
+    200: ConnectionList;
+};
+export type ListConnectionsResponse = ListConnectionsResponses[keyof ListConnectionsResponses];
+export type DeleteConnectionData = {
+    body?: never;
+    path: {
+        kind: ConnectionKind;
+    };
+    query?: never;
+    url: '/connections/{kind}';
+};
+export type DeleteConnectionErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type DeleteConnectionError = DeleteConnectionErrors[keyof DeleteConnectionErrors];
+export type DeleteConnectionResponses = {
+    /**
+     * The facility has no such connection.
+     */
+    204: void;
+};
+export type DeleteConnectionResponse = DeleteConnectionResponses[keyof DeleteConnectionResponses];
+export type SaveConnectionData = {
+    body: ConnectionInput;
+    path: {
+        kind: ConnectionKind;
+    };
+    query?: never;
+    url: '/connections/{kind}';
+};
+export type SaveConnectionErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type SaveConnectionError = SaveConnectionErrors[keyof SaveConnectionErrors];
+export type SaveConnectionResponses = {
+    /**
+     * The connection.
+     */
+    200: Connection;
+};
+export type SaveConnectionResponse = SaveConnectionResponses[keyof SaveConnectionResponses];
+export type TestConnectionData = {
+    body?: never;
+    path: {
+        kind: ConnectionKind;
+    };
+    query?: never;
+    url: '/connections/{kind}/test';
+};
+export type TestConnectionErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type TestConnectionError = TestConnectionErrors[keyof TestConnectionErrors];
+export type TestConnectionResponses = {
+    /**
+     * The result, also of a failed test.
+     */
+    200: ConnectionTest;
+};
+export type TestConnectionResponse = TestConnectionResponses[keyof TestConnectionResponses];
 export type ListDocumentsData = {
     body?: never;
     path?: never;
@@ -2349,6 +2616,324 @@ export type MatchMarkCodeResponses = {
     200: MarkCodeMatch;
 };
 export type MatchMarkCodeResponse = MatchMarkCodeResponses[keyof MatchMarkCodeResponses];
+export type ListEmployeesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/employees';
+};
+export type ListEmployeesErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListEmployeesError = ListEmployeesErrors[keyof ListEmployeesErrors];
+export type ListEmployeesResponses = {
+    /**
+     * The employees by name.
+     */
+    200: EmployeeList;
+};
+export type ListEmployeesResponse = ListEmployeesResponses[keyof ListEmployeesResponses];
+export type CreateEmployeeData = {
+    body: EmployeeInput;
+    path?: never;
+    query?: never;
+    url: '/employees';
+};
+export type CreateEmployeeErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type CreateEmployeeError = CreateEmployeeErrors[keyof CreateEmployeeErrors];
+export type CreateEmployeeResponses = {
+    /**
+     * The employee.
+     */
+    200: Employee;
+};
+export type CreateEmployeeResponse = CreateEmployeeResponses[keyof CreateEmployeeResponses];
+export type UpdateEmployeeData = {
+    body: EmployeeInput;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/employees/{id}';
+};
+export type UpdateEmployeeErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type UpdateEmployeeError = UpdateEmployeeErrors[keyof UpdateEmployeeErrors];
+export type UpdateEmployeeResponses = {
+    /**
+     * The employee.
+     */
+    200: Employee;
+};
+export type UpdateEmployeeResponse = UpdateEmployeeResponses[keyof UpdateEmployeeResponses];
+export type ListAccessCodesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/access-codes';
+};
+export type ListAccessCodesErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListAccessCodesError = ListAccessCodesErrors[keyof ListAccessCodesErrors];
+export type ListAccessCodesResponses = {
+    /**
+     * The codes without their digits, newest first.
+     */
+    200: AccessCodeList;
+};
+export type ListAccessCodesResponse = ListAccessCodesResponses[keyof ListAccessCodesResponses];
+export type IssueAccessCodeData = {
+    body: AccessCodeInput;
+    path?: never;
+    query?: never;
+    url: '/access-codes';
+};
+export type IssueAccessCodeErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type IssueAccessCodeError = IssueAccessCodeErrors[keyof IssueAccessCodeErrors];
+export type IssueAccessCodeResponses = {
+    /**
+     * The code. It cannot be read again.
+     */
+    200: IssuedCode;
+};
+export type IssueAccessCodeResponse = IssueAccessCodeResponses[keyof IssueAccessCodeResponses];
+export type ExpireAccessCodeData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/access-codes/{id}';
+};
+export type ExpireAccessCodeErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ExpireAccessCodeError = ExpireAccessCodeErrors[keyof ExpireAccessCodeErrors];
+export type ExpireAccessCodeResponses = {
+    /**
+     * The code no longer works.
+     */
+    204: void;
+};
+export type ExpireAccessCodeResponse = ExpireAccessCodeResponses[keyof ExpireAccessCodeResponses];
+export type ListDevicesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/bound-devices';
+};
+export type ListDevicesErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListDevicesError = ListDevicesErrors[keyof ListDevicesErrors];
+export type ListDevicesResponses = {
+    /**
+     * The devices, most recently seen first.
+     */
+    200: DeviceList;
+};
+export type ListDevicesResponse = ListDevicesResponses[keyof ListDevicesResponses];
+export type RevokeDeviceData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/bound-devices/{id}';
+};
+export type RevokeDeviceErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type RevokeDeviceError = RevokeDeviceErrors[keyof RevokeDeviceErrors];
+export type RevokeDeviceResponses = {
+    /**
+     * The device has no access.
+     */
+    204: void;
+};
+export type RevokeDeviceResponse = RevokeDeviceResponses[keyof RevokeDeviceResponses];
+export type UpdateFacilityData = {
+    body: FacilityInput;
+    path?: never;
+    query?: never;
+    url: '/facility';
+};
+export type UpdateFacilityErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type UpdateFacilityError = UpdateFacilityErrors[keyof UpdateFacilityErrors];
+export type UpdateFacilityResponses = {
+    /**
+     * The facility.
+     */
+    200: Facility;
+};
+export type UpdateFacilityResponse = UpdateFacilityResponses[keyof UpdateFacilityResponses];
+export type GetSetupProgressData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/facility/setup';
+};
+export type GetSetupProgressErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetSetupProgressError = GetSetupProgressErrors[keyof GetSetupProgressErrors];
+export type GetSetupProgressResponses = {
+    /**
+     * The progress.
+     */
+    200: SetupProgress;
+};
+export type GetSetupProgressResponse = GetSetupProgressResponses[keyof GetSetupProgressResponses];
+export type ListLocationsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/locations';
+};
+export type ListLocationsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListLocationsError = ListLocationsErrors[keyof ListLocationsErrors];
+export type ListLocationsResponses = {
+    /**
+     * The locations, oldest first.
+     */
+    200: LocationList;
+};
+export type ListLocationsResponse = ListLocationsResponses[keyof ListLocationsResponses];
+export type CreateLocationData = {
+    body: NameInput;
+    path?: never;
+    query?: never;
+    url: '/locations';
+};
+export type CreateLocationErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type CreateLocationError = CreateLocationErrors[keyof CreateLocationErrors];
+export type CreateLocationResponses = {
+    /**
+     * The location.
+     */
+    200: Location;
+};
+export type CreateLocationResponse = CreateLocationResponses[keyof CreateLocationResponses];
+export type RenameLocationData = {
+    body: NameInput;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/locations/{id}';
+};
+export type RenameLocationErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type RenameLocationError = RenameLocationErrors[keyof RenameLocationErrors];
+export type RenameLocationResponses = {
+    /**
+     * The location.
+     */
+    200: Location;
+};
+export type RenameLocationResponse = RenameLocationResponses[keyof RenameLocationResponses];
+export type RenameStoreData = {
+    body: NameInput;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/stores/{id}';
+};
+export type RenameStoreErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type RenameStoreError = RenameStoreErrors[keyof RenameStoreErrors];
+export type RenameStoreResponses = {
+    /**
+     * The store.
+     */
+    200: Store;
+};
+export type RenameStoreResponse = RenameStoreResponses[keyof RenameStoreResponses];
+export type ListAuditLogData = {
+    body?: never;
+    path?: never;
+    query?: {
+        category?: AuditCategory;
+        employee_id?: string;
+        /**
+         * The `next_cursor` of the previous page.
+         */
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/audit-log';
+};
+export type ListAuditLogErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListAuditLogError = ListAuditLogErrors[keyof ListAuditLogErrors];
+export type ListAuditLogResponses = {
+    /**
+     * A page of entries, newest first.
+     */
+    200: AuditLog;
+};
+export type ListAuditLogResponse = ListAuditLogResponses[keyof ListAuditLogResponses];
 export type ListFindingsData = {
     body?: never;
     path?: never;
@@ -2519,6 +3104,88 @@ export type ImportItemsResponses = {
     200: ImportResult;
 };
 export type ImportItemsResponse = ImportItemsResponses[keyof ImportItemsResponses];
+export type ChangePasswordData = {
+    body: PasswordChange;
+    path?: never;
+    query?: never;
+    url: '/me/password';
+};
+export type ChangePasswordErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ChangePasswordError = ChangePasswordErrors[keyof ChangePasswordErrors];
+export type ChangePasswordResponses = {
+    /**
+     * The password is changed.
+     */
+    204: void;
+};
+export type ChangePasswordResponse = ChangePasswordResponses[keyof ChangePasswordResponses];
+export type IssuePasswordCodeData = {
+    body: PasswordCodeInput;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/employees/{id}/password-codes';
+};
+export type IssuePasswordCodeErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type IssuePasswordCodeError = IssuePasswordCodeErrors[keyof IssuePasswordCodeErrors];
+export type IssuePasswordCodeResponses = {
+    /**
+     * The code. It cannot be read again.
+     */
+    200: IssuedPasswordCode;
+};
+export type IssuePasswordCodeResponse = IssuePasswordCodeResponses[keyof IssuePasswordCodeResponses];
+export type RequestPasswordResetData = {
+    body: PasswordResetRequest;
+    path?: never;
+    query?: never;
+    url: '/password-reset-requests';
+};
+export type RequestPasswordResetErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type RequestPasswordResetError = RequestPasswordResetErrors[keyof RequestPasswordResetErrors];
+export type RequestPasswordResetResponses = {
+    /**
+     * The request is accepted, whether or not the email is an employee's.
+     */
+    204: void;
+};
+export type RequestPasswordResetResponse = RequestPasswordResetResponses[keyof RequestPasswordResetResponses];
+export type ResetPasswordData = {
+    body: PasswordReset;
+    path?: never;
+    query?: never;
+    url: '/password-resets';
+};
+export type ResetPasswordErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ResetPasswordError = ResetPasswordErrors[keyof ResetPasswordErrors];
+export type ResetPasswordResponses = {
+    /**
+     * The password is set.
+     */
+    204: void;
+};
+export type ResetPasswordResponse = ResetPasswordResponses[keyof ResetPasswordResponses];
 export type ListPhotoBillsData = {
     body?: never;
     path?: never;

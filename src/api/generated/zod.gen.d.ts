@@ -63,6 +63,7 @@ export declare const zEmployee: z.ZodObject<{
     }>>;
     is_admin: z.ZodBoolean;
     is_active: z.ZodBoolean;
+    has_password: z.ZodBoolean;
 }, z.core.$strip>;
 export declare const zConnectionKind: z.ZodEnum<{
     edi: "edi";
@@ -131,6 +132,7 @@ export declare const zProfile: z.ZodObject<{
         }>>;
         is_admin: z.ZodBoolean;
         is_active: z.ZodBoolean;
+        has_password: z.ZodBoolean;
     }, z.core.$strip>;
     facility: z.ZodObject<{
         id: z.ZodUUID;
@@ -189,6 +191,7 @@ export declare const zSession: z.ZodObject<{
             }>>;
             is_admin: z.ZodBoolean;
             is_active: z.ZodBoolean;
+            has_password: z.ZodBoolean;
         }, z.core.$strip>;
         facility: z.ZodObject<{
             id: z.ZodUUID;
@@ -448,6 +451,79 @@ export declare const zSupplierList: z.ZodObject<{
         external_id: z.ZodNullable<z.ZodString>;
     }, z.core.$strip>>;
     next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zConnectionInput: z.ZodObject<{
+    values: z.ZodRecord<z.ZodString, z.ZodString>;
+}, z.core.$strip>;
+/**
+ * A `flag` is "true" or empty.
+ */
+export declare const zConnectionFieldType: z.ZodEnum<{
+    url: "url";
+    text: "text";
+    secret: "secret";
+    flag: "flag";
+}>;
+export declare const zConnectionField: z.ZodObject<{
+    name: z.ZodString;
+    type: z.ZodEnum<{
+        url: "url";
+        text: "text";
+        secret: "secret";
+        flag: "flag";
+    }>;
+    is_required: z.ZodBoolean;
+    value: z.ZodString;
+}, z.core.$strip>;
+export declare const zConnection: z.ZodObject<{
+    kind: z.ZodEnum<{
+        edi: "edi";
+        iiko: "iiko";
+        marking: "marking";
+        tax_service: "tax_service";
+    }>;
+    is_configured: z.ZodBoolean;
+    fields: z.ZodArray<z.ZodObject<{
+        name: z.ZodString;
+        type: z.ZodEnum<{
+            url: "url";
+            text: "text";
+            secret: "secret";
+            flag: "flag";
+        }>;
+        is_required: z.ZodBoolean;
+        value: z.ZodString;
+    }, z.core.$strip>>;
+    last_error: z.ZodNullable<z.ZodString>;
+    last_used_at: z.ZodNullable<z.ZodISODateTime>;
+}, z.core.$strip>;
+export declare const zConnectionList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        kind: z.ZodEnum<{
+            edi: "edi";
+            iiko: "iiko";
+            marking: "marking";
+            tax_service: "tax_service";
+        }>;
+        is_configured: z.ZodBoolean;
+        fields: z.ZodArray<z.ZodObject<{
+            name: z.ZodString;
+            type: z.ZodEnum<{
+                url: "url";
+                text: "text";
+                secret: "secret";
+                flag: "flag";
+            }>;
+            is_required: z.ZodBoolean;
+            value: z.ZodString;
+        }, z.core.$strip>>;
+        last_error: z.ZodNullable<z.ZodString>;
+        last_used_at: z.ZodNullable<z.ZodISODateTime>;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zConnectionTest: z.ZodObject<{
+    error_code: z.ZodNullable<z.ZodString>;
 }, z.core.$strip>;
 export declare const zDocumentType: z.ZodEnum<{
     receipt: "receipt";
@@ -1582,6 +1658,180 @@ export declare const zMarkCodeMatch: z.ZodObject<{
         checked_at: z.ZodNullable<z.ZodISODateTime>;
     }, z.core.$strip>>;
 }, z.core.$strip>;
+export declare const zEmployeeInput: z.ZodObject<{
+    name: z.ZodString;
+    email: z.ZodString;
+    role: z.ZodEnum<{
+        manager: "manager";
+        merchandiser: "merchandiser";
+        accountant: "accountant";
+    }>;
+    sections: z.ZodOptional<z.ZodArray<z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>>>;
+    is_admin: z.ZodOptional<z.ZodBoolean>;
+    is_active: z.ZodOptional<z.ZodBoolean>;
+}, z.core.$strip>;
+export declare const zEmployeeList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        name: z.ZodString;
+        email: z.ZodString;
+        role: z.ZodEnum<{
+            manager: "manager";
+            merchandiser: "merchandiser";
+            accountant: "accountant";
+        }>;
+        sections: z.ZodArray<z.ZodEnum<{
+            edi: "edi";
+            assistant: "assistant";
+            direct_note: "direct_note";
+            stocktake: "stocktake";
+            photo_bill: "photo_bill";
+            cash_receipts: "cash_receipts";
+            warehouse_documents: "warehouse_documents";
+            analytics: "analytics";
+            barcode_links: "barcode_links";
+            catalog: "catalog";
+        }>>;
+        is_admin: z.ZodBoolean;
+        is_active: z.ZodBoolean;
+        has_password: z.ZodBoolean;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+    default_sections: z.ZodRecord<z.ZodString, z.ZodArray<z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>>>;
+}, z.core.$strip>;
+export declare const zAccessCodeInput: z.ZodObject<{
+    employee_id: z.ZodUUID;
+    location_id: z.ZodUUID;
+}, z.core.$strip>;
+export declare const zIssuedCode: z.ZodObject<{
+    code: z.ZodString;
+    expires_at: z.ZodISODateTime;
+}, z.core.$strip>;
+export declare const zAccessCode: z.ZodObject<{
+    id: z.ZodUUID;
+    employee_id: z.ZodUUID;
+    employee_name: z.ZodString;
+    location_name: z.ZodString;
+    expires_at: z.ZodISODateTime;
+}, z.core.$strip>;
+export declare const zAccessCodeList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        employee_id: z.ZodUUID;
+        employee_name: z.ZodString;
+        location_name: z.ZodString;
+        expires_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zDevice: z.ZodObject<{
+    id: z.ZodUUID;
+    name: z.ZodString;
+    employee_id: z.ZodUUID;
+    employee_name: z.ZodString;
+    location_name: z.ZodString;
+    last_seen_at: z.ZodISODateTime;
+    is_current: z.ZodBoolean;
+}, z.core.$strip>;
+export declare const zDeviceList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        name: z.ZodString;
+        employee_id: z.ZodUUID;
+        employee_name: z.ZodString;
+        location_name: z.ZodString;
+        last_seen_at: z.ZodISODateTime;
+        is_current: z.ZodBoolean;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zFacilityInput: z.ZodObject<{
+    name: z.ZodString;
+    opens_at: z.ZodString;
+    closes_at: z.ZodString;
+    weight_barcode_layout: z.ZodObject<{
+        prefixes: z.ZodArray<z.ZodString>;
+        item_digits: z.ZodInt;
+        weight_decimals: z.ZodInt;
+    }, z.core.$strip>;
+}, z.core.$strip>;
+export declare const zSetupProgress: z.ZodObject<{
+    has_stores: z.ZodBoolean;
+    has_items: z.ZodBoolean;
+    has_colleagues: z.ZodBoolean;
+    has_stock_history: z.ZodBoolean;
+}, z.core.$strip>;
+export declare const zNameInput: z.ZodObject<{
+    name: z.ZodString;
+}, z.core.$strip>;
+export declare const zLocationWithStores: z.ZodObject<{
+    id: z.ZodUUID;
+    name: z.ZodString;
+    stores: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        location_id: z.ZodUUID;
+        name: z.ZodString;
+    }, z.core.$strip>>;
+}, z.core.$strip>;
+export declare const zLocationList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        name: z.ZodString;
+        stores: z.ZodArray<z.ZodObject<{
+            id: z.ZodUUID;
+            location_id: z.ZodUUID;
+            name: z.ZodString;
+        }, z.core.$strip>>;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zAuditCategory: z.ZodEnum<{
+    administration: "administration";
+    records: "records";
+}>;
+export declare const zAuditLogEntry: z.ZodObject<{
+    id: z.ZodCoercedBigInt<unknown>;
+    action: z.ZodString;
+    entity_id: z.ZodUUID;
+    entity_name: z.ZodNullable<z.ZodString>;
+    employee_name: z.ZodNullable<z.ZodString>;
+    details: z.ZodRecord<z.ZodString, z.ZodUnknown>;
+    created_at: z.ZodISODateTime;
+}, z.core.$strip>;
+export declare const zAuditLog: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodCoercedBigInt<unknown>;
+        action: z.ZodString;
+        entity_id: z.ZodUUID;
+        entity_name: z.ZodNullable<z.ZodString>;
+        employee_name: z.ZodNullable<z.ZodString>;
+        details: z.ZodRecord<z.ZodString, z.ZodUnknown>;
+        created_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
 export declare const zFindingKind: z.ZodEnum<{
     idle_stock: "idle_stock";
     writeoff_mismatch: "writeoff_mismatch";
@@ -1842,6 +2092,50 @@ export declare const zImportResult: z.ZodObject<{
     from: z.ZodOptional<z.ZodISODate>;
     to: z.ZodOptional<z.ZodISODate>;
     names_without_recipe: z.ZodArray<z.ZodString>;
+}, z.core.$strip>;
+export declare const zMailLanguage: z.ZodEnum<{
+    ru: "ru";
+    en: "en";
+}>;
+/**
+ * At most 72 bytes in UTF-8.
+ */
+export declare const zNewPassword: z.ZodString;
+export declare const zPasswordChange: z.ZodObject<{
+    current_password: z.ZodString;
+    new_password: z.ZodString;
+}, z.core.$strip>;
+export declare const zPasswordCodeInput: z.ZodObject<{
+    language: z.ZodEnum<{
+        ru: "ru";
+        en: "en";
+    }>;
+}, z.core.$strip>;
+export declare const zMailStatus: z.ZodEnum<{
+    failed: "failed";
+    sent: "sent";
+    not_configured: "not_configured";
+}>;
+export declare const zIssuedPasswordCode: z.ZodObject<{
+    code: z.ZodString;
+    expires_at: z.ZodISODateTime;
+    mail_status: z.ZodEnum<{
+        failed: "failed";
+        sent: "sent";
+        not_configured: "not_configured";
+    }>;
+}, z.core.$strip>;
+export declare const zPasswordResetRequest: z.ZodObject<{
+    email: z.ZodString;
+    language: z.ZodEnum<{
+        ru: "ru";
+        en: "en";
+    }>;
+}, z.core.$strip>;
+export declare const zPasswordReset: z.ZodObject<{
+    email: z.ZodString;
+    code: z.ZodString;
+    new_password: z.ZodString;
 }, z.core.$strip>;
 export declare const zRecognitionStatus: z.ZodEnum<{
     failed: "failed";
@@ -2977,6 +3271,12 @@ export declare const zLimit: z.ZodInt;
  * A GTIN-14. A weight barcode has zeros in place of its weight.
  */
 export declare const zBarcode: z.ZodString;
+export declare const zConnectionKindParameter: z.ZodEnum<{
+    edi: "edi";
+    iiko: "iiko";
+    marking: "marking";
+    tax_service: "tax_service";
+}>;
 /**
  * The store of rows that name none.
  */
@@ -3043,6 +3343,7 @@ export declare const zCreateSessionResponse: z.ZodObject<{
             }>>;
             is_admin: z.ZodBoolean;
             is_active: z.ZodBoolean;
+            has_password: z.ZodBoolean;
         }, z.core.$strip>;
         facility: z.ZodObject<{
             id: z.ZodUUID;
@@ -3110,6 +3411,7 @@ export declare const zBindDeviceResponse: z.ZodObject<{
         }>>;
         is_admin: z.ZodBoolean;
         is_active: z.ZodBoolean;
+        has_password: z.ZodBoolean;
     }, z.core.$strip>;
     facility: z.ZodObject<{
         id: z.ZodUUID;
@@ -3172,6 +3474,7 @@ export declare const zGetProfileResponse: z.ZodObject<{
         }>>;
         is_admin: z.ZodBoolean;
         is_active: z.ZodBoolean;
+        has_password: z.ZodBoolean;
     }, z.core.$strip>;
     facility: z.ZodObject<{
         id: z.ZodUUID;
@@ -3664,6 +3967,96 @@ export declare const zUpdateSupplierResponse: z.ZodObject<{
     tax_id: z.ZodString;
     is_archived: z.ZodBoolean;
     external_id: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+/**
+ * The connections, without secrets.
+ */
+export declare const zListConnectionsResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        kind: z.ZodEnum<{
+            edi: "edi";
+            iiko: "iiko";
+            marking: "marking";
+            tax_service: "tax_service";
+        }>;
+        is_configured: z.ZodBoolean;
+        fields: z.ZodArray<z.ZodObject<{
+            name: z.ZodString;
+            type: z.ZodEnum<{
+                url: "url";
+                text: "text";
+                secret: "secret";
+                flag: "flag";
+            }>;
+            is_required: z.ZodBoolean;
+            value: z.ZodString;
+        }, z.core.$strip>>;
+        last_error: z.ZodNullable<z.ZodString>;
+        last_used_at: z.ZodNullable<z.ZodISODateTime>;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zDeleteConnectionPath: z.ZodObject<{
+    kind: z.ZodEnum<{
+        edi: "edi";
+        iiko: "iiko";
+        marking: "marking";
+        tax_service: "tax_service";
+    }>;
+}, z.core.$strip>;
+/**
+ * The facility has no such connection.
+ */
+export declare const zDeleteConnectionResponse: z.ZodVoid;
+export declare const zSaveConnectionBody: z.ZodObject<{
+    values: z.ZodRecord<z.ZodString, z.ZodString>;
+}, z.core.$strip>;
+export declare const zSaveConnectionPath: z.ZodObject<{
+    kind: z.ZodEnum<{
+        edi: "edi";
+        iiko: "iiko";
+        marking: "marking";
+        tax_service: "tax_service";
+    }>;
+}, z.core.$strip>;
+/**
+ * The connection.
+ */
+export declare const zSaveConnectionResponse: z.ZodObject<{
+    kind: z.ZodEnum<{
+        edi: "edi";
+        iiko: "iiko";
+        marking: "marking";
+        tax_service: "tax_service";
+    }>;
+    is_configured: z.ZodBoolean;
+    fields: z.ZodArray<z.ZodObject<{
+        name: z.ZodString;
+        type: z.ZodEnum<{
+            url: "url";
+            text: "text";
+            secret: "secret";
+            flag: "flag";
+        }>;
+        is_required: z.ZodBoolean;
+        value: z.ZodString;
+    }, z.core.$strip>>;
+    last_error: z.ZodNullable<z.ZodString>;
+    last_used_at: z.ZodNullable<z.ZodISODateTime>;
+}, z.core.$strip>;
+export declare const zTestConnectionPath: z.ZodObject<{
+    kind: z.ZodEnum<{
+        edi: "edi";
+        iiko: "iiko";
+        marking: "marking";
+        tax_service: "tax_service";
+    }>;
+}, z.core.$strip>;
+/**
+ * The result, also of a failed test.
+ */
+export declare const zTestConnectionResponse: z.ZodObject<{
+    error_code: z.ZodNullable<z.ZodString>;
 }, z.core.$strip>;
 export declare const zListDocumentsQuery: z.ZodObject<{
     type: z.ZodOptional<z.ZodEnum<{
@@ -4661,6 +5054,329 @@ export declare const zMatchMarkCodeResponse: z.ZodObject<{
     }, z.core.$strip>>;
 }, z.core.$strip>;
 /**
+ * The employees by name.
+ */
+export declare const zListEmployeesResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        name: z.ZodString;
+        email: z.ZodString;
+        role: z.ZodEnum<{
+            manager: "manager";
+            merchandiser: "merchandiser";
+            accountant: "accountant";
+        }>;
+        sections: z.ZodArray<z.ZodEnum<{
+            edi: "edi";
+            assistant: "assistant";
+            direct_note: "direct_note";
+            stocktake: "stocktake";
+            photo_bill: "photo_bill";
+            cash_receipts: "cash_receipts";
+            warehouse_documents: "warehouse_documents";
+            analytics: "analytics";
+            barcode_links: "barcode_links";
+            catalog: "catalog";
+        }>>;
+        is_admin: z.ZodBoolean;
+        is_active: z.ZodBoolean;
+        has_password: z.ZodBoolean;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+    default_sections: z.ZodRecord<z.ZodString, z.ZodArray<z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>>>;
+}, z.core.$strip>;
+export declare const zCreateEmployeeBody: z.ZodObject<{
+    name: z.ZodString;
+    email: z.ZodString;
+    role: z.ZodEnum<{
+        manager: "manager";
+        merchandiser: "merchandiser";
+        accountant: "accountant";
+    }>;
+    sections: z.ZodOptional<z.ZodArray<z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>>>;
+    is_admin: z.ZodOptional<z.ZodBoolean>;
+    is_active: z.ZodOptional<z.ZodBoolean>;
+}, z.core.$strip>;
+/**
+ * The employee.
+ */
+export declare const zCreateEmployeeResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    name: z.ZodString;
+    email: z.ZodString;
+    role: z.ZodEnum<{
+        manager: "manager";
+        merchandiser: "merchandiser";
+        accountant: "accountant";
+    }>;
+    sections: z.ZodArray<z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>>;
+    is_admin: z.ZodBoolean;
+    is_active: z.ZodBoolean;
+    has_password: z.ZodBoolean;
+}, z.core.$strip>;
+export declare const zUpdateEmployeeBody: z.ZodObject<{
+    name: z.ZodString;
+    email: z.ZodString;
+    role: z.ZodEnum<{
+        manager: "manager";
+        merchandiser: "merchandiser";
+        accountant: "accountant";
+    }>;
+    sections: z.ZodOptional<z.ZodArray<z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>>>;
+    is_admin: z.ZodOptional<z.ZodBoolean>;
+    is_active: z.ZodOptional<z.ZodBoolean>;
+}, z.core.$strip>;
+export declare const zUpdateEmployeePath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The employee.
+ */
+export declare const zUpdateEmployeeResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    name: z.ZodString;
+    email: z.ZodString;
+    role: z.ZodEnum<{
+        manager: "manager";
+        merchandiser: "merchandiser";
+        accountant: "accountant";
+    }>;
+    sections: z.ZodArray<z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>>;
+    is_admin: z.ZodBoolean;
+    is_active: z.ZodBoolean;
+    has_password: z.ZodBoolean;
+}, z.core.$strip>;
+/**
+ * The codes without their digits, newest first.
+ */
+export declare const zListAccessCodesResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        employee_id: z.ZodUUID;
+        employee_name: z.ZodString;
+        location_name: z.ZodString;
+        expires_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zIssueAccessCodeBody: z.ZodObject<{
+    employee_id: z.ZodUUID;
+    location_id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The code. It cannot be read again.
+ */
+export declare const zIssueAccessCodeResponse: z.ZodObject<{
+    code: z.ZodString;
+    expires_at: z.ZodISODateTime;
+}, z.core.$strip>;
+export declare const zExpireAccessCodePath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The code no longer works.
+ */
+export declare const zExpireAccessCodeResponse: z.ZodVoid;
+/**
+ * The devices, most recently seen first.
+ */
+export declare const zListDevicesResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        name: z.ZodString;
+        employee_id: z.ZodUUID;
+        employee_name: z.ZodString;
+        location_name: z.ZodString;
+        last_seen_at: z.ZodISODateTime;
+        is_current: z.ZodBoolean;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zRevokeDevicePath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The device has no access.
+ */
+export declare const zRevokeDeviceResponse: z.ZodVoid;
+export declare const zUpdateFacilityBody: z.ZodObject<{
+    name: z.ZodString;
+    opens_at: z.ZodString;
+    closes_at: z.ZodString;
+    weight_barcode_layout: z.ZodObject<{
+        prefixes: z.ZodArray<z.ZodString>;
+        item_digits: z.ZodInt;
+        weight_decimals: z.ZodInt;
+    }, z.core.$strip>;
+}, z.core.$strip>;
+/**
+ * The facility.
+ */
+export declare const zUpdateFacilityResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    name: z.ZodString;
+    plan: z.ZodEnum<{
+        basic: "basic";
+        ai: "ai";
+    }>;
+    timezone: z.ZodString;
+    reclaims_vat: z.ZodBoolean;
+    lock_date: z.ZodNullable<z.ZodISODate>;
+    opens_at: z.ZodString;
+    closes_at: z.ZodString;
+    weight_barcode_layout: z.ZodObject<{
+        prefixes: z.ZodArray<z.ZodString>;
+        item_digits: z.ZodInt;
+        weight_decimals: z.ZodInt;
+    }, z.core.$strip>;
+    connections: z.ZodArray<z.ZodEnum<{
+        edi: "edi";
+        iiko: "iiko";
+        marking: "marking";
+        tax_service: "tax_service";
+    }>>;
+}, z.core.$strip>;
+/**
+ * The progress.
+ */
+export declare const zGetSetupProgressResponse: z.ZodObject<{
+    has_stores: z.ZodBoolean;
+    has_items: z.ZodBoolean;
+    has_colleagues: z.ZodBoolean;
+    has_stock_history: z.ZodBoolean;
+}, z.core.$strip>;
+/**
+ * The locations, oldest first.
+ */
+export declare const zListLocationsResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        name: z.ZodString;
+        stores: z.ZodArray<z.ZodObject<{
+            id: z.ZodUUID;
+            location_id: z.ZodUUID;
+            name: z.ZodString;
+        }, z.core.$strip>>;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zCreateLocationBody: z.ZodObject<{
+    name: z.ZodString;
+}, z.core.$strip>;
+/**
+ * The location.
+ */
+export declare const zCreateLocationResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    name: z.ZodString;
+}, z.core.$strip>;
+export declare const zRenameLocationBody: z.ZodObject<{
+    name: z.ZodString;
+}, z.core.$strip>;
+export declare const zRenameLocationPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The location.
+ */
+export declare const zRenameLocationResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    name: z.ZodString;
+}, z.core.$strip>;
+export declare const zRenameStoreBody: z.ZodObject<{
+    name: z.ZodString;
+}, z.core.$strip>;
+export declare const zRenameStorePath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The store.
+ */
+export declare const zRenameStoreResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    location_id: z.ZodUUID;
+    name: z.ZodString;
+}, z.core.$strip>;
+export declare const zListAuditLogQuery: z.ZodObject<{
+    category: z.ZodOptional<z.ZodEnum<{
+        administration: "administration";
+        records: "records";
+    }>>;
+    employee_id: z.ZodOptional<z.ZodUUID>;
+    cursor: z.ZodOptional<z.ZodString>;
+    limit: z.ZodOptional<z.ZodInt>;
+}, z.core.$strip>;
+/**
+ * A page of entries, newest first.
+ */
+export declare const zListAuditLogResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodCoercedBigInt<unknown>;
+        action: z.ZodString;
+        entity_id: z.ZodUUID;
+        entity_name: z.ZodNullable<z.ZodString>;
+        employee_name: z.ZodNullable<z.ZodString>;
+        details: z.ZodRecord<z.ZodString, z.ZodUnknown>;
+        created_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+/**
  * The largest amount first.
  */
 export declare const zListFindingsResponse: z.ZodObject<{
@@ -4844,6 +5560,55 @@ export declare const zImportItemsResponse: z.ZodObject<{
     to: z.ZodOptional<z.ZodISODate>;
     names_without_recipe: z.ZodArray<z.ZodString>;
 }, z.core.$strip>;
+export declare const zChangePasswordBody: z.ZodObject<{
+    current_password: z.ZodString;
+    new_password: z.ZodString;
+}, z.core.$strip>;
+/**
+ * The password is changed.
+ */
+export declare const zChangePasswordResponse: z.ZodVoid;
+export declare const zIssuePasswordCodeBody: z.ZodObject<{
+    language: z.ZodEnum<{
+        ru: "ru";
+        en: "en";
+    }>;
+}, z.core.$strip>;
+export declare const zIssuePasswordCodePath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The code. It cannot be read again.
+ */
+export declare const zIssuePasswordCodeResponse: z.ZodObject<{
+    code: z.ZodString;
+    expires_at: z.ZodISODateTime;
+    mail_status: z.ZodEnum<{
+        failed: "failed";
+        sent: "sent";
+        not_configured: "not_configured";
+    }>;
+}, z.core.$strip>;
+export declare const zRequestPasswordResetBody: z.ZodObject<{
+    email: z.ZodString;
+    language: z.ZodEnum<{
+        ru: "ru";
+        en: "en";
+    }>;
+}, z.core.$strip>;
+/**
+ * The request is accepted, whether or not the email is an employee's.
+ */
+export declare const zRequestPasswordResetResponse: z.ZodVoid;
+export declare const zResetPasswordBody: z.ZodObject<{
+    email: z.ZodString;
+    code: z.ZodString;
+    new_password: z.ZodString;
+}, z.core.$strip>;
+/**
+ * The password is set.
+ */
+export declare const zResetPasswordResponse: z.ZodVoid;
 export declare const zListPhotoBillsQuery: z.ZodObject<{
     cursor: z.ZodOptional<z.ZodString>;
     limit: z.ZodOptional<z.ZodInt>;

@@ -1,4 +1,4 @@
-package main
+package mailsink
 
 import (
 	"encoding/json"
@@ -14,9 +14,9 @@ import (
 )
 
 func TestMailSinkReturnsDecodedMessage(t *testing.T) {
-	sink := &mailSink{logger: slog.New(slog.DiscardHandler)}
-	smtpURL, startError := sink.start(t.Context())
-	expected := mailMessage{Subject: "Приглашение", Text: "Ваш код: 482913\r\n"}
+	sink := &Sink{Logger: slog.New(slog.DiscardHandler)}
+	smtpURL, startError := sink.Start(t.Context())
+	expected := Message{Subject: "Приглашение", Text: "Ваш код: 482913\r\n"}
 	message := mail.NewMsg()
 	message.Subject(expected.Subject)
 	message.SetBodyString(mail.TypeTextPlain, expected.Text)
@@ -27,7 +27,7 @@ func TestMailSinkReturnsDecodedMessage(t *testing.T) {
 	response := httptest.NewRecorder()
 	sink.ServeHTTP(response, httptest.NewRequest(http.MethodGet, "/dev/mail?to=cook@example.com", nil))
 
-	var actual mailMessage
+	var actual Message
 	if err := errors.Join(startError, writeError, sendError, json.Unmarshal(response.Body.Bytes(), &actual)); err != nil || actual != expected {
 		t.Errorf("error = %v, message = %q; expected %q", err, actual, expected)
 	}

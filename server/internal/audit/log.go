@@ -1,0 +1,58 @@
+package audit
+
+import (
+	"context"
+	"fmt"
+	"math"
+	"strconv"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"zapas/api"
+	"zapas/internal/database"
+	"zapas/internal/problem"
+)
+
+const defaultPageSize = 50
+
+// administrativeEntities are the prefixes of the actions in the category "administration".
+var administrativeEntities = []string{"access_code", "connection", "device", "employee", "facility", "location", "store"}
+
+// ListLog returns one page of the facility's entries, newest first.
+func ListLog(ctx context.Context, db database.Querier, facilityID uuid.UUID, filter api.ListAuditLogParams) (log api.AuditLog, err error) {
+	pageSize, beforeID := defaultPageSize, int64(math.MaxInt64)
+	if filter.Limit != nil {
+		pageSize = *filter.Limit
+	}
+	if filter.Cursor != nil {
+		if beforeID, err = strconv.ParseInt(*filter.Cursor, 10, 64); err != nil {
+			return api.AuditLog{}, problem.InvalidField("cursor", "format")
+		}
+	}
+
+	rows, _ := db.Query(ctx, `
+		SELECT a.id, a.action, a.entity_id, a.details, a.created_at,
+			(SELECT name FROM employees WHERE id = a.employee_id) AS employee_name,
+			coalesce(
+				(SELECT number FROM documents WHERE facility_id = $1 AND id = a.entity_id),
+				(SELECT number FROM edi_documents WHERE facility_id = $1 AND id = a.entity_id),
+				(SELECT name FROM employees WHERE facility_id = $1 AND id IN (a.entity_id, (a.details->>'employee_id')::uuid) LIMIT 1),
+				(SELECT name FROM items WHERE facility_id = $1 AND id = a.entity_id),
+				(SELECT i.name FROM recipe_cards r JOIN items i ON i.id = r.dish_item_id WHERE r.facility_id = $1 AND r.id = a.entity_id),
+				a.details->>'name', a.details->>'number'
+			) AS entity_name
+		FROM audit_log a
+		WHERE a.facility_id = $1 AND a.id < $2 AND ($3::uuid IS NULL OR a.employee_id = $3)
+			AND ($4::text IS NULL OR (split_part(a.action, '.', 1) = ANY($5)) = ($4 = 'administration'))
+		ORDER BY a.id DESC LIMIT $6`,
+		facilityID, beforeID, filter.EmployeeID, filter.Category, administrativeEntities, pageSize+1)
+	if log.Items, err = pgx.CollectRows(rows, pgx.RowToStructByName[api.AuditLogEntry]); err != nil {
+		return api.AuditLog{}, fmt.Errorf("list audit log of facility %s: %w", facilityID, err)
+	}
+	if len(log.Items) > pageSize {
+		log.Items = log.Items[:pageSize]
+		log.NextCursor = new(strconv.FormatInt(log.Items[pageSize-1].ID, 10))
+	}
+	return log, nil
+}
