@@ -96,7 +96,7 @@ func (c *Cluster) newProcess(name string, newCommand func() *exec.Cmd, checkRead
 }
 
 func (c *Cluster) checkHealth(ctx context.Context) error {
-	request, err := http.NewRequestWithContext(ctx, http.MethodGet, c.URL+"/healthz", nil)
+	request, err := http.NewRequestWithContext(ctx, http.MethodGet, c.URL+"/readyz", nil)
 	if err != nil {
 		return err
 	}

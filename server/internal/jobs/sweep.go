@@ -15,7 +15,7 @@ const maxWaitingTaskCount = 200_000
 
 type taskKey struct{ kindName, payload string }
 
-// sweep enqueues every pending row that has no waiting task. A started task does not count, because
+// sweep enqueues every due row that has no waiting task. A started task does not count, because
 // its worker may have crashed; asynq's unique tasks would then block the row until their timeout.
 func (q *Queue) sweep(ctx context.Context, resources Resources, kinds []*Kind) error {
 	// A client registers each queue once, and Redis forgets them when it is flushed.
@@ -29,7 +29,7 @@ func (q *Queue) sweep(ctx context.Context, resources Resources, kinds []*Kind) e
 
 	var errs []error
 	for _, kind := range kinds {
-		ids, err := kind.listPending(ctx, resources.Pool)
+		ids, err := kind.listDue(ctx, resources.Pool)
 		ids = slices.DeleteFunc(ids, func(id uuid.UUID) bool { return isWaiting[taskKey{kind.name, string(id[:])}] })
 		errs = append(errs, err, enqueueTasks(ctx, client, kind, ids, asynq.MaxRetry(0)))
 	}
