@@ -77,8 +77,9 @@ func readTextPage(ctx context.Context, s source, words layout.Words) (waybill.Pa
 	// A word's box spans the font's ascent and descent, twice the height of a lower-case letter.
 	textHeight := min(max(heights[len(heights)/2]/2, 6), 60)
 	ink := raster.Invert(raster.ExtractLuminance(img))
+	rules := raster.FindRules(ink, textHeight)
 	return waybill.Page{
-		Page: layout.ArrangePage(words, raster.FindRules(ink, textHeight), textHeight),
+		Page: layout.ArrangePage(layout.CutAtRules(words, rules.Vertical), rules, textHeight),
 		Crop: newCropFunc(ink, textHeight),
 	}, nil
 }

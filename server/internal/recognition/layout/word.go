@@ -111,3 +111,26 @@ func sortInReadingOrder(words Words) Words {
 func abs(value int) int {
 	return max(value, -value)
 }
+
+// CutAtRules cuts the words that a vertical rule runs through. pdftotext joins close characters of
+// neighbouring cells, such as a quantity and its unit.
+func CutAtRules(words Words, vertical []Rule) Words {
+	var result Words
+	for _, word := range words {
+		y := GetCenter(word.Box).Y
+		for _, rule := range vertical {
+			x, runes, margin := rule.At(y), []rune(word.Text), word.Box.Dy()/4
+			if !rule.Covers(y, 0) || len(runes) < 2 || x <= word.Box.Min.X+margin || x >= word.Box.Max.X-margin {
+				continue
+			}
+			index := (2*len(runes)*(x-word.Box.Min.X)/word.Box.Dx() + 1) / 2
+			index = min(max(index, 1), len(runes)-1)
+			left := word
+			left.Text, left.Box.Max.X = string(runes[:index]), x
+			word.Text, word.Box.Min.X = string(runes[index:]), x
+			result = append(result, left)
+		}
+		result = append(result, word)
+	}
+	return result
+}

@@ -24,7 +24,11 @@ func findRules(ink, transposed *image.Gray, textHeight int) layout.Rules {
 		return rule.Length() < 8*textHeight && countCrossings(rule, long, textHeight/2) < 2
 	})
 	horizontal = slices.DeleteFunc(horizontal, func(rule layout.Rule) bool {
-		return rule.Length() < 6*textHeight && countCrossings(rule, vertical, textHeight/2) < 2
+		if rule.Length() >= 14*textHeight || countCrossings(rule, vertical, textHeight/2) >= 2 {
+			return false
+		}
+		// A word of small blurred print is as even as a rule, but thicker.
+		return rule.Length() < 6*textHeight || measureThickness(rule, ink, textHeight) > 0.45*float64(textHeight)
 	})
 	return layout.Rules{Horizontal: horizontal, Vertical: vertical}
 }
@@ -74,10 +78,7 @@ func traceRules(ink *image.Gray, textHeight int) []layout.Rule {
 	}
 	var rules []layout.Rule
 	for _, stroke := range connectRuns(runs) {
-		// A word of small blurred print is as even as a rule, but thicker.
-		if rule := traceMiddle(stroke, ink, textHeight); rule.Length() >= 14*textHeight || measureThickness(rule, ink, textHeight) <= 0.45*float64(textHeight) {
-			rules = append(rules, rule)
-		}
+		rules = append(rules, traceMiddle(stroke, ink, textHeight))
 	}
 	return layout.JoinRules(rules, textHeight, textHeight/4)
 }

@@ -49,7 +49,7 @@ func reconcile(items []*item, totals []printedTotal) reconciliation {
 		// Rounding explains a difference only if no line is in doubt.
 		result.isMatched = result.isExact || isWithin(*total, result.lineSum, tolerance) && (isVATAdded || areAllVerified(items))
 	}
-	result.vat, result.rate = findMatchingVAT(items, vatTotals, result.lineSum, tolerance)
+	result.vat, result.rate = findMatchingVAT(items, totals, tolerance)
 	result.isVATConfirmed = result.vat != nil
 	if result.vat == nil && len(vatTotals) > 0 {
 		result.vat = &vatTotals[0]
@@ -139,16 +139,21 @@ func switchSolution(items []*item, totals []printedTotal) {
 
 // findMatchingVAT returns the reading of the VAT total that fits the lines, and the single rate
 // that explains it, if there is one.
-func findMatchingVAT(items []*item, vatTotals []decimal.Decimal, lineSum, tolerance decimal.Decimal) (vat, rate *decimal.Decimal) {
+func findMatchingVAT(items []*item, totals []printedTotal, tolerance decimal.Decimal) (vat, rate *decimal.Decimal) {
+	vatTotals, lineSum := listVATTotals(totals), sumAmounts(items)
 	var lineVAT decimal.Decimal
 	for _, it := range items {
 		if s := it.solutions[0]; it.columns.has(roleVAT) {
 			lineVAT = lineVAT.Add(s.values[roleVAT])
+		} else if it.addedRate != nil {
+			lineVAT = lineVAT.Add(computeAddedVAT(s.values[roleGross], *it.addedRate))
 		} else {
 			lineVAT = lineVAT.Add(amount.ComputeVAT(it.getAmount(), s.values[roleRate]))
 		}
 	}
-	if slices.ContainsFunc(vatTotals, lineVAT.Equal) {
+	// Any printed amount that equals the sum serves, even if its label is unreadable.
+	isPrinted := slices.ContainsFunc(totals, func(total printedTotal) bool { return total.cell.countVotes(lineVAT) > 0 })
+	if isPrinted && lineVAT.IsPositive() || slices.ContainsFunc(vatTotals, lineVAT.Equal) {
 		return &lineVAT, nil
 	}
 	for _, value := range vatTotals {

@@ -53,7 +53,7 @@ const (
 	inconsistencyPenalty = 1.0
 	overridePenalty      = 0.6
 	exactProductBonus    = 0.3
-	wholeQtyBonus        = 0.1
+	wholeQtyBonus        = 0.25
 )
 
 // listSolutions returns the plausible readings of the record, the best first. It includes the
@@ -82,7 +82,8 @@ func (r *record) rateValue(of role, value decimal.Decimal) float64 {
 		return support
 	case c.isExact:
 		return -100
-	case r.columns.has(roleSum) && r.columns.has(roleGross):
+	case of >= roleSum && r.columns.has(roleSum) && r.columns.has(roleGross):
+		// The other amounts of the row are evidence against this one.
 		return support - overridePenalty/3
 	default:
 		return support - overridePenalty

@@ -23,6 +23,7 @@ const (
 var (
 	digitRunPattern     = regexp.MustCompile(`\d+`)
 	organizationPattern = regexp.MustCompile(`(?:^|[^\p{L}])(?:[ОO0]{3}|[ЗОП]?АО|ИП|Общество|Индивидуальный|Акционерное)(?:[^\p{L}\d]|$)`)
+	taxIDLabelPattern   = regexp.MustCompile(`ИНН\D{0,6}\d{8}`)
 	nameEndPattern      = regexp.MustCompile(`,|ИНН|\(\d|\s\d{6}`)
 	companyFormPattern  = regexp.MustCompile(`^[ОO0о]{3}([^\d\p{L}])`)
 )
@@ -61,17 +62,23 @@ func findParty(lines []layout.Words, lineIndex, wordIndex int) party {
 		return found
 	}
 
-	// A line that starts with the organization's name has its label beside or below it.
-	startsBlock := organizationPattern.MatchString(lines[lineIndex][:wordIndex].Text())
+	// The search ends at another party's tax ID. A line that starts with the organization's name
+	// has its label beside or below it.
+	before := lines[lineIndex][:wordIndex].Text()
+	likelyDirection := -1
+	if organizationPattern.MatchString(before) || strings.ContainsAny(before, `"«»“”`) {
+		likelyDirection = 1
+	}
 	best, bestDistance := partyUnknown, 5*word.Box.Dy()
-	for _, line := range lines {
-		offset := layout.GetCenter(line.Box()).Y - layout.GetCenter(word.Box).Y
-		distance := max(offset, -offset)
-		if offset > 0 && (!startsBlock || organizationPattern.MatchString(line.Text())) || offset < 0 && startsBlock && organizationPattern.MatchString(line.Text()) {
-			distance *= 3
-		}
-		if found := findLabel(line); found != partyUnknown && distance < bestDistance {
-			best, bestDistance = found, distance
+	for _, direction := range []int{likelyDirection, -likelyDirection} {
+		for index := lineIndex + direction; index >= 0 && index < len(lines) && !taxIDLabelPattern.MatchString(lines[index].Text()); index += direction {
+			distance := direction * (layout.GetCenter(lines[index].Box()).Y - layout.GetCenter(word.Box).Y)
+			if direction != likelyDirection {
+				distance *= 2
+			}
+			if found := findLabel(lines[index]); found != partyUnknown && distance < bestDistance {
+				best, bestDistance = found, distance
+			}
 		}
 	}
 	return best

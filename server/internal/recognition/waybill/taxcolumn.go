@@ -86,7 +86,10 @@ func (table *cellTable) inferRateColumn(result *columns) {
 			if isWithoutVAT(text) || strings.Contains(text, "%") {
 				return isRate
 			}
-			return isRate && rate.IsPositive() && column > result.indexes[rolePrice] && !containsKeyword(table.headers[column], "срок", "страна")
+			// Without a percent sign, "10,00" is more likely money and "10" a code or a number of days.
+			isBare := countDigits(text) <= 2 && column > result.indexes[rolePrice] && table.rateHeader(column, roleRate) == 0 &&
+				!containsKeyword(table.headers[column], "срок", "страна")
+			return isRate && (table.rateHeader(column, roleRate) > 0 || isBare && rate.IsPositive())
 		})
 	})
 }

@@ -159,44 +159,27 @@ func isDatePreposition(text string) bool {
 	return datePrepositionPattern.MatchString(normalizeText(text))
 }
 
-// findBoxedTitle reads the cells below "Номер документа" and "Дата составления".
+// findBoxedTitle reads the cell below "Дата составления", and the number to the left of it.
 func findBoxedTitle(lines []layout.Words) title {
-	findBelow := func(keyword string) layout.Words {
-		for index, line := range lines {
-			for wordIndex, word := range line {
-				if !containsKeyword(word.Text, keyword) || countLetters(word.Text) > 18 {
-					continue
-				}
-				caption := word.Box
-				if wordIndex > 0 && containsKeyword(line[wordIndex-1].Text, "номер", "дата") {
-					caption = caption.Union(line[wordIndex-1].Box)
-				}
-				for _, below := range lines[index+1 : min(len(lines), index+5)] {
-					for _, phrase := range layout.SplitPhrases(below) {
-						box := phrase.Box()
-						if box.Max.X > caption.Min.X && box.Min.X < caption.Max.X && box.Min.Y-caption.Max.Y < 3*caption.Dy() &&
-							countDigits(phrase.Text()) > 0 {
-							return phrase
-						}
-					}
-				}
-			}
+	for index, line := range lines {
+		captionIndex := slices.IndexFunc(line, func(word layout.Word) bool { return containsKeyword(word.Text, "составления") })
+		if captionIndex < 0 {
+			continue
 		}
-		return nil
-	}
-	date := findBelow("составления")
-	if date == nil {
-		return title{}
-	}
-	// The number is the phrase to the left of the date.
-	for _, line := range lines {
-		if index := slices.Index(line, date[0]); index > 0 {
-			phrases := layout.SplitPhrases(line[:index])
-			number := phrases[len(phrases)-1]
-			for len(number) > 1 && containsKeyword(number[0].Text, "товарная", "накладная") {
-				number = number[1:]
+		caption := line[captionIndex].Box
+		for _, below := range lines[index+1:] {
+			// Pieces of the box's frame read as bars or as nothing.
+			phrases := layout.SplitPhrases(slices.DeleteFunc(slices.Clone(below), func(word layout.Word) bool {
+				isFrame := countLetters(word.Text)+countDigits(word.Text) == 0 && 5*word.Box.Dx() < 2*word.Box.Dy()
+				return isFrame || containsKeyword(word.Text, "товарная", "накладная")
+			}))
+			for phraseIndex, phrase := range phrases {
+				box := phrase.Box()
+				isBelow := box.Max.X > caption.Min.X && box.Min.X < caption.Max.X && box.Min.Y-caption.Max.Y < 3*caption.Dy()
+				if isBelow && phraseIndex > 0 && countDigits(phrase.Text()) > 0 {
+					return title{phrases[phraseIndex-1], phrase}
+				}
 			}
-			return title{number, date}
 		}
 	}
 	return title{}

@@ -1,0 +1,51 @@
+package program
+
+import (
+	"context"
+	"errors"
+	"testing"
+	"time"
+	"unicode/utf8"
+)
+
+var sleep = Program{"sleep", "coreutils"}
+
+func TestRunKillsProgramAtTimeout(t *testing.T) {
+	_, err := run(t.Context(), 20*time.Millisecond, sleep, nil, "60")
+
+	if !errors.Is(err, ErrTimeout) {
+		t.Errorf("run error = %v, expected %v", err, ErrTimeout)
+	}
+}
+
+func TestRunReportsCancellationAsSuch(t *testing.T) {
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	_, err := run(ctx, time.Minute, sleep, nil, "60")
+
+	if !errors.Is(err, context.Canceled) {
+		t.Errorf("run error = %v, expected %v", err, context.Canceled)
+	}
+}
+
+func TestMissingLanguageIsNamed(t *testing.T) {
+	t.Setenv("TESSDATA_PREFIX", t.TempDir())
+
+	_, err := runTesseract(t.Context(), nil, OCROptions{Language: "rus", Mode: ModeLine})
+
+	if missing, isMissing := errors.AsType[*MissingError](err); !isMissing || missing.Program != russianData {
+		t.Errorf("runTesseract error = %v, expected missing %v", err, russianData)
+	}
+}
+
+func FuzzParseTSV(f *testing.F) {
+	f.Add([]byte("level\tpage_num\n5\t1\t0\t0\t0\t0\t36.75\t35.14\t54.13\t7.54\t100\tСчёт\u00a01\n5\t1\t0\t0\t0\t0\tNaN\t1\t1\t1\t1\t\xff"))
+	f.Fuzz(func(t *testing.T, output []byte) {
+		for _, record := range parseTSV(output) {
+			if !utf8.ValidString(record.text) || record.level == wordLevel && record.text == "" {
+				t.Errorf("record %+v has empty or invalid text", record)
+			}
+		}
+	})
+}
