@@ -149,7 +149,7 @@ func TestCountUnsignedLeavesOutSignedRevokedAndImportedDocuments(t *testing.T) {
 	f.syncInbox()
 	f.importDocument(createTransfer("imported"))
 
-	unsignedCount, err := edi.CountUnsigned(t.Context(), f.pool, f.Accountant)
+	unsignedCount, err := edi.CountUnsigned(t.Context(), f.pool, f.Accountant, nil)
 
 	f.requireNoError(err)
 	f.expectEqual("unsigned count", 2, unsignedCount)

@@ -3,6 +3,7 @@ package edi
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -123,14 +124,15 @@ func GetInbox(ctx context.Context, db database.Querier, facilityID uuid.UUID) (i
 }
 
 // CountUnsigned returns the number of documents that wait for a signature, or zero without the edi section.
-func CountUnsigned(ctx context.Context, db database.Querier, principal auth.Principal) (documentCount int, err error) {
+// lastDate, if not nil, leaves out the documents dated after it.
+func CountUnsigned(ctx context.Context, db database.Querier, principal auth.Principal, lastDate *time.Time) (documentCount int, err error) {
 	if !principal.HasSection(api.SectionEdi) {
 		return 0, nil
 	}
 	err = db.QueryRow(ctx, `
 		SELECT count(*) FROM edi_documents d
-		WHERE facility_id = $1 AND signature IN ('awaiting', 'error') AND NOT is_revoked AND NOT `+isSuperseded,
-		principal.FacilityID).Scan(&documentCount)
+		WHERE facility_id = $1 AND signature IN ('awaiting', 'error') AND date <= coalesce($2, date)
+			AND NOT is_revoked AND NOT `+isSuperseded, principal.FacilityID, lastDate).Scan(&documentCount)
 	if err != nil {
 		return 0, fmt.Errorf("count unsigned documents: %w", err)
 	}

@@ -16,6 +16,6 @@ func (s *Server) GetHome(ctx context.Context, _ api.GetHomeRequestObject) (api.G
 	if err != nil {
 		return nil, err
 	}
-	counters.UnsignedEdiDocuments, err = edi.CountUnsigned(ctx, s.pool, principal)
+	counters.UnsignedEdiDocuments, err = edi.CountUnsigned(ctx, s.pool, principal, nil)
 	return api.GetHome200JSONResponse(counters), err
 }

@@ -20,7 +20,7 @@ import (
 )
 
 const (
-	maxProblemCount = 1000
+	maxProblemCount = 10_000
 	sampleRowCount  = 5
 	// maxValueLength is the characters of a cell that a problem quotes.
 	maxValueLength = 100

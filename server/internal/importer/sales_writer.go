@@ -57,7 +57,7 @@ func (w *salesWriter) replaceDays(ctx context.Context, dates []time.Time, salesB
 		}
 	}
 	if len(w.deficits) > 0 {
-		return posting.ErrNegativeStock.With("deficits", w.deficits).With("can_confirm", true)
+		return posting.ErrNegativeStock.With("deficits", []api.StockDeficit(w.deficits)).With("can_confirm", true)
 	}
 
 	first, last := dates[0], dates[len(dates)-1]

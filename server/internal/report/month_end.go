@@ -10,6 +10,7 @@ import (
 	"zapas/api"
 	"zapas/internal/auth"
 	"zapas/internal/database"
+	"zapas/internal/edi"
 	"zapas/internal/ledger"
 )
 
@@ -23,6 +24,10 @@ func GetMonthEnd(ctx context.Context, db database.Querier, principal auth.Princi
 		principal.FacilityID, principal.LocationID, until).Scan(&result.DraftDocuments, &result.OpenStocktakes)
 	if err != nil {
 		return result, fmt.Errorf("count drafts up to %s: %w", date, err)
+	}
+
+	if result.UnsignedEdiDocuments, err = edi.CountUnsigned(ctx, db, principal, &date.Time); err != nil {
+		return result, err
 	}
 
 	balances, err := ledger.ListBalances(ctx, db, principal.FacilityID,
