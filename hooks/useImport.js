@@ -4,9 +4,21 @@ import { invalidateResources } from "../services/cache/queryClient";
 import { createUploadOptions } from "../services/httpService";
 import { importItems, importSales } from "../src/api/generated";
 import { useAdapters } from "../src/config/adapters";
+import { useCanOpenRoute } from "../src/config/routeAccess";
+import { useSessionStore } from "../src/stores/useSessionStore";
+import { IMPORT_ROUTES } from "../utils/analytics/imports";
 import { useOnlineAction } from "./useOnlineAction";
 
 const IMPORT_FUNCTIONS = { sales: importSales, items: importItems };
+
+/** Returns `canImport(kind)`. A connected facility gets its items and sales from the inventory system. */
+export function useCanImport() {
+	const canOpenRoute = useCanOpenRoute();
+	const isConnected = useSessionStore(({ profile }) =>
+		profile?.facility.connections.includes("iiko"),
+	);
+	return (kind) => !isConnected && canOpenRoute(IMPORT_ROUTES[kind]);
+}
 
 /**
  * Checks `file` whenever it or the request's `parameters` change. `saving.mutate(moreParameters)`

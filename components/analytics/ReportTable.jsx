@@ -68,6 +68,11 @@ export default function ReportTable({ report, filters, onRefresh }) {
 		<Stack gap="xs">
 			<ReportSummary report={report} />
 			{items.length > 1 && <SortBar report={report} order={order} onChange={setOrder} />}
+			{items.length > 1 && totals.closing_value !== undefined && (
+				<Text variant="caption" color="secondary" style={styles.inset}>
+					{t("report.turnoverLegend")}
+				</Text>
+			)}
 		</Stack>
 	);
 	return (
@@ -120,5 +125,6 @@ function SortBar({ report: { kind, items }, order, onChange }) {
 
 const styles = StyleSheet.create({
 	sortBar: { marginBottom: -SPACING.sm, marginRight: -SPACING.sm },
+	inset: { paddingLeft: SPACING.xs },
 	count: { flex: 1, paddingLeft: SPACING.xs },
 });

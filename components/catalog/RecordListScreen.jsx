@@ -35,6 +35,7 @@ export default function RecordListScreen({
 	getSearchText,
 	groupRecords = groupByCategory,
 	renderRow,
+	headerRight,
 	onAdd,
 }) {
 	const { t } = useTranslation("catalog");
@@ -80,6 +81,7 @@ export default function RecordListScreen({
 			isScrollable={false}
 			title={t(`${textPrefix}title`)}
 			subtitle={index.length > 0 && t(`${textPrefix}count`, { count: index.length })}
+			headerRight={headerRight}
 			toolbar={toolbar}
 			footer={
 				<ActionBar>

@@ -2,12 +2,14 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useItems, useStock } from "../../hooks/useCatalog";
+import { usePriceRise } from "../../hooks/usePriceRise";
 import {
 	hasSourceStore,
 	isLineUnmapped,
 	isPurchase,
 	sumIssuedQuantities,
 } from "../../utils/documents";
+import { PriceRisePill } from "../analytics/PriceRisePill";
 import { GroupedList } from "../ui";
 import LineMappingCard from "./LineMappingCard";
 import LineRow from "./LineRow";
@@ -30,6 +32,9 @@ export default function DocumentLineList({ document, onChangeLine, onEditLine, .
 	const { t } = useTranslation("documents");
 	const { itemsById } = useItems();
 	const { getStockQty } = useStock();
+	const getPriceRise = usePriceRise({
+		isEnabled: isPurchase(document) && document.state === "draft",
+	});
 	const sections = useMemo(() => groupLines(document, t), [document, t]);
 	const issuedQuantities = useMemo(() => sumIssuedQuantities(document), [document]);
 	const storeId = document.state !== "posted" && hasSourceStore(document) && document.store_from_id;
@@ -48,7 +53,9 @@ export default function DocumentLineList({ document, onChangeLine, onEditLine, .
 				availableQty={isIssued ? getStockQty(storeId, line.item_id) : null}
 				issuedQty={issuedQuantities.get(line.item_id)}
 				onPress={onEdit}
-			/>
+			>
+				{getPriceRise(line) && <PriceRisePill line={line} />}
+			</LineRow>
 		);
 	}
 

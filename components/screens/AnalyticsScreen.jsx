@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { ROUTES } from "../../constants/routes";
-import { useCanOpenRoute } from "../../src/config/routeAccess";
-import { useSessionStore } from "../../src/stores/useSessionStore";
+import { useCanImport } from "../../hooks/useImport";
 import { IMPORT_ROUTES } from "../../utils/analytics/imports";
 import { REPORT_KINDS } from "../../utils/analytics/reportKinds";
 import { Group, Row, Screen } from "../ui";
@@ -15,13 +14,8 @@ const REPORT_GROUPS = {
 
 export default function AnalyticsScreen({ navigation }) {
 	const { t } = useTranslation("analytics");
-	const canOpenRoute = useCanOpenRoute();
-	const isConnected = useSessionStore(({ profile }) =>
-		profile?.facility.connections.includes("iiko"),
-	);
-	const imports = Object.entries(IMPORT_ROUTES).filter(
-		([, route]) => !isConnected && canOpenRoute(route),
-	);
+	const canImport = useCanImport();
+	const imports = Object.entries(IMPORT_ROUTES).filter(([kind]) => canImport(kind));
 	return (
 		<Screen title={t("sections.analytics")}>
 			{Object.entries(REPORT_GROUPS).map(([name, kinds]) => (

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ROUTES } from "../../constants/routes";
 import { useHomeCounters } from "../../hooks/useHomeCounters";
+import { useAnalyticsHint } from "../../hooks/useReport";
 import { useStocktakeHint } from "../../hooks/useStocktakes";
 import { useCanOpenRoute } from "../../src/config/routeAccess";
 import { useFormat } from "../../src/i18n/useFormat";
@@ -23,7 +24,7 @@ export default function HomeScreen({ navigation }) {
 	const canOpenRoute = useCanOpenRoute();
 	const { employee, location } = useSessionStore((session) => session.profile);
 	const { data: counters, refetch } = useHomeCounters();
-	const hints = { [ROUTES.stocktakes]: useStocktakeHint() };
+	const hints = { [ROUTES.stocktakes]: useStocktakeHint(), [ROUTES.analytics]: useAnalyticsHint() };
 
 	const filterAllowed = (entries) => entries.filter(({ route }) => canOpenRoute(route));
 	const openEntry = ({ route, params }) => navigation.navigate(route, params);

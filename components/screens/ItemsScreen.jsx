@@ -2,9 +2,10 @@ import { useTranslation } from "react-i18next";
 
 import { ROUTES } from "../../constants/routes";
 import { useItems } from "../../hooks/useCatalog";
+import { useCanImport } from "../../hooks/useImport";
 import { useFormat } from "../../src/i18n/useFormat";
 import RecordListScreen from "../catalog/RecordListScreen";
-import { Row } from "../ui";
+import { IconButton, Row } from "../ui";
 
 const getSearchText = ({ name, category }) => `${name} ${category}`;
 
@@ -12,6 +13,14 @@ export default function ItemsScreen({ navigation }) {
 	const { t } = useTranslation("catalog");
 	const { formatQuantity, formatUnit } = useFormat();
 	const { query, itemsById } = useItems();
+	const importButton = useCanImport()("items") && (
+		<IconButton
+			icon="cloud-upload-outline"
+			color="accent"
+			label={t("analytics:groups.imports")}
+			onPress={() => navigation.navigate(ROUTES.spreadsheetImport)}
+		/>
+	);
 
 	function renderRow({ id, name, unit, packs, min_stock }) {
 		const details = packs.map((pack) => `${pack.name} ${formatQuantity(pack.factor, unit)}`);
@@ -36,6 +45,7 @@ export default function ItemsScreen({ navigation }) {
 			icon="nutrition-outline"
 			getSearchText={getSearchText}
 			renderRow={renderRow}
+			headerRight={importButton}
 			onAdd={() => navigation.navigate(ROUTES.itemEditor)}
 		/>
 	);

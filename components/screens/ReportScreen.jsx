@@ -1,9 +1,8 @@
 import { useMemo } from "react";
 
+import { useCanImport } from "../../hooks/useImport";
 import { useReport, useReportContext } from "../../hooks/useReport";
 import { useFilterNames } from "../../hooks/useReportExport";
-import { useCanOpenRoute } from "../../src/config/routeAccess";
-import { useSessionStore } from "../../src/stores/useSessionStore";
 import { readFilters } from "../../utils/analytics/filters";
 import { IMPORT_ROUTES } from "../../utils/analytics/imports";
 import { resolvePreset } from "../../utils/analytics/period";
@@ -32,10 +31,7 @@ function KnownReport({ kind, filters, navigation }) {
 	const { t, format } = useReportContext();
 	const query = useReport(kind, filters);
 	const names = useFilterNames(filters);
-	const canOpenImport = useCanOpenRoute()(IMPORT_ROUTES.sales);
-	const isConnected = useSessionStore(({ profile }) =>
-		profile?.facility.connections.includes("iiko"),
-	);
+	const canImport = useCanImport();
 	const report = query.data;
 	const period =
 		report?.filters ?? (filters.period && resolvePreset(filters.period, format.getToday()));
@@ -45,7 +41,7 @@ function KnownReport({ kind, filters, navigation }) {
 		title: t("report.emptyTitle"),
 		message: t("report.emptyMessage"),
 	};
-	if (report?.totals.revenue !== undefined && canOpenImport && !isConnected) {
+	if (report?.totals.revenue !== undefined && canImport("sales")) {
 		empty.message = t("report.emptySales");
 		empty.actionLabel = t("import.sales.action");
 		empty.onAction = () => navigation.navigate(IMPORT_ROUTES.sales);

@@ -4729,7 +4729,7 @@ components:
         `row_count` and `amount`, the revenue or the stock's value, cover the
         valid rows, and `sample` is the
 
-        first of them. `problems` lists at most 1,000 cells.
+        first of them. `problems` lists at most 10,000 cells.
       type: object
       required:
         - row_count

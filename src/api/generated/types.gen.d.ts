@@ -977,7 +977,7 @@ export type ImportRow = {
 };
 /**
  * `row_count` and `amount`, the revenue or the stock's value, cover the valid rows, and `sample` is the
- * first of them. `problems` lists at most 1,000 cells.
+ * first of them. `problems` lists at most 10,000 cells.
  *
  */
 export type ImportResult = {

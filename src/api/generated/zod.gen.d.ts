@@ -2060,7 +2060,7 @@ export declare const zImportRow: z.ZodObject<{
 }, z.core.$strip>;
 /**
  * `row_count` and `amount`, the revenue or the stock's value, cover the valid rows, and `sample` is the
- * first of them. `problems` lists at most 1,000 cells.
+ * first of them. `problems` lists at most 10,000 cells.
  *
  */
 export declare const zImportResult: z.ZodObject<{
