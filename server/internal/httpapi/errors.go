@@ -20,7 +20,7 @@ import (
 var (
 	errInternal        = problem.New(http.StatusInternalServerError, "internal_error", "the server failed")
 	errUnavailable     = problem.New(http.StatusServiceUnavailable, "unavailable", "the server cannot answer now; try again")
-	errRequestTooLarge = problem.TooLarge("request_too_large", "the request body is larger than 4 MB", maxJSONSize)
+	errRequestTooLarge = problem.TooLarge("request_too_large", "the request body has too many bytes or objects", maxJSONSize)
 	errValueOutOfRange = problem.Invalid("value_out_of_range", "a number, date or text is outside the supported range")
 )
 
@@ -55,10 +55,10 @@ func newMalformedRequestError(cause error) error {
 
 func classifyError(err error) *problem.Error {
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		if sizeError.Limit == maxJSONSize {
-			return errRequestTooLarge
+		if sizeError.Limit == attachment.MaxSize {
+			return attachment.ErrTooLarge
 		}
-		return attachment.ErrTooLarge
+		return errRequestTooLarge.With("limit", sizeError.Limit)
 	}
 	if refusal, ok := errors.AsType[*problem.Error](err); ok {
 		return refusal

@@ -17,7 +17,14 @@ import (
 	"zapas/internal/problem"
 )
 
-const maxJSONSize = 4 << 20
+const (
+	maxJSONSize = 4 << 20
+	// maxPublicJSONSize keeps a caller without a session from making the server allocate much.
+	maxPublicJSONSize = 16 << 10
+	// maxJSONObjectCount is ten objects for each line of the largest document. A decoded object takes
+	// some 400 bytes however short its text is.
+	maxJSONObjectCount = 20_000
+)
 
 // validateRequest limits the body's size and checks the query and a JSON body against the contract.
 // It catches what decoding hides, such as a missing required number.
@@ -29,6 +36,8 @@ func validateRequest(w http.ResponseWriter, r *http.Request, operation operation
 	limit := int64(maxJSONSize)
 	if operation.acceptsFile {
 		limit = attachment.MaxSize
+	} else if operation.access.Public {
+		limit = maxPublicJSONSize
 	}
 	if r.ContentLength > limit {
 		return &http.MaxBytesError{Limit: limit}
@@ -45,6 +54,9 @@ func validateRequest(w http.ResponseWriter, r *http.Request, operation operation
 	r.Body = io.NopCloser(bytes.NewReader(body))
 	if len(body) == 0 {
 		return nil // The generated code refuses an absent body if it is required.
+	}
+	if bytes.Count(body, []byte("{")) > maxJSONObjectCount {
+		return errRequestTooLarge
 	}
 	var value any
 	if err := json.Unmarshal(body, &value); err != nil {

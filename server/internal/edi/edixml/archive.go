@@ -4,8 +4,8 @@ import (
 	"archive/zip"
 	"bytes"
 	"errors"
-	"io"
 	"path"
+	"slices"
 	"strings"
 
 	"golang.org/x/text/encoding/charmap"
@@ -36,29 +36,38 @@ func ExtractFiles(content []byte) ([]File, error) {
 		return nil, ErrArchiveDamaged
 	}
 
-	var files []File
-	var expandedBytes uint64
-	for _, entry := range archive.File {
+	entries := slices.DeleteFunc(archive.File, func(entry *zip.File) bool {
 		name := getBaseName(entry)
 		// macOS adds a "._" metadata entry for each file.
-		if !strings.EqualFold(path.Ext(name), ".xml") || strings.HasPrefix(name, "._") {
-			continue
-		}
-		// The declared size can be trusted: archive/zip fails a read that exceeds it.
-		if len(files) == MaxArchiveFileCount || entry.UncompressedSize64 > MaxExpandedBytes-expandedBytes {
-			return nil, ErrArchiveTooLarge
-		}
-		expandedBytes += entry.UncompressedSize64
+		return !strings.EqualFold(path.Ext(name), ".xml") || strings.HasPrefix(name, "._")
+	})
+	if err := checkEntries(entries); err != nil {
+		return nil, err
+	}
+	files := make([]File, len(entries))
+	for index, entry := range entries {
 		entryContent, err := readEntry(entry)
 		if err != nil {
 			return nil, ErrArchiveDamaged
 		}
-		files = append(files, File{Name: name, Content: entryContent})
-	}
-	if len(files) == 0 {
-		return nil, ErrArchiveEmpty
+		files[index] = File{Name: getBaseName(entry), Content: entryContent}
 	}
 	return files, nil
+}
+
+// checkEntries trusts the declared sizes, because archive/zip fails a read that exceeds them.
+func checkEntries(entries []*zip.File) error {
+	if len(entries) == 0 {
+		return ErrArchiveEmpty
+	}
+	remainingBytes := uint64(MaxExpandedBytes)
+	for index, entry := range entries {
+		if index == MaxArchiveFileCount || entry.UncompressedSize64 > remainingBytes {
+			return ErrArchiveTooLarge
+		}
+		remainingBytes -= entry.UncompressedSize64
+	}
+	return nil
 }
 
 func readEntry(entry *zip.File) ([]byte, error) {
@@ -66,8 +75,9 @@ func readEntry(entry *zip.File) ([]byte, error) {
 	if err != nil {
 		return nil, err
 	}
-	content, err := io.ReadAll(reader)
-	return content, errors.Join(err, reader.Close())
+	content := bytes.NewBuffer(make([]byte, 0, entry.UncompressedSize64+bytes.MinRead))
+	_, err = content.ReadFrom(reader)
+	return content.Bytes(), errors.Join(err, reader.Close())
 }
 
 func getBaseName(entry *zip.File) string {

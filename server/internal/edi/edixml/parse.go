@@ -15,6 +15,7 @@ import (
 	"golang.org/x/text/transform"
 
 	"zapas/api"
+	"zapas/internal/xmllimit"
 )
 
 // Limits of one XML file.
@@ -22,6 +23,8 @@ const (
 	MaxFileBytes = 25 << 20
 	MaxLineCount = 2000
 	MaxCodeCount = 100_000
+	// maxElementCount leaves room for MaxLineCount lines with MaxCodeCount codes.
+	maxElementCount = 300_000
 )
 
 // Form codes (КНД) of the tax service.
@@ -94,7 +97,8 @@ func CountMarkCodes(document api.EdiContent) int {
 
 func decodeFile(content []byte) (*fileElement, error) {
 	source := &sourceReader{reader: bytes.NewReader(content)}
-	decoder := newDecoder(source, content)
+	guard := newGuard(source, content)
+	decoder := xml.NewTokenDecoder(guard)
 	root, err := findRoot(decoder, source)
 	if err != nil {
 		return nil, err
@@ -113,21 +117,21 @@ func decodeFile(content []byte) (*fileElement, error) {
 	case source.isExhausted:
 		return nil, ErrTruncated
 	default:
-		lineNumber, _ := decoder.InputPos()
+		lineNumber, _ := guard.Decoder.InputPos()
 		return nil, ErrMalformed.With("line", lineNumber).With("cause", shortenText(err.Error()))
 	}
 }
 
-// newDecoder follows the XML rule for encodings: a byte order mark, otherwise the declaration.
-func newDecoder(source io.Reader, content []byte) *xml.Decoder {
-	decoder := xml.NewDecoder(transform.NewReader(source, unicode.BOMOverride(transform.Nop)))
-	decoder.CharsetReader = func(label string, input io.Reader) (io.Reader, error) {
+// newGuard follows the XML rule for encodings: a byte order mark, otherwise the declaration.
+func newGuard(source io.Reader, content []byte) *xmllimit.Guard {
+	guard := xmllimit.NewGuard(transform.NewReader(source, unicode.BOMOverride(transform.Nop)), maxElementCount)
+	guard.Decoder.CharsetReader = func(label string, input io.Reader) (io.Reader, error) {
 		if _, _, hasByteOrderMark := charset.DetermineEncoding(content, ""); hasByteOrderMark {
 			return input, nil
 		}
 		return charset.NewReaderLabel(label, input)
 	}
-	return decoder
+	return guard
 }
 
 func findRoot(decoder *xml.Decoder, source *sourceReader) (xml.StartElement, error) {
@@ -136,6 +140,8 @@ func findRoot(decoder *xml.Decoder, source *sourceReader) (xml.StartElement, err
 		token, err := decoder.Token()
 		switch {
 		case err == nil:
+		case errors.Is(err, xmllimit.ErrTooComplex):
+			return xml.StartElement{}, ErrMalformed.With("line", 1).With("cause", err.Error())
 		case !hasDeclaration:
 			return xml.StartElement{}, ErrNotXML
 		case source.isExhausted:

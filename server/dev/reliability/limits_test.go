@@ -1,0 +1,177 @@
+package reliability
+
+import (
+	"errors"
+	"fmt"
+	"net/http"
+	"runtime"
+	"slices"
+	"strings"
+	"syscall"
+	"testing"
+
+	"github.com/google/uuid"
+
+	"zapas/api"
+	"zapas/dev/cluster"
+)
+
+// maxRefusalMemory bounds the peak resident size, in bytes, of a process that refuses an input.
+const maxRefusalMemory = 300e6
+
+// maxPartSize keeps a workbook just under the limit on its expanded size.
+const maxPartSize = 127 * megabyte
+
+type object = map[string]any
+
+type requestLimitCase struct {
+	name, method, path string
+	createBody         func(t *testing.T) any
+	expectedCode       string
+}
+
+func listRequestLimitCases(storeID uuid.UUID) []requestLimitCase {
+	const post, put = http.MethodPost, http.MethodPut
+	const ediPath = "/edi-inbox/import?file_name=file"
+	salesPath := "/imports/sales?is_preview=true&store_id=" + storeID.String()
+	documentPath := "/documents/" + uuid.NewString()
+	createDocument := func(line object, lineCount int) any {
+		return object{"type": "receipt", "date": "2026-01-01", "lines": slices.Repeat([]object{line}, lineCount)}
+	}
+	return []requestLimitCase{
+		{"upload of 25 MB and a byte", put, "/attachments/" + uuid.NewString() + "?section=photo_bill&file_name=bill", func(*testing.T) any {
+			return make([]byte, 25*megabyte+1)
+		}, "file_too_large"},
+		{"JSON of over 4 MB", put, documentPath, func(*testing.T) any {
+			return object{"comment": strings.Repeat("a", 4*megabyte)}
+		}, "request_too_large"},
+		{"JSON of 600,000 objects", put, documentPath, func(*testing.T) any {
+			return createDocument(object{"": 0}, 4*megabyte/7-100)
+		}, "request_too_large"},
+		{"document of 2,001 lines", put, documentPath, func(*testing.T) any {
+			return createDocument(object{"id": uuid.New(), "qty": "1"}, 2001)
+		}, "too_many_lines"},
+		{"signing 201 documents", post, "/edi-inbox/sign", func(*testing.T) any {
+			return object{"ids": make([]uuid.UUID, 201)}
+		}, "edi_selection_too_large"},
+		{"confirming 201 cash receipts", post, "/cash-purchases", func(*testing.T) any {
+			return object{"receipts": make([]api.CashReceiptSelection, 201)}
+		}, "cash_receipt_selection_too_large"},
+
+		{"csv of 100,001 rows", post, salesPath, func(*testing.T) any {
+			return []byte("Date;Dish;Qty;Revenue\n" + strings.Repeat("2026-01-01;Soup;1;100\n", 100_001))
+		}, "too_many_rows"},
+		{"csv of one row of 5 million cells", post, salesPath, func(*testing.T) any {
+			return fillText("", "a;", "\n", 10_000_000)
+		}, "spreadsheet_unreadable"},
+		{"xlsx of 100,100 rows", post, salesPath, func(t *testing.T) any {
+			return createWorkbook(t, sheetPath, []byte("<worksheet><sheetData>"+strings.Repeat("<row><c><v>1</v></c></row>", 100_100)+"</sheetData></worksheet>"))
+		}, "too_many_rows"},
+		{"xlsx that expands to 129 MB", post, salesPath, func(t *testing.T) any {
+			return createWorkbook(t, sheetPath, make([]byte, 129*megabyte))
+		}, "spreadsheet_too_large"},
+		{"xlsx of one endless row", post, salesPath, func(t *testing.T) any {
+			return createWorkbook(t, sheetPath, fillText("<worksheet><sheetData><row>", "<c><v>1</v></c>", "</row></sheetData></worksheet>", maxPartSize))
+		}, "too_many_cells"},
+		{"xlsx of endless nesting", post, salesPath, func(t *testing.T) any {
+			return createWorkbook(t, sheetPath, fillText("<worksheet><sheetData>", "<a>", "", maxPartSize))
+		}, "too_many_cells"},
+		{"xlsx of empty shared strings", post, salesPath, func(t *testing.T) any {
+			return createWorkbook(t, "xl/sharedStrings.xml", fillText("<sst>", "<si/>", "</sst>", maxPartSize))
+		}, "too_many_cells"},
+		{"xlsx of empty styles", post, salesPath, func(t *testing.T) any {
+			return createWorkbook(t, "xl/styles.xml", fillText("<styleSheet><cellXfs>", "<xf/>", "</cellXfs></styleSheet>", maxPartSize))
+		}, "too_many_cells"},
+
+		{"XML of 2,001 lines", post, ediPath, func(*testing.T) any {
+			lines := "<ТаблСчФакт>" + strings.Repeat("<СведТов/>", 2001) + "</ТаблСчФакт>"
+			return createTransferXML(lines, len(lines)+1000)
+		}, "edi_too_many_lines"},
+		{"XML of endless nesting", post, ediPath, func(*testing.T) any { return createTransferXML("<a>", 25*megabyte) }, "edi_malformed"},
+		{"XML of empty sellers", post, ediPath, func(*testing.T) any {
+			return createTransferXML("<СвСчФакт>"+strings.Repeat("<СвПрод/>", 1000)+"</СвСчФакт>", 25*megabyte)
+		}, "edi_malformed"},
+		{"XML of endless attributes", post, ediPath, func(*testing.T) any { return fillText("<Файл", ` a=""`, "/>", 25*megabyte) }, "edi_malformed"},
+		{"ZIP that expands to 101 MB", post, ediPath, func(t *testing.T) any {
+			return createArchive(t, nil, make([]byte, 101*megabyte), "1.xml")
+		}, "edi_archive_too_large"},
+		{"ZIP that expands to 125 MB in five files", post, ediPath, func(t *testing.T) any {
+			return createArchive(t, nil, make([]byte, 25*megabyte), "1.xml", "2.xml", "3.xml", "4.xml", "5.xml")
+		}, "edi_archive_too_large"},
+	}
+}
+
+func TestInputPastALimitIsRefusedWithinMemoryCap(t *testing.T) {
+	if runtime.GOOS != "linux" {
+		t.Skip("the peak memory of a process is read from /proc")
+	}
+	t.Parallel()
+	c := startCluster(t)
+	facility, err := c.CreateFacility(t.Context())
+	requireNoError(t, err)
+	phone, err := c.SignIn(t.Context(), facility.Manager)
+	requireNoError(t, err)
+
+	for _, test := range listRequestLimitCases(facility.KitchenID) {
+		t.Run(test.name, func(t *testing.T) {
+			body := test.createBody(t)
+			restartProcess(t, c.API)
+
+			err := phone.Send(t.Context(), test.method, test.path, body, nil)
+
+			if refusal, ok := errors.AsType[*cluster.StatusError](err); !ok || refusal.Code != test.expectedCode {
+				t.Errorf("error = %v, expected code %s", err, test.expectedCode)
+			}
+			expectMemoryWithinCap(t, c.API)
+		})
+	}
+
+	for _, test := range []struct {
+		name, expectedCode string
+		content            []byte
+	}{
+		{"PDF of 51 pages", "too_many_pages", createReceiptsPDF(t, 51)},
+		{"PNG of 60.1 megapixels", "image_too_large", createBlankPNG(t, 10_000, 6010)},
+		{"PDF with an image of 400 megapixels", "image_too_large", createImagePDF(t, 20_000, 20_000)},
+	} {
+		t.Run(test.name, func(t *testing.T) {
+			restartProcess(t, c.Worker)
+
+			bill := recognizeBill(t, phone, test.content)
+
+			if bill.Error == nil || bill.Error.Code != test.expectedCode {
+				t.Errorf("error = %v, expected code %s", bill.Error, test.expectedCode)
+			}
+			expectMemoryWithinCap(t, c.Worker)
+		})
+	}
+}
+
+// restartProcess resets the peak memory and the CPU time.
+func restartProcess(t *testing.T, process *cluster.Process) {
+	requireNoError(t, errors.Join(process.Stop(syscall.SIGKILL), process.Start(t.Context())))
+}
+
+func expectMemoryWithinCap(t *testing.T, process *cluster.Process) {
+	t.Helper()
+	memory, memoryError := process.ReadPeakMemory()
+	cpuTime, cpuError := process.ReadCPUTime()
+	requireNoError(t, errors.Join(memoryError, cpuError))
+	t.Logf("peak memory %d MB, CPU time %s with the start of the process", memory/1e6, cpuTime)
+	if memory > maxRefusalMemory {
+		t.Errorf("peak memory = %d bytes, expected at most %d", memory, int(maxRefusalMemory))
+	}
+}
+
+func recognizeBill(t *testing.T, phone *cluster.Phone, content []byte) (bill api.PhotoBill) {
+	id := uuid.New()
+	requireNoError(t, phone.Send(t.Context(), http.MethodPut, fmt.Sprintf("/attachments/%s?section=photo_bill&file_name=bill", id), content, nil))
+	requireNoError(t, phone.Send(t.Context(), http.MethodPut, "/photo-bills/"+id.String(), api.PhotoBillInput{AttachmentIds: []uuid.UUID{id}}, nil))
+	requireNoError(t, waitUntilNoError(t.Context(), func() error {
+		if bill = readResource[api.PhotoBill](t, phone, "/photo-bills/"+id.String()); bill.Error == nil && bill.Result == nil {
+			return fmt.Errorf("photo bill %s is %s", id, bill.Status)
+		}
+		return nil
+	}))
+	return bill
+}
