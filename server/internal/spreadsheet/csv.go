@@ -16,6 +16,9 @@ import (
 // sampleSize is the bytes at the start of a file that decide its separator.
 const sampleSize = 16 << 10
 
+// maxRecordSize, in bytes, bounds the cells that the reader allocates for one row.
+const maxRecordSize = 1 << 20
+
 var (
 	separatorLinePattern = regexp.MustCompile(`^"?sep=([,;\t|])"?\r?\n`)
 	lineEndPattern       = regexp.MustCompile(`\r+\n?`)
@@ -43,9 +46,14 @@ func readCSV(content []byte) (Sheet, error) {
 
 	var sheet Sheet
 	var collector rowCollector
-	reader := createReader(text, separator)
+	source := &io.LimitedReader{R: bytes.NewReader(text)}
+	reader := createReader(source, separator)
 	for {
+		source.N = maxRecordSize
 		cells, err := reader.Read()
+		if source.N == 0 {
+			return Sheet{}, ErrUnreadable
+		}
 		if errors.Is(err, io.EOF) {
 			return sheet, nil
 		}
@@ -59,8 +67,8 @@ func readCSV(content []byte) (Sheet, error) {
 	}
 }
 
-func createReader(text []byte, separator byte) *csv.Reader {
-	reader := csv.NewReader(bytes.NewReader(text))
+func createReader(source io.Reader, separator byte) *csv.Reader {
+	reader := csv.NewReader(source)
 	reader.Comma, reader.FieldsPerRecord, reader.ReuseRecord = rune(separator), -1, true
 	reader.LazyQuotes, reader.TrimLeadingSpace = true, separator != '\t'
 	return reader
@@ -79,7 +87,7 @@ func findSeparator(sample []byte) byte {
 }
 
 func countDividedRecords(sample []byte, separator byte) (count int) {
-	records, _ := createReader(sample, separator).ReadAll()
+	records, _ := createReader(bytes.NewReader(sample), separator).ReadAll()
 	for _, record := range records {
 		if len(record) > 1 {
 			count++

@@ -8,7 +8,7 @@ import (
 )
 
 func readWorkbook(content []byte) ([]Sheet, error) {
-	if err := checkExpandedSize(content); err != nil {
+	if err := checkArchive(content); err != nil {
 		return nil, err
 	}
 	workbook, err := excelize.OpenReader(bytes.NewReader(content),
@@ -37,9 +37,9 @@ func readWorkbook(content []byte) ([]Sheet, error) {
 	return sheets, nil
 }
 
-// checkExpandedSize reads only the archive's directory. archive/zip later refuses an entry that
+// checkArchive takes the sizes from the archive's directory. archive/zip later refuses an entry that
 // is larger than it declares.
-func checkExpandedSize(content []byte) error {
+func checkArchive(content []byte) error {
 	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
 	if err != nil {
 		return ErrUnreadable
@@ -51,7 +51,7 @@ func checkExpandedSize(content []byte) error {
 		}
 		remainingSize -= entry.UncompressedSize64
 	}
-	return nil
+	return checkStructure(archive)
 }
 
 // readSheet takes stored values, because a cell's format can hide decimals and depends on the locale.
