@@ -153,7 +153,8 @@ func TestUnusableHeaderRefusesTheFile(t *testing.T) {
 	f := createMenu(t)
 
 	for content, expected := range map[string]error{
-		"":                                 importer.ErrMissingColumns,
+		"": importer.ErrMissingColumns,
+		"Дата;Блюдо;Кол-во;Сумма, тыс. ₽":  importer.ErrMissingColumns,
 		"Date;Dish;Qty;Revenue, %":         importer.ErrMissingColumns,
 		"Date;Dish;Qty;Revenue;Revenue, ₽": importer.ErrDuplicateColumn,
 	} {

@@ -118,6 +118,27 @@ func TestNegativeStockOfAllDaysIsConfirmedOnce(t *testing.T) {
 	expectBooks(f, beef, "-3", "2")
 }
 
+func TestDaysOfOneFileShareThePreparedStock(t *testing.T) {
+	t.Parallel()
+	for name, test := range map[string]struct{ countedQty, expectedBeefQty string }{
+		"10 burgers serve 10 of 12":                   {"", "7.6"},
+		"a count of 7 after the first day serves all": {"7", "8"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			f, beef := createKitchen(t)
+			burger := f.CreateItem("Burger", api.UnitPcs)
+			f.Produce(f.GetTime(4, 9), burger, "10")
+			if test.countedQty != "" {
+				f.Count(f.GetTime(2, 8), burger, test.countedQty)
+			}
+
+			f.RequireNoError(importSales(f, f.GetDate(3)+";Burger;6;1\n"+f.GetDate(2)+";Burger;6;1", api.ImportSalesParams{}))
+
+			expectBooks(f, beef, test.expectedBeefQty, "2")
+		})
+	}
+}
+
 func TestLockedDayIsABadRow(t *testing.T) {
 	t.Parallel()
 	f, _ := createKitchen(t)

@@ -105,8 +105,8 @@ func ImportSales(ctx context.Context, db database.Querier, principal auth.Princi
 		return api.ImportResult{}, err
 	}
 	return c.result, pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
-		writer := salesWriter{tx: tx, principal: principal, book: book, confirmsNegativeStock: params.ConfirmNegativeStock}
-		return writer.replaceDays(ctx, dates, salesByDate)
+		writer := salesWriter{tx: tx, principal: principal, book: book, withdrawals: map[ledger.Key][]withdrawal{}}
+		return writer.replaceDays(ctx, dates, salesByDate, params.ConfirmNegativeStock)
 	})
 }
 

@@ -2,7 +2,6 @@ package importer
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"maps"
 	"slices"
@@ -19,23 +18,28 @@ import (
 	"zapas/internal/document"
 	"zapas/internal/ledger"
 	"zapas/internal/posting"
-	"zapas/internal/problem"
 	"zapas/internal/recipe"
 	"zapas/internal/sales"
 )
 
-// salesWriter saves checked sales in one transaction.
+// salesWriter saves checked sales in one transaction. It drafts every day's consumption and then
+// posts them together.
 type salesWriter struct {
-	tx                    pgx.Tx
-	principal             auth.Principal
-	book                  recipe.Book
-	confirmsNegativeStock bool
-	// deficits are the unconfirmed ones of all days, so that the manager is asked once.
-	deficits deficitList
+	tx        pgx.Tx
+	principal auth.Principal
+	book      recipe.Book
+	draftIDs  []uuid.UUID
+	// withdrawals holds what the drafts take, which the ledger does not show yet.
+	withdrawals map[ledger.Key][]withdrawal
+}
+
+type withdrawal struct {
+	occurredAt time.Time
+	qty        decimal.Decimal
 }
 
 // replaceDays needs dates in ascending order.
-func (w *salesWriter) replaceDays(ctx context.Context, dates []time.Time, salesByDate map[time.Time][]sales.Sale) error {
+func (w *salesWriter) replaceDays(ctx context.Context, dates []time.Time, salesByDate map[time.Time][]sales.Sale, confirmsNegativeStock bool) error {
 	// The lock comes before the read of stored days, so that concurrent imports of a day replace each other.
 	if _, err := ledger.Lock(ctx, w.tx, w.principal.FacilityID); err != nil {
 		return err
@@ -44,20 +48,21 @@ func (w *salesWriter) replaceDays(ctx context.Context, dates []time.Time, salesB
 	if err != nil {
 		return err
 	}
+	var replacedIDs []uuid.UUID
 	for _, day := range storedDays {
-		for _, id := range day.DocumentIDs {
-			if _, err := posting.Cancel(ctx, w.tx, w.principal, id, api.PostingRequest{}); err != nil {
-				return err
-			}
-		}
+		replacedIDs = append(replacedIDs, day.DocumentIDs...)
 	}
+	if err := posting.ChangeStates(ctx, w.tx, w.principal, replacedIDs, api.DocumentStateCancelled, confirmsNegativeStock); err != nil {
+		return err
+	}
+
 	for _, date := range dates {
 		if err := w.saveDay(ctx, date, salesByDate[date]); err != nil {
 			return err
 		}
 	}
-	if len(w.deficits) > 0 {
-		return posting.ErrNegativeStock.With("deficits", []api.StockDeficit(w.deficits)).With("can_confirm", true)
+	if err := posting.ChangeStates(ctx, w.tx, w.principal, w.draftIDs, api.DocumentStatePosted, confirmsNegativeStock); err != nil {
+		return err
 	}
 
 	first, last := dates[0], dates[len(dates)-1]
@@ -79,36 +84,34 @@ func (w *salesWriter) saveDay(ctx context.Context, date time.Time, daySales []sa
 		return fmt.Errorf("read closing time of %s: %w", date.Format(time.DateOnly), err)
 	}
 
-	slices.SortStableFunc(daySales, func(a, b sales.Sale) int { return slices.Compare(a.StoreID[:], b.StoreID[:]) })
-	for start := 0; start < len(daySales); {
-		end := start + 1
-		for end < len(daySales) && *daySales[end].StoreID == *daySales[start].StoreID {
-			end++
-		}
-		if err := w.postConsumption(ctx, daySales[start:end], occurredAt); err != nil {
+	salesByStore := map[uuid.UUID][]sales.Sale{}
+	for _, sale := range daySales {
+		salesByStore[*sale.StoreID] = append(salesByStore[*sale.StoreID], sale)
+	}
+	var expanded []sales.Sale
+	for storeID, storeSales := range salesByStore {
+		if err := w.draftConsumption(ctx, storeID, storeSales, occurredAt); err != nil {
 			return err
 		}
-		start = end
+		expanded = append(expanded, storeSales...)
 	}
-	return sales.Replace(ctx, w.tx, w.principal, date, date, daySales)
+	return sales.Replace(ctx, w.tx, w.principal, date, date, expanded)
 }
 
-// postConsumption takes the sales of one day and store, and fills in their ingredients and document.
-func (w *salesWriter) postConsumption(ctx context.Context, storeSales []sales.Sale, occurredAt time.Time) error {
-	storeID := *storeSales[0].StoreID
-	balances, err := ledger.ListBalances(ctx, w.tx, w.principal.FacilityID, ledger.BalanceFilter{StoreIDs: []uuid.UUID{storeID}, At: &occurredAt})
+// draftConsumption takes the sales of one day and store, and fills in their ingredients and document.
+func (w *salesWriter) draftConsumption(ctx context.Context, storeID uuid.UUID, storeSales []sales.Sale, occurredAt time.Time) error {
+	prepared, err := w.loadPrepared(ctx, storeID, occurredAt)
 	if err != nil {
 		return err
 	}
-	prepared := recipe.Quantities{}
-	for _, balance := range balances {
-		prepared[balance.ItemID] = balance.Qty
+	quantities := sales.ExpandIngredients(storeSales, w.book, prepared)
+	if len(quantities) == 0 {
+		return nil
 	}
-	lines, err := w.buildLines(ctx, sales.ExpandIngredients(storeSales, w.book, prepared))
-	if err != nil || len(lines) == 0 {
+	lines, err := w.buildLines(ctx, quantities)
+	if err != nil {
 		return err
 	}
-
 	draft, err := document.Save(ctx, w.tx, w.principal, uuid.New(), api.DocumentInput{
 		Type: api.DocumentTypeConsumption, Reason: new(api.ConsumptionReasonSales), StoreFromID: &storeID,
 		Date: openapi.Date{Time: storeSales[0].Date}, OccurredAt: &occurredAt, Lines: lines,
@@ -116,51 +119,60 @@ func (w *salesWriter) postConsumption(ctx context.Context, storeSales []sales.Sa
 	if err != nil {
 		return err
 	}
-	_, err = posting.Post(ctx, w.tx, w.principal, draft.ID, api.PostingRequest{ConfirmNegativeStock: w.confirmsNegativeStock})
-	if w.deficits.collect(err) {
-		// Later days must see this one. replaceDays refuses the whole import at its end.
-		_, err = posting.Post(ctx, w.tx, w.principal, draft.ID, api.PostingRequest{ConfirmNegativeStock: true})
+
+	w.draftIDs = append(w.draftIDs, draft.ID)
+	for itemID, qty := range quantities {
+		key := ledger.Key{StoreID: storeID, ItemID: itemID}
+		w.withdrawals[key] = append(w.withdrawals[key], withdrawal{occurredAt, qty})
 	}
 	for index := range storeSales {
 		storeSales[index].DocumentID = &draft.ID
 	}
-	return err
+	return nil
+}
+
+// loadPrepared returns the store's stock of items with a recipe card at occurredAt, less what the
+// drafts take after the item's last count.
+func (w *salesWriter) loadPrepared(ctx context.Context, storeID uuid.UUID, occurredAt time.Time) (recipe.Quantities, error) {
+	rows, _ := w.tx.Query(ctx, `
+		SELECT b.item_id, m.balance_qty,
+			(SELECT max(occurred_at) FROM movements WHERE balance_id = b.id AND occurred_at <= $4 AND kind = 'count')
+		FROM balances b, LATERAL (
+			SELECT balance_qty FROM movements WHERE balance_id = b.id AND occurred_at <= $4
+			ORDER BY occurred_at DESC, posting_order DESC, line_index DESC LIMIT 1) m
+		WHERE b.facility_id = $1 AND b.store_id = $2 AND b.item_id = ANY ($3)`,
+		w.principal.FacilityID, storeID, slices.Collect(maps.Keys(w.book)), occurredAt)
+
+	prepared := recipe.Quantities{}
+	var itemID uuid.UUID
+	var qty decimal.Decimal
+	var countedAt *time.Time
+	_, err := pgx.ForEachRow(rows, []any{&itemID, &qty, &countedAt}, func() error {
+		for _, taken := range w.withdrawals[ledger.Key{StoreID: storeID, ItemID: itemID}] {
+			if countedAt == nil || !taken.occurredAt.Before(*countedAt) {
+				qty = qty.Sub(taken.qty)
+			}
+		}
+		prepared[itemID] = qty
+		return nil
+	})
+	if err != nil {
+		return nil, fmt.Errorf("read prepared stock of store %s: %w", storeID, err)
+	}
+	return prepared, nil
 }
 
 // buildLines returns a line per item, in the order of their names.
 func (w *salesWriter) buildLines(ctx context.Context, quantities recipe.Quantities) ([]api.DocumentLine, error) {
-	itemIDs := slices.Collect(maps.Keys(quantities))
-	rows, _ := w.tx.Query(ctx, `SELECT id FROM items WHERE facility_id = $1 AND id = ANY ($2) ORDER BY name_key`, w.principal.FacilityID, itemIDs)
+	rows, _ := w.tx.Query(ctx, `SELECT id FROM items WHERE facility_id = $1 AND id = ANY ($2) ORDER BY name_key`,
+		w.principal.FacilityID, slices.Collect(maps.Keys(quantities)))
 	lines, err := pgx.CollectRows(rows, func(row pgx.CollectableRow) (api.DocumentLine, error) {
 		var itemID uuid.UUID
 		err := row.Scan(&itemID)
 		return api.DocumentLine{ID: uuid.New(), ItemID: &itemID, Qty: quantities[itemID]}, err
 	})
 	if err != nil {
-		return nil, fmt.Errorf("order %d ingredients: %w", len(itemIDs), err)
+		return nil, fmt.Errorf("order %d ingredients: %w", len(quantities), err)
 	}
 	return lines, nil
-}
-
-// deficitList keeps the largest deficit of each balance over several postings.
-type deficitList []api.StockDeficit
-
-// collect returns false, and adds nothing, unless err is a refusal for negative stock.
-func (list *deficitList) collect(err error) bool {
-	refusal, ok := errors.AsType[*problem.Error](err)
-	if !ok || !errors.Is(err, posting.ErrNegativeStock) {
-		return false
-	}
-	deficits, _ := refusal.Params["deficits"].([]api.StockDeficit)
-	for _, deficit := range deficits {
-		index := slices.IndexFunc(*list, func(known api.StockDeficit) bool {
-			return known.StoreID == deficit.StoreID && known.ItemID == deficit.ItemID
-		})
-		if index < 0 {
-			*list = append(*list, deficit)
-		} else {
-			(*list)[index].DeficitQty = decimal.Max((*list)[index].DeficitQty, deficit.DeficitQty)
-		}
-	}
-	return true
 }

@@ -34,6 +34,7 @@ var (
 
 	// headerNoisePattern matches what follows a header's name, such as ", руб." or " (kg)".
 	headerNoisePattern = regexp.MustCompile(`(?s)[,(\[].*| (руб|р|₽|rub|шт|pcs)\.?$`)
+	headerScalePattern = regexp.MustCompile(`%|тыс|млн|коп|thousand|000`)
 	headerMarkPattern  = regexp.MustCompile(`[\s_.:*#№/-]+`)
 	totalPattern       = regexp.MustCompile(`(?i)^(итого?|всего|общий итог|(grand |sub)?totals?)(:|$| (по|за|for) )|\s(всего|итог|total):?$`)
 )
@@ -135,10 +136,10 @@ func matchHeader(row spreadsheet.Row, columns []column) (indexes map[string]int,
 	return indexes, duplicate
 }
 
-// normalizeHeader keeps a percent sign, so that "Revenue, %" is not taken for the revenue.
+// normalizeHeader keeps a scale, so that "Revenue, %" or "Выручка, тыс. руб." is not taken for the revenue.
 func normalizeHeader(cell string) string {
 	name := catalog.GetNameKey(cell)
-	if !strings.Contains(name, "%") {
+	if !headerScalePattern.MatchString(name) {
 		name = headerNoisePattern.ReplaceAllString(name, "")
 	}
 	return strings.TrimSpace(headerMarkPattern.ReplaceAllString(name, " "))

@@ -71,11 +71,11 @@ type StoredDay struct {
 	DocumentIDs []uuid.UUID
 }
 
-// ListStoredDays returns those of dates that have posted sales at principal's location, latest first.
+// ListStoredDays returns those of dates that have posted sales at principal's location, in date order.
 func ListStoredDays(ctx context.Context, db database.Querier, principal auth.Principal, dates []time.Time) ([]StoredDay, error) {
 	rows, _ := db.Query(ctx, `
 		SELECT date, array_remove(array_agg(DISTINCT document_id), NULL) FROM posted_sales
-		WHERE facility_id = $1 AND location_id = $2 AND date = ANY ($3) GROUP BY date ORDER BY date DESC`,
+		WHERE facility_id = $1 AND location_id = $2 AND date = ANY ($3) GROUP BY date ORDER BY date`,
 		principal.FacilityID, principal.LocationID, dates)
 	days, err := pgx.CollectRows(rows, pgx.RowToStructByPos[StoredDay])
 	if err != nil {

@@ -21,6 +21,8 @@ const (
 	transferWeekdays = "3"
 	// halibutPriceRise applies to the last delivery, for a price_rise finding.
 	halibutPriceRise = 1.12
+	// cheaperOfferDayCount is how long ago another supplier sold halibut, for that finding to compare with.
+	cheaperOfferDayCount = 24
 	// idleDayCount is how long the truffle oil has stood in the bar, for an idle_stock finding.
 	idleDayCount = 41
 )
@@ -44,6 +46,11 @@ func (r *Restaurant) planSupply() {
 	r.Days[HistoryDayCount-idleDayCount].addDocument(11*time.Hour, api.DocumentInput{
 		Type: api.DocumentTypeTransfer, StoreFromID: &r.WarehouseID, StoreToID: &r.BarID,
 		Lines: r.buildLines(recipe.Quantities{r.Items["truffle_oil"].ID: decimal.New(15, -1)}),
+	})
+
+	r.Days[HistoryDayCount-cheaperOfferDayCount].addDocument(9*time.Hour+45*time.Minute, api.DocumentInput{
+		Type: api.DocumentTypeReceipt, Number: "2209", SupplierID: new(r.Suppliers["meadow"].ID), StoreToID: &r.KitchenID,
+		Lines: []api.DocumentLine{buildReceiptLine(r.Items["halibut"], decimal.NewFromInt(2), decimal.NewFromInt(1090), decimal.NewFromInt(10))},
 	})
 
 	outflows := r.sumOutflows()
