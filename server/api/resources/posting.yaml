@@ -50,6 +50,11 @@ paths:
           content:
             application/json:
               schema: { $ref: "#/components/schemas/Document" }
+        "202":
+          description: The document, whose `posting_status` is `pending` until the inventory control system answers.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Document" }
         default: { $ref: "#/components/responses/Problem" }
   /documents/{id}/cancel:
     post:
@@ -66,6 +71,11 @@ paths:
       responses:
         "200":
           description: The cancelled document.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Document" }
+        "202":
+          description: The document, whose `posting_status` is `pending` until the inventory control system answers.
           content:
             application/json:
               schema: { $ref: "#/components/schemas/Document" }

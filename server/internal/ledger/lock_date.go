@@ -19,6 +19,9 @@ import (
 // ErrLockDateInFuture refuses a lock date after today.
 var ErrLockDateInFuture = problem.Invalid("lock_date_in_future", "lock_date is after today")
 
+// ErrPostingInLockedPeriod refuses to lock a day whose movements a pending Post or Cancel will change.
+var ErrPostingInLockedPeriod = problem.Conflict("lock_date_posting_in_progress", "the inventory control system has not answered about a document on or before lock_date")
+
 // GetLockDate returns the last closed day, or nil if every day is open.
 func GetLockDate(ctx context.Context, querier database.Querier, facilityID uuid.UUID) (*time.Time, error) {
 	var lockDate *time.Time
@@ -57,8 +60,24 @@ func SetLockDate(ctx context.Context, querier database.Querier, principal auth.P
 		if w.lockedUntil.Before(previousLockedUntil) {
 			return w.rebookOpenedDays(ctx)
 		}
-		return nil
+		return w.checkNoPendingPosting(ctx)
 	})
+}
+
+// checkNoPendingPosting keeps a confirmed Cancel from finding its movements locked.
+func (w *Writer) checkNoPendingPosting(ctx context.Context) error {
+	var count int
+	err := w.tx.QueryRow(ctx, `
+		SELECT count(*) FROM documents d WHERE facility_id = $1 AND posting_status IN ('pending', 'unknown')
+			AND least(occurred_at, (SELECT min(counted_at) FROM count_entries WHERE document_id = d.id)) < $2`,
+		w.facilityID, w.lockedUntil).Scan(&count)
+	if err != nil {
+		return fmt.Errorf("count pending documents of facility %s: %w", w.facilityID, err)
+	}
+	if count > 0 {
+		return ErrPostingInLockedPeriod.With("count", count)
+	}
+	return nil
 }
 
 func formatDate(date *time.Time) *string {

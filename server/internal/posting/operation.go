@@ -21,8 +21,8 @@ import (
 // roll back after any error.
 //
 // Where the ledger alone decides, the steps are Begin, Validate and Apply. Where
-// an inventory control system decides, they are Begin, Validate, CheckStock and
-// SetStatus(pending); then, after its answer, Begin with Confirm or SetStatus.
+// an inventory control system decides, they are Begin, Validate and
+// submit; then, after its answer, Begin with Confirm or SetStatus.
 type Operation struct {
 	// Document is the locked document, as the steps so far have left it.
 	Document api.Document
@@ -35,6 +35,8 @@ type Operation struct {
 	principal auth.Principal
 	target    api.DocumentState
 	request   api.PostingRequest
+	// isConnected says that the facility has an inventory control system.
+	isConnected bool
 	// confirmedDeficits are the negative balances that a manager accepted.
 	confirmedDeficits []api.StockDeficit
 }
@@ -46,6 +48,7 @@ func Begin(ctx context.Context, tx pgx.Tx, principal auth.Principal, id uuid.UUI
 	writer := ledger.QueueLock(batch, tx, principal.FacilityID)
 	stored := document.QueueLock(batch, principal.FacilityID, id)
 	firstResult := document.QueueFindOperation(batch, principal.FacilityID, id, request.OperationID)
+	isConnected := queueConnectionCheck(batch, principal.FacilityID)
 	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return nil, fmt.Errorf("lock document %s: %w", id, err)
 	}
@@ -61,7 +64,7 @@ func Begin(ctx context.Context, tx pgx.Tx, principal auth.Principal, id uuid.UUI
 		}
 	}
 
-	o := &Operation{Document: *stored, tx: tx, writer: writer, principal: principal, target: target, request: request}
+	o := &Operation{Document: *stored, tx: tx, writer: writer, principal: principal, target: target, request: request, isConnected: *isConnected}
 	if firstResult.ID != uuid.Nil {
 		o.Document, o.IsRepeated = *firstResult, true
 	} else if o.hasReachedTarget() {
@@ -90,11 +93,6 @@ func (o *Operation) Apply(ctx context.Context) error {
 	return o.saveState(ctx)
 }
 
-// CheckStock refuses what Apply would refuse, without changing the ledger.
-func (o *Operation) CheckStock(ctx context.Context) error {
-	return o.runLedger(ctx, o.writer.Preview)
-}
-
 // Confirm is Apply for a change that an inventory control system has accepted, so it refuses nothing.
 func (o *Operation) Confirm(ctx context.Context) error {
 	postings, err := o.buildPostings(ctx)
@@ -111,6 +109,11 @@ func (o *Operation) Confirm(ctx context.Context) error {
 func (o *Operation) SetStatus(ctx context.Context, status api.PostingStatus, errorText *string) error {
 	o.Document.PostingStatus, o.Document.PostingError = status, errorText
 	return o.saveDocument(ctx, "document.posting_"+string(status), audit.Details{"target_state": o.target, "error": errorText})
+}
+
+// Writer returns the locked ledger, for changes that belong to the same transaction.
+func (o *Operation) Writer() *ledger.Writer {
+	return o.writer
 }
 
 func (o *Operation) runLedger(ctx context.Context, run func(context.Context, ...ledger.Posting) ([]ledger.Deficit, error)) error {

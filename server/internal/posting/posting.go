@@ -15,7 +15,8 @@ import (
 
 // Post posts a draft or a cancelled document in the ledger. A refusal changes
 // nothing. Posting a posted document, or repeating request.OperationID, succeeds
-// without moving stock.
+// without moving stock. In a connected facility the result is only pending, and
+// package inventorysync completes it.
 func Post(ctx context.Context, db database.Querier, principal auth.Principal, id uuid.UUID, request api.PostingRequest) (api.Document, error) {
 	return changeState(ctx, db, principal, id, api.DocumentStatePosted, request)
 }
@@ -36,7 +37,11 @@ func changeState(ctx context.Context, db database.Querier, principal auth.Princi
 			if err := operation.Validate(ctx); err != nil {
 				return err
 			}
-			if err := operation.Apply(ctx); err != nil {
+			finish := operation.Apply
+			if operation.isConnected {
+				finish = operation.submit
+			}
+			if err := finish(ctx); err != nil {
 				return err
 			}
 		}

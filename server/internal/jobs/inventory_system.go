@@ -1,0 +1,32 @@
+package jobs
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"zapas/internal/inventorysync"
+)
+
+// SendInventoryDocuments sends a facility's pending Posts and Cancels. Its id is the facility's.
+var SendInventoryDocuments = register(Kind{
+	name:         "send_inventory_documents",
+	queue:        queueInteractive,
+	timeout:      10 * time.Minute,
+	pendingQuery: inventorysync.SelectFacilitiesWithDueDocuments,
+	run: func(ctx context.Context, resources Resources, facilityID uuid.UUID) error {
+		return inventorysync.Service{Pool: resources.Pool, Connections: resources.Connections}.SendDocuments(ctx, facilityID)
+	},
+})
+
+// SyncInventorySystem imports a facility's records. It keeps its own schedule, which backs off after a failure.
+var SyncInventorySystem = register(Kind{
+	name:         "sync_inventory_system",
+	queue:        queueBatch,
+	timeout:      30 * time.Minute,
+	pendingQuery: inventorysync.SelectFacilitiesDueForSync,
+	run: func(ctx context.Context, resources Resources, facilityID uuid.UUID) error {
+		return inventorysync.Service{Pool: resources.Pool, Connections: resources.Connections}.Sync(ctx, facilityID)
+	},
+})
