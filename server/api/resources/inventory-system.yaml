@@ -34,6 +34,34 @@ paths:
             application/json:
               schema: { $ref: "#/components/schemas/InventorySystemTest" }
         default: { $ref: "#/components/responses/Problem" }
+  /inventory-system/settings:
+    get:
+      operationId: getInventorySettings
+      summary: Get the settings that name records of the inventory control system
+      x-access: { admin: true }
+      responses:
+        "200":
+          description: The settings, with every location.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/InventorySettings" }
+        default: { $ref: "#/components/responses/Problem" }
+    put:
+      operationId: saveInventorySettings
+      summary: Save those settings and start a sync
+      x-access: { admin: true }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/InventorySettings" }
+      responses:
+        "200":
+          description: The saved settings.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/InventorySettings" }
+        default: { $ref: "#/components/responses/Problem" }
   /documents/{id}/posting-outcome:
     post:
       operationId: confirmPostingOutcome
@@ -97,6 +125,29 @@ components:
           description: The system's own words, with `inventory_system_refused`.
           type: string
           nullable: true
+    DepartmentMapping:
+      type: object
+      required: [location_id, department_id]
+      properties:
+        location_id: { type: string, format: uuid }
+        location_name:
+          description: Ignored in requests.
+          type: string
+          x-go-type-skip-optional-pointer: true
+        department_id: { type: string, maxLength: 100, nullable: true }
+    InventorySettings:
+      type: object
+      required: [departments, writeoff_account_id, default_supplier_id]
+      properties:
+        departments:
+          type: array
+          items: { $ref: "#/components/schemas/DepartmentMapping" }
+        writeoff_account_id: { type: string, maxLength: 100, nullable: true }
+        default_supplier_id:
+          description: The supplier of purchases that name none.
+          type: string
+          format: uuid
+          nullable: true
     InventoryRecord:
       type: object
       required: [id, name]
@@ -108,11 +159,9 @@ components:
       required: [departments, accounts, can_unpost, unpost_error_code]
       properties:
         departments:
-          description: The values for the settings `department_id:<location id>`.
           type: array
           items: { $ref: "#/components/schemas/InventoryRecord" }
         accounts:
-          description: The values for the setting `writeoff_account_id`.
           type: array
           items: { $ref: "#/components/schemas/InventoryRecord" }
         can_unpost:

@@ -8,6 +8,10 @@ import (
 	"zapas/internal/jobs"
 )
 
+func (s *Server) getInventoryService() inventorysync.Service {
+	return inventorysync.Service{Pool: s.pool, Connections: s.connections}
+}
+
 func (s *Server) GetInventorySync(ctx context.Context, _ api.GetInventorySyncRequestObject) (api.GetInventorySyncResponseObject, error) {
 	status, err := inventorysync.GetStatus(ctx, s.pool, getPrincipal(ctx).FacilityID)
 	return api.GetInventorySync200JSONResponse(status), err
@@ -24,8 +28,22 @@ func (s *Server) RequestInventorySync(ctx context.Context, _ api.RequestInventor
 }
 
 func (s *Server) TestInventorySystem(ctx context.Context, _ api.TestInventorySystemRequestObject) (api.TestInventorySystemResponseObject, error) {
-	result, err := inventorysync.Service{Pool: s.pool, Connections: s.connections}.TestConnection(ctx, getPrincipal(ctx).FacilityID)
+	result, err := s.getInventoryService().TestConnection(ctx, getPrincipal(ctx).FacilityID)
 	return api.TestInventorySystem200JSONResponse(result), err
+}
+
+func (s *Server) GetInventorySettings(ctx context.Context, _ api.GetInventorySettingsRequestObject) (api.GetInventorySettingsResponseObject, error) {
+	settings, err := s.getInventoryService().GetSettings(ctx, getPrincipal(ctx).FacilityID)
+	return api.GetInventorySettings200JSONResponse(settings), err
+}
+
+func (s *Server) SaveInventorySettings(ctx context.Context, request api.SaveInventorySettingsRequestObject) (api.SaveInventorySettingsResponseObject, error) {
+	settings, err := s.getInventoryService().SaveSettings(ctx, getPrincipal(ctx), *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	s.jobs.Enqueue(ctx, jobs.SyncInventorySystem, getPrincipal(ctx).FacilityID)
+	return api.SaveInventorySettings200JSONResponse(settings), nil
 }
 
 func (s *Server) ConfirmPostingOutcome(ctx context.Context, request api.ConfirmPostingOutcomeRequestObject) (api.ConfirmPostingOutcomeResponseObject, error) {

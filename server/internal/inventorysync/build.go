@@ -53,11 +53,8 @@ func (s *session) buildDocument(ctx context.Context, sent sentDocument, d api.Do
 	external.Comment = strings.TrimSpace(fmt.Sprintf("zapas:%s %s", d.ID, d.Comment))
 	external.StoreFromID, external.StoreToID = links.stores.getExternalID(d.StoreFromID), links.stores.getExternalID(d.StoreToID)
 	external.SupplierNumber, external.SupplierDate = d.Number, d.Date.Time
-	defaultSupplierID, _ := uuid.Parse(settings[SettingDefaultSupplierID]) // An unset value gives uuid.Nil, which has no link.
-	external.SupplierID = links.suppliers.getExternalID(cmp.Or(d.SupplierID, &defaultSupplierID))
-	if d.Reason != nil {
-		external.AccountID = cmp.Or(settings[SettingWriteoffAccountID+":"+string(*d.Reason)], settings[SettingWriteoffAccountID])
-	}
+	external.SupplierID = cmp.Or(links.suppliers.getExternalID(d.SupplierID), settings[SettingDefaultSupplierID])
+	external.AccountID = settings[SettingWriteoffAccountID]
 
 	for _, line := range d.Lines {
 		if line.StockQty.IsZero() || d.Type == api.DocumentTypeStocktake || d.Type == api.DocumentTypeProduction && line.Kind != api.LineKindOutput {

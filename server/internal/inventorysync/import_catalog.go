@@ -2,7 +2,6 @@ package inventorysync
 
 import (
 	"context"
-	"fmt"
 	"maps"
 	"regexp"
 	"slices"
@@ -79,17 +78,15 @@ func (s *session) importCatalog(ctx context.Context) error {
 // mapDepartments returns the location id of each mapped department id. One location and one
 // department need no setting.
 func (s *session) mapDepartments(ctx context.Context, departments []inventory.Record) (map[string]uuid.UUID, error) {
-	rows, _ := s.pool.Query(ctx, `SELECT id FROM locations WHERE facility_id = $1`, s.principal.FacilityID)
-	locationIDs, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
+	mappings, err := listMappings(ctx, s.pool, s.principal.FacilityID)
 	if err != nil {
-		return nil, fmt.Errorf("list locations: %w", err)
+		return nil, err
 	}
-	settings := selectSettings(s.connection, SettingDepartmentPrefix)
 	mapped := map[string]uuid.UUID{}
-	for _, locationID := range locationIDs {
+	for _, mapping := range mappings {
 		for _, department := range departments {
-			if strings.EqualFold(settings[locationID.String()], department.ID) || len(locationIDs) == 1 && len(departments) == 1 {
-				mapped[department.ID] = locationID
+			if mapping.DepartmentID != nil && *mapping.DepartmentID == department.ID || len(mappings) == 1 && len(departments) == 1 {
+				mapped[department.ID] = mapping.LocationID
 			}
 		}
 	}

@@ -16,7 +16,14 @@ var SendInventoryDocuments = register(Kind{
 	timeout:      10 * time.Minute,
 	pendingQuery: inventorysync.SelectFacilitiesWithDueDocuments,
 	run: func(ctx context.Context, resources Resources, facilityID uuid.UUID) error {
-		return inventorysync.Service{Pool: resources.Pool, Connections: resources.Connections}.SendDocuments(ctx, facilityID)
+		if err := (inventorysync.Service{Pool: resources.Pool, Connections: resources.Connections}).SendDocuments(ctx, facilityID); err != nil {
+			return err
+		}
+		// A confirmed document that precedes a snapshot has made a sync due.
+		if status, err := inventorysync.GetStatus(ctx, resources.Pool, facilityID); err == nil && status.IsRunning && resources.Queue != nil {
+			resources.Queue.Enqueue(ctx, SyncInventorySystem, facilityID)
+		}
+		return nil
 	},
 })
 

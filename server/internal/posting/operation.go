@@ -21,8 +21,8 @@ import (
 // roll back after any error.
 //
 // Where the ledger alone decides, the steps are Begin, Validate and Apply. Where
-// an inventory control system decides, they are Begin, Validate and
-// submit; then, after its answer, Begin with Confirm or SetStatus.
+// an inventory control system decides, they are Begin, Validate, CheckStock and
+// SetStatus(pending); then, after its answer, Begin with Confirm or SetStatus.
 type Operation struct {
 	// Document is the locked document, as the steps so far have left it.
 	Document api.Document
@@ -91,6 +91,11 @@ func (o *Operation) Apply(ctx context.Context) error {
 		return err
 	}
 	return o.saveState(ctx)
+}
+
+// CheckStock refuses what Apply would refuse, without changing the ledger.
+func (o *Operation) CheckStock(ctx context.Context) error {
+	return o.runLedger(ctx, o.writer.Preview)
 }
 
 // Confirm is Apply for a change that an inventory control system has accepted, so it refuses nothing.

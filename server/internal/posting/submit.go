@@ -44,7 +44,7 @@ func (o *Operation) submit(ctx context.Context) error {
 		// Each Post has a new number: what the system does with a repeated one is not documented.
 		o.Document.ExternalID = new("Z-" + rand.Text()[:externalNumberLength])
 	}
-	if err := o.runLedger(ctx, o.writer.Preview); err != nil {
+	if err := o.CheckStock(ctx); err != nil {
 		return err
 	}
 	_, err := o.tx.Exec(ctx, `

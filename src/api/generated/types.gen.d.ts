@@ -994,6 +994,65 @@ export type ImportResult = {
     to?: string;
     names_without_recipe: Array<string>;
 };
+export type PostingOutcome = {
+    /**
+     * Whether the manager sees the document posted in the inventory control system.
+     */
+    is_posted: boolean;
+    version: number;
+};
+export type InventoryErrorCode = 'inventory_system_unavailable' | 'inventory_system_no_licence' | 'inventory_system_login_refused' | 'inventory_system_refused' | 'inventory_system_not_mapped' | 'inventory_system_failed';
+export type InventorySync = {
+    /**
+     * The end of the last complete sync.
+     */
+    synced_at: string | null;
+    /**
+     * A sync is due or under way.
+     */
+    is_running: boolean;
+    /**
+     * The loaded share of the history; null after the first sync.
+     */
+    progress_percent: number | null;
+    error_code: InventoryErrorCode | null;
+    /**
+     * The system's own words, with `inventory_system_refused`.
+     */
+    error_text: string | null;
+};
+export type DepartmentMapping = {
+    location_id: string;
+    /**
+     * Ignored in requests.
+     */
+    location_name?: string;
+    department_id: string | null;
+};
+export type InventorySettings = {
+    departments: Array<DepartmentMapping>;
+    writeoff_account_id: string | null;
+    /**
+     * The supplier of purchases that name none.
+     */
+    default_supplier_id: string | null;
+};
+export type InventoryRecord = {
+    id: string;
+    name: string;
+};
+export type InventorySystemTest = {
+    departments: Array<InventoryRecord>;
+    accounts: Array<InventoryRecord>;
+    /**
+     * The cloud credentials work, so that every type can be cancelled from the app.
+     */
+    can_unpost: boolean;
+    /**
+     * Why the cloud credentials failed; null if they work or are absent.
+     */
+    unpost_error_code: InventoryErrorCode | null;
+};
 export type MailLanguage = 'ru' | 'en';
 /**
  * At most 72 bytes in UTF-8.
@@ -3104,6 +3163,128 @@ export type ImportItemsResponses = {
     200: ImportResult;
 };
 export type ImportItemsResponse = ImportItemsResponses[keyof ImportItemsResponses];
+export type GetInventorySyncData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/inventory-system/sync';
+};
+export type GetInventorySyncErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetInventorySyncError = GetInventorySyncErrors[keyof GetInventorySyncErrors];
+export type GetInventorySyncResponses = {
+    /**
+     * The state. A standalone facility gets 409 `connection_not_configured`.
+     */
+    200: InventorySync;
+};
+export type GetInventorySyncResponse = GetInventorySyncResponses[keyof GetInventorySyncResponses];
+export type RequestInventorySyncData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/inventory-system/sync';
+};
+export type RequestInventorySyncErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type RequestInventorySyncError = RequestInventorySyncErrors[keyof RequestInventorySyncErrors];
+export type RequestInventorySyncResponses = {
+    /**
+     * The state, with `is_running` set.
+     */
+    202: InventorySync;
+};
+export type RequestInventorySyncResponse = RequestInventorySyncResponses[keyof RequestInventorySyncResponses];
+export type TestInventorySystemData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/inventory-system/test';
+};
+export type TestInventorySystemErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type TestInventorySystemError = TestInventorySystemErrors[keyof TestInventorySystemErrors];
+export type TestInventorySystemResponses = {
+    /**
+     * The choices. A failure is a 409 whose code is an `InventoryErrorCode`, with the parameter `text`.
+     */
+    200: InventorySystemTest;
+};
+export type TestInventorySystemResponse = TestInventorySystemResponses[keyof TestInventorySystemResponses];
+export type GetInventorySettingsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/inventory-system/settings';
+};
+export type GetInventorySettingsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetInventorySettingsError = GetInventorySettingsErrors[keyof GetInventorySettingsErrors];
+export type GetInventorySettingsResponses = {
+    /**
+     * The settings, with every location.
+     */
+    200: InventorySettings;
+};
+export type GetInventorySettingsResponse = GetInventorySettingsResponses[keyof GetInventorySettingsResponses];
+export type SaveInventorySettingsData = {
+    body: InventorySettings;
+    path?: never;
+    query?: never;
+    url: '/inventory-system/settings';
+};
+export type SaveInventorySettingsErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type SaveInventorySettingsError = SaveInventorySettingsErrors[keyof SaveInventorySettingsErrors];
+export type SaveInventorySettingsResponses = {
+    /**
+     * The saved settings.
+     */
+    200: InventorySettings;
+};
+export type SaveInventorySettingsResponse = SaveInventorySettingsResponses[keyof SaveInventorySettingsResponses];
+export type ConfirmPostingOutcomeData = {
+    body: PostingOutcome;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/documents/{id}/posting-outcome';
+};
+export type ConfirmPostingOutcomeErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ConfirmPostingOutcomeError = ConfirmPostingOutcomeErrors[keyof ConfirmPostingOutcomeErrors];
+export type ConfirmPostingOutcomeResponses = {
+    /**
+     * The settled document.
+     */
+    200: Document;
+};
+export type ConfirmPostingOutcomeResponse = ConfirmPostingOutcomeResponses[keyof ConfirmPostingOutcomeResponses];
 export type ChangePasswordData = {
     body: PasswordChange;
     path?: never;
@@ -3365,6 +3546,10 @@ export type PostDocumentResponses = {
      * The posted document.
      */
     200: Document;
+    /**
+     * The document, whose `posting_status` is `pending` until the inventory control system answers.
+     */
+    202: Document;
 };
 export type PostDocumentResponse = PostDocumentResponses[keyof PostDocumentResponses];
 export type CancelDocumentData = {
@@ -3387,6 +3572,10 @@ export type CancelDocumentResponses = {
      * The cancelled document.
      */
     200: Document;
+    /**
+     * The document, whose `posting_status` is `pending` until the inventory control system answers.
+     */
+    202: Document;
 };
 export type CancelDocumentResponse = CancelDocumentResponses[keyof CancelDocumentResponses];
 export type ListRecipesData = {

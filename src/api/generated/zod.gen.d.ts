@@ -2093,6 +2093,69 @@ export declare const zImportResult: z.ZodObject<{
     to: z.ZodOptional<z.ZodISODate>;
     names_without_recipe: z.ZodArray<z.ZodString>;
 }, z.core.$strip>;
+export declare const zPostingOutcome: z.ZodObject<{
+    is_posted: z.ZodBoolean;
+    version: z.ZodInt;
+}, z.core.$strip>;
+export declare const zInventoryErrorCode: z.ZodEnum<{
+    inventory_system_unavailable: "inventory_system_unavailable";
+    inventory_system_no_licence: "inventory_system_no_licence";
+    inventory_system_login_refused: "inventory_system_login_refused";
+    inventory_system_refused: "inventory_system_refused";
+    inventory_system_not_mapped: "inventory_system_not_mapped";
+    inventory_system_failed: "inventory_system_failed";
+}>;
+export declare const zInventorySync: z.ZodObject<{
+    synced_at: z.ZodNullable<z.ZodISODateTime>;
+    is_running: z.ZodBoolean;
+    progress_percent: z.ZodNullable<z.ZodInt>;
+    error_code: z.ZodNullable<z.ZodEnum<{
+        inventory_system_unavailable: "inventory_system_unavailable";
+        inventory_system_no_licence: "inventory_system_no_licence";
+        inventory_system_login_refused: "inventory_system_login_refused";
+        inventory_system_refused: "inventory_system_refused";
+        inventory_system_not_mapped: "inventory_system_not_mapped";
+        inventory_system_failed: "inventory_system_failed";
+    }>>;
+    error_text: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zDepartmentMapping: z.ZodObject<{
+    location_id: z.ZodUUID;
+    location_name: z.ZodOptional<z.ZodString>;
+    department_id: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zInventorySettings: z.ZodObject<{
+    departments: z.ZodArray<z.ZodObject<{
+        location_id: z.ZodUUID;
+        location_name: z.ZodOptional<z.ZodString>;
+        department_id: z.ZodNullable<z.ZodString>;
+    }, z.core.$strip>>;
+    writeoff_account_id: z.ZodNullable<z.ZodString>;
+    default_supplier_id: z.ZodNullable<z.ZodUUID>;
+}, z.core.$strip>;
+export declare const zInventoryRecord: z.ZodObject<{
+    id: z.ZodString;
+    name: z.ZodString;
+}, z.core.$strip>;
+export declare const zInventorySystemTest: z.ZodObject<{
+    departments: z.ZodArray<z.ZodObject<{
+        id: z.ZodString;
+        name: z.ZodString;
+    }, z.core.$strip>>;
+    accounts: z.ZodArray<z.ZodObject<{
+        id: z.ZodString;
+        name: z.ZodString;
+    }, z.core.$strip>>;
+    can_unpost: z.ZodBoolean;
+    unpost_error_code: z.ZodNullable<z.ZodEnum<{
+        inventory_system_unavailable: "inventory_system_unavailable";
+        inventory_system_no_licence: "inventory_system_no_licence";
+        inventory_system_login_refused: "inventory_system_login_refused";
+        inventory_system_refused: "inventory_system_refused";
+        inventory_system_not_mapped: "inventory_system_not_mapped";
+        inventory_system_failed: "inventory_system_failed";
+    }>>;
+}, z.core.$strip>;
 export declare const zMailLanguage: z.ZodEnum<{
     ru: "ru";
     en: "en";
@@ -5560,6 +5623,224 @@ export declare const zImportItemsResponse: z.ZodObject<{
     to: z.ZodOptional<z.ZodISODate>;
     names_without_recipe: z.ZodArray<z.ZodString>;
 }, z.core.$strip>;
+/**
+ * The state. A standalone facility gets 409 `connection_not_configured`.
+ */
+export declare const zGetInventorySyncResponse: z.ZodObject<{
+    synced_at: z.ZodNullable<z.ZodISODateTime>;
+    is_running: z.ZodBoolean;
+    progress_percent: z.ZodNullable<z.ZodInt>;
+    error_code: z.ZodNullable<z.ZodEnum<{
+        inventory_system_unavailable: "inventory_system_unavailable";
+        inventory_system_no_licence: "inventory_system_no_licence";
+        inventory_system_login_refused: "inventory_system_login_refused";
+        inventory_system_refused: "inventory_system_refused";
+        inventory_system_not_mapped: "inventory_system_not_mapped";
+        inventory_system_failed: "inventory_system_failed";
+    }>>;
+    error_text: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+/**
+ * The state, with `is_running` set.
+ */
+export declare const zRequestInventorySyncResponse: z.ZodObject<{
+    synced_at: z.ZodNullable<z.ZodISODateTime>;
+    is_running: z.ZodBoolean;
+    progress_percent: z.ZodNullable<z.ZodInt>;
+    error_code: z.ZodNullable<z.ZodEnum<{
+        inventory_system_unavailable: "inventory_system_unavailable";
+        inventory_system_no_licence: "inventory_system_no_licence";
+        inventory_system_login_refused: "inventory_system_login_refused";
+        inventory_system_refused: "inventory_system_refused";
+        inventory_system_not_mapped: "inventory_system_not_mapped";
+        inventory_system_failed: "inventory_system_failed";
+    }>>;
+    error_text: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+/**
+ * The choices. A failure is a 409 whose code is an `InventoryErrorCode`, with the parameter `text`.
+ */
+export declare const zTestInventorySystemResponse: z.ZodObject<{
+    departments: z.ZodArray<z.ZodObject<{
+        id: z.ZodString;
+        name: z.ZodString;
+    }, z.core.$strip>>;
+    accounts: z.ZodArray<z.ZodObject<{
+        id: z.ZodString;
+        name: z.ZodString;
+    }, z.core.$strip>>;
+    can_unpost: z.ZodBoolean;
+    unpost_error_code: z.ZodNullable<z.ZodEnum<{
+        inventory_system_unavailable: "inventory_system_unavailable";
+        inventory_system_no_licence: "inventory_system_no_licence";
+        inventory_system_login_refused: "inventory_system_login_refused";
+        inventory_system_refused: "inventory_system_refused";
+        inventory_system_not_mapped: "inventory_system_not_mapped";
+        inventory_system_failed: "inventory_system_failed";
+    }>>;
+}, z.core.$strip>;
+/**
+ * The settings, with every location.
+ */
+export declare const zGetInventorySettingsResponse: z.ZodObject<{
+    departments: z.ZodArray<z.ZodObject<{
+        location_id: z.ZodUUID;
+        location_name: z.ZodOptional<z.ZodString>;
+        department_id: z.ZodNullable<z.ZodString>;
+    }, z.core.$strip>>;
+    writeoff_account_id: z.ZodNullable<z.ZodString>;
+    default_supplier_id: z.ZodNullable<z.ZodUUID>;
+}, z.core.$strip>;
+export declare const zSaveInventorySettingsBody: z.ZodObject<{
+    departments: z.ZodArray<z.ZodObject<{
+        location_id: z.ZodUUID;
+        location_name: z.ZodOptional<z.ZodString>;
+        department_id: z.ZodNullable<z.ZodString>;
+    }, z.core.$strip>>;
+    writeoff_account_id: z.ZodNullable<z.ZodString>;
+    default_supplier_id: z.ZodNullable<z.ZodUUID>;
+}, z.core.$strip>;
+/**
+ * The saved settings.
+ */
+export declare const zSaveInventorySettingsResponse: z.ZodObject<{
+    departments: z.ZodArray<z.ZodObject<{
+        location_id: z.ZodUUID;
+        location_name: z.ZodOptional<z.ZodString>;
+        department_id: z.ZodNullable<z.ZodString>;
+    }, z.core.$strip>>;
+    writeoff_account_id: z.ZodNullable<z.ZodString>;
+    default_supplier_id: z.ZodNullable<z.ZodUUID>;
+}, z.core.$strip>;
+export declare const zConfirmPostingOutcomeBody: z.ZodObject<{
+    is_posted: z.ZodBoolean;
+    version: z.ZodInt;
+}, z.core.$strip>;
+export declare const zConfirmPostingOutcomePath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The settled document.
+ */
+export declare const zConfirmPostingOutcomeResponse: z.ZodIntersection<z.ZodObject<{
+    id: z.ZodUUID;
+    facility_id: z.ZodUUID;
+    location_id: z.ZodUUID;
+    type: z.ZodEnum<{
+        receipt: "receipt";
+        cash_purchase: "cash_purchase";
+        direct_note: "direct_note";
+        transfer: "transfer";
+        consumption: "consumption";
+        production: "production";
+        stocktake: "stocktake";
+    }>;
+    state: z.ZodEnum<{
+        draft: "draft";
+        posted: "posted";
+        cancelled: "cancelled";
+    }>;
+    source: z.ZodEnum<{
+        photo: "photo";
+        edi: "edi";
+        qr: "qr";
+        voice: "voice";
+        scanner: "scanner";
+        assistant: "assistant";
+        manual: "manual";
+    }>;
+    section: z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>;
+    version: z.ZodInt;
+    number: z.ZodString;
+    date: z.ZodISODate;
+    occurred_at: z.ZodISODateTime;
+    is_time_defaulted: z.ZodBoolean;
+    supplier_id: z.ZodNullable<z.ZodUUID>;
+    store_from_id: z.ZodNullable<z.ZodUUID>;
+    store_to_id: z.ZodNullable<z.ZodUUID>;
+    reason: z.ZodNullable<z.ZodEnum<{
+        kitchen_use: "kitchen_use";
+        sales: "sales";
+        spoilage: "spoilage";
+        staff_meal: "staff_meal";
+        breakage: "breakage";
+    }>>;
+    recipe_id: z.ZodNullable<z.ZodUUID>;
+    portions: z.ZodNullable<z.ZodString>;
+    comment: z.ZodString;
+    total: z.ZodString;
+    vat: z.ZodString;
+    printed_total: z.ZodNullable<z.ZodString>;
+    printed_vat: z.ZodNullable<z.ZodString>;
+    has_total_mismatch: z.ZodBoolean;
+    has_vat_mismatch: z.ZodBoolean;
+    claim_total: z.ZodString;
+    line_count: z.ZodInt;
+    unmapped_line_count: z.ZodInt;
+    attachment_ids: z.ZodArray<z.ZodUUID>;
+    posting_status: z.ZodEnum<{
+        unknown: "unknown";
+        idle: "idle";
+        pending: "pending";
+        failed: "failed";
+    }>;
+    posting_error: z.ZodNullable<z.ZodString>;
+    external_id: z.ZodNullable<z.ZodString>;
+    created_by: z.ZodNullable<z.ZodUUID>;
+    created_at: z.ZodISODateTime;
+    updated_at: z.ZodISODateTime;
+}, z.core.$strip>, z.ZodObject<{
+    duplicate_of_id: z.ZodNullable<z.ZodUUID>;
+    lines: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodOptional<z.ZodEnum<{
+            goods: "goods";
+            output: "output";
+            ingredient: "ingredient";
+            trim_loss: "trim_loss";
+        }>>;
+        item_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+        raw_text: z.ZodOptional<z.ZodString>;
+        qty: z.ZodString;
+        qty_expr: z.ZodOptional<z.ZodString>;
+        unit: z.ZodOptional<z.ZodString>;
+        factor: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        price: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        amount: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        vat_rate: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        accepted_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        shortage_reason: z.ZodOptional<z.ZodString>;
+        article: z.ZodOptional<z.ZodString>;
+        gtin: z.ZodOptional<z.ZodString>;
+        confidence: z.ZodOptional<z.ZodNullable<z.ZodNumber>>;
+        is_verified: z.ZodOptional<z.ZodBoolean>;
+        region: z.ZodOptional<z.ZodNullable<z.ZodObject<{
+            attachment_id: z.ZodUUID;
+            x: z.ZodNumber;
+            y: z.ZodNumber;
+            width: z.ZodNumber;
+            height: z.ZodNumber;
+        }, z.core.$strip>>>;
+        suggested_item_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+        vat: z.ZodOptional<z.ZodString>;
+        stock_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        stock_amount: z.ZodOptional<z.ZodString>;
+        stock_vat: z.ZodOptional<z.ZodString>;
+        claim_amount: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+}, z.core.$strip>>;
 export declare const zChangePasswordBody: z.ZodObject<{
     current_password: z.ZodString;
     new_password: z.ZodString;

@@ -87,13 +87,13 @@ func (c *Client) exchange(ctx context.Context, outgoing request) ([]byte, error)
 	if urlError, ok := errors.AsType[*url.Error](err); ok {
 		err = urlError.Err
 	}
+	c.hasTimedOut = errors.Is(err, context.DeadlineExceeded) || errors.Is(err, context.Canceled)
 	switch {
 	case err == nil:
 		return body, checkStatus(response, body)
 	case !hasConnected.Load():
 		return nil, markNotSent(err)
 	default:
-		c.hasTimedOut = errors.Is(err, context.DeadlineExceeded) || ctx.Err() != nil
 		return nil, fmt.Errorf("%s: %w", httpRequest.URL.Path, err)
 	}
 }
