@@ -44,7 +44,7 @@ CREATE TABLE inventory_documents (
     occurred_at timestamptz,
     -- The system's id of the draft, for the types that are created before they are posted.
     draft_id text NOT NULL DEFAULT '',
-    -- The system has shown movements of this number, so their absence proves a cancellation.
+    -- The document is known to have movements while it is posted, so their absence proves a cancellation.
     has_movements boolean NOT NULL DEFAULT false,
     -- documents.version after the last outcome.
     settled_version integer,

@@ -131,3 +131,16 @@ func TestCancellationInIikoOfLockedDayBecomesAdjustment(t *testing.T) {
 	f.expectState(id, "posted idle")
 	f.expectEqualBalances()
 }
+
+func TestStocktakeWhoseVarianceVanishedStaysPosted(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t, iiko.Options{})
+	f.saveConnection(false)
+	id := f.post(api.DocumentTypeStocktake, "95")
+	f.sync()
+	f.simulator.AddDocument(iiko.TypeWriteoff, "3", time.Now().Add(-time.Hour), iiko.MilkID, 5, 0)
+
+	f.sync()
+
+	f.expectState(id, "posted idle")
+}

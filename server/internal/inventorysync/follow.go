@@ -46,11 +46,11 @@ func (s *session) followOwnDocuments(ctx context.Context, p period, operations [
 // followPosted returns false if sent can no longer stand for operation: it was edited, or another copy
 // of its delivery is posted. The operation is then imported like any other.
 func (s *session) followPosted(ctx context.Context, sent sentDocument, operation inventory.Operation) (isOwn bool, err error) {
-	if !sent.HasMovements || sent.OccurredAt == nil || !sent.OccurredAt.Equal(operation.OccurredAt) {
-		_, err := s.pool.Exec(ctx, `UPDATE inventory_documents SET has_movements = true, occurred_at = $3 WHERE facility_id = $1 AND number = $2`,
+	if sent.OccurredAt == nil || !sent.OccurredAt.Equal(operation.OccurredAt) {
+		_, err := s.pool.Exec(ctx, `UPDATE inventory_documents SET occurred_at = $3 WHERE facility_id = $1 AND number = $2`,
 			s.principal.FacilityID, sent.Number, operation.OccurredAt)
 		if err != nil {
-			return false, fmt.Errorf("record movements of document %s: %w", sent.Number, err)
+			return false, fmt.Errorf("record time of document %s: %w", sent.Number, err)
 		}
 	}
 	if sent.State == api.DocumentStatePosted {

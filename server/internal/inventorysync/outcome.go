@@ -126,12 +126,14 @@ func settle(ctx context.Context, db database.Querier, principal auth.Principal, 
 	})
 }
 
-// endAttempts notes that a posted production has movements, because one always does.
+// endAttempts notes that a posted production has movements, because one always does. A stocktake
+// loses its own when a backdated document removes its variance, so they count only for a failed Cancel.
 func endAttempts(ctx context.Context, tx pgx.Tx, d api.Document) error {
 	_, err := tx.Exec(ctx, `
-		UPDATE inventory_documents SET next_attempt_at = NULL, settled_version = $3, has_movements = has_movements OR $4
+		UPDATE inventory_documents SET next_attempt_at = NULL, settled_version = $3, has_movements = $4 OR has_movements AND $5
 		WHERE facility_id = $1 AND number = $2`,
-		d.FacilityID, d.ExternalID, d.Version, d.Type == api.DocumentTypeProduction && d.State == api.DocumentStatePosted)
+		d.FacilityID, d.ExternalID, d.Version, d.Type == api.DocumentTypeProduction && d.State == api.DocumentStatePosted,
+		d.PostingStatus == api.PostingStatusFailed)
 	if err != nil {
 		return fmt.Errorf("end attempts of document %s: %w", d.ID, err)
 	}

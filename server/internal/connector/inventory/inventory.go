@@ -98,7 +98,7 @@ type Document struct {
 	Type DocumentType
 	// Number is unique in the system, and identifies the document in a lookup.
 	Number, Comment, DraftID string
-	// HadMovements says that the system has shown its movements before.
+	// HadMovements says that it had movements while posted, so that their absence proves it un-posted.
 	HadMovements bool
 	OccurredAt   time.Time
 
