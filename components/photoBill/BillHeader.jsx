@@ -7,7 +7,7 @@ import { useDocumentNames } from "../../hooks/useDocumentNames";
 import { useFormat } from "../../src/i18n/useFormat";
 import { isPresent } from "../../utils/amounts";
 import DraftHeaderFields from "../documents/DraftHeaderFields";
-import { Card, createThemedStyles, Icon, Inline, Pill, Stack, Text } from "../ui";
+import { Card, createThemedStyles, Icon, Inline, Pill, Stack, Text, TextField } from "../ui";
 import ServerImage from "./ServerImage";
 
 function getTotalPill({ printed_total, has_total_mismatch }) {
@@ -16,8 +16,17 @@ function getTotalPill({ printed_total, has_total_mismatch }) {
 	return { key: "match", tone: "success", icon: "checkmark-circle" };
 }
 
-/** The summary of a bill's header, which opens its fields. They start open if one was not read. */
-export default function BillHeader({ bill, document, onChange }) {
+/**
+ * The summary of a bill's header, which opens its fields. They start open if one was not read.
+ * `supplierName` is the name under which an unknown supplier will be created.
+ */
+export default function BillHeader({
+	bill,
+	document,
+	supplierName,
+	onChangeSupplierName,
+	onChange,
+}) {
 	const { t } = useTranslation("photoBill");
 	const styles = useStyles();
 	const { formatDate } = useFormat();
@@ -26,7 +35,7 @@ export default function BillHeader({ bill, document, onChange }) {
 	const isNewSupplier = !document.supplier_id && Boolean(bill.supplier_tax_id);
 	const isDateAssumed = !has_date && document.date === bill.result.draft.date;
 	const [isExpanded, setIsExpanded] = useState(
-		!document.number || isDateAssumed || !(document.supplier_id || isNewSupplier),
+		!document.number || isDateAssumed || !(document.supplier_id || (isNewSupplier && supplierName)),
 	);
 	const { key, ...totalPill } = getTotalPill(document);
 	const details = [
@@ -50,7 +59,7 @@ export default function BillHeader({ bill, document, onChange }) {
 					</View>
 					<Stack gap="xs" style={styles.text}>
 						<Text variant="subheading">
-							{names.supplier?.name || bill.supplier_name || t("header.noSupplier")}
+							{names.supplier?.name || supplierName || t("header.noSupplier")}
 						</Text>
 						<Text variant="caption" color="secondary">
 							{details.filter(Boolean).join(" · ")}
@@ -68,6 +77,15 @@ export default function BillHeader({ bill, document, onChange }) {
 					</Stack>
 				</Inline>
 			</Card>
+			{isExpanded && isNewSupplier && (
+				<TextField
+					label={t("header.supplierName")}
+					hint={t("header.supplierHint")}
+					value={supplierName}
+					maxLength={255}
+					onChangeText={onChangeSupplierName}
+				/>
+			)}
 			{isExpanded && <DraftHeaderFields document={document} onChange={onChange} />}
 		</>
 	);

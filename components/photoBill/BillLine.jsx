@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useItems } from "../../hooks/useCatalog";
 import { isLineUnchecked, isLineUnmapped } from "../../utils/documents";
+import { PriceRisePill } from "../analytics/PriceRisePill";
 import LineMappingCard from "../documents/LineMappingCard";
 import LineRow from "../documents/LineRow";
 import { Chip, Inline, Pill, Stack } from "../ui";
@@ -48,7 +49,9 @@ export default function BillLine({ billId, line, reading, needsAttention, onChan
 	return (
 		<View style={styles.card}>
 			<View style={styles.inset}>{preview}</View>
-			<LineRow {...rowProps} />
+			<LineRow {...rowProps}>
+				<PriceRisePill line={line} />
+			</LineRow>
 			{isUnchecked && (
 				<Inline isWrapping style={[styles.inset, styles.answers]}>
 					{hasFigures(line) && (

@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ROUTES } from "../../constants/routes";
 import { useSuppliers } from "../../hooks/useCatalog";
 import { useDraftActions } from "../../hooks/useDrafts";
+import { usePriceRise } from "../../hooks/usePriceRise";
 import { useSubmit } from "../../hooks/useSubmit";
 import { isLineUnchecked, isLineUnmapped, toLocalDocument } from "../../utils/documents";
 import DocumentActionBar from "../documents/DocumentActionBar";
@@ -25,6 +27,8 @@ export default function BillReview({ bill, savedDraft, pageActions, onDiscard, c
 	const { showError } = useSnackbar();
 	const { updateDraft } = useDraftActions();
 	const { createSupplier } = useSuppliers();
+	const findPriceRise = usePriceRise();
+	const [supplierName, setSupplierName] = useState(bill.supplier_name);
 	const { draft, readings, duplicate_of_id } = bill.result;
 	const document = savedDraft ?? toLocalDocument(bill.id, { ...draft, duplicate_of_id });
 	const update = (getChanges) => updateDraft(bill.id, getChanges, document);
@@ -32,7 +36,7 @@ export default function BillReview({ bill, savedDraft, pageActions, onDiscard, c
 	const availablePageActions = savedDraft ? {} : pageActions;
 
 	const saving = useSubmit(async () => {
-		const { supplier_name: name, supplier_tax_id: tax_id } = bill;
+		const [name, tax_id] = [supplierName.trim(), bill.supplier_tax_id];
 		const newSupplier =
 			!document.supplier_id && tax_id && (await createSupplier({ name: name || tax_id, tax_id }));
 		await update(() => (newSupplier ? { supplier_id: newSupplier.id } : {}));
@@ -40,7 +44,8 @@ export default function BillReview({ bill, savedDraft, pageActions, onDiscard, c
 	});
 
 	const readingsById = new Map(readings.map((reading) => [reading.line_id, reading]));
-	const needsAttention = (line) => isLineUnmapped(line) || isLineUnchecked(line);
+	const needsAttention = (line) =>
+		isLineUnmapped(line) || isLineUnchecked(line) || Boolean(findPriceRise(line));
 	const attentionLines = document.lines.filter(needsAttention);
 	const sections = [
 		{ title: t("documents:lineSections.attention"), tone: "accent", data: attentionLines },
@@ -91,6 +96,8 @@ export default function BillReview({ bill, savedDraft, pageActions, onDiscard, c
 						<BillHeader
 							bill={bill}
 							document={document}
+							supplierName={supplierName}
+							onChangeSupplierName={setSupplierName}
 							onChange={(fields) => update(() => fields).catch(showError)}
 						/>
 						<BillNotices

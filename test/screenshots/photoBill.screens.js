@@ -1,5 +1,5 @@
 import { BLANK_PHOTO, fetchWaybillPhoto } from "../e2e/support/paper";
-import { chooseFiles, expect, setOffline, test } from "./support";
+import { chooseFiles, connectApi, expect, setOffline, test } from "./support";
 
 const RECOGNITION = { timeout: 60_000 };
 
@@ -40,4 +40,20 @@ test("from the photo to the review", async ({ facility, openPhone, capture, t })
 	await capture(page, "progress");
 	await expect(page.getByText(t("photoBill:review.title"))).toBeVisible(RECOGNITION);
 	await capture(page, "new-supplier");
+
+	await getButton("photoBill:review.save").click();
+	await expect
+		.poll(async () => (await connectApi(facility.manager).get("/documents")).items)
+		.toHaveLength(1);
+	await page.goto("/photo-bills");
+	await chooseFiles(getButton("photoBill:sources.camera"), photo);
+	await getButton("photoBill:pages.add").click();
+	await chooseFiles(getButton("photoBill:sources.camera"), BLANK_PHOTO);
+	await expect(page.getByText(t("photoBill:pages.unreadable", { pages: 2 }))).toBeVisible(
+		RECOGNITION,
+	);
+	await capture(page, "duplicate");
+	await getButton("photoBill:duplicate.link").click();
+	await expect(page.getByText(t("photoBill:duplicate.linked"))).toBeVisible();
+	await capture(page, "linked");
 });

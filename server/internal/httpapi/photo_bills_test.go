@@ -143,6 +143,18 @@ func TestPhotoBillBecomesReceipt(t *testing.T) {
 	})
 }
 
+func TestLineWithoutUnitIsNotVerified(t *testing.T) {
+	t.Parallel()
+	waybill := paper.CreateThreeLineWaybill()
+	waybill.Lines[1].Unit = ""
+
+	result := newTestServer(t).recognizeBill(paper.RenderPDF(waybill)).Result
+
+	if line, reading := result.Draft.Lines[1], result.Readings[1]; line.IsVerified || !slices.Contains(reading.DerivedFields, "unit") {
+		t.Errorf("is_verified = %t, derived_fields = %v, expected false and unit", line.IsVerified, reading.DerivedFields)
+	}
+}
+
 func TestPhotoBillFailsWithCause(t *testing.T) {
 	t.Parallel()
 	s := newTestServer(t)

@@ -41,7 +41,7 @@ func CreateDraft(
 		copies = append(copies, attachment.Upload{ID: copyID, Section: api.SectionWarehouseDocuments, FileName: file.FileName, Content: content})
 		files = append(files, content)
 	}
-	waybill, err := recognition.RecognizeWaybill(ctx, files, nil)
+	waybill, err := readWaybill(ctx, files, nil)
 	if err != nil {
 		return draft, err
 	}

@@ -3,6 +3,7 @@ package photobill
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -20,7 +21,7 @@ type storedResult struct {
 
 // Recognize is the scan.Recognizer of photo bills.
 func Recognize(ctx context.Context, input scan.Input) (scan.Output, error) {
-	waybill, err := recognition.RecognizeWaybill(ctx, input.Files, input.OnProgress)
+	waybill, err := readWaybill(ctx, input.Files, input.OnProgress)
 	if err != nil {
 		return scan.Output{}, err
 	}
@@ -48,6 +49,19 @@ func Recognize(ctx context.Context, input scan.Input) (scan.Output, error) {
 		}
 		return nil
 	}}, nil
+}
+
+// readWaybill also doubts a line without a unit in a table that has units. It will be taken in the
+// item's unit, which arithmetic cannot prove.
+func readWaybill(ctx context.Context, files [][]byte, onProgress recognition.ProgressFunc) (recognition.Waybill, error) {
+	waybill, err := recognition.RecognizeWaybill(ctx, files, onProgress)
+	hasUnits := slices.ContainsFunc(waybill.Lines, func(line recognition.Line) bool { return line.Unit != "" })
+	for index := range waybill.Lines {
+		if line := &waybill.Lines[index]; hasUnits && line.Unit == "" {
+			line.IsVerified, line.DerivedFields = false, append(line.DerivedFields, "unit")
+		}
+	}
+	return waybill, err
 }
 
 func listFieldNames(fields []recognition.Field) []string {
