@@ -1,0 +1,73 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { randomUUID } from "node:crypto";
+import { createFakeBackend } from "../../dev/fakeBackend";
+import { createItem } from "../../dev/fakeBackend/resources/catalog";
+import { createPhotoBill } from "../../dev/fakeBackend/resources/receiving";
+import { renderApp } from "../../test/renderApp";
+
+const cream = createItem({ name: "Cream 33%", unit: "l" });
+
+function renderBill(fields) {
+	const backend = createFakeBackend();
+	const bill = createPhotoBill(fields);
+	Object.assign(backend.state, { items: [cream], photoBills: [bill] });
+	return renderApp({ backend, path: `photo-bills/${bill.id}` });
+}
+
+function createUnprovenLine(fields) {
+	const figures = { qty: "12", factor: "1", amount: "4680", confidence: 0.6, is_verified: false };
+	return { id: randomUUID(), item_id: cream.id, raw_text: "Сливки", ...figures, ...fields };
+}
+
+async function pressButton(name) {
+	fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+test("a calculated quantity is marked until the user accepts it, which saves the draft", async () => {
+	const line = createUnprovenLine();
+	const readings = [{ line_id: line.id, derived_fields: ["qty"], repaired_fields: [] }];
+	const { backend } = await renderBill({ lines: [line], readings });
+	expect(await screen.findByText("Quantity calculated, not read")).toBeOnTheScreen();
+
+	await pressButton("Matches the paper");
+
+	expect(await screen.findByText("Every line is verified")).toBeOnTheScreen();
+	await waitFor(() => expect(backend.state.documents).toHaveLength(1), { timeout: 5000 });
+});
+
+test("a line without a quantity can only be corrected", async () => {
+	await renderBill({ lines: [createUnprovenLine({ qty: "0" })] });
+
+	expect(await screen.findByText("Quantity or amount not read")).toBeOnTheScreen();
+	expect(screen.queryByRole("button", { name: "Matches the paper" })).toBeNull();
+});
+
+test("a missing program is named, with Retry instead of Retake", async () => {
+	const params = { program: "tesseract", package: "tesseract-ocr" };
+
+	await renderBill({ status: "failed", error: { code: "recognition_program_missing", params } });
+
+	expect(await screen.findByText(/install the package tesseract-ocr/)).toBeOnTheScreen();
+	expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
+});
+
+test("a denied camera is explained, with a way to the settings", async () => {
+	const { adapters } = await renderApp({ path: "photo-bills" });
+	adapters.photos.take.mockRejectedValue({ code: "permission_denied" });
+
+	await pressButton("Take a photo");
+	await pressButton(/Camera access is off/);
+
+	expect(adapters.systemSettings.open).toHaveBeenCalled();
+});
+
+test("a file above 25 MB is refused before it is queued", async () => {
+	const { adapters } = await renderApp({ path: "photo-bills" });
+	adapters.files.pick.mockResolvedValue([{ name: "bill.pdf", size: 26 * 1024 * 1024 }]);
+
+	await pressButton("PDF file");
+
+	const message = { text: "This file is larger than 25 MB." };
+	await waitFor(() => expect(adapters.snackbar.show).toHaveBeenCalledWith(message));
+	expect(adapters.files.persist).not.toHaveBeenCalled();
+});
