@@ -6,8 +6,8 @@ import { createThemedStyles, Text } from "../ui";
 import ServerImage from "./ServerImage";
 
 // A whole row of ТОРГ-12 is illegible at the width of a phone, so a long crop scrolls sideways.
-const MIN_FITTED_HEIGHT = 19;
-const SCROLLED_HEIGHT = 28;
+const MIN_FITTED_HEIGHT = 15;
+const SCROLLED_HEIGHT = 23;
 const MAX_HEIGHT = 72;
 const FRAME_BORDER_WIDTH = 3;
 

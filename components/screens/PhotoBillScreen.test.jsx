@@ -25,7 +25,9 @@ async function pressButton(name) {
 
 test("a calculated quantity is marked until the user accepts it, which saves the draft", async () => {
 	const line = createUnprovenLine();
-	const readings = [{ line_id: line.id, derived_fields: ["qty"], repaired_fields: [] }];
+	const readings = [
+		{ line_id: line.id, has_arithmetic_error: false, derived_fields: ["qty"], repaired_fields: [] },
+	];
 	const { backend } = await renderBill({ lines: [line], readings });
 	expect(await screen.findByText("Quantity calculated, not read")).toBeOnTheScreen();
 
