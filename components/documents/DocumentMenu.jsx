@@ -1,13 +1,10 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ActionSheet, ConfirmDialog, IconButton } from "../ui";
+import HeaderMenu from "./HeaderMenu";
 
 /** The header menu for `commands` (from `useDocumentCommands`), after `firstActions`. */
 export default function DocumentMenu({ title, commands, firstActions = [] }) {
 	const { t } = useTranslation("documents");
-	const [openSheet, setOpenSheet] = useState(null);
-	const closeSheet = () => setOpenSheet(null);
 	const actions = [
 		...firstActions,
 		{
@@ -28,38 +25,12 @@ export default function DocumentMenu({ title, commands, firstActions = [] }) {
 			tone: "success",
 			onPress: commands.repeat,
 		},
-		commands.canEdit && {
-			label: t("commands.delete"),
-			icon: "trash-outline",
-			isDestructive: true,
-			onPress: () => setOpenSheet("delete"),
-		},
 	];
-	return (
-		<>
-			<IconButton
-				icon="ellipsis-horizontal"
-				label={t("actions.more")}
-				onPress={() => setOpenSheet("menu")}
-			/>
-			<ActionSheet
-				isOpen={openSheet === "menu"}
-				title={title}
-				actions={actions}
-				onClose={closeSheet}
-			/>
-			<ConfirmDialog
-				isOpen={openSheet === "delete"}
-				title={t("commands.deleteTitle")}
-				message={t("commands.deleteMessage")}
-				confirmLabel={t("commands.delete")}
-				isDestructive
-				onClose={closeSheet}
-				onConfirm={() => {
-					closeSheet();
-					commands.remove();
-				}}
-			/>
-		</>
-	);
+	const deletion = commands.canEdit && {
+		label: t("commands.delete"),
+		title: t("commands.deleteTitle"),
+		message: t("commands.deleteMessage"),
+		onConfirm: commands.remove,
+	};
+	return <HeaderMenu title={title} actions={actions} deletion={deletion} />;
 }

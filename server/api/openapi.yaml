@@ -5244,8 +5244,8 @@ components:
         has_arithmetic_error:
           type: boolean
         derived_fields:
-          description: Those of `qty`, `price` and `amount` that were unreadable and are
-            computed.
+          description: Those of `qty`, `price`, `amount` and `unit` that were unreadable
+            and are inferred.
           type: array
           items:
             type: string

@@ -79,3 +79,17 @@ test("an unreadable photo says how to retake it and offers manual entry", async 
 		.poll(async () => (await api.get("/documents")).items)
 		.toMatchObject([{ type: "receipt", attachment_ids: [expect.any(String)] }]);
 });
+
+test("a discarded bill leaves the list", async ({ facility, api, openPhone }) => {
+	const page = await openPhone(facility.merchandiser, "/photo-bills");
+	await chooseFiles(getButton(page, "Take a photo"), BLANK_PHOTO);
+	await expect(getButton(page, "Enter by hand")).toBeVisible(RECOGNITION);
+
+	await getButton(page, "More actions").click();
+	await getButton(page, "Discard bill").click();
+	await expect(page.getByText("Discard this bill?")).toBeVisible();
+	await getButton(page, "Discard bill").last().click();
+
+	await expect(page.getByText("Photograph a paper waybill")).toBeVisible();
+	await expect.poll(async () => (await api.get("/photo-bills")).items).toEqual([]);
+});

@@ -2,7 +2,6 @@ package fiscal
 
 import (
 	"context"
-	"fmt"
 	"slices"
 	"strings"
 
@@ -45,14 +44,10 @@ func ListFiles(ctx context.Context, db database.Querier, principal auth.Principa
 			AND ($3::timestamptz IS NULL OR (s.created_at, s.id) < ($3, $4))
 		ORDER BY s.created_at DESC, s.id DESC LIMIT $5`,
 		principal.FacilityID, principal.LocationID, afterTime, afterID, request.Size+1)
-	files, err := pgx.CollectRows(rows, pgx.RowToStructByName[api.CashReceiptFile])
-	if err != nil {
-		return api.CashReceiptFileList{}, fmt.Errorf("list files of cash receipts: %w", err)
-	}
-	files, nextCursor := page.Split(request, files, func(file api.CashReceiptFile) page.Key {
+	files, nextCursor, err := page.Collect(request, rows, func(file api.CashReceiptFile) page.Key {
 		return page.Key{Time: file.CreatedAt, ID: file.ID}
 	})
-	return api.CashReceiptFileList{Items: files, NextCursor: nextCursor}, nil
+	return api.CashReceiptFileList{Items: files, NextCursor: nextCursor}, err
 }
 
 // Recognize is the scan.Recognizer of files with cash receipts. It adds a receipt for each fiscal code.

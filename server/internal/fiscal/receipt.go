@@ -115,14 +115,10 @@ func List(ctx context.Context, db database.Querier, principal auth.Principal, re
 		AND ($3::timestamptz IS NULL OR (r.created_at, r.id) < ($3, $4))
 		ORDER BY r.created_at DESC, r.id DESC LIMIT $5`,
 		principal.FacilityID, principal.LocationID, afterTime, afterID, request.Size+1)
-	receipts, err := pgx.CollectRows(rows, pgx.RowToStructByName[api.CashReceipt])
-	if err != nil {
-		return api.CashReceiptList{}, fmt.Errorf("list cash receipts: %w", err)
-	}
-	receipts, nextCursor := page.Split(request, receipts, func(receipt api.CashReceipt) page.Key {
+	receipts, nextCursor, err := page.Collect(request, rows, func(receipt api.CashReceipt) page.Key {
 		return page.Key{Time: receipt.CreatedAt, ID: receipt.ID}
 	})
-	return api.CashReceiptList{Items: receipts, NextCursor: nextCursor}, nil
+	return api.CashReceiptList{Items: receipts, NextCursor: nextCursor}, err
 }
 
 // Remove takes an unconfirmed receipt off the list and frees its fiscal key.

@@ -104,14 +104,10 @@ func List(ctx context.Context, db database.Querier, principal auth.Principal, re
 		AND ($3::timestamptz IS NULL OR (s.created_at, s.id) < ($3, $4))
 		ORDER BY s.created_at DESC, s.id DESC LIMIT $5`,
 		principal.FacilityID, principal.LocationID, afterTime, afterID, request.Size+1)
-	bills, err := pgx.CollectRows(rows, pgx.RowToStructByName[api.PhotoBillSummary])
-	if err != nil {
-		return api.PhotoBillList{}, fmt.Errorf("list photo bills: %w", err)
-	}
-	bills, nextCursor := page.Split(request, bills, func(bill api.PhotoBillSummary) page.Key {
+	bills, nextCursor, err := page.Collect(request, rows, func(bill api.PhotoBillSummary) page.Key {
 		return page.Key{Time: bill.CreatedAt, ID: bill.ID}
 	})
-	return api.PhotoBillList{Items: bills, NextCursor: nextCursor}, nil
+	return api.PhotoBillList{Items: bills, NextCursor: nextCursor}, err
 }
 
 // Get returns the bill id. Its lines are matched now, so they gain what was mapped since recognition.

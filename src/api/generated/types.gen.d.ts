@@ -1153,7 +1153,7 @@ export type LineReading = {
     line_id: string;
     has_arithmetic_error: boolean;
     /**
-     * Those of `qty`, `price` and `amount` that were unreadable and are computed.
+     * Those of `qty`, `price`, `amount` and `unit` that were unreadable and are inferred.
      */
     derived_fields: Array<string>;
     /**
