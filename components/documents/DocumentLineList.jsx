@@ -5,12 +5,13 @@ import { useItems, useStock } from "../../hooks/useCatalog";
 import { usePriceRise } from "../../hooks/usePriceRise";
 import {
 	hasSourceStore,
+	isLineUnchecked,
 	isLineUnmapped,
 	isPurchase,
 	sumIssuedQuantities,
 } from "../../utils/documents";
 import { PriceRisePill } from "../analytics/PriceRisePill";
-import { GroupedList } from "../ui";
+import { GroupedList, Pill } from "../ui";
 import LineMappingCard from "./LineMappingCard";
 import LineRow from "./LineRow";
 
@@ -45,6 +46,12 @@ export default function DocumentLineList({ document, onChangeLine, onEditLine, .
 			return <LineMappingCard line={line} onChange={onChangeLine} onEdit={onEdit} />;
 		}
 		const isIssued = storeId && line.item_id && line.kind !== "output" && line.kind !== "trim_loss";
+		const pills = [
+			getPriceRise(line) && <PriceRisePill key="price" line={line} />,
+			document.state === "draft" && isLineUnchecked(line) && (
+				<Pill key="unchecked" tone="accent" label={t("photoBill:doubts.unchecked")} />
+			),
+		].filter(Boolean);
 		return (
 			<LineRow
 				line={line}
@@ -54,7 +61,7 @@ export default function DocumentLineList({ document, onChangeLine, onEditLine, .
 				issuedQty={issuedQuantities.get(line.item_id)}
 				onPress={onEdit}
 			>
-				{getPriceRise(line) && <PriceRisePill line={line} />}
+				{pills.length > 0 && pills}
 			</LineRow>
 		);
 	}
