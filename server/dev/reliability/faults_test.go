@@ -21,6 +21,7 @@ import (
 var (
 	faultCountFlag = flag.Int("faults", 7, "number of faults; each run of 7 has every kind once")
 	seedFlag       = flag.Uint64("seed", 1, "seed of the faults and the writes")
+	iikoFlag       = flag.Bool("iiko", false, "add a facility on iiko, whose lookups after a fault take minutes")
 )
 
 const (
@@ -30,6 +31,13 @@ const (
 	// minWritesBetweenFaults proves that the cluster has recovered before the next fault.
 	minWritesBetweenFaults = 40
 )
+
+// workload writes to one facility until done is closed, and then checks the result.
+type workload interface {
+	run(ctx context.Context, done <-chan struct{}) error
+	checkJobsFinished(ctx context.Context) error
+	expectAcknowledgedWrites(t *testing.T)
+}
 
 type fault struct {
 	name           string
@@ -58,17 +66,18 @@ func TestFaultsLoseAndRepeatNoWrite(t *testing.T) {
 	taxService := httptest.NewServer(taxservice.New())
 	t.Cleanup(taxService.Close)
 	counters := &requestCounters{}
-	var workloads []*workload
+	var workloads []workload
 	for index := range uint64(facilityCount) {
-		workloads = append(workloads, createWorkload(t, c, taxService.URL, counters, *seedFlag*facilityCount+index))
+		workloads = append(workloads, createStandaloneWorkload(t, c, taxService.URL, counters, *seedFlag*facilityCount+index))
+	}
+	if *iikoFlag {
+		workloads = append(workloads, createConnectedWorkload(t, c, counters, *seedFlag))
 	}
 
 	group, ctx := errgroup.WithContext(t.Context())
 	faultsDone := make(chan struct{})
 	for _, w := range workloads {
-		for _, writer := range w.writers {
-			group.Go(func() error { return writer.run(ctx, faultsDone) })
-		}
+		group.Go(func() error { return w.run(ctx, faultsDone) })
 	}
 	group.Go(func() error {
 		defer close(faultsDone)
@@ -78,7 +87,7 @@ func TestFaultsLoseAndRepeatNoWrite(t *testing.T) {
 
 	recoveryStart := time.Now()
 	for _, w := range workloads {
-		requireNoError(t, waitUntilNoError(t.Context(), func() error { return w.checkJobsFinished(t.Context(), c) }))
+		requireNoError(t, waitUntilNoError(t.Context(), func() error { return w.checkJobsFinished(t.Context()) }))
 	}
 	t.Logf("seed %d: %d faults, %d acknowledged writes, %d retries; the last job finished %s after the last write",
 		*seedFlag, *faultCountFlag, counters.acknowledged.Load(), counters.retried.Load(), time.Since(recoveryStart).Round(time.Second))

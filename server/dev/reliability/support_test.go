@@ -8,8 +8,8 @@ import (
 	"zapas/dev/cluster"
 )
 
-// recoveryTimeout spans several sweeps of the worker.
-const recoveryTimeout = 90 * time.Second
+// recoveryTimeout spans the three lookups that precede a second Post to iiko.
+const recoveryTimeout = 4 * time.Minute
 
 func startCluster(t *testing.T) *cluster.Cluster {
 	t.Helper()

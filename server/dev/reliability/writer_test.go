@@ -40,7 +40,7 @@ type expectedDocument struct {
 
 // writer is one phone that writes without interruption and records each acknowledged write.
 type writer struct {
-	workload *workload
+	workload *standaloneWorkload
 	phone    *cluster.Phone
 	random   *rand.Rand
 	counters *requestCounters
@@ -51,14 +51,19 @@ type writer struct {
 	billFiles map[uuid.UUID][]byte
 }
 
+// pause waits for a random moment, and returns false if done is closed.
+func (w *writer) pause(done <-chan struct{}) bool {
+	select {
+	case <-done:
+		return false
+	case <-time.After(time.Duration(w.random.IntN(200)) * time.Millisecond):
+		return true
+	}
+}
+
 // run finishes the action in progress when done is closed, so that no write has an unknown outcome.
 func (w *writer) run(ctx context.Context, done <-chan struct{}) (err error) {
-	for err == nil {
-		select {
-		case <-done:
-			return nil
-		case <-time.After(time.Duration(w.random.IntN(200)) * time.Millisecond):
-		}
+	for err == nil && w.pause(done) {
 		switch choice := w.random.IntN(100); {
 		case choice < 55 || len(w.documents) == 0:
 			err = w.postNewDocument(ctx)
@@ -101,7 +106,7 @@ func (w *writer) write(ctx context.Context, method, path string, body any) error
 func (w *writer) postNewDocument(ctx context.Context) error {
 	facility := w.workload.facility
 	occurredAt := time.Now().Add(-time.Duration(w.random.Int64N(int64(48 * time.Hour)))).In(facility.Manager.TimeZone)
-	input := api.DocumentInput{Date: openapi.Date{Time: occurredAt}, OccurredAt: &occurredAt, OperationID: new(uuid.New())}
+	input := api.DocumentInput{Date: openapi.Date{Time: occurredAt}, OccurredAt: &occurredAt}
 	switch w.random.IntN(4) {
 	case 0:
 		input.Type, input.StoreFromID, input.StoreToID = api.DocumentTypeTransfer, &facility.WarehouseID, &facility.KitchenID
@@ -117,7 +122,11 @@ func (w *writer) postNewDocument(ctx context.Context) error {
 		}
 		input.Lines = append(input.Lines, line)
 	}
+	return w.saveAndPost(ctx, input)
+}
 
+func (w *writer) saveAndPost(ctx context.Context, input api.DocumentInput) error {
+	input.OperationID = new(uuid.New())
 	document := &expectedDocument{id: uuid.New(), input: input, state: api.DocumentStateDraft, version: 1}
 	if err := w.write(ctx, http.MethodPut, "/documents/"+document.id.String(), input); err != nil {
 		return err

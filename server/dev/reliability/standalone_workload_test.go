@@ -10,7 +10,9 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/shopspring/decimal"
+	"golang.org/x/sync/errgroup"
 
 	"zapas/api"
 	"zapas/dev/cluster"
@@ -25,8 +27,9 @@ const (
 	itemCount = 12
 )
 
-// workload is one facility and the phones that write to it.
-type workload struct {
+// standaloneWorkload is one facility and the phones that write to it.
+type standaloneWorkload struct {
+	pool        *pgxpool.Pool
 	facility    demo.Facility
 	reader      *cluster.Phone
 	itemIDs     []uuid.UUID
@@ -34,12 +37,12 @@ type workload struct {
 	writers     []*writer
 }
 
-func createWorkload(t *testing.T, c *cluster.Cluster, taxServiceURL string, counters *requestCounters, seed uint64) *workload {
+func createStandaloneWorkload(t *testing.T, c *cluster.Cluster, taxServiceURL string, counters *requestCounters, seed uint64) *standaloneWorkload {
 	ctx := t.Context()
 	facility, err := c.CreateFacility(ctx)
 	requireNoError(t, err)
 	requireNoError(t, c.Services.Connections.Save(ctx, facility.Manager, taxservice.DescribeConnection(taxServiceURL)))
-	w := &workload{facility: facility, stocktakeID: uuid.New()}
+	w := &standaloneWorkload{pool: c.Services.Pool, facility: facility, stocktakeID: uuid.New()}
 	w.reader, err = c.SignIn(ctx, facility.Manager)
 	requireNoError(t, err)
 	for index := range itemCount {
@@ -58,9 +61,17 @@ func createWorkload(t *testing.T, c *cluster.Cluster, taxServiceURL string, coun
 	return w
 }
 
-func (w *workload) checkJobsFinished(ctx context.Context, c *cluster.Cluster) error {
+func (w *standaloneWorkload) run(ctx context.Context, done <-chan struct{}) error {
+	group, ctx := errgroup.WithContext(ctx)
+	for _, writer := range w.writers {
+		group.Go(func() error { return writer.run(ctx, done) })
+	}
+	return group.Wait()
+}
+
+func (w *standaloneWorkload) checkJobsFinished(ctx context.Context) error {
 	var unfinished []string
-	err := c.Services.Pool.QueryRow(ctx, `SELECT array(
+	err := w.pool.QueryRow(ctx, `SELECT array(
 		SELECT 'scan ' || status FROM scans WHERE facility_id = $1 AND status <> 'done'
 		UNION ALL SELECT 'cash receipt ' || status FROM cash_receipts WHERE facility_id = $1 AND status <> 'fetched'
 		UNION ALL SELECT 'findings' WHERE $1 IN (`+finding.StaleFacilitiesQuery+`))`, w.facility.ID).Scan(&unfinished)
@@ -76,7 +87,7 @@ func readResource[T any](t *testing.T, phone *cluster.Phone, path string) (resul
 	return result
 }
 
-func (w *workload) expectAcknowledgedWrites(t *testing.T) {
+func (w *standaloneWorkload) expectAcknowledgedWrites(t *testing.T) {
 	var documents []*expectedDocument
 	var countEntryIDs, cashReceiptIDs []uuid.UUID
 	for _, writer := range w.writers {
@@ -96,7 +107,7 @@ func (w *workload) expectAcknowledgedWrites(t *testing.T) {
 }
 
 // expectDocuments relies on each change raising the version and adding one step to the history.
-func (w *workload) expectDocuments(t *testing.T, documents []*expectedDocument) {
+func (w *standaloneWorkload) expectDocuments(t *testing.T, documents []*expectedDocument) {
 	for _, expected := range documents {
 		path := "/documents/" + expected.id.String()
 		actual := readResource[api.Document](t, w.reader, path)
@@ -113,7 +124,7 @@ func (w *workload) expectDocuments(t *testing.T, documents []*expectedDocument) 
 }
 
 // expectStock sums the posted documents without the ledger's code.
-func (w *workload) expectStock(t *testing.T, documents []*expectedDocument) {
+func (w *standaloneWorkload) expectStock(t *testing.T, documents []*expectedDocument) {
 	type balanceKey struct{ storeID, itemID uuid.UUID }
 	differences := map[balanceKey]decimal.Decimal{}
 	addQty := func(storeID *uuid.UUID, itemID uuid.UUID, qty decimal.Decimal) {
@@ -141,7 +152,7 @@ func (w *workload) expectStock(t *testing.T, documents []*expectedDocument) {
 	}
 }
 
-func (w *workload) expectPhotoBill(t *testing.T, id uuid.UUID, expectedContent []byte) {
+func (w *standaloneWorkload) expectPhotoBill(t *testing.T, id uuid.UUID, expectedContent []byte) {
 	if bill := readResource[api.PhotoBill](t, w.reader, "/photo-bills/"+id.String()); bill.Result == nil || len(bill.Result.Draft.Lines) != 3 {
 		t.Errorf("result of photo bill %s = %+v, expected 3 lines", id, bill.Result)
 	}
