@@ -38,16 +38,27 @@ type detection struct {
 // detector applies one rule at principal's location. now is in the facility's time zone.
 type detector func(ctx context.Context, db database.Querier, principal auth.Principal, now time.Time) ([]detection, error)
 
-// RefreshIfStale calls Refresh if facilityID is among StaleFacilitiesQuery.
+// RefreshIfStale calls Refresh if facilityID is among StaleFacilitiesQuery. Concurrent callers share one run.
 func RefreshIfStale(ctx context.Context, db database.Querier, facilityID uuid.UUID) error {
-	var isStale bool
+	if isStale, err := checkStale(ctx, db, facilityID); err != nil || !isStale {
+		return err
+	}
+	return pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
+		if _, err := tx.Exec(ctx, `SELECT FROM finding_runs WHERE facility_id = $1 FOR UPDATE`, facilityID); err != nil {
+			return fmt.Errorf("lock findings of facility %s: %w", facilityID, err)
+		}
+		if isStale, err := checkStale(ctx, tx, facilityID); err != nil || !isStale {
+			return err
+		}
+		return Refresh(ctx, tx, facilityID, time.Now())
+	})
+}
+
+func checkStale(ctx context.Context, db database.Querier, facilityID uuid.UUID) (isStale bool, err error) {
 	if err := db.QueryRow(ctx, `SELECT EXISTS (`+StaleFacilitiesQuery+` AND f.id = $1)`, facilityID).Scan(&isStale); err != nil {
-		return fmt.Errorf("check findings of facility %s: %w", facilityID, err)
+		return false, fmt.Errorf("check findings of facility %s: %w", facilityID, err)
 	}
-	if !isStale {
-		return nil
-	}
-	return Refresh(ctx, db, facilityID, time.Now())
+	return isStale, nil
 }
 
 // Refresh computes the findings of every location of facilityID as of now.
