@@ -55,6 +55,7 @@ test("a missing program is named, with Retry instead of Retake", async () => {
 
 test("a denied camera is explained, with a way to the settings", async () => {
 	const { adapters } = await renderApp({ path: "photo-bills" });
+	await screen.findByText("Photograph a paper waybill");
 	adapters.photos.take.mockRejectedValue({ code: "permission_denied" });
 
 	await pressButton("Take a photo");
@@ -65,6 +66,7 @@ test("a denied camera is explained, with a way to the settings", async () => {
 
 test("a file above 25 MB is refused before it is queued", async () => {
 	const { adapters } = await renderApp({ path: "photo-bills" });
+	await screen.findByText("Photograph a paper waybill");
 	adapters.files.pick.mockResolvedValue([{ name: "bill.pdf", size: 26 * 1024 * 1024 }]);
 
 	await pressButton("PDF file");
