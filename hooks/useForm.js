@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 
 /**
  * Holds a form's typed `values`. `parseValues(values)` returns `{ input }` or `{ errors }`; errors
- * show after the first `validate()`, which returns the input if there is one.
+ * show after the first `validate()`, which returns the input if there is one. An error is a code of
+ * `fieldErrors` or a full translation key.
  */
 export function useForm(createValues, parseValues) {
 	const { t } = useTranslation("catalog");
@@ -16,7 +17,8 @@ export function useForm(createValues, parseValues) {
 	const updateRows = (name, update) =>
 		setValues((current) => ({ ...current, [name]: update(current[name]) }));
 	const getError = (name) =>
-		errors[name] && t([`fieldErrors.${errors[name]}`, `documents:numberErrors.${errors[name]}`]);
+		errors[name] &&
+		t([`fieldErrors.${errors[name]}`, `documents:numberErrors.${errors[name]}`, errors[name]]);
 
 	return {
 		values,

@@ -12,7 +12,6 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
-	"zapas/internal/database"
 	"zapas/internal/metrics"
 	"zapas/internal/storage"
 )
@@ -35,8 +34,9 @@ func (k *Kind) runWithBackoff(ctx context.Context, resources Resources, id uuid.
 	}
 	metrics.JobDuration.WithLabelValues(k.name, outcome).Observe(time.Since(start).Seconds())
 
-	// An outage is no fault of the job, which must resume as soon as the outage ends.
-	if database.IsUnavailable(runError) || errors.Is(runError, storage.ErrUnavailable) {
+	// An outage of the file store is no fault of the job, which must resume as soon as it ends. During
+	// an outage of PostgreSQL the failure cannot be recorded, with the same effect.
+	if errors.Is(runError, storage.ErrUnavailable) {
 		return runError
 	}
 	// A job that has timed out must be recorded too.

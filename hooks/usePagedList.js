@@ -1,0 +1,17 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+
+/** `useInfiniteQuery` for a list operation; `fetchPage(cursor)` calls the generated function. */
+export function usePagedList({ fetchPage, ...options }) {
+	const query = useInfiniteQuery({
+		queryFn: async ({ pageParam }) => (await fetchPage(pageParam ?? undefined)).data,
+		initialPageParam: null,
+		getNextPageParam: (page) => page.next_cursor,
+		...options,
+	});
+	return {
+		query,
+		records: useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]),
+		fetchNextPage: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
+	};
+}
