@@ -1,5 +1,5 @@
-import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useMemo } from "react";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import {
 	getEdiDocument,
@@ -10,6 +10,7 @@ import {
 } from "../src/api/generated";
 import { isInProgress, MAX_SELECTION_SIZE } from "../utils/edi";
 import { useOnlineAction } from "./useOnlineAction";
+import { listRecords, usePagedList } from "./usePagedList";
 
 export const EDI_RESOURCE = "edi-documents";
 
@@ -19,24 +20,6 @@ const PREFETCHED_DOCUMENT_COUNT = 10;
 const CODE_PAGE_SIZE = 100;
 // A document shows the state of its receipt.
 const META = { resources: ["documents"] };
-
-function listRecords(list) {
-	return list?.pages.flatMap((page) => page.items) ?? [];
-}
-
-function usePagedList({ fetchPage, ...options }) {
-	const query = useInfiniteQuery({
-		queryFn: async ({ pageParam }) => (await fetchPage(pageParam ?? undefined)).data,
-		initialPageParam: null,
-		getNextPageParam: (page) => page.next_cursor,
-		...options,
-	});
-	return {
-		query,
-		records: useMemo(() => listRecords(query.data), [query.data]),
-		fetchNextPage: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
-	};
-}
 
 function createDocumentQuery(id) {
 	return {

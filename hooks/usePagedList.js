@@ -1,6 +1,10 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
+export function listRecords(list) {
+	return list?.pages.flatMap((page) => page.items) ?? [];
+}
+
 /** `useInfiniteQuery` for a list operation; `fetchPage(cursor)` calls the generated function. */
 export function usePagedList({ fetchPage, ...options }) {
 	const query = useInfiniteQuery({
@@ -11,7 +15,7 @@ export function usePagedList({ fetchPage, ...options }) {
 	});
 	return {
 		query,
-		records: useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]),
+		records: useMemo(() => listRecords(query.data), [query.data]),
 		fetchNextPage: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
 	};
 }

@@ -12,6 +12,7 @@ const PARALLEL_GROUPS = [
 	{
 		vet: "go -C server vet ./...",
 		go: "go -C server test ./...",
+		smoke: "go -C server test -tags smoke -count 1 ./dev/smoke",
 		golangci: `${GO_TOOL} golangci-lint run --allow-parallel-runners ./...`,
 	},
 	{

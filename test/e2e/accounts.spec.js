@@ -1,16 +1,5 @@
 import { expect, setOffline, test } from "./support";
-
-async function signIn(page, { email, password }) {
-	await page.getByLabel("Email").fill(email);
-	await page.getByLabel("Password").fill(password);
-	await page.getByRole("button", { name: "Sign in" }).click();
-}
-
-async function submitAccessCode(page, accessCode) {
-	await page.getByLabel("Access code").fill("");
-	await page.getByLabel("Access code").fill(accessCode);
-	await page.getByRole("button", { name: "Link this phone" }).click();
-}
+import { signIn, submitAccessCode } from "./support/accounts";
 
 function getTile(page, title) {
 	return page.getByRole("button", { name: new RegExp(`^${title}`) });

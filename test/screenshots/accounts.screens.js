@@ -3,7 +3,7 @@ import { expect, setOffline, test } from "./support";
 test("sign-in and binding", async ({ facility, openPhone, capture, t }) => {
 	const page = await openPhone(null);
 	const signInButton = page.getByRole("button", { name: t("accounts:signIn.submit") });
-	const passwordField = page.getByLabel(t("accounts:signIn.password"));
+	const passwordField = page.getByLabel(t("accounts:signIn.password"), { exact: true });
 	await expect(signInButton).toBeVisible();
 	await capture(page, "sign-in");
 

@@ -45,7 +45,9 @@ export default function LocationsScreen() {
 					key={store.id}
 					icon="cube-outline"
 					tone="neutral"
-					{...getRenameProps("renameStore", store)}
+					{...(store.is_external
+						? { title: store.name, subtitle: t("locations.external") }
+						: getRenameProps("renameStore", store))}
 				/>
 			))}
 			<Row

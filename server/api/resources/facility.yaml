@@ -140,7 +140,16 @@ components:
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
-        stores: { type: array, items: { $ref: "#/components/schemas/Store" } }
+        stores: { type: array, items: { $ref: "#/components/schemas/LocationStore" } }
+    LocationStore:
+      type: object
+      required: [id, name, is_external]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        is_external:
+          description: The inventory control system names the store, and each sync restores that name.
+          type: boolean
     LocationList:
       type: object
       required: [items, next_cursor]

@@ -21,7 +21,10 @@ var ErrLocationNameTaken = problem.Conflict("location_name_taken", "the facility
 func ListLocations(ctx context.Context, db database.Querier, facilityID uuid.UUID) ([]api.LocationWithStores, error) {
 	rows, _ := db.Query(ctx, `
 		SELECT l.id, l.name, (
-			SELECT coalesce(json_agg(json_build_object('id', s.id, 'location_id', l.id, 'name', s.name) ORDER BY s.created_at, s.id), '[]')
+			SELECT coalesce(json_agg(json_build_object(
+				'id', s.id, 'name', s.name,
+				'is_external', s.external_id IS NOT NULL AND EXISTS (SELECT FROM connections WHERE facility_id = $1 AND kind = 'iiko')
+			) ORDER BY s.created_at, s.id), '[]')
 			FROM stores s WHERE s.location_id = l.id
 		) AS stores
 		FROM locations l WHERE l.facility_id = $1 ORDER BY l.created_at, l.id`, facilityID)

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"errors"
+	"maps"
 	"slices"
 	"strings"
 	"time"
@@ -69,7 +70,11 @@ func (s Service) Save(ctx context.Context, actor auth.Principal, kind api.Connec
 	if err != nil {
 		return api.Connection{}, err
 	}
-	entered, err := s.readValues(form, values)
+	statuses, err := connection.ListStatuses(ctx, s.Pool, actor.FacilityID)
+	if err != nil {
+		return api.Connection{}, err
+	}
+	entered, err := s.readValues(form, values, statuses[kind].Settings)
 	if err != nil {
 		return api.Connection{}, err
 	}
@@ -83,12 +88,14 @@ func (s Service) Save(ctx context.Context, actor auth.Principal, kind api.Connec
 	if err := s.Connections.Save(ctx, actor, entered); err != nil {
 		return api.Connection{}, err
 	}
-	statuses, err := connection.ListStatuses(ctx, s.Pool, actor.FacilityID)
+	statuses, err = connection.ListStatuses(ctx, s.Pool, actor.FacilityID)
 	return form.describe(statuses), err
 }
 
-func (s Service) readValues(form form, values map[string]string) (entered connection.Connection, err error) {
+// readValues keeps the storedSettings that are not fields of form, such as iiko's departments.
+func (s Service) readValues(form form, values, storedSettings map[string]string) (entered connection.Connection, err error) {
 	entered = connection.Connection{Kind: form.kind, Settings: map[string]string{}, Secrets: connection.Secrets{}}
+	maps.Copy(entered.Settings, storedSettings)
 	for _, field := range form.fields {
 		value := values[field.name]
 		if field.fieldType == typeSecret {
@@ -99,7 +106,7 @@ func (s Service) readValues(form form, values map[string]string) (entered connec
 		if value == "" && !field.isOptional {
 			return connection.Connection{}, problem.InvalidField(field.name, "required")
 		}
-		if field.fieldType == typeURL {
+		if field.fieldType == typeURL && value != "" {
 			if value, err = s.Connections.ParseURL(field.name, value); err != nil {
 				return connection.Connection{}, err
 			}

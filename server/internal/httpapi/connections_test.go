@@ -146,3 +146,17 @@ func TestSecondAddressOfConnectionMustBeAllowedToo(t *testing.T) {
 
 	s.signIn(s.facility.Manager).saveConnection(account).expectProblem(http.StatusUnprocessableEntity, "host_not_allowed")
 }
+
+func TestSettingOutsideTheFormSurvivesSaving(t *testing.T) {
+	t.Parallel()
+	s := newTestServer(t)
+	account := s.connectTaxService()
+	s.execSQL(`UPDATE connections SET settings = '{"department": "7"}'`)
+
+	s.signIn(s.facility.Manager).saveConnection(account).expectStatus(http.StatusOK)
+
+	saved, err := s.Connections.Load(t.Context(), s.facility.ID, account.Kind)
+	if err != nil || saved.Settings["department"] != "7" {
+		t.Errorf("error = %v, settings = %v; expected department 7", err, saved.Settings)
+	}
+}

@@ -1786,13 +1786,18 @@ export declare const zSetupProgress: z.ZodObject<{
 export declare const zNameInput: z.ZodObject<{
     name: z.ZodString;
 }, z.core.$strip>;
+export declare const zLocationStore: z.ZodObject<{
+    id: z.ZodUUID;
+    name: z.ZodString;
+    is_external: z.ZodBoolean;
+}, z.core.$strip>;
 export declare const zLocationWithStores: z.ZodObject<{
     id: z.ZodUUID;
     name: z.ZodString;
     stores: z.ZodArray<z.ZodObject<{
         id: z.ZodUUID;
-        location_id: z.ZodUUID;
         name: z.ZodString;
+        is_external: z.ZodBoolean;
     }, z.core.$strip>>;
 }, z.core.$strip>;
 export declare const zLocationList: z.ZodObject<{
@@ -1801,8 +1806,8 @@ export declare const zLocationList: z.ZodObject<{
         name: z.ZodString;
         stores: z.ZodArray<z.ZodObject<{
             id: z.ZodUUID;
-            location_id: z.ZodUUID;
             name: z.ZodString;
+            is_external: z.ZodBoolean;
         }, z.core.$strip>>;
     }, z.core.$strip>>;
     next_cursor: z.ZodNullable<z.ZodString>;
@@ -5372,8 +5377,8 @@ export declare const zListLocationsResponse: z.ZodObject<{
         name: z.ZodString;
         stores: z.ZodArray<z.ZodObject<{
             id: z.ZodUUID;
-            location_id: z.ZodUUID;
             name: z.ZodString;
+            is_external: z.ZodBoolean;
         }, z.core.$strip>>;
     }, z.core.$strip>>;
     next_cursor: z.ZodNullable<z.ZodString>;

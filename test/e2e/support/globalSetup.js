@@ -1,5 +1,4 @@
 import { execFile, spawn } from "node:child_process";
-import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { copyFile, mkdir, open, rm } from "node:fs/promises";
 import { createServer } from "node:http";
@@ -8,11 +7,11 @@ import { promisify } from "node:util";
 import sirv from "sirv";
 import { EXPO_ENVIRONMENT } from "../../../scripts/expoEnvironment.cjs";
 import { findFreePort, waitUntilReady } from "../../../scripts/servers.cjs";
+import { describeTemporaryDatabase } from "./database";
 
 const BUILD_DIRECTORY = resolve("build");
 const SERVER_PROGRAM = join(BUILD_DIRECTORY, "dev-server");
 const SERVER_LOG = join(BUILD_DIRECTORY, "dev-server.log");
-const ADMIN_DATABASE_URL = process.env.TEST_DATABASE_URL ?? "postgres:///postgres";
 
 const runCommand = promisify(execFile);
 
@@ -37,18 +36,9 @@ async function startApp(cleanups) {
 async function startServer(cleanups) {
 	await runCommand("go", ["-C", "server", "build", "-o", SERVER_PROGRAM, "./dev"]);
 
-	const databaseName = `zapas_e2e_${randomUUID().slice(0, 8)}`;
-	const databaseUrl = Object.assign(new URL(ADMIN_DATABASE_URL), { pathname: databaseName });
-	const dataDirectory = join(BUILD_DIRECTORY, databaseName);
-	cleanups.push(
-		() => rm(dataDirectory, { recursive: true, force: true }),
-		() =>
-			runCommand("psql", [
-				ADMIN_DATABASE_URL,
-				"-c",
-				`DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`,
-			]),
-	);
+	const database = describeTemporaryDatabase();
+	const dataDirectory = join(BUILD_DIRECTORY, database.name);
+	cleanups.push(() => rm(dataDirectory, { recursive: true, force: true }), database.drop);
 
 	const port = await findFreePort();
 	const log = await open(SERVER_LOG, "w");
@@ -57,7 +47,7 @@ async function startServer(cleanups) {
 		env: {
 			...process.env,
 			PORT: String(port),
-			DATABASE_URL: databaseUrl.href,
+			DATABASE_URL: database.url,
 			DATA_DIRECTORY: dataDirectory,
 		},
 		stdio: ["ignore", log.fd, log.fd],

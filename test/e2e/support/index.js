@@ -50,13 +50,13 @@ export const test = base.extend({
 	api: async ({ facility }, use) => use(connectApi(facility.manager)),
 
 	/**
-	 * `openPhone(account, path?)` returns the page of a separate phone that is signed in, or of a
+	 * `openPhone(account, path?, apiUrl?)` returns the page of a separate phone that is signed in, or of a
 	 * fresh installation when `account` is null. An uncaught error on any phone fails the test.
 	 */
 	openPhone: async ({ browser }, use) => {
 		const contexts = [];
 		const pageErrors = [];
-		await use(async (account, path = "/") => {
+		await use(async (account, path = "/", apiUrl = process.env.E2E_API_URL) => {
 			const context = await browser.newContext({
 				baseURL: process.env.E2E_APP_URL,
 				storageState: account ? createStorageState(account) : undefined,
@@ -71,7 +71,7 @@ export const test = base.extend({
 					pageErrors.push(message.text());
 				}
 			});
-			await context.addInitScript((url) => (globalThis.zapasApiUrl = url), process.env.E2E_API_URL);
+			await context.addInitScript((url) => (globalThis.zapasApiUrl = url), apiUrl);
 			const page = await context.newPage();
 			const devTools = await context.newCDPSession(page);
 			await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS });
