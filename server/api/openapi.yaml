@@ -3280,6 +3280,9 @@ components:
           description: Null after a successful test.
           type: string
           nullable: true
+        error_params:
+          type: object
+          additionalProperties: true
     DocumentType:
       type: string
       enum:
@@ -4546,7 +4549,23 @@ components:
         stores:
           type: array
           items:
-            $ref: "#/components/schemas/Store"
+            $ref: "#/components/schemas/LocationStore"
+    LocationStore:
+      type: object
+      required:
+        - id
+        - name
+        - is_external
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        is_external:
+          description: The inventory control system names the store, and each sync
+            restores that name.
+          type: boolean
     LocationList:
       type: object
       required:

@@ -86,6 +86,10 @@ test("a restaurant starts from an empty database", async ({ installation, openPh
 
 	await test.step("post a receipt on the second phone", async () => {
 		await cook.goto("/drafts?type=receipt");
+		await getButton(cook, "Supplier: Choose").click();
+		await cook.getByRole("searchbox").fill("Fish market");
+		await getButton(cook, "Create “Fish market”").click();
+		await getButton(cook, "Create supplier").click();
 		await getButton(cook, "Add item").click();
 		await getButton(cook, "Halibut fillet").click();
 		await cook.getByLabel("Quantity").fill("4");

@@ -1,8 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ROUTES } from "../../../constants/routes";
 import { useAdministrativeAction, useConnections } from "../../../hooks/useAdministration";
 import { deleteConnection, testConnection } from "../../../src/api/generated";
+import { useCanOpenRoute } from "../../../src/config/routeAccess";
 import { getErrorMessage } from "../../../src/i18n";
 import { useFormat } from "../../../src/i18n/useFormat";
 import ActionDialog from "../../administration/ActionDialog";
@@ -53,6 +56,8 @@ export default function ConnectionScreen({ route, navigation }) {
 function ConfiguredConnection({ connection, query, onEdit }) {
 	const { t } = useTranslation("administration");
 	const { formatDateTime } = useFormat();
+	const navigation = useNavigation();
+	const canOpenRoute = useCanOpenRoute();
 	const { kind, fields, last_error, last_used_at } = connection;
 	const [isDisconnecting, setIsDisconnecting] = useState(false);
 	const test = useAdministrativeAction(
@@ -62,7 +67,8 @@ function ConfiguredConnection({ connection, query, onEdit }) {
 	const removal = useAdministrativeAction(["connections"], () =>
 		deleteConnection({ path: { kind } }),
 	);
-	const failure = test.error ?? (test.data?.error_code && { code: test.data.error_code });
+	const { error_code: code, error_params: params } = test.data ?? {};
+	const failure = test.error ?? (code && { code, params });
 
 	function editConnection() {
 		test.reset();
@@ -102,6 +108,14 @@ function ConfiguredConnection({ connection, query, onEdit }) {
 				</Card>
 			)}
 			<Group>
+				{kind === "iiko" && canOpenRoute(ROUTES.inventorySystem) && (
+					<Row
+						icon="git-network-outline"
+						title={t("connections.inventorySystem")}
+						hasChevron
+						onPress={() => navigation.navigate(ROUTES.inventorySystem)}
+					/>
+				)}
 				<Row
 					icon="create-outline"
 					tone="info"

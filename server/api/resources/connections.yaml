@@ -111,3 +111,4 @@ components:
       required: [error_code]
       properties:
         error_code: { description: Null after a successful test., type: string, nullable: true }
+        error_params: { type: object, additionalProperties: true }

@@ -11,6 +11,7 @@ import (
 	"zapas/api"
 	"zapas/internal/edi"
 	"zapas/internal/fiscal"
+	"zapas/internal/inventorysync"
 	"zapas/internal/problem"
 )
 
@@ -39,6 +40,19 @@ const (
 )
 
 var forms = []form{
+	{
+		kind: api.ConnectionKindIiko,
+		fields: []field{
+			{name: urlFieldName, fieldType: typeURL},
+			{name: inventorysync.SettingLogin, fieldType: typeText},
+			{name: inventorysync.SecretPassword, fieldType: typeSecret},
+			{name: inventorysync.SecretCloudAPIKey, fieldType: typeSecret, isOptional: true},
+			{name: inventorysync.SettingCloudAppID, fieldType: typeText, isOptional: true},
+			{name: inventorysync.SecretCloudClientSecret, fieldType: typeSecret, isOptional: true},
+			{name: inventorysync.SettingCloudURL, fieldType: typeURL, isOptional: true},
+		},
+		check: checkInventorySystem,
+	},
 	{
 		kind: api.ConnectionKindEdi,
 		fields: []field{
@@ -80,6 +94,14 @@ var forms = []form{
 			return fiscal.CheckConnection(ctx, s.Connections, facilityID)
 		},
 	},
+}
+
+func checkInventorySystem(ctx context.Context, s Service, facilityID uuid.UUID) error {
+	result, err := inventorysync.Service{Pool: s.Pool, Connections: s.Connections}.TestConnection(ctx, facilityID)
+	if err == nil && result.UnpostErrorCode != nil {
+		return problem.Conflict(string(*result.UnpostErrorCode), "the cloud API did not accept its credentials")
+	}
+	return err
 }
 
 func findForm(kind api.ConnectionKind) (form, error) {

@@ -153,7 +153,19 @@ func (s Service) Test(ctx context.Context, facilityID uuid.UUID, kind api.Connec
 	ctx, cancel := context.WithTimeout(ctx, testTimeout)
 	defer cancel()
 	if err := form.check(ctx, s, facilityID); err != nil {
-		return api.ConnectionTest{ErrorCode: new(cmp.Or(problem.GetCode(err), edi.GetErrorCode(err), "connection_failed"))}, nil
+		return describeFailure(err), nil
 	}
 	return api.ConnectionTest{}, nil
+}
+
+func describeFailure(err error) api.ConnectionTest {
+	refusal, isRefusal := errors.AsType[*problem.Error](err)
+	if !isRefusal {
+		return api.ConnectionTest{ErrorCode: new(cmp.Or(edi.GetErrorCode(err), "connection_failed"))}
+	}
+	result := api.ConnectionTest{ErrorCode: &refusal.Code}
+	if len(refusal.Params) > 0 {
+		result.ErrorParams = &refusal.Params
+	}
+	return result
 }

@@ -5,6 +5,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/connection"
+	"zapas/internal/jobs"
 )
 
 func (s *Server) ListConnections(ctx context.Context, _ api.ListConnectionsRequestObject) (api.ListConnectionsResponseObject, error) {
@@ -14,6 +15,9 @@ func (s *Server) ListConnections(ctx context.Context, _ api.ListConnectionsReque
 
 func (s *Server) SaveConnection(ctx context.Context, request api.SaveConnectionRequestObject) (api.SaveConnectionResponseObject, error) {
 	saved, err := s.connectionForms.Save(ctx, getPrincipal(ctx), request.Kind, request.Body.Values)
+	if err == nil && request.Kind == api.ConnectionKindIiko {
+		s.jobs.Enqueue(ctx, jobs.SyncInventorySystem, getPrincipal(ctx).FacilityID)
+	}
 	return api.SaveConnection200JSONResponse(saved), err
 }
 

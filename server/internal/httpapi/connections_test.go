@@ -11,6 +11,7 @@ import (
 
 	"zapas/api"
 	diadocsimulator "zapas/dev/simulator/diadoc"
+	"zapas/dev/simulator/iiko"
 	taxsimulator "zapas/dev/simulator/taxservice"
 	markingsimulator "zapas/dev/simulator/trueapi"
 	"zapas/internal/connection"
@@ -79,8 +80,10 @@ func TestEnteredConnectionPassesItsTest(t *testing.T) {
 	t.Parallel()
 	s := newTestServer(t)
 	client := s.signIn(s.facility.Manager)
+	inventory := iiko.New(iiko.CreateSampleState(), iiko.Options{TimeZone: s.facility.Manager.TimeZone})
 
 	for _, account := range []connection.Connection{
+		inventory.DescribeConnection(s.serveSimulator(inventory), true),
 		s.describeOperator(),
 		taxsimulator.DescribeConnection(s.serveSimulator(taxsimulator.New())),
 		{Kind: api.ConnectionKindMarking, URL: s.serveSimulator(markingsimulator.New()), Settings: map[string]string{edi.SettingCertificateID: "director"}},

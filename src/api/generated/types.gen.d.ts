@@ -345,6 +345,9 @@ export type ConnectionTest = {
      * Null after a successful test.
      */
     error_code: string | null;
+    error_params?: {
+        [key: string]: unknown;
+    };
 };
 export type DocumentType = 'receipt' | 'cash_purchase' | 'direct_note' | 'transfer' | 'consumption' | 'production' | 'stocktake';
 export type DocumentState = 'draft' | 'posted' | 'cancelled';
@@ -854,7 +857,15 @@ export type NameInput = {
 export type LocationWithStores = {
     id: string;
     name: string;
-    stores: Array<Store>;
+    stores: Array<LocationStore>;
+};
+export type LocationStore = {
+    id: string;
+    name: string;
+    /**
+     * The inventory control system names the store, and each sync restores that name.
+     */
+    is_external: boolean;
 };
 export type LocationList = {
     items: Array<LocationWithStores>;

@@ -524,6 +524,7 @@ export declare const zConnectionList: z.ZodObject<{
 }, z.core.$strip>;
 export declare const zConnectionTest: z.ZodObject<{
     error_code: z.ZodNullable<z.ZodString>;
+    error_params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
 }, z.core.$strip>;
 export declare const zDocumentType: z.ZodEnum<{
     receipt: "receipt";
@@ -4125,6 +4126,7 @@ export declare const zTestConnectionPath: z.ZodObject<{
  */
 export declare const zTestConnectionResponse: z.ZodObject<{
     error_code: z.ZodNullable<z.ZodString>;
+    error_params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
 }, z.core.$strip>;
 export declare const zListDocumentsQuery: z.ZodObject<{
     type: z.ZodOptional<z.ZodEnum<{
