@@ -7,6 +7,7 @@ import { useStocktakeHint } from "../../hooks/useStocktakes";
 import { useCanOpenRoute } from "../../src/config/routeAccess";
 import { useFormat } from "../../src/i18n/useFormat";
 import { useSessionStore } from "../../src/stores/useSessionStore";
+import SetupSteps from "../administration/SetupSteps";
 import CounterCard from "../home/CounterCard";
 import { COUNTERS, RECEIVING_TILES, ROW_GROUPS } from "../home/homeEntries";
 import Tile from "../home/Tile";
@@ -51,6 +52,7 @@ export default function HomeScreen({ navigation }) {
 			onRefresh={refetch}
 		>
 			<SyncBanner />
+			{employee.is_admin && <SetupSteps />}
 			<CounterCard entries={filterAllowed(COUNTERS)} counters={counters} onOpen={openEntry} />
 			{tiles.length > 0 && (
 				<View>

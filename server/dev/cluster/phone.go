@@ -48,8 +48,7 @@ func (c *Cluster) SignIn(ctx context.Context, employee auth.Principal) (*Phone, 
 		return nil, err
 	}
 	session, err := c.Services.Accounts.CreateSession(ctx, employee.EmployeeID, employee.InstallationID)
-	client := &http.Client{Transport: &http.Transport{}, Timeout: requestTimeout}
-	return &Phone{Token: session.Token, baseURL: c.URL + "/v1", client: client}, err
+	return c.NewPhone(session.Token), err
 }
 
 // Send calls path, which is relative to /v1. body is nil, the bytes of a file or a value to encode
