@@ -1,6 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { useMemo } from "react";
-import { useTheme } from "../components/ui";
+import { OverlayHost, useTheme } from "../components/ui";
 import { RouteAccessContext } from "../src/config/routeAccess";
 import { createNavigationTheme } from "./libraryThemes";
 
@@ -17,7 +17,7 @@ export default function NavigationRoot({ allowedRoutes, linking, children }) {
 	return (
 		<RouteAccessContext value={canOpenRoute}>
 			<NavigationContainer theme={navigationTheme} linking={linking} documentTitle={DOCUMENT_TITLE}>
-				{children}
+				<OverlayHost>{children}</OverlayHost>
 			</NavigationContainer>
 		</RouteAccessContext>
 	);

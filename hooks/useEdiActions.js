@@ -59,7 +59,7 @@ export function useEdiBulkAction({ onSuccess }) {
 	return useEdiAction(
 		(request) =>
 			request.action === "receive" ? createReceipts(request) : answerDocuments(request),
-		// The dialog of an answer shows its error itself, because it covers the snackbar.
+		// The dialog of an answer shows its error itself.
 		{ onSuccess, onError: (error, { action }) => action === "receive" && showError(error) },
 	);
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -23,7 +23,6 @@ import {
 } from "../ui";
 import ItemPicker from "./ItemPicker";
 
-const FOCUS_DELAY_MS = 100;
 const VAT_RATES = ["0", "5", "7", "10", "20", "22"];
 const SHORTAGE_REASONS = ["missing", "damaged", "quality", "expired"];
 
@@ -51,7 +50,6 @@ export default function LineEditorSheet({
 	const [form, setForm] = useState(initialForm);
 	const [hasSubmitted, setHasSubmitted] = useState(false);
 	const [openSheet, setOpenSheet] = useState(null);
-	const qtyInputRef = useRef(null);
 
 	const item = itemsById.get(form.item_id);
 	const isNew = !line.qty;
@@ -59,14 +57,6 @@ export default function LineEditorSheet({
 	const unitName = formatUnit(form.unit || item?.unit);
 	const stockQty = item && storeId ? getStockQty(storeId, item.id) : null;
 	const changeForm = (changes) => setForm((current) => ({ ...current, ...changes }));
-
-	// `autoFocus` fires before the modal is on screen, and the keyboard then stays closed.
-	const startsWithQty = isNew || !hasPrices;
-	useEffect(() => {
-		if (!startsWithQty) return undefined;
-		const timer = setTimeout(() => qtyInputRef.current?.focus(), FOCUS_DELAY_MS);
-		return () => clearTimeout(timer);
-	}, [startsWithQty]);
 
 	function getFieldProps(field) {
 		const error = hasSubmitted && result.errors?.[field];
@@ -139,7 +129,7 @@ export default function LineEditorSheet({
 				label={t("line.qty")}
 				suffix={unitName}
 				hint={stockQty && t("line.available", { qty: formatQuantity(stockQty, item.unit) })}
-				ref={qtyInputRef}
+				autoFocus={isNew || !hasPrices}
 				onSubmitEditing={hasPrices ? undefined : () => submit(onSave)}
 				{...getFieldProps("qty")}
 			/>

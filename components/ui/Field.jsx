@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { FONTS, MAX_FONT_SCALE, RADII, SPACING, TOUCH_TARGET } from "../../constants/theme";
@@ -44,6 +44,24 @@ function FieldFrame({ label, hint, error, style, children }) {
 	);
 }
 
+/**
+ * Shows typed text until the caller has had its turn to change `value`. Inside an Overlay, `value`
+ * arrives one commit late, and TextInput would restore the old text and move the caret meanwhile.
+ */
+function useTypedText(value, onChangeText) {
+	const [typedText, setTypedText] = useState(null);
+	useEffect(() => {
+		if (typedText !== null) setTypedText(null);
+	}, [typedText]);
+	return {
+		value: typedText ?? value,
+		onChangeText(text) {
+			setTypedText(text);
+			onChangeText?.(text);
+		},
+	};
+}
+
 /** A labelled TextInput. `suffix` is text such as a unit; `accessory` is an IconButton. */
 export function TextField({
 	label,
@@ -54,6 +72,8 @@ export function TextField({
 	accessory,
 	style,
 	inputStyle,
+	value,
+	onChangeText,
 	onFocus,
 	onBlur,
 	...props
@@ -61,6 +81,7 @@ export function TextField({
 	const styles = useStyles();
 	const { colors, isDark } = useTheme();
 	const [isFocused, setIsFocused] = useState(false);
+	const textProps = useTypedText(value, onChangeText);
 	return (
 		<FieldFrame label={label} hint={hint} error={error} style={style}>
 			<View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
@@ -80,6 +101,7 @@ export function TextField({
 						onBlur?.(event);
 					}}
 					style={[styles.input, props.multiline && styles.multiline, inputStyle]}
+					{...textProps}
 					{...props}
 				/>
 				{suffix ? <Text color="secondary">{suffix}</Text> : null}

@@ -3,9 +3,6 @@ import { Icon } from "./Icon";
 import { Row } from "./Row";
 import { Sheet } from "./Sheet";
 
-// iOS refuses to present a picker or another modal until the closing sheet has left the screen.
-const DISMISS_DELAY_MS = 150;
-
 /** Chooses one of `options` (`[{ value, label, description?, icon?, tone? }]`), then closes. */
 export function OptionSheet({ options, value, onChange, ...props }) {
 	function handleSelect(option) {
@@ -42,7 +39,7 @@ export function OptionSheet({ options, value, onChange, ...props }) {
 export function ActionSheet({ actions, ...props }) {
 	function handleSelect(action) {
 		props.onClose();
-		setTimeout(action.onPress, DISMISS_DELAY_MS);
+		action.onPress();
 	}
 
 	return (

@@ -7,6 +7,7 @@ import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "../../constants/theme";
 import { IconButton } from "./Button";
+import { useBottomInset } from "./keyboard";
 import { Inline, Stack } from "./Layout";
 import { Text } from "./Text";
 import { createThemedStyles, useTheme } from "./theme";
@@ -17,9 +18,9 @@ function useIsTabScreen() {
 }
 
 // The tab bar already keeps clear of the home indicator.
-function useBottomInset() {
-	const { bottom } = useSafeAreaInsets();
-	return useIsTabScreen() ? 0 : bottom;
+function useScreenBottomInset() {
+	const bottomInset = useBottomInset();
+	return useIsTabScreen() ? 0 : bottomInset;
 }
 
 /**
@@ -41,7 +42,7 @@ export function Screen({
 	const styles = useStyles();
 	const { colors } = useTheme();
 	const { top } = useSafeAreaInsets();
-	const bottomInset = useBottomInset();
+	const bottomInset = useScreenBottomInset();
 	const refreshControl = useRefreshControl(onRefresh);
 	const paddingBottom = (footer ? 0 : bottomInset) + (isScrollable ? SPACING.lg : 0);
 	const contentStyles = [styles.content, { paddingBottom }, contentStyle];
@@ -108,7 +109,7 @@ function Header({ title, subtitle, overline, headerRight, onBack, onClose }) {
 /** The bar under a screen: an optional `summary` with its `total`, then `children` in a column. */
 export function ActionBar({ summary, total, children }) {
 	const styles = useStyles();
-	const paddingBottom = Math.max(useBottomInset(), SPACING.md);
+	const paddingBottom = Math.max(useScreenBottomInset(), SPACING.md);
 	return (
 		<Stack style={[styles.actionBar, { paddingBottom }]}>
 			{summary || total ? (

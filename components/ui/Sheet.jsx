@@ -1,18 +1,12 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-	Animated,
-	KeyboardAvoidingView,
-	Modal,
-	Pressable,
-	ScrollView,
-	StyleSheet,
-	View,
-} from "react-native";
+import { Animated, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "../../constants/theme";
 import { Button, IconButton } from "./Button";
+import { useBottomInset } from "./keyboard";
 import { Inline, Stack } from "./Layout";
+import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 import { createThemedStyles } from "./theme";
 
@@ -22,16 +16,22 @@ const SLIDE_DURATION_MS = 160;
 /**
  * A bottom sheet whose `children` are mounted only while `isOpen`. `footer` stays above the
  * keyboard. With `isScrollable={false}` it takes the full height, for a GroupedList.
- * iOS shows one modal per parent: render a sheet that opens over this one among its children.
+ * Sheets stack in the order in which they open.
  */
 export function Sheet({ isOpen, ...props }) {
-	return isOpen ? <OpenSheet {...props} /> : null;
+	const styles = useStyles();
+	return isOpen ? (
+		<Overlay label={props.title} onClose={props.onClose} style={styles.backdrop}>
+			<SheetPanel {...props} />
+		</Overlay>
+	) : null;
 }
 
-function OpenSheet({ title, subtitle, onClose, footer, isScrollable = true, children }) {
+function SheetPanel({ title, subtitle, onClose, footer, isScrollable = true, children }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	const insets = useSafeAreaInsets();
+	const { top } = useSafeAreaInsets();
+	const bottomInset = useBottomInset();
 	const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
 
 	useEffect(() => {
@@ -45,54 +45,41 @@ function OpenSheet({ title, subtitle, onClose, footer, isScrollable = true, chil
 	}, [translateY]);
 
 	const position = {
-		marginTop: insets.top + SPACING.xxl,
-		paddingBottom: Math.max(insets.bottom, SPACING.lg),
+		marginTop: top + SPACING.xxl,
+		paddingBottom: Math.max(bottomInset, SPACING.lg),
 		transform: [{ translateY }],
 	};
 	return (
-		<Modal
-			transparent
-			statusBarTranslucent
-			navigationBarTranslucent
-			aria-label={title}
-			onRequestClose={onClose}
-		>
-			<KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-				<Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-				<Animated.View style={[styles.sheet, !isScrollable && styles.fill, position]}>
-					<Inline style={styles.header}>
-						<View style={styles.fill}>
-							<Text role="heading" variant="heading">
-								{title}
+		<>
+			<Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+			<Animated.View style={[styles.sheet, !isScrollable && styles.fill, position]}>
+				<Inline style={styles.header}>
+					<View style={styles.fill}>
+						<Text role="heading" variant="heading">
+							{title}
+						</Text>
+						{subtitle ? (
+							<Text variant="caption" color="secondary">
+								{subtitle}
 							</Text>
-							{subtitle ? (
-								<Text variant="caption" color="secondary">
-									{subtitle}
-								</Text>
-							) : null}
-						</View>
-						<IconButton
-							icon="close"
-							label={t("actions.close")}
-							color="secondary"
-							onPress={onClose}
-						/>
-					</Inline>
-					{isScrollable ? (
-						<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-							{children}
-						</ScrollView>
-					) : (
-						<View style={[styles.content, styles.fill]}>{children}</View>
-					)}
-					{footer ? (
-						<Stack gap="sm" style={styles.footer}>
-							{footer}
-						</Stack>
-					) : null}
-				</Animated.View>
-			</KeyboardAvoidingView>
-		</Modal>
+						) : null}
+					</View>
+					<IconButton icon="close" label={t("actions.close")} color="secondary" onPress={onClose} />
+				</Inline>
+				{isScrollable ? (
+					<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+						{children}
+					</ScrollView>
+				) : (
+					<View style={[styles.content, styles.fill]}>{children}</View>
+				)}
+				{footer ? (
+					<Stack gap="sm" style={styles.footer}>
+						{footer}
+					</Stack>
+				) : null}
+			</Animated.View>
+		</>
 	);
 }
 
@@ -130,7 +117,7 @@ export function ConfirmDialog({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-	backdrop: { flex: 1, justifyContent: "flex-end", backgroundColor: colors.backdrop },
+	backdrop: { justifyContent: "flex-end", backgroundColor: colors.backdrop },
 	sheet: {
 		flexShrink: 1,
 		borderTopLeftRadius: SPACING.xxl,

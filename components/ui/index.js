@@ -16,6 +16,7 @@ export { GroupedList } from "./GroupedList";
 export { Icon, IconTile } from "./Icon";
 export { Divider, GradientFill, Inline, Stack } from "./Layout";
 export { ActionSheet, OptionSheet } from "./OptionSheet";
+export { Overlay, OverlayHost } from "./Overlay";
 export { Pill } from "./Pill";
 export { ProgressBar, Skeleton, Spinner } from "./Progress";
 export { CheckboxRow, CheckMark, DetailRow, Row, SwitchRow } from "./Row";

@@ -14,8 +14,6 @@ const IGNORED_RULES = ["scrollable-region-focusable", "aria-hidden-focus"];
 async function listViolations(page) {
 	const { violations } = await new AxeBuilder({ page })
 		.setLegacyMode()
-		// react-native-web removes the role, but not aria-modal, from a sheet under another sheet.
-		.exclude("[aria-modal]:not([role])")
 		.withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
 		.disableRules(IGNORED_RULES)
 		.analyze();
