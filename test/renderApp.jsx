@@ -9,7 +9,9 @@ import { createFakeAdapters } from "./fakes/adapters";
 async function startApp(adapters) {
 	const onReady = jest.fn();
 	useSessionStore.setState(useSessionStore.getInitialState());
-	render(<App adapters={adapters} onReady={onReady} />);
+	// A string outside Text is an error on a phone. The check throws on an update during `render`.
+	render(null, { unstable_validateStringsRenderedWithinText: true });
+	screen.rerender(<App adapters={adapters} onReady={onReady} />);
 	await waitFor(() => expect(onReady).toHaveBeenCalled());
 }
 
