@@ -18,8 +18,9 @@ export default function DataProvider({ children }) {
 			() => setStartup({ isRestored: true, error: null }),
 			(error) => setStartup({ isRestored: false, error }),
 		);
+		// iOS is "inactive" under a permission prompt or Control Centre, and keeps running.
 		const appStateSubscription = AppState.addEventListener("change", (state) =>
-			focusManager.setFocused(state === "active"),
+			focusManager.setFocused(state !== "background"),
 		);
 		return () => {
 			appStateSubscription.remove();

@@ -1,5 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { InfiniteQueryObserver, onlineManager, QueryObserver } from "@tanstack/react-query";
+import {
+	focusManager,
+	InfiniteQueryObserver,
+	onlineManager,
+	QueryObserver,
+} from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 
 import { useNetworkStore } from "../src/stores/useNetworkStore";
@@ -79,21 +84,24 @@ export async function startDataSync({ queryClient, adapters }) {
 	});
 	useOutboxStore.setState({ outbox });
 
-	function applyNetworkState({ isOnline }) {
+	// A phone suspends a background app and drops its socket without an event, so it is reopened.
+	function updateConnection() {
+		const { isOnline } = useNetworkStore.getState();
 		onlineManager.setOnline(isOnline);
 		outbox.setOnline(isOnline);
 		disconnect?.();
-		disconnect = isOnline ? connectQueries(queryClient, outbox) : null;
+		disconnect = isOnline && focusManager.isFocused() ? connectQueries(queryClient, outbox) : null;
 	}
-	applyNetworkState(useNetworkStore.getState());
+	updateConnection();
 
 	const subscriptions = [
 		stopPersisting,
 		...observeOfflineQueries(queryClient),
 		...observeCountQueries(queryClient, employee.sections),
 		useNetworkStore.subscribe((state, previous) => {
-			if (state.isOnline !== previous.isOnline) applyNetworkState(state);
+			if (state.isOnline !== previous.isOnline) updateConnection();
 		}),
+		focusManager.subscribe(updateConnection),
 	];
 
 	function stop() {

@@ -1,10 +1,17 @@
 import * as Haptics from "expo-haptics";
+import { Keyboard, Platform } from "react-native";
 import { Snackbar } from "react-native-snackbar";
 import { DARK_THEME } from "../../constants/theme";
 
 const ACTION_DURATION_MS = 6000;
 // Keeps the message above the tab bar and a screen's main button.
 const BOTTOM_MARGIN = 104;
+
+// The keyboard of iOS is a window above the snackbar's. Android moves the snackbar itself.
+function getBottomMargin() {
+	const keyboardHeight = Platform.OS === "ios" ? (Keyboard.metrics()?.height ?? 0) : 0;
+	return BOTTOM_MARGIN + Math.round(keyboardHeight);
+}
 
 export const snackbar = {
 	show({ text, action }) {
@@ -13,7 +20,7 @@ export const snackbar = {
 			text,
 			duration: action ? ACTION_DURATION_MS : Snackbar.LENGTH_LONG,
 			numberOfLines: 4,
-			marginBottom: BOTTOM_MARGIN,
+			marginBottom: getBottomMargin(),
 			textColor: colors.text,
 			backgroundColor: colors.elevated,
 			action: action && {

@@ -7,6 +7,10 @@ import { Share } from "react-native";
 
 const A4_POINTS = { short: 595, long: 842 };
 const IOS_PAGE_MARGINS = { top: 32, right: 32, bottom: 32, left: 32 };
+// File systems refuse some of these, and Android's URI parser the others.
+const UNSAFE_NAME_CHARACTERS = /[\u0000-\u001f\\/:*?"<>|#%[\]^{}`]/g;
+// A name has at most 255 bytes, and a letter takes up to 3.
+const MAX_NAME_LENGTH = 85;
 
 // iOS moves the app's directory on an update, so a persisted file is found by `storageName`.
 function openFile({ uri, storageName }) {
@@ -17,7 +21,7 @@ function openFile({ uri, storageName }) {
 function createTemporaryFile(name) {
 	const directory = new Directory(Paths.cache, randomUUID());
 	directory.create();
-	return new File(directory, name.replace(/[\\/:*?"<>|#%]/g, "_"));
+	return new File(directory, name.replace(UNSAFE_NAME_CHARACTERS, "_").slice(-MAX_NAME_LENGTH));
 }
 
 export const files = {

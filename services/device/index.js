@@ -1,6 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 import * as SecureStore from "expo-secure-store";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { camera } from "./camera";
 import DatePicker from "./DatePicker";
 import { haptics, snackbar } from "./feedback";
@@ -18,6 +18,9 @@ if (!process.env.EXPO_PUBLIC_API_URL) {
 
 // By default NetInfo probes a third-party host; only the link state is used here.
 NetInfo.configure({ reachabilityShouldRun: () => false });
+
+// iOS reports no change of the network that happens in the background.
+AppState.addEventListener("change", (state) => state === "active" && NetInfo.refresh());
 
 function getDeviceName() {
 	const { Manufacturer, Model, systemName, osVersion } = Platform.constants;

@@ -1,3 +1,4 @@
+import { lightFormat } from "date-fns/lightFormat";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
@@ -15,7 +16,8 @@ async function shrinkPhoto({ uri, width, height }, index) {
 	const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
 	context.release();
 	image.release();
-	return { uri: result.uri, name: `photo-${index + 1}.jpg`, type: "image/jpeg" };
+	const name = `photo-${lightFormat(Date.now(), "yyyyMMdd-HHmmss")}-${index + 1}.jpg`;
+	return { uri: result.uri, name, type: "image/jpeg" };
 }
 
 // One at a time: a decoded 48-megapixel photo takes about 200 MB.

@@ -42,7 +42,7 @@ async function getAvailability(language) {
 
 /**
  * Starts one session on the phone's own recognizer, or rejects with an error whose `code` is the
- * availability. Resolves to `{ stop, abort }`; `onEnd` follows both, and a last result `stop`.
+ * availability. Resolves to `{ stop, abort }`; `onEnd` follows both, and a last result may follow `stop`.
  * `onVolume` receives 0 to 1. `onError` receives "permission_denied", "unsupported" or "failed".
  */
 async function start({ language, contextualStrings, onResult, onVolume, onError, onEnd }) {
@@ -51,6 +51,7 @@ async function start({ language, contextualStrings, onResult, onVolume, onError,
 		const error = new Error(`on-device recognition of language ${language} is ${availability}`);
 		throw Object.assign(error, { code: availability });
 	}
+	let isStopping = false;
 	const subscriptions = [
 		recognizer.addListener("result", ({ results, isFinal }) =>
 			onResult({ transcript: results[0]?.transcript ?? "", isFinal }),
@@ -59,7 +60,9 @@ async function start({ language, contextualStrings, onResult, onVolume, onError,
 			onVolume(Math.min(Math.max(value / MAX_VOLUME, 0), 1)),
 		),
 		recognizer.addListener("error", ({ error }) => {
-			if (!SILENCE_ERRORS.includes(error)) {
+			// Android answers `stop` during a phrase with "client" in place of the final result.
+			const isStopResponse = isStopping && error === "client";
+			if (!isStopResponse && !SILENCE_ERRORS.includes(error)) {
 				onError(ERROR_CODES[error] ?? "failed");
 			}
 		}),
@@ -81,7 +84,13 @@ async function start({ language, contextualStrings, onResult, onVolume, onError,
 		iosTaskHint: "dictation",
 		volumeChangeEventOptions: { enabled: true, intervalMillis: 120 },
 	});
-	return { stop: () => recognizer.stop(), abort: () => recognizer.abort() };
+	return {
+		stop() {
+			isStopping = true;
+			recognizer.stop();
+		},
+		abort: () => recognizer.abort(),
+	};
 }
 
 export const speech = {

@@ -7,7 +7,8 @@ jest.mock("react-native", () => ({ Platform: {} }));
 jest.mock("expo-speech-recognition", () => ({
 	ExpoSpeechRecognitionModule: {
 		start: jest.fn(),
-		addListener: () => ({ remove() {} }),
+		stop() {},
+		addListener: jest.fn(() => ({ remove() {} })),
 		supportsOnDeviceRecognition: () => true,
 		getSupportedLocales: async () => ({ locales: ["en-US", "ru-RU"], installedLocales: ["en-US"] }),
 	},
@@ -39,4 +40,19 @@ test.each(["android", "ios"])("requires on-device recognition on %s", async (sys
 			contextualStrings: ["Milk"],
 		}),
 	);
+});
+
+test.each([
+	["reports a client error while listening", false, [["failed"]]],
+	["ignores the client error with which Android answers stop", true, []],
+])("%s", async (_, isStopped, expectedErrors) => {
+	Object.assign(Platform, { OS: "android", Version: 34 });
+	const onError = jest.fn();
+	const session = await speech.start({ language: "en", contextualStrings: [], onError });
+	const [, emitError] = recognizer.addListener.mock.calls.findLast(([name]) => name === "error");
+	if (isStopped) session.stop();
+
+	emitError({ error: "client" });
+
+	expect(onError.mock.calls).toEqual(expectedErrors);
 });
