@@ -20,10 +20,61 @@ const TOOLING_GLOBALS = Object.fromEntries(
 
 // Node and Chromium have these, so only a phone would show the failure.
 const MISSING_IN_HERMES = [
-	{ property: "toSorted" },
-	{ object: "Object", property: "groupBy" },
-	{ object: "Map", property: "groupBy" },
-].map((entry) => ({ ...entry, message: "Hermes does not implement it." }));
+	...["toSorted", "isSubsetOf", "isSupersetOf", "symmetricDifference", "throwIfAborted"].map(
+		(property) => ({ property }),
+	),
+	...Object.entries({
+		Array: ["fromAsync"],
+		Intl: [
+			"DisplayNames",
+			"DurationFormat",
+			"ListFormat",
+			"Locale",
+			"RelativeTimeFormat",
+			"Segmenter",
+			"supportedValuesOf",
+		],
+		Map: ["groupBy"],
+		Object: ["groupBy"],
+		Promise: ["try"],
+		URL: ["createObjectURL"],
+	}).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
+].map((entry) => ({ ...entry, message: "Hermes or React Native does not implement it." }));
+
+const BROWSER_GLOBALS = [
+	"crypto",
+	"document",
+	"Iterator",
+	"localStorage",
+	"location",
+	"navigator",
+	"window",
+].map((name) => ({ name, message: "A phone does not have it; use an adapter." }));
+
+const RESTRICTED_SYNTAX = [
+	{
+		selector:
+			"MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object']:not([property.name='next'])",
+		message: "Hermes has no iterator helpers; spread the iterator into an array first.",
+	},
+	{
+		selector: "JSXOpeningElement[name.name=/^[a-z]+$/]",
+		message: "A phone has no HTML elements.",
+	},
+	{
+		selector:
+			"JSXExpressionContainer > LogicalExpression[operator='&&'][left.property.name=/^(length|size)$/]",
+		message: "This renders 0 outside Text; compare the number with 0.",
+	},
+];
+
+const RESTRICTED_IMPORTS = [
+	{
+		name: "react-native",
+		importNames: ["Alert", "Modal"],
+		message: "Use Sheet, ConfirmDialog or Overlay from components/ui.",
+	},
+];
 
 // Dependencies point one way: app → screens → feature components and hooks → services → client.
 const DEPENDENCY_ZONES = [
@@ -59,7 +110,12 @@ module.exports = defineConfig([
 	},
 	{
 		ignores: [...TEST_FILES, "dev/**", "scripts/**"],
-		rules: { "no-restricted-properties": ["error", ...MISSING_IN_HERMES] },
+		rules: {
+			"no-restricted-globals": ["error", ...BROWSER_GLOBALS],
+			"no-restricted-imports": ["error", ...RESTRICTED_IMPORTS],
+			"no-restricted-properties": ["error", ...MISSING_IN_HERMES],
+			"no-restricted-syntax": ["error", ...RESTRICTED_SYNTAX],
+		},
 	},
 	{
 		files: [
