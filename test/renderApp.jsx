@@ -1,5 +1,5 @@
 import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { Linking, View } from "react-native";
 import App from "../app/App";
 import { createFakeBackend } from "../dev/fakeBackend";
 import { restoreSession, signIn } from "../services/sessionService";
@@ -10,7 +10,7 @@ async function startApp(adapters) {
 	const onReady = jest.fn();
 	useSessionStore.setState(useSessionStore.getInitialState());
 	// A string outside Text is an error on a phone. The check throws on an update during `render`.
-	render(null, { unstable_validateStringsRenderedWithinText: true });
+	render(<View />, { unstable_validateStringsRenderedWithinText: true });
 	screen.rerender(<App adapters={adapters} onReady={onReady} />);
 	await waitFor(() => expect(onReady).toHaveBeenCalled());
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { startTransition, useOptimistic, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { FONTS, MAX_FONT_SCALE, RADII, SPACING, TOUCH_TARGET } from "../../constants/theme";
@@ -45,18 +45,15 @@ function FieldFrame({ label, hint, error, style, children }) {
 }
 
 /**
- * Shows typed text until the caller has had its turn to change `value`. Inside an Overlay, `value`
+ * Shows typed text until the caller's change of `value` is committed. Inside an Overlay, `value`
  * arrives one commit late, and TextInput would restore the old text and move the caret meanwhile.
  */
 function useTypedText(value, onChangeText) {
-	const [typedText, setTypedText] = useState(null);
-	useEffect(() => {
-		if (typedText !== null) setTypedText(null);
-	}, [typedText]);
+	const [shownText, showText] = useOptimistic(value);
 	return {
-		value: typedText ?? value,
+		value: shownText,
 		onChangeText(text) {
-			setTypedText(text);
+			startTransition(() => showText(text));
 			onChangeText?.(text);
 		},
 	};
