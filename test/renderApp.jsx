@@ -1,17 +1,29 @@
 import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { Linking, View } from "react-native";
+import { Profiler } from "react";
+import { Linking } from "react-native";
 import App from "../app/App";
 import { createFakeBackend } from "../dev/fakeBackend";
 import { restoreSession, signIn } from "../services/sessionService";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { createFakeAdapters } from "./fakes/adapters";
 
+/** A browser shows a string outside Text, but on a phone it is an error. */
+function checkTextNodes(nodes, parentType) {
+	for (const node of nodes) {
+		if (typeof node === "string") throw new Error(`text "${node}" is a child of ${parentType}`);
+		if (node?.children && !/Text|TSpan/.test(node.type)) checkTextNodes(node.children, node.type);
+	}
+}
+
 async function startApp(adapters) {
 	const onReady = jest.fn();
 	useSessionStore.setState(useSessionStore.getInitialState());
-	// A string outside Text is an error on a phone. The check throws on an update during `render`.
-	render(<View />, { unstable_validateStringsRenderedWithinText: true });
-	screen.rerender(<App adapters={adapters} onReady={onReady} />);
+	let tree;
+	tree = render(
+		<Profiler id="app" onRender={() => checkTextNodes([tree?.toJSON()].flat(), "the root")}>
+			<App adapters={adapters} onReady={onReady} />
+		</Profiler>,
+	);
 	await waitFor(() => expect(onReady).toHaveBeenCalled());
 }
 

@@ -1,6 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { notifyManager } from "@tanstack/react-query";
-import { act, configure } from "@testing-library/react-native";
+import { cleanup, configure } from "@testing-library/react-native/pure";
 import { usePreferencesStore } from "../src/stores/usePreferencesStore";
 
 jest.mock(
@@ -12,11 +11,8 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock
 // The first render of a screen also compiles it.
 configure({ asyncUtilTimeout: 20_000 });
 
-// TanStack Query notifies from a timer, which can fire between two steps of a test.
-notifyManager.setNotifyFunction((notify) => {
-	if (globalThis.IS_REACT_ACT_ENVIRONMENT) act(notify);
-	else notify();
-});
+// The library's own cleanup yields first, and the app's timers then update it outside `act`.
+afterEach(() => cleanup());
 
 // The fake backend has no live updates, so the socket never opens.
 globalThis.WebSocket = class {
