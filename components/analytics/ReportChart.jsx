@@ -25,7 +25,11 @@ function LazyPlot({ chart }) {
 	const [width, setWidth] = useState(0);
 	const Plot = width > 0 ? require("./Plot").default : null;
 	return (
-		<View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+		<View
+			testID="chart"
+			style={styles.plot}
+			onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+		>
 			{Plot && <Plot chart={chart} width={width} height={CHART_HEIGHT} />}
 		</View>
 	);

@@ -2,12 +2,8 @@ import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 
 import { chooseFiles, expect, setOffline, test } from "./support";
-import { postDocument, saveDraft, stockKitchen } from "./support/documents";
+import { getDay, postDocument, saveDraft, stockKitchen } from "./support/documents";
 
-const DAY_MS = 86_400_000;
-
-const getDay = (daysAgo) =>
-	new Date(Date.now() - daysAgo * DAY_MS).toLocaleDateString("sv", { timeZone: "Europe/Moscow" });
 const getButton = (page, name) =>
 	page.getByRole("button", { name }).filter({ visible: true }).last();
 const toFile = (text) => ({ name: "import.csv", mimeType: "text/csv", buffer: Buffer.from(text) });
