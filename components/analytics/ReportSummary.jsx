@@ -1,8 +1,9 @@
+import Big from "big.js";
 import { useMemo } from "react";
 import { View } from "react-native";
 
 import { useReportContext } from "../../hooks/useReport";
-import { createChartModel, formatAxisValue } from "../../utils/analytics/chartModel";
+import { createChartModel } from "../../utils/analytics/chartModel";
 import {
 	describeDaysLeft,
 	describeHeadline,
@@ -18,6 +19,8 @@ import {
 import { Card, Inline, Pill, Stack, StatCard, Text } from "../ui";
 import ReportChart from "./ReportChart";
 
+const MAX_CARD_VALUE_LENGTH = 6;
+
 /** The headline against the previous period, the chart, and the main totals. */
 export default function ReportSummary({ report }) {
 	const context = useReportContext();
@@ -31,14 +34,37 @@ export default function ReportSummary({ report }) {
 					{chart && <ReportChart chart={chart} />}
 				</Stack>
 			</Card>
-			{stats.length > 1 && (
-				<Inline align="stretch">
-					{stats.map((stat) => (
-						<StatCard key={stat.label} {...stat} />
-					))}
-				</Inline>
-			)}
+			{stats.length > 1 && <Stats stats={stats} />}
 		</Stack>
+	);
+}
+
+/** Short figures get a card each; long ones share a card, where they can wrap. */
+function Stats({ stats }) {
+	if (stats.every(({ value }) => value.length <= MAX_CARD_VALUE_LENGTH)) {
+		return (
+			<Inline align="stretch">
+				{stats.map((stat) => (
+					<StatCard key={stat.label} {...stat} />
+				))}
+			</Inline>
+		);
+	}
+	return (
+		<Card>
+			<Inline justify="space-between" isWrapping>
+				{stats.map(({ label, value, color }) => (
+					<View key={label}>
+						<Text variant="caption" color="secondary">
+							{label}
+						</Text>
+						<Text variant="bodyStrong" color={color} isNumeric>
+							{value}
+						</Text>
+					</View>
+				))}
+			</Inline>
+		</Card>
 	);
 }
 
@@ -102,28 +128,24 @@ function listStats({ kind, items, totals }, context) {
 		.map((field) => createStat(totals, field, context));
 }
 
-/** A card has room for about eight characters, so large sums are shortened. */
 function createStat(totals, field, context) {
 	const { t, format } = context;
 	const [stage] = field.split("_");
 	const isMoney = getFieldType(field) === "money";
-	const label = t([`stats.${stage}`, `fields.${field}`]) + (isMoney ? ", ₽" : "");
-	const value = Number(totals[field]);
-	const size = stage === "out" ? -value : value;
-	const isFlow = (stage === "in" || stage === "out") && value !== 0;
-
-	let text = formatField(totals, field, context);
-	if (isMoney) {
-		text =
-			Math.abs(size) < 1e5
-				? format.formatMoney(size, { digits: Math.abs(size) < 100 ? 2 : 0 })
-				: formatAxisValue(Number(size.toPrecision(3)), context);
-	} else if (field.endsWith("_qty")) {
-		text = format.formatNumber(size, { digits: Math.abs(size) < 100 ? 2 : 1 });
-	}
+	const isFlow = stage === "in" || stage === "out";
+	const value = stage === "out" ? new Big(totals[field]).neg() : new Big(totals[field]);
+	const options = {
+		digits: isMoney && value.abs().gte(100) ? 0 : 2,
+		isFixed: isMoney,
+		isSigned: isFlow,
+	};
+	const flowColor = value.gt(0) ? "success" : "error";
 	return {
-		label,
-		value: isFlow && size > 0 ? `+${text}` : text,
-		color: isFlow ? (size > 0 ? "success" : "error") : "text",
+		label: t([`stats.${stage}`, `fields.${field}`]) + (isMoney ? ", ₽" : ""),
+		value:
+			isMoney || field.endsWith("_qty")
+				? format.formatNumber(value, options)
+				: formatField(totals, field, context),
+		color: isFlow && !value.eq(0) ? flowColor : "text",
 	};
 }
