@@ -13,7 +13,7 @@ import (
 	"zapas/internal/importer"
 	"zapas/internal/posting"
 	"zapas/internal/recipe"
-	"zapas/internal/report"
+	"zapas/internal/report" //nolint:depguard // A test helper may import any layer, as tests do.
 	"zapas/internal/testrecords"
 )
 
