@@ -71,6 +71,9 @@ func Approve(ctx context.Context, tx database.Querier, principal auth.Principal,
 	batch.Queue(`
 		UPDATE recipe_cards SET status = 'active', version = version + 1, external_id = $3, updated_at = now()
 		WHERE facility_id = $1 AND id = $2`, principal.FacilityID, id, replaced.ExternalID)
+	// A dish that was created for a proposal is archived until now.
+	batch.Queue(`UPDATE items SET is_archived = false WHERE facility_id = $1 AND id = $2 AND is_archived`, principal.FacilityID, card.DishItemID)
+	live.Queue(batch, live.Event{Resource: "items", FacilityID: principal.FacilityID})
 	return sendChange(ctx, tx, batch, principal, "recipe.approved", id)
 }
 

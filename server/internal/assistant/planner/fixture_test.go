@@ -77,7 +77,7 @@ func (f fixture) converse(texts ...string) Plan {
 	var plan Plan
 	for _, text := range texts {
 		if plan = Parse(text, f.index, testNow, plan); plan.Intent.IsAction() {
-			plan.Gap = plan.FindGap(f.index, newDay(testNow.Truncate(24*time.Hour)))
+			plan.Gap = plan.FindGap(f.index, GetDate(testNow))
 		}
 	}
 	return plan

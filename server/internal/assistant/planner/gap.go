@@ -2,6 +2,7 @@ package planner
 
 import (
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -33,7 +34,10 @@ type Gap struct {
 }
 
 // FindGap returns what keeps an action from running, or nil. today is the facility's current day.
-func (p Plan) FindGap(index *Index, today Period) *Gap {
+func (p Plan) FindGap(index *Index, today time.Time) *Gap {
+	if !p.Intent.IsAction() {
+		return nil
+	}
 	if gap := p.findDishGap(index); gap != nil {
 		return gap
 	}
@@ -55,7 +59,7 @@ func (p Plan) FindGap(index *Index, today Period) *Gap {
 			return &Gap{GapUnit, lineIndex}
 		}
 	}
-	if p.Intent.IsDraft() && p.Period != nil && (!p.Period.IsDay() || p.Period.From.After(today.From)) {
+	if p.Intent.IsDraft() && p.Period != nil && (!p.Period.IsDay() || p.Period.From.After(today)) {
 		return &Gap{Kind: GapDate}
 	}
 	return nil
@@ -86,6 +90,10 @@ func (m *message) fillGap(previous Plan) (plan Plan, ok bool) {
 	if gap.Kind == GapDishName {
 		plan.Dish.Text = capitalize(joinSources(m.tokens))
 		return plan, len(m.tokens) > 0 && len(m.tokens) <= maxNameWordCount
+	}
+	if m.has("skip") && len(m.mentions) == 0 && gap.Kind == GapItem && gap.LineIndex < len(plan.Lines) {
+		plan.Lines = slices.Delete(plan.Lines, gap.LineIndex, gap.LineIndex+1)
+		return plan, true
 	}
 	if len(m.mentions) == 0 || m.countUnknownWords() > 1 {
 		return plan, false
@@ -126,7 +134,7 @@ func (m *message) fillStores(plan *Plan, kind GapKind) {
 	from, to, other := m.findStores()
 	if plan.Intent != IntentTransfer {
 		if m.has("has_store") {
-			m.setStores(plan, plan.Intent)
+			m.setRecords(plan, plan.Intent)
 		}
 		return
 	}

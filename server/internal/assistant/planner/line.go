@@ -22,6 +22,8 @@ type Line struct {
 	// Qty is zero if it is missing. Unit is the word as typed, and empty for the item's unit.
 	Qty  decimal.Decimal `json:"qty,omitzero"`
 	Unit string          `json:"unit,omitempty"`
+	// NetQty is set for a row of a recipe table that has one.
+	NetQty *decimal.Decimal `json:"net_qty,omitempty"`
 	// Price is per PriceUnit. An empty PriceUnit means the pack if Unit is one, and otherwise the item's unit.
 	Price     *decimal.Decimal `json:"price,omitempty"`
 	PriceUnit string           `json:"price_unit,omitempty"`

@@ -60,7 +60,7 @@ type message struct {
 }
 
 func readMessage(text string, index *Index, now time.Time, defaultLanguage Language) *message {
-	m := &message{index: index, tokens: tokenize(text), today: time.Date(now.Year(), now.Month(), now.Day(), 0, 0, 0, 0, time.UTC)}
+	m := &message{index: index, tokens: tokenize(text), today: GetDate(now)}
 	index.correctSpelling(m.tokens)
 	annotate(m.tokens)
 	m.findNames()

@@ -51,6 +51,13 @@ const (
 	IntentRecipeInfo Intent = "recipe_info"
 )
 
+// Intents that only an attached table has.
+const (
+	IntentWaybill   Intent = "waybill"
+	IntentStocktake Intent = "stocktake"
+	IntentPriceList Intent = "price_list"
+)
+
 // Intents that run no tool.
 const (
 	// IntentRestricted asks to post, cancel, sign, approve or delete.
@@ -92,8 +99,9 @@ type Plan struct {
 	OfferedIntent Intent `json:"offered_intent,omitempty"`
 	// Gap is what the answer asked for, if it was a question back.
 	Gap *Gap `json:"gap,omitempty"`
-	// IsAmendment means that Lines change the draft of the previous answer.
-	IsAmendment bool `json:"is_amendment,omitempty"`
+	// DocumentID is the draft that the plan led to. IsAmendment means that Lines change that draft.
+	DocumentID  *uuid.UUID `json:"document_id,omitempty"`
+	IsAmendment bool       `json:"is_amendment,omitempty"`
 
 	// Lines are the lines of a draft or a card, or the items that a question is about.
 	Lines      []Line     `json:"lines,omitempty"`
@@ -119,7 +127,7 @@ type Plan struct {
 }
 
 var aspectCues = []string{
-	"least", "popular", "margin", "food_cost", "idle", "rise", "cheap", "days_left", "nutrition", "spoilage", "write_off", "purchase", "spend",
+	"most", "least", "use", "popular", "margin", "food_cost", "idle", "rise", "cheap", "days_left", "nutrition", "write_off", "purchase", "spend",
 }
 
 // HasAspect reports whether the question has one of aspects.
@@ -144,18 +152,15 @@ func (m *message) buildPlan(intent, offeredIntent Intent) Plan {
 	if offeredIntent != "" {
 		intent = offeredIntent
 	}
-	if suppliers := m.listMentions(kindSupplier); len(suppliers) > 0 {
-		plan.SupplierID = &suppliers[0].entries[0].id
+	m.setRecords(&plan, intent)
+	for _, reason := range []api.ConsumptionReason{api.ConsumptionReasonSpoilage, api.ConsumptionReasonBreakage, api.ConsumptionReasonStaffMeal} {
+		if (intent == IntentConsumption || intent == IntentMovement) && m.has(string(reason)) {
+			plan.Reason = reason
+		}
 	}
-	m.setStores(&plan, intent)
 	switch {
 	case intent.IsDraft():
 		plan.Lines, plan.DocumentNumber = m.listLines(m.mentions, intent), m.documentNumber
-		for _, reason := range []api.ConsumptionReason{api.ConsumptionReasonSpoilage, api.ConsumptionReasonBreakage, api.ConsumptionReasonStaffMeal} {
-			if intent == IntentConsumption && m.has(string(reason)) {
-				plan.Reason = reason
-			}
-		}
 	case intent == IntentRecipeNew:
 		m.setNewRecipe(&plan)
 	case intent == IntentRecipeChange || intent == IntentRecipeInfo:
@@ -220,7 +225,11 @@ func (m *message) findStores() (from, to, other *uuid.UUID) {
 	return from, to, other
 }
 
-func (m *message) setStores(plan *Plan, intent Intent) {
+// setRecords sets the supplier and the stores.
+func (m *message) setRecords(plan *Plan, intent Intent) {
+	if suppliers := m.listMentions(kindSupplier); len(suppliers) > 0 {
+		plan.SupplierID = &suppliers[0].entries[0].id
+	}
 	from, to, other := m.findStores()
 	switch {
 	case intent == IntentTransfer && from != nil:

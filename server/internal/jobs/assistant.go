@@ -1,0 +1,21 @@
+package jobs
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"zapas/internal/assistant"
+)
+
+// AnswerAttachments reads the files of a message to the assistant and completes its answer.
+var AnswerAttachments = register(Kind{
+	name:         "answer_attachments",
+	queue:        queueRecognition,
+	timeout:      10 * time.Minute,
+	pendingQuery: assistant.PendingAnswersQuery,
+	run: func(ctx context.Context, resources Resources, id uuid.UUID) error {
+		return assistant.NewService(resources.Pool, resources.Attachments).AnswerAttachments(ctx, id)
+	},
+})
