@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useFormat } from "../../src/i18n/useFormat";
 import { NUTRIENTS } from "./catalogForms";
+import NutritionSuggestions from "./NutritionSuggestions";
 import { createSearchIndex, searchIndex } from "../../utils/search";
 import {
 	Button,
@@ -104,7 +105,10 @@ export function PackFields({ form, isReadOnly }) {
 
 export function NutritionFields({ form }) {
 	const { t } = useTranslation("catalog");
+	const { formatDecimalInput } = useFormat();
 	const { unit } = form.values;
+	const fillValues = (nutrition) =>
+		NUTRIENTS.forEach((name) => form.setValue(name, formatDecimalInput(nutrition[name])));
 	return (
 		<FieldCard title={t("item.nutrition")}>
 			<Inline isWrapping align="flex-start">
@@ -118,6 +122,9 @@ export function NutritionFields({ form }) {
 					/>
 				))}
 			</Inline>
+			{NUTRIENTS.every((name) => form.values[name] === "") && (
+				<NutritionSuggestions name={form.values.name} onSelect={fillValues} />
+			)}
 			{unit !== "kg" && (
 				<DecimalField
 					label={t(`item.weight_${unit}`)}

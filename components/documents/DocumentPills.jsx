@@ -9,13 +9,18 @@ const POSTING_PILLS = {
 	failed: { tone: "error", icon: "alert-circle" },
 };
 
+export function DocumentStatePill({ state }) {
+	const { t } = useTranslation("documents");
+	return <Pill tone={STATE_TONES[state]} label={t(`documentStates.${state}`)} />;
+}
+
 /** The state of `document`, followed by whatever needs attention. */
 export default function DocumentPills({ document }) {
 	const { t } = useTranslation("documents");
 	const { state, posting_status, unmapped_line_count, refusal } = document;
 	return (
 		<>
-			<Pill tone={STATE_TONES[state]} label={t(`documentStates.${state}`)} />
+			<DocumentStatePill state={state} />
 			{posting_status in POSTING_PILLS && (
 				<Pill
 					{...POSTING_PILLS[posting_status]}

@@ -115,6 +115,84 @@ export type AuditEntry = {
     };
     created_at: string;
 };
+/**
+ * Needs `text` or `attachment_ids`. A repeated `id` returns the first answer.
+ */
+export type AssistantMessageInput = {
+    id?: string;
+    text?: string;
+    /**
+     * One spreadsheet, or the photos and PDFs of one document.
+     */
+    attachment_ids?: Array<string>;
+    /**
+     * The language of the answer if `text` has no words.
+     */
+    language?: 'en' | 'ru';
+};
+/**
+ * `open_report` has `report` and `filters`, and `list` if a list shows the whole answer.
+ * `draft_document` has `document_id`, and `recipe_proposal` has `recipe_id`.
+ *
+ */
+export type AssistantAction = {
+    type: 'open_report' | 'draft_document' | 'recipe_proposal';
+    report?: ReportKind;
+    filters?: ReportFilters;
+    list?: 'reorder' | 'findings';
+    document_id?: string;
+    recipe_id?: string;
+} | null;
+export type AssistantRow = {
+    label: string;
+    caption?: string;
+    value: string;
+};
+export type AssistantDetails = {
+    /**
+     * The part of `text` that is the main figure.
+     */
+    highlight?: string;
+    rows?: Array<AssistantRow>;
+    /**
+     * Replies to tap; each is sent as a message.
+     */
+    choices?: Array<string>;
+};
+export type AssistantMessage = {
+    id: string;
+    role: 'user' | 'assistant';
+    question_id: string | null;
+    is_pending: boolean;
+    text: string;
+    /**
+     * File names.
+     */
+    attachments: Array<string>;
+    action: AssistantAction;
+    details: AssistantDetails;
+    created_at: string;
+};
+export type AssistantMessageList = {
+    items: Array<AssistantMessage>;
+    next_cursor: string | null;
+};
+/**
+ * A food of the USDA National Nutrient Database for Standard Reference, release 26.
+ */
+export type NutritionReference = {
+    /**
+     * The NDB number.
+     */
+    source_id: string;
+    source_description: string;
+    name_en: string;
+    name_ru: string;
+    nutrition: Nutrition;
+};
+export type NutritionReferenceList = {
+    items: Array<NutritionReference>;
+};
 export type Attachment = {
     id: string;
     section: Section;
@@ -1704,6 +1782,74 @@ export type CreateStoreResponses = {
     200: Store;
 };
 export type CreateStoreResponse = CreateStoreResponses[keyof CreateStoreResponses];
+export type ListAssistantMessagesData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * The `next_cursor` of the previous page.
+         */
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/assistant/messages';
+};
+export type ListAssistantMessagesErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListAssistantMessagesError = ListAssistantMessagesErrors[keyof ListAssistantMessagesErrors];
+export type ListAssistantMessagesResponses = {
+    /**
+     * A page.
+     */
+    200: AssistantMessageList;
+};
+export type ListAssistantMessagesResponse = ListAssistantMessagesResponses[keyof ListAssistantMessagesResponses];
+export type SendAssistantMessageData = {
+    body: AssistantMessageInput;
+    path?: never;
+    query?: never;
+    url: '/assistant/messages';
+};
+export type SendAssistantMessageErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type SendAssistantMessageError = SendAssistantMessageErrors[keyof SendAssistantMessageErrors];
+export type SendAssistantMessageResponses = {
+    /**
+     * The answer. It is pending if the message has attachments.
+     */
+    200: AssistantMessage;
+};
+export type SendAssistantMessageResponse = SendAssistantMessageResponses[keyof SendAssistantMessageResponses];
+export type ListNutritionReferencesData = {
+    body?: never;
+    path?: never;
+    query: {
+        name: string;
+    };
+    url: '/nutrition-references';
+};
+export type ListNutritionReferencesErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type ListNutritionReferencesError = ListNutritionReferencesErrors[keyof ListNutritionReferencesErrors];
+export type ListNutritionReferencesResponses = {
+    /**
+     * The closest first.
+     */
+    200: NutritionReferenceList;
+};
+export type ListNutritionReferencesResponse = ListNutritionReferencesResponses[keyof ListNutritionReferencesResponses];
 export type DownloadAttachmentData = {
     body?: never;
     path: {

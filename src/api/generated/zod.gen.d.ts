@@ -250,6 +250,32 @@ export declare const zAuditEntry: z.ZodObject<{
     details: z.ZodRecord<z.ZodString, z.ZodUnknown>;
     created_at: z.ZodISODateTime;
 }, z.core.$strip>;
+/**
+ * Needs `text` or `attachment_ids`. A repeated `id` returns the first answer.
+ */
+export declare const zAssistantMessageInput: z.ZodObject<{
+    id: z.ZodOptional<z.ZodUUID>;
+    text: z.ZodOptional<z.ZodString>;
+    attachment_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+    language: z.ZodOptional<z.ZodEnum<{
+        en: "en";
+        ru: "ru";
+    }>>;
+}, z.core.$strip>;
+export declare const zAssistantRow: z.ZodObject<{
+    label: z.ZodString;
+    caption: z.ZodOptional<z.ZodString>;
+    value: z.ZodString;
+}, z.core.$strip>;
+export declare const zAssistantDetails: z.ZodObject<{
+    highlight: z.ZodOptional<z.ZodString>;
+    rows: z.ZodOptional<z.ZodArray<z.ZodObject<{
+        label: z.ZodString;
+        caption: z.ZodOptional<z.ZodString>;
+        value: z.ZodString;
+    }, z.core.$strip>>>;
+    choices: z.ZodOptional<z.ZodArray<z.ZodString>>;
+}, z.core.$strip>;
 export declare const zAttachment: z.ZodObject<{
     id: z.ZodUUID;
     section: z.ZodEnum<{
@@ -346,6 +372,35 @@ export declare const zNutrition: z.ZodObject<{
     protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
     fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
     carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+}, z.core.$strip>;
+/**
+ * A food of the USDA National Nutrient Database for Standard Reference, release 26.
+ */
+export declare const zNutritionReference: z.ZodObject<{
+    source_id: z.ZodString;
+    source_description: z.ZodString;
+    name_en: z.ZodString;
+    name_ru: z.ZodString;
+    nutrition: z.ZodObject<{
+        kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+    }, z.core.$strip>;
+}, z.core.$strip>;
+export declare const zNutritionReferenceList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        source_id: z.ZodString;
+        source_description: z.ZodString;
+        name_en: z.ZodString;
+        name_ru: z.ZodString;
+        nutrition: z.ZodObject<{
+            kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        }, z.core.$strip>;
+    }, z.core.$strip>>;
 }, z.core.$strip>;
 export declare const zItemInput: z.ZodObject<{
     id: z.ZodOptional<z.ZodUUID>;
@@ -2163,8 +2218,8 @@ export declare const zInventorySystemTest: z.ZodObject<{
     }>>;
 }, z.core.$strip>;
 export declare const zMailLanguage: z.ZodEnum<{
-    ru: "ru";
     en: "en";
+    ru: "ru";
 }>;
 /**
  * At most 72 bytes in UTF-8.
@@ -2176,8 +2231,8 @@ export declare const zPasswordChange: z.ZodObject<{
 }, z.core.$strip>;
 export declare const zPasswordCodeInput: z.ZodObject<{
     language: z.ZodEnum<{
-        ru: "ru";
         en: "en";
+        ru: "ru";
     }>;
 }, z.core.$strip>;
 export declare const zMailStatus: z.ZodEnum<{
@@ -2197,8 +2252,8 @@ export declare const zIssuedPasswordCode: z.ZodObject<{
 export declare const zPasswordResetRequest: z.ZodObject<{
     email: z.ZodString;
     language: z.ZodEnum<{
-        ru: "ru";
         en: "en";
+        ru: "ru";
     }>;
 }, z.core.$strip>;
 export declare const zPasswordReset: z.ZodObject<{
@@ -2821,6 +2876,158 @@ export declare const zReportFilters: z.ZodObject<{
         margin: "margin";
         purchases: "purchases";
     }>>;
+}, z.core.$strip>;
+/**
+ * `open_report` has `report` and `filters`, and `list` if a list shows the whole answer.
+ * `draft_document` has `document_id`, and `recipe_proposal` has `recipe_id`.
+ *
+ */
+export declare const zAssistantAction: z.ZodNullable<z.ZodObject<{
+    type: z.ZodEnum<{
+        open_report: "open_report";
+        draft_document: "draft_document";
+        recipe_proposal: "recipe_proposal";
+    }>;
+    report: z.ZodOptional<z.ZodEnum<{
+        sales: "sales";
+        purchases_by_item: "purchases_by_item";
+        purchases_by_supplier: "purchases_by_supplier";
+        stock_balance: "stock_balance";
+        product_movement: "product_movement";
+        abc: "abc";
+    }>>;
+    filters: z.ZodOptional<z.ZodObject<{
+        from: z.ZodOptional<z.ZodISODate>;
+        to: z.ZodOptional<z.ZodISODate>;
+        store_id: z.ZodOptional<z.ZodUUID>;
+        supplier_id: z.ZodOptional<z.ZodUUID>;
+        item_id: z.ZodOptional<z.ZodUUID>;
+        category: z.ZodOptional<z.ZodString>;
+        basis: z.ZodOptional<z.ZodEnum<{
+            revenue: "revenue";
+            margin: "margin";
+            purchases: "purchases";
+        }>>;
+    }, z.core.$strip>>;
+    list: z.ZodOptional<z.ZodEnum<{
+        reorder: "reorder";
+        findings: "findings";
+    }>>;
+    document_id: z.ZodOptional<z.ZodUUID>;
+    recipe_id: z.ZodOptional<z.ZodUUID>;
+}, z.core.$strip>>;
+export declare const zAssistantMessage: z.ZodObject<{
+    id: z.ZodUUID;
+    role: z.ZodEnum<{
+        assistant: "assistant";
+        user: "user";
+    }>;
+    question_id: z.ZodNullable<z.ZodUUID>;
+    is_pending: z.ZodBoolean;
+    text: z.ZodString;
+    attachments: z.ZodArray<z.ZodString>;
+    action: z.ZodNullable<z.ZodObject<{
+        type: z.ZodEnum<{
+            open_report: "open_report";
+            draft_document: "draft_document";
+            recipe_proposal: "recipe_proposal";
+        }>;
+        report: z.ZodOptional<z.ZodEnum<{
+            sales: "sales";
+            purchases_by_item: "purchases_by_item";
+            purchases_by_supplier: "purchases_by_supplier";
+            stock_balance: "stock_balance";
+            product_movement: "product_movement";
+            abc: "abc";
+        }>>;
+        filters: z.ZodOptional<z.ZodObject<{
+            from: z.ZodOptional<z.ZodISODate>;
+            to: z.ZodOptional<z.ZodISODate>;
+            store_id: z.ZodOptional<z.ZodUUID>;
+            supplier_id: z.ZodOptional<z.ZodUUID>;
+            item_id: z.ZodOptional<z.ZodUUID>;
+            category: z.ZodOptional<z.ZodString>;
+            basis: z.ZodOptional<z.ZodEnum<{
+                revenue: "revenue";
+                margin: "margin";
+                purchases: "purchases";
+            }>>;
+        }, z.core.$strip>>;
+        list: z.ZodOptional<z.ZodEnum<{
+            reorder: "reorder";
+            findings: "findings";
+        }>>;
+        document_id: z.ZodOptional<z.ZodUUID>;
+        recipe_id: z.ZodOptional<z.ZodUUID>;
+    }, z.core.$strip>>;
+    details: z.ZodObject<{
+        highlight: z.ZodOptional<z.ZodString>;
+        rows: z.ZodOptional<z.ZodArray<z.ZodObject<{
+            label: z.ZodString;
+            caption: z.ZodOptional<z.ZodString>;
+            value: z.ZodString;
+        }, z.core.$strip>>>;
+        choices: z.ZodOptional<z.ZodArray<z.ZodString>>;
+    }, z.core.$strip>;
+    created_at: z.ZodISODateTime;
+}, z.core.$strip>;
+export declare const zAssistantMessageList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        role: z.ZodEnum<{
+            assistant: "assistant";
+            user: "user";
+        }>;
+        question_id: z.ZodNullable<z.ZodUUID>;
+        is_pending: z.ZodBoolean;
+        text: z.ZodString;
+        attachments: z.ZodArray<z.ZodString>;
+        action: z.ZodNullable<z.ZodObject<{
+            type: z.ZodEnum<{
+                open_report: "open_report";
+                draft_document: "draft_document";
+                recipe_proposal: "recipe_proposal";
+            }>;
+            report: z.ZodOptional<z.ZodEnum<{
+                sales: "sales";
+                purchases_by_item: "purchases_by_item";
+                purchases_by_supplier: "purchases_by_supplier";
+                stock_balance: "stock_balance";
+                product_movement: "product_movement";
+                abc: "abc";
+            }>>;
+            filters: z.ZodOptional<z.ZodObject<{
+                from: z.ZodOptional<z.ZodISODate>;
+                to: z.ZodOptional<z.ZodISODate>;
+                store_id: z.ZodOptional<z.ZodUUID>;
+                supplier_id: z.ZodOptional<z.ZodUUID>;
+                item_id: z.ZodOptional<z.ZodUUID>;
+                category: z.ZodOptional<z.ZodString>;
+                basis: z.ZodOptional<z.ZodEnum<{
+                    revenue: "revenue";
+                    margin: "margin";
+                    purchases: "purchases";
+                }>>;
+            }, z.core.$strip>>;
+            list: z.ZodOptional<z.ZodEnum<{
+                reorder: "reorder";
+                findings: "findings";
+            }>>;
+            document_id: z.ZodOptional<z.ZodUUID>;
+            recipe_id: z.ZodOptional<z.ZodUUID>;
+        }, z.core.$strip>>;
+        details: z.ZodObject<{
+            highlight: z.ZodOptional<z.ZodString>;
+            rows: z.ZodOptional<z.ZodArray<z.ZodObject<{
+                label: z.ZodString;
+                caption: z.ZodOptional<z.ZodString>;
+                value: z.ZodString;
+            }, z.core.$strip>>>;
+            choices: z.ZodOptional<z.ZodArray<z.ZodString>>;
+        }, z.core.$strip>;
+        created_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
 }, z.core.$strip>;
 /**
  * A row or the totals. docs/analytics.md lists the fields of each report. Shares are percentages.
@@ -3597,6 +3804,158 @@ export declare const zCreateStoreResponse: z.ZodObject<{
     id: z.ZodUUID;
     location_id: z.ZodUUID;
     name: z.ZodString;
+}, z.core.$strip>;
+export declare const zListAssistantMessagesQuery: z.ZodObject<{
+    cursor: z.ZodOptional<z.ZodString>;
+    limit: z.ZodOptional<z.ZodInt>;
+}, z.core.$strip>;
+/**
+ * A page.
+ */
+export declare const zListAssistantMessagesResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        role: z.ZodEnum<{
+            assistant: "assistant";
+            user: "user";
+        }>;
+        question_id: z.ZodNullable<z.ZodUUID>;
+        is_pending: z.ZodBoolean;
+        text: z.ZodString;
+        attachments: z.ZodArray<z.ZodString>;
+        action: z.ZodNullable<z.ZodObject<{
+            type: z.ZodEnum<{
+                open_report: "open_report";
+                draft_document: "draft_document";
+                recipe_proposal: "recipe_proposal";
+            }>;
+            report: z.ZodOptional<z.ZodEnum<{
+                sales: "sales";
+                purchases_by_item: "purchases_by_item";
+                purchases_by_supplier: "purchases_by_supplier";
+                stock_balance: "stock_balance";
+                product_movement: "product_movement";
+                abc: "abc";
+            }>>;
+            filters: z.ZodOptional<z.ZodObject<{
+                from: z.ZodOptional<z.ZodISODate>;
+                to: z.ZodOptional<z.ZodISODate>;
+                store_id: z.ZodOptional<z.ZodUUID>;
+                supplier_id: z.ZodOptional<z.ZodUUID>;
+                item_id: z.ZodOptional<z.ZodUUID>;
+                category: z.ZodOptional<z.ZodString>;
+                basis: z.ZodOptional<z.ZodEnum<{
+                    revenue: "revenue";
+                    margin: "margin";
+                    purchases: "purchases";
+                }>>;
+            }, z.core.$strip>>;
+            list: z.ZodOptional<z.ZodEnum<{
+                reorder: "reorder";
+                findings: "findings";
+            }>>;
+            document_id: z.ZodOptional<z.ZodUUID>;
+            recipe_id: z.ZodOptional<z.ZodUUID>;
+        }, z.core.$strip>>;
+        details: z.ZodObject<{
+            highlight: z.ZodOptional<z.ZodString>;
+            rows: z.ZodOptional<z.ZodArray<z.ZodObject<{
+                label: z.ZodString;
+                caption: z.ZodOptional<z.ZodString>;
+                value: z.ZodString;
+            }, z.core.$strip>>>;
+            choices: z.ZodOptional<z.ZodArray<z.ZodString>>;
+        }, z.core.$strip>;
+        created_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zSendAssistantMessageBody: z.ZodObject<{
+    id: z.ZodOptional<z.ZodUUID>;
+    text: z.ZodOptional<z.ZodString>;
+    attachment_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+    language: z.ZodOptional<z.ZodEnum<{
+        en: "en";
+        ru: "ru";
+    }>>;
+}, z.core.$strip>;
+/**
+ * The answer. It is pending if the message has attachments.
+ */
+export declare const zSendAssistantMessageResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    role: z.ZodEnum<{
+        assistant: "assistant";
+        user: "user";
+    }>;
+    question_id: z.ZodNullable<z.ZodUUID>;
+    is_pending: z.ZodBoolean;
+    text: z.ZodString;
+    attachments: z.ZodArray<z.ZodString>;
+    action: z.ZodNullable<z.ZodObject<{
+        type: z.ZodEnum<{
+            open_report: "open_report";
+            draft_document: "draft_document";
+            recipe_proposal: "recipe_proposal";
+        }>;
+        report: z.ZodOptional<z.ZodEnum<{
+            sales: "sales";
+            purchases_by_item: "purchases_by_item";
+            purchases_by_supplier: "purchases_by_supplier";
+            stock_balance: "stock_balance";
+            product_movement: "product_movement";
+            abc: "abc";
+        }>>;
+        filters: z.ZodOptional<z.ZodObject<{
+            from: z.ZodOptional<z.ZodISODate>;
+            to: z.ZodOptional<z.ZodISODate>;
+            store_id: z.ZodOptional<z.ZodUUID>;
+            supplier_id: z.ZodOptional<z.ZodUUID>;
+            item_id: z.ZodOptional<z.ZodUUID>;
+            category: z.ZodOptional<z.ZodString>;
+            basis: z.ZodOptional<z.ZodEnum<{
+                revenue: "revenue";
+                margin: "margin";
+                purchases: "purchases";
+            }>>;
+        }, z.core.$strip>>;
+        list: z.ZodOptional<z.ZodEnum<{
+            reorder: "reorder";
+            findings: "findings";
+        }>>;
+        document_id: z.ZodOptional<z.ZodUUID>;
+        recipe_id: z.ZodOptional<z.ZodUUID>;
+    }, z.core.$strip>>;
+    details: z.ZodObject<{
+        highlight: z.ZodOptional<z.ZodString>;
+        rows: z.ZodOptional<z.ZodArray<z.ZodObject<{
+            label: z.ZodString;
+            caption: z.ZodOptional<z.ZodString>;
+            value: z.ZodString;
+        }, z.core.$strip>>>;
+        choices: z.ZodOptional<z.ZodArray<z.ZodString>>;
+    }, z.core.$strip>;
+    created_at: z.ZodISODateTime;
+}, z.core.$strip>;
+export declare const zListNutritionReferencesQuery: z.ZodObject<{
+    name: z.ZodString;
+}, z.core.$strip>;
+/**
+ * The closest first.
+ */
+export declare const zListNutritionReferencesResponse: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        source_id: z.ZodString;
+        source_description: z.ZodString;
+        name_en: z.ZodString;
+        name_ru: z.ZodString;
+        nutrition: z.ZodObject<{
+            kcal: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            protein: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            fat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+            carbs: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        }, z.core.$strip>;
+    }, z.core.$strip>>;
 }, z.core.$strip>;
 export declare const zDownloadAttachmentPath: z.ZodObject<{
     id: z.ZodUUID;
@@ -5858,8 +6217,8 @@ export declare const zChangePasswordBody: z.ZodObject<{
 export declare const zChangePasswordResponse: z.ZodVoid;
 export declare const zIssuePasswordCodeBody: z.ZodObject<{
     language: z.ZodEnum<{
-        ru: "ru";
         en: "en";
+        ru: "ru";
     }>;
 }, z.core.$strip>;
 export declare const zIssuePasswordCodePath: z.ZodObject<{
@@ -5880,8 +6239,8 @@ export declare const zIssuePasswordCodeResponse: z.ZodObject<{
 export declare const zRequestPasswordResetBody: z.ZodObject<{
     email: z.ZodString;
     language: z.ZodEnum<{
-        ru: "ru";
         en: "en";
+        ru: "ru";
     }>;
 }, z.core.$strip>;
 /**

@@ -61,6 +61,10 @@ func (m *message) collectQuestionFeatures() {
 		len(m.listMentions(kindItem)) > 1 && m.has("in") && !m.has("has_period", "has_store", "stock") ||
 		m.has("question") && m.has("in") && !m.has("how_much", "has_period", "has_store", "stock"))
 	features["has_dish_period"] = m.has("has_dish") && m.has("has_period")
+	features["has_item_amount"] = m.has("has_item") && m.has("how_much", "has_quantity")
+	features["has_order_list"] = m.has("order") && m.has("create", "supplier")
+	features["has_running_out"] = m.has("runs_out") && !m.has("has_subject")
+	features["has_current_price"] = m.has("paying") && m.has("has_item") && !m.has("has_period")
 	features["has_item_rise"] = m.has("has_subject") && m.has("rise")
 	features["has_item_cost"] = m.has("has_subject") && m.has("cost")
 	features["has_cost_period"] = m.has("cost") && m.has("has_period", "most") && !m.has("has_quantity", "each")

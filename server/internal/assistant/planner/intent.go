@@ -67,11 +67,11 @@ func (m *message) chooseIntent() (intent, unrequestedAction Intent) {
 		return IntentUnknown, ""
 	case m.has("negated_action") && !isInquiry && (action == IntentUnknown || !hasActionVerb), m.isNegated && question == IntentUnknown && !hasActionVerb:
 		return IntentDeclined, ""
-	case action != IntentUnknown && !isInquiry && !m.has("hypothetical") && (hasActionVerb || !m.isNegated):
+	case action != IntentUnknown && !isInquiry && !m.has("hypothetical") && (hasActionVerb || !m.isNegated && (!m.has("remark") || m.has("create"))):
 		return action, ""
 	case m.has("order") && m.has("has_quantity", "command") && !isInquiry, m.has("has_bare_purchase") && !isInquiry:
 		return IntentOrder, ""
-	case action.IsDraft() && m.has("has_quantity") && hasActionVerb && !m.has("question", "show") && !m.isPastQuestion():
+	case action.IsDraft() && m.has("has_quantity") && (hasActionVerb || m.has("remark")) && !m.has("question", "show") && !m.isPastQuestion():
 		return IntentUnrequested, action
 	case question != IntentUnknown:
 		return question, ""
@@ -95,7 +95,7 @@ func (m *message) isActionPossible(intent Intent) bool {
 	case !intent.IsDraft():
 		return false
 	case m.has("has_quantity"):
-		return m.has(actionCues...) || m.has("has_used_up", "has_two_stores") || m.has("has_supplier") && m.has("has_money")
+		return m.has(actionCues...) || m.has("has_used_up", "has_two_stores") || m.has("has_supplier") && m.has("has_money") && m.countUnknownWords() == 0
 	default:
 		period := m.getPeriod()
 		return m.has("command", "create") && (period == nil || period.IsDay())

@@ -84,12 +84,18 @@ func (m *message) addNumber(number mention) {
 		m.addQuantity(number)
 	case m.numbers.IsDenominator(m.tokens[number.start].text) && number.value.LessThan(decimal.NewFromInt(1)):
 		// "Half of the milk" states no quantity.
-	case !isBeforeName && (preposition.hasCue("for", "rate", "total") || m.isCue(number.end, "each", "total")):
+	case !isBeforeName && (preposition.hasCue("for", "rate", "total") || m.isFollowedAsMoney(number.end)):
 		m.addMoney(number, preposition)
 	case m.tokens[number.start].text == "one" && !isBeforeName && len(m.tokens) > 1:
 	default:
 		m.addQuantity(number)
 	}
+}
+
+// isFollowedAsMoney recognises what follows the number in "90 each", "90 a litre" and "5000 for 4 kg".
+func (m *message) isFollowedAsMoney(end int) bool {
+	_, wordCount := m.readNumber(end + 1)
+	return m.isCue(end, "each", "total") || m.isCue(end, "article", "for") && isUnitWord(m.getToken(end+1+wordCount).text)
 }
 
 func (m *message) isItemAt(position int) bool {

@@ -68,7 +68,10 @@ func (m *message) findDishName() (start, end int) {
 		return !word.isWord() || word.hasCue("yield") || word.hasCue("with") && !hasColon ||
 			slices.ContainsFunc(m.mentions, func(current mention) bool { return current.kind >= kindQuantity && current.start == position })
 	}
-	if m.getToken(start).text == ":" && slices.ContainsFunc(m.tokens[start+1:], func(word token) bool { return word.text == ":" }) {
+	isListAfterColon := slices.ContainsFunc(m.listMentions(kindQuantity), func(quantity mention) bool {
+		return m.tokens[quantity.start].clause == m.getToken(start).clause
+	})
+	if m.getToken(start).text == ":" && (!isListAfterColon || slices.ContainsFunc(m.tokens[start+1:], func(word token) bool { return word.text == ":" })) {
 		start++
 	}
 	hasColon = slices.ContainsFunc(m.tokens[min(start, len(m.tokens)):], func(word token) bool { return word.text == ":" || word.isQuote() })

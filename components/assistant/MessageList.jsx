@@ -1,0 +1,42 @@
+import { FlatList, StyleSheet } from "react-native";
+
+import { SPACING } from "../../constants/theme";
+import { QueryState, Spinner } from "../ui";
+import Answer from "./Answer";
+import { Welcome } from "./SuggestedQuestions";
+import UserMessage from "./UserMessage";
+
+/** `chat` is the result of `useAssistantChat`. Only the latest answer offers its choices. */
+export default function MessageList({ chat }) {
+	const { query, messages } = chat;
+	if (messages.length === 0) {
+		return <QueryState query={query}>{() => <Welcome onAsk={chat.send} />}</QueryState>;
+	}
+
+	function renderMessage({ item: message, index }) {
+		if (message.role === "user") {
+			return <UserMessage message={message} onRetry={chat.retry} onDiscard={chat.discard} />;
+		}
+		return <Answer message={message} isLatest={index === 0} onChoose={chat.send} />;
+	}
+
+	return (
+		<FlatList
+			inverted
+			data={messages}
+			keyExtractor={(message) => message.id}
+			renderItem={renderMessage}
+			onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+			ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
+			keyboardShouldPersistTaps="handled"
+			keyboardDismissMode="on-drag"
+			showsVerticalScrollIndicator={false}
+			contentContainerStyle={styles.content}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	// The list is inverted, so its end is the top of the screen.
+	content: { flexGrow: 1, justifyContent: "flex-end", gap: SPACING.md, paddingTop: SPACING.sm },
+});
