@@ -13,6 +13,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/account"
+	"zapas/internal/assistant"
 	"zapas/internal/attachment"
 	"zapas/internal/connection"
 	"zapas/internal/connectionform"
@@ -47,6 +48,7 @@ type Dependencies struct {
 type Server struct {
 	pool            *pgxpool.Pool
 	accounts        *account.Service
+	assistant       *assistant.Service
 	attachments     *attachment.Service
 	connections     *connection.Service
 	connectionForms connectionform.Service
@@ -65,6 +67,7 @@ func NewHandler(dependencies Dependencies) (http.Handler, error) {
 	s := &Server{
 		pool:            dependencies.Pool,
 		accounts:        dependencies.Accounts,
+		assistant:       assistant.NewService(dependencies.Pool, dependencies.Attachments),
 		attachments:     dependencies.Attachments,
 		connections:     dependencies.Connections,
 		connectionForms: connectionform.Service{Pool: dependencies.Pool, Connections: dependencies.Connections, EDI: dependencies.EDI},

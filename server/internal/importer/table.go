@@ -44,7 +44,9 @@ type table struct {
 	spreadsheet.Sheet
 	indexes map[string]int
 	// width is the number of cells in the header.
-	width int
+	width     int
+	header    spreadsheet.Row
+	titleRows []spreadsheet.Row
 }
 
 func (t table) getCell(row spreadsheet.Row, field string) string {
@@ -71,6 +73,11 @@ func readTable(content []byte, columns []column) (table, error) {
 	if err != nil {
 		return table{}, err
 	}
+	return findTable(sheets, columns)
+}
+
+// findTable is readTable for sheets that are read already.
+func findTable(sheets []spreadsheet.Sheet, columns []column) (table, error) {
 	var tables []table
 	var sheetNames []string
 	missingFields := listMissingFields(nil, columns)
@@ -87,7 +94,7 @@ func readTable(content []byte, columns []column) (table, error) {
 			if duplicate != "" {
 				return table{}, ErrDuplicateColumn.With("header", duplicate)
 			}
-			found := table{Sheet: sheet, indexes: indexes, width: len(header.Cells)}
+			found := table{Sheet: sheet, indexes: indexes, width: len(header.Cells), header: header, titleRows: sheet.Rows[:position]}
 			found.Rows = slices.DeleteFunc(sheet.Rows[position+1:], func(row spreadsheet.Row) bool {
 				return slices.Equal(row.Cells, header.Cells) || found.isTotal(row, columns[:2])
 			})
