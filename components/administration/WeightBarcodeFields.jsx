@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Card, Chip, Inline, SectionLabel, SegmentedControl, Stack, Text } from "../ui";
 import { toggleValue } from "./administrationForms";
@@ -69,10 +70,12 @@ export default function WeightBarcodeFields({ form }) {
 	);
 	return (
 		<Stack>
-			<SectionLabel title={t("facility.barcodes")} />
-			<Text variant="caption" color="secondary">
-				{t(prefixes.length > 0 ? "facility.barcodesHint" : "facility.barcodesOff")}
-			</Text>
+			<View>
+				<SectionLabel title={t("facility.barcodes")} />
+				<Text variant="caption" color="secondary">
+					{t(prefixes.length > 0 ? "facility.barcodesHint" : "facility.barcodesOff")}
+				</Text>
+			</View>
 			{prefixes.length > 0 && <SampleLabel {...form.values} />}
 			<LabelledControl label={t("facility.prefixes")}>
 				<Inline isWrapping gap="xs">

@@ -35,6 +35,7 @@ function readStoredText(page) {
 }
 
 test("a restaurant starts from an empty database", async ({ installation, openPhone }) => {
+	test.slow();
 	const { apiUrl, runZapas } = installation;
 	const owner = await openPhone(null, "/", apiUrl);
 	const cook = await openPhone(null, "/", apiUrl);

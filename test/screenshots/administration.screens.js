@@ -34,6 +34,7 @@ test("employees and codes", async ({ ownFacility, openPhone, capture, press, t }
 	await page.getByLabel(t("accounts:signIn.email")).fill(`new.${ownFacility.merchandiser.email}`);
 	await page.getByRole("button", { name: t("actions.save") }).click();
 	await press(page, "codes.invitation.action");
+	await expect(page.getByText(t("catalog:saved"), { exact: true })).toBeHidden();
 	await capture(page, "invitation");
 
 	await press(page, "codes.invitation.confirm");
