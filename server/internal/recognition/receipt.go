@@ -42,8 +42,7 @@ func ScanReceipts(ctx context.Context, content []byte, onProgress ProgressFunc) 
 // scanPage always tries every tile of several versions of the page, because the number of codes
 // is unknown. The costliest versions are tried only if the page seems to have none.
 func scanPage(ctx context.Context, gray *image.Gray) ([]string, error) {
-	const maxPixelCount, maxEnlargedPixelCount = 26_000_000, 12_000_000
-	gray = raster.Shrink(gray, maxPixelCount)
+	const maxEnlargedPixelCount = 12_000_000
 	enlargement := min(2, math.Sqrt(maxEnlargedPixelCount/float64(len(gray.Pix))))
 	versions := []func() *image.Gray{
 		func() *image.Gray { return gray },

@@ -8,6 +8,7 @@ import (
 	"image"
 	_ "image/jpeg" // Registers the decoder.
 	_ "image/png"  // Registers the decoder.
+	"runtime"
 	"slices"
 	"strings"
 
@@ -122,6 +123,10 @@ func (s source) decodeImage(ctx context.Context) (image.Image, error) {
 		return img, convertPDFError(err)
 	}
 	img, _, err := image.Decode(bytes.NewReader(s.content))
+	if err == nil && img.Bounds().Dx()*img.Bounds().Dy() > MaxPixelCount/2 {
+		// The decoder's buffers can be four times the image; later steps should reuse that memory.
+		runtime.GC()
+	}
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", ErrDamagedFile, err)
 	}

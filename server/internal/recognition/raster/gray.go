@@ -7,8 +7,6 @@ package raster
 
 import (
 	"image"
-	"image/color"
-	"image/draw"
 	"math"
 )
 
@@ -22,49 +20,6 @@ func getRow(img *image.Gray, y int) []uint8 {
 
 func clampToByte(value int) uint8 {
 	return uint8(min(max(value, 0), 255))
-}
-
-// ExtractLuminance returns the brightness of source.
-func ExtractLuminance(source image.Image) *image.Gray {
-	gray := newGray(source.Bounds().Dx(), source.Bounds().Dy())
-	forEachColorRow(source, func(y int, pixels []uint8) {
-		row := getRow(gray, y)
-		for x := range row {
-			row[x], _, _ = color.RGBToYCbCr(pixels[4*x], pixels[4*x+1], pixels[4*x+2])
-		}
-	})
-	return gray
-}
-
-// extractBlue returns the blue channel of source, in which blue and violet ink is faint, and by
-// how much blue exceeds red, which tells that ink from print.
-func extractBlue(source image.Image) (blue, blueness *image.Gray) {
-	blue, blueness = newGray(source.Bounds().Dx(), source.Bounds().Dy()), newGray(source.Bounds().Dx(), source.Bounds().Dy())
-	forEachColorRow(source, func(y int, pixels []uint8) {
-		blueRow, bluenessRow := getRow(blue, y), getRow(blueness, y)
-		for x := range blueRow {
-			blueRow[x] = pixels[4*x+2]
-			bluenessRow[x] = blueRow[x] - min(blueRow[x], pixels[4*x])
-		}
-	})
-	return blue, blueness
-}
-
-// forEachColorRow passes each row of source as RGBA bytes on a white background. Converting row
-// by row avoids a second full-size colour image.
-func forEachColorRow(source image.Image, use func(y int, pixels []uint8)) {
-	bounds := source.Bounds()
-	buffer := image.NewRGBA(image.Rect(0, 0, bounds.Dx(), 1))
-	for y := range bounds.Dy() {
-		draw.Draw(buffer, buffer.Rect, source, bounds.Min.Add(image.Pt(0, y)), draw.Src)
-		for offset := 0; offset < len(buffer.Pix); offset += 4 {
-			if pixel := buffer.Pix[offset : offset+4]; pixel[3] != 255 {
-				white := 255 - pixel[3]
-				pixel[0], pixel[1], pixel[2] = pixel[0]+white, pixel[1]+white, pixel[2]+white
-			}
-		}
-		use(y, buffer.Pix)
-	}
 }
 
 // Invert converts between brightness and ink.
@@ -110,28 +65,6 @@ func Scale(img *image.Gray, factor float64) *image.Gray {
 	return resample(img, width, height, func(x, y float64) point {
 		return point{(x+0.5)/factor - 0.5, (y+0.5)/factor - 0.5}
 	})
-}
-
-// Shrink averages blocks of pixels so that the result has at most maxPixelCount pixels.
-func Shrink(img *image.Gray, maxPixelCount int) *image.Gray {
-	size := int(math.Ceil(math.Sqrt(float64(len(img.Pix)) / float64(maxPixelCount))))
-	if size <= 1 {
-		return img
-	}
-	shrunk := newGray(max(1, img.Rect.Dx()/size), max(1, img.Rect.Dy()/size))
-	sums := make([]int, img.Rect.Dx()/size+1)
-	for y := range shrunk.Rect.Dy() {
-		clear(sums)
-		for sourceY := y * size; sourceY < min((y+1)*size, img.Rect.Dy()); sourceY++ {
-			for x, value := range getRow(img, sourceY) {
-				sums[x/size] += int(value)
-			}
-		}
-		for x := range shrunk.Rect.Dx() {
-			shrunk.Pix[y*shrunk.Stride+x] = uint8(sums[x] / (size * size))
-		}
-	}
-	return shrunk
 }
 
 // Blur applies a Gaussian filter with the standard deviation sigma, in pixels.

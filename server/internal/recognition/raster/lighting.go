@@ -17,10 +17,9 @@ const (
 func extractInk(source image.Image, colors Colors) *image.Gray {
 	var gray, paperSource *image.Gray
 	if colors == BlackInk {
-		blue, blueness := extractBlue(source)
-		gray, paperSource = fadeBlueInk(Shrink(blue, maxPagePixelCount), Shrink(blueness, maxPagePixelCount))
+		gray, paperSource = fadeBlueInk(extractBlue(source))
 	} else {
-		gray = Shrink(ExtractLuminance(source), maxPagePixelCount)
+		gray = ExtractLuminance(source)
 		paperSource = gray
 	}
 	blockSize := max(4, max(gray.Rect.Dx(), gray.Rect.Dy())/250)

@@ -27,15 +27,6 @@ func getCenter(box image.Rectangle) point {
 	return point{float64(box.Min.X+box.Max.X) / 2, float64(box.Min.Y+box.Max.Y) / 2}
 }
 
-// measureGlyphSize returns the median short side of the glyph boxes, which no rotation changes much.
-func measureGlyphSize(glyphs []component) float64 {
-	sizes := make([]float64, len(glyphs))
-	for index, glyph := range glyphs {
-		sizes[index] = float64(min(glyph.box.Dx(), glyph.box.Dy()))
-	}
-	return findMedian(sizes)
-}
-
 // findTextAngle returns the direction of the text lines, modulo a half turn and within a few
 // degrees. A glyph has more close neighbours along its line than in any other direction.
 // It also returns the glyphs that have such a neighbour, which excludes most noise.

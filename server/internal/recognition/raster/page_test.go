@@ -49,6 +49,17 @@ func TestErasingRuleKeepsTouchingLetter(t *testing.T) {
 	}
 }
 
+func TestLargeImageIsAveraged(t *testing.T) {
+	source := newGray(5000, 4002)
+	source.Pix[0], source.Pix[1] = 200, 200
+
+	gray := ExtractLuminance(source)
+
+	if gray.Rect.Size() != image.Pt(2500, 2001) || gray.Pix[0] != 100 {
+		t.Errorf("size = %v and first pixel = %d, expected (2500,2001) and 100", gray.Rect.Size(), gray.Pix[0])
+	}
+}
+
 func FuzzPreparePage(f *testing.F) {
 	f.Add(uint8(0), uint8(0), []byte{})
 	f.Add(uint8(255), uint8(0), []byte{1, 0, 9, 9})

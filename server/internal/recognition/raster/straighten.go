@@ -10,7 +10,7 @@ const (
 	// targetTextHeight is the height of a typical letter after straightening. It makes digits
 	// about 22 pixels high, which Tesseract reads best.
 	targetTextHeight = 17
-	// maxPagePixelCount bounds the memory and time of every step after decoding.
+	// maxPagePixelCount bounds the memory and time of every step after straightening.
 	maxPagePixelCount = 16_000_000
 	// solidInkThreshold separates letters from one another even in a blurred photo.
 	solidInkThreshold = 130

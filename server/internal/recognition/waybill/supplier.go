@@ -121,8 +121,8 @@ func parseTaxID(text string) string {
 	const branchCodeLength = 9
 	for _, digits := range digitRunPattern.FindAllString(digitReplacer.Replace(text), -1) {
 		// The slash of "ИНН/КПП" may be lost or read as a digit; a bank account also has 20 digits.
-		isJoined := len(digits) == 10+branchCodeLength || len(digits) == 11+branchCodeLength && strings.Contains("17", digits[10:11]) && digits[:2] == digits[11:13]
-		if isJoined {
+		// Both codes start with the same region.
+		if len(digits) == 10+branchCodeLength || len(digits) == 11+branchCodeLength && digits[:2] == digits[11:13] && strings.ContainsAny(digits[10:11], "17") {
 			digits = digits[:10]
 		}
 		if taxid.IsValid(digits) {
