@@ -2,10 +2,7 @@ package main
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
-	"io"
-	"os"
 	"slices"
 
 	"zapas/internal/recognition"
@@ -25,7 +22,7 @@ func runRecognizeWaybill(ctx context.Context, paths []string) error {
 	if err != nil {
 		return err
 	}
-	return printRecognitionResult(document)
+	return printJSON(document)
 }
 
 func runScanReceipts(ctx context.Context, paths []string) error {
@@ -41,31 +38,20 @@ func runScanReceipts(ctx context.Context, paths []string) error {
 		}
 		payloads = append(payloads, slices.DeleteFunc(found, func(payload string) bool { return slices.Contains(payloads, payload) })...)
 	}
-	return printRecognitionResult(map[string][]string{"payloads": payloads})
+	return printJSON(map[string][]string{"payloads": payloads})
 }
 
-// readRecognitionFiles reads one byte more than the limit, which is enough for a refusal.
 func readRecognitionFiles(paths []string) ([][]byte, error) {
 	if len(paths) == 0 {
 		return nil, errors.New("expected the path of a JPEG, PNG, WebP or PDF file")
 	}
 	files := make([][]byte, len(paths))
 	for index, path := range paths {
-		file, err := os.Open(path)
+		content, err := readLimitedFile(path, recognition.MaxFileSize)
 		if err != nil {
 			return nil, err
 		}
-		files[index], err = io.ReadAll(io.LimitReader(file, recognition.MaxFileSize+1))
-		if err := errors.Join(err, file.Close()); err != nil {
-			return nil, err
-		}
+		files[index] = content
 	}
 	return files, nil
-}
-
-func printRecognitionResult(result any) error {
-	encoder := json.NewEncoder(os.Stdout)
-	encoder.SetIndent("", "  ")
-	encoder.SetEscapeHTML(false)
-	return encoder.Encode(result)
 }

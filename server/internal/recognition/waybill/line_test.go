@@ -91,6 +91,10 @@ func TestLinesOfPhotos(t *testing.T) {
 			[]string{plainHeader, "1|Пакеты|400|шт|3,97|1 586,94→586,44", "В том числе НДС: 0,00"},
 			[]string{"400 1586.44"},
 		},
+		"the same misreading of VAT and amount is not verified": {
+			[]string{updHeader, "1|Говядина|166|кг|5,7|2 280,00|12 996,00|22%|2 859,17|15 855,17"},
+			[]string{"5.7 15855.17"},
+		},
 		"the same misreading of price and amount is not verified": {
 			[]string{plainHeader, "1|Нож|1|шт|868,12→868,42|868,12→868,92", "В том числе НДС: 0,00"},
 			[]string{"1 868.12"},

@@ -53,6 +53,11 @@ func reconcile(items []*item, totals []printedTotal) reconciliation {
 	result.isVATConfirmed = result.vat != nil
 	if result.vat == nil && len(vatTotals) > 0 {
 		result.vat = &vatTotals[0]
+		// Lines that add up to the total are better evidence than readings that disagree.
+		isDisputed := !slices.ContainsFunc(totals, func(total printedTotal) bool { return total.kind == kindVAT && total.cell.isCertain() })
+		if isDisputed && result.isExact && len(items) > 0 && items[0].columns.has(roleVAT) {
+			result.vat = new(sumVAT(items))
+		}
 	}
 	if result.vat == nil && areAllUntaxed(items, totals) {
 		result.vat = &decimal.Decimal{}
@@ -64,6 +69,21 @@ func sumAmounts(items []*item) decimal.Decimal {
 	var sum decimal.Decimal
 	for _, it := range items {
 		sum = sum.Add(it.getAmount())
+	}
+	return sum
+}
+
+func sumVAT(items []*item) decimal.Decimal {
+	var sum decimal.Decimal
+	for _, it := range items {
+		switch s := it.solutions[0]; {
+		case it.columns.has(roleVAT):
+			sum = sum.Add(s.values[roleVAT])
+		case it.addedRate != nil:
+			sum = sum.Add(computeAddedVAT(s.values[roleGross], *it.addedRate))
+		default:
+			sum = sum.Add(amount.ComputeVAT(it.getAmount(), s.values[roleRate]))
+		}
 	}
 	return sum
 }
@@ -141,16 +161,7 @@ func switchSolution(items []*item, totals []printedTotal) {
 // that explains it, if there is one.
 func findMatchingVAT(items []*item, totals []printedTotal, tolerance decimal.Decimal) (vat, rate *decimal.Decimal) {
 	vatTotals, lineSum := listVATTotals(totals), sumAmounts(items)
-	var lineVAT decimal.Decimal
-	for _, it := range items {
-		if s := it.solutions[0]; it.columns.has(roleVAT) {
-			lineVAT = lineVAT.Add(s.values[roleVAT])
-		} else if it.addedRate != nil {
-			lineVAT = lineVAT.Add(computeAddedVAT(s.values[roleGross], *it.addedRate))
-		} else {
-			lineVAT = lineVAT.Add(amount.ComputeVAT(it.getAmount(), s.values[roleRate]))
-		}
-	}
+	lineVAT := sumVAT(items)
 	// Any printed amount that equals the sum serves, even if its label is unreadable.
 	isPrinted := slices.ContainsFunc(totals, func(total printedTotal) bool { return total.cell.countVotes(lineVAT) > 0 })
 	if isPrinted && lineVAT.IsPositive() || slices.ContainsFunc(vatTotals, lineVAT.Equal) {

@@ -220,6 +220,9 @@ func (r *record) solveTax(s *solution) {
 				gross = sum
 			}
 			score := r.rateValue(roleRate, rate) + r.rateValue(roleVAT, vat) + r.rateValue(roleGross, gross)
+			if !r.columns.isVATIncluded && !followsVATFormula(sum, vat, rate) {
+				score -= exactProductBonus
+			}
 			if rate.IsZero() && !r.cells[roleVAT].hasValue() {
 				score += 0.01
 			}
@@ -231,6 +234,11 @@ func (r *record) solveTax(s *solution) {
 	}
 	s.score += bestScore
 	s.hasRate = true
+}
+
+// followsVATFormula accepts VAT that was computed from the net amount or from the gross one.
+func followsVATFormula(net, vat, rate decimal.Decimal) bool {
+	return vat.Equal(computeAddedVAT(net, rate)) || vat.Equal(amount.ComputeVAT(net.Add(vat), rate))
 }
 
 // listTaxes returns the VAT that the formula gives, and the readings that differ from it only by
@@ -292,6 +300,11 @@ func (r *record) isVerified(s solution, isTotalMatched bool) bool {
 	hasSameDigits := strings.Trim(qty.String(), "0.") == "1"
 	if s.values[roleGross].Equal(s.values[roleSum]) {
 		return s.isProductExact && !hasSameDigits || r.cells[amountRole].isCertain() && r.cells[rolePrice].isCertain()
+	}
+	// After a sum in whole roubles, VAT and the gross amount end in the same digits, so their adding up
+	// proves nothing about a VAT that the formula does not give.
+	if !followsVATFormula(s.values[roleSum], s.values[roleVAT], s.values[roleRate]) {
+		return r.cells[amountRole].isExact
 	}
 	isAddedUp := r.isRead(s, roleVAT) && r.isRead(s, roleGross) && (s.isProductExact || r.isRead(s, roleSum))
 	isComputed := s.isProductExact && s.values[roleGross].Equal(amount.AddVAT(s.values[roleSum], s.values[roleRate]))
