@@ -13,6 +13,7 @@ import (
 
 	"zapas/internal/httpapi"
 	"zapas/internal/metrics"
+	"zapas/internal/recognition"
 )
 
 const (
@@ -36,6 +37,9 @@ func Run(ctx context.Context, dependencies Dependencies) error {
 		group.Go(func() error { return serveMetrics(ctx, dependencies) })
 	}
 	if dependencies.RunsWorker {
+		for _, missing := range recognition.FindMissingPrograms(ctx) {
+			dependencies.Logger.Warn("recognition program is missing", "program", missing.Name, "package", missing.Package)
+		}
 		group.Go(func() error { return dependencies.Jobs.RunWorker(ctx, dependencies.GetJobResources()) })
 	}
 	return group.Wait()
