@@ -22,6 +22,7 @@ import AttachButton from "./AttachButton";
 import { QuestionChips } from "./SuggestedQuestions";
 
 const MAX_TEXT_LENGTH = 4000;
+const MAX_ROW_COUNT = 4;
 const MAX_FILE_COUNT = 10;
 const MAX_CONTEXTUAL_STRING_COUNT = 100;
 
@@ -107,7 +108,7 @@ export default function Composer({ chat, input, onInputChange }) {
 				<AttachButton onAttach={attach} />
 				<TextInput
 					multiline
-					rows={1}
+					rows={input.text ? MAX_ROW_COUNT : 1}
 					aria-label={t("message")}
 					placeholder={t(speech.isListening ? "listening" : "placeholder")}
 					placeholderTextColor={colors.secondary}

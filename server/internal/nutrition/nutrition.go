@@ -11,6 +11,7 @@ import (
 	"fmt"
 	"slices"
 	"strings"
+	"unicode"
 
 	"github.com/shopspring/decimal"
 
@@ -51,8 +52,28 @@ func SuggestReferences(name string) []api.NutritionReference {
 	}
 	suggestions := []api.NutritionReference{}
 	for _, item := range match.Suggestions {
+		if !haveSimilarWord(name, item.Name) {
+			continue
+		}
 		index := slices.IndexFunc(references, func(reference api.NutritionReference) bool { return reference.SourceID == *item.ExternalID })
 		suggestions = append(suggestions, references[index])
 	}
 	return suggestions
+}
+
+// haveSimilarWord reports whether two words start alike. The matcher also suggests "Pumpkin" for "Napkins".
+func haveSimilarWord(a, b string) bool {
+	prefixes := listWordPrefixes(a)
+	return slices.ContainsFunc(listWordPrefixes(b), func(prefix string) bool { return slices.Contains(prefixes, prefix) })
+}
+
+func listWordPrefixes(name string) []string {
+	const prefixLength = 3
+	var prefixes []string
+	for _, word := range strings.FieldsFunc(catalog.GetNameKey(name), func(letter rune) bool { return !unicode.IsLetter(letter) }) {
+		if letters := []rune(word); len(letters) >= prefixLength {
+			prefixes = append(prefixes, string(letters[:prefixLength]))
+		}
+	}
+	return prefixes
 }

@@ -31,7 +31,7 @@ func (m *message) continuePlan(previous Plan) (plan Plan, ok bool) {
 
 // hasOwnTopic reports whether a cue, and not only a name, points to an intent.
 func (m *message) hasOwnTopic() bool {
-	if m.has("has_two_stores") && m.has("has_quantity") && m.has("has_subject") || m.has("off_topic", "restricted", "negated_action", "hypothetical") {
+	if m.has("has_two_stores") && m.has("has_quantity") && m.has("has_subject") || m.has("off_topic", "restricted", "negated_action", "hypothetical", "remark", "need") {
 		return true
 	}
 	for _, word := range m.tokens {

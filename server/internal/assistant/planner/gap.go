@@ -120,6 +120,8 @@ func (m *message) fillGap(previous Plan) (plan Plan, ok bool) {
 		return plan, false
 	case gap.LineIndex >= len(plan.Lines):
 		plan.Lines = append(plan.Lines, lines...)
+	case gap.Kind != GapItem && lines[0].Text != "" && !slices.Contains(lines[0].ItemIDs, plan.Lines[gap.LineIndex].ItemIDs[0]):
+		return plan, false
 	default:
 		plan.Lines[gap.LineIndex].merge(lines[0], m.index)
 		plan.Lines = append(plan.Lines, lines[1:]...)

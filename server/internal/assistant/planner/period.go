@@ -86,6 +86,8 @@ func (m *message) getPeriod() *Period {
 		period = Period{mentions[1].period.From, period.To}
 	case isRange:
 		period.To = mentions[1].period.To
+	case slices.ContainsFunc(m.tokens[first.start:first.end], func(word token) bool { return word.hasCue("until", "conjunction") || word.text == "-" }):
+		// "From 1 to 15 December" has its own end.
 	case m.getPreposition(first.start).hasCue("since"), m.getPreposition(first.start).hasCue("from") && m.tokens[first.start].isNumeral():
 		period.To = m.today
 	}

@@ -48,7 +48,7 @@ func (m *message) isOutput(quantity mention) bool {
 	if quantity.kind != kindQuantity && quantity.kind != kindAmount {
 		return false
 	}
-	return m.getPreposition(quantity.start).hasCue("yield", "for") && !m.isItemAt(quantity.end) || m.tokens[quantity.end-1].hasCue("servings")
+	return (m.getPreposition(quantity.start).hasCue("yield", "for") || m.tokens[quantity.end-1].hasCue("servings")) && !m.isItemAt(quantity.end)
 }
 
 // findDishName returns the bounds of the name after the word "recipe" or else before it. They are equal if there is none.
