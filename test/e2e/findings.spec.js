@@ -1,0 +1,44 @@
+import { expect, test } from "./support";
+import { getDay, postDocument, stockKitchen } from "./support/documents";
+
+const FINDINGS_PATH = "/assistant?segment=findings";
+
+test("a price rise is dismissed, restored and opens the suppliers' prices", async ({
+	facility,
+	api,
+	openPhone,
+}) => {
+	const { kitchen, halibut } = await stockKitchen(api);
+	const lines = [{ item_id: halibut.id, qty: "2", price: "1400" }];
+	await postDocument(api, { type: "receipt", store_to_id: kitchen.id, lines });
+	const page = await openPhone(facility.manager, FINDINGS_PATH);
+	await expect(page.getByText("Now 1,400 ₽/kg against an average of 1,250 ₽.")).toBeVisible();
+
+	await page.getByRole("button", { name: "Dismiss" }).click();
+	await expect(page.getByText("Nothing to flag")).toBeVisible();
+	await page.getByRole("button", { name: "Undo" }).click();
+	await page.getByRole("button", { name: "Compare suppliers" }).click();
+
+	await expect(page.getByText("Average 1,275.00, last 1,400.00")).toBeVisible();
+});
+
+test("idle stock drafts a transfer to the store that uses it", async ({
+	facility,
+	api,
+	openPhone,
+}) => {
+	const { kitchen, bar, halibut } = await stockKitchen(api);
+	const lines = [{ item_id: halibut.id, qty: "1.5", price: "1250" }];
+	await postDocument(api, { type: "receipt", date: getDay(41), store_to_id: bar.id, lines });
+	await postDocument(api, { type: "consumption", store_from_id: kitchen.id, lines });
+	const page = await openPhone(facility.manager, FINDINGS_PATH);
+
+	await page.getByRole("button", { name: "Draft a transfer" }).click();
+
+	await expect(page.getByRole("button", { name: "Post", exact: true })).toBeVisible();
+	await expect
+		.poll(async () => (await api.get("/documents?state=draft")).items)
+		.toMatchObject([
+			{ type: "transfer", store_from_id: bar.id, store_to_id: kitchen.id, line_count: 1 },
+		]);
+});
