@@ -7,6 +7,7 @@ import cashReceipts from "./cashReceipts";
 import catalog from "./catalog";
 import documents from "./documents";
 import edi from "./edi";
+import inventorySystem from "./inventorySystem";
 import photoBill from "./photoBill";
 import recipes from "./recipes";
 import stocktake from "./stocktake";
@@ -32,6 +33,7 @@ export const ALL_ROUTES = [
 	...catalog,
 	...documents,
 	...edi,
+	...inventorySystem,
 	...photoBill,
 	...recipes,
 	...stocktake,

@@ -41,6 +41,7 @@ export default function DocumentDetail({ document, query }) {
 	const details = [
 		[t("header.movedAt"), document.occurred_at && formatDateTime(document.occurred_at)],
 		[t("header.source"), t(`sources.${document.source}`)],
+		[t("inventorySystem:number"), document.state !== "draft" && document.external_id],
 		[t("header.comment"), document.comment],
 	].filter(([, value]) => value);
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { getDocumentHistory } from "../../src/api/generated";
 import { getErrorMessage } from "../../src/i18n";
 import { useFormat } from "../../src/i18n/useFormat";
+import { describePostingError } from "../inventorySystem/postingStatus";
 import { Banner, Group, Row, Skeleton } from "../ui";
 
 /** The audit log of a document that the server has. */
@@ -34,7 +35,7 @@ export default function DocumentHistory({ documentId }) {
 					subtitle={[
 						employee_name ?? t("history.system"),
 						formatDateTime(created_at),
-						details.error,
+						details.error && describePostingError(details.error),
 					]
 						.filter(Boolean)
 						.join(" · ")}

@@ -3,15 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { ROUTES } from "../../constants/routes";
 import { getErrorMessage } from "../../src/i18n";
+import PostingStatusNotice from "../inventorySystem/PostingStatusNotice";
 import { Banner } from "../ui";
-
-const POSTING_TONES = { pending: "info", unknown: "accent", failed: "error" };
 
 /** Banners for whatever keeps `document` from being posted or needs a second look. */
 export default function DocumentNotices({ document, commands }) {
 	const { t } = useTranslation("documents");
 	const navigation = useNavigation();
-	const status = document.posting_status;
 	return (
 		<>
 			{document.refusal && (
@@ -22,15 +20,7 @@ export default function DocumentNotices({ document, commands }) {
 					onPress={() => navigation.navigate(ROUTES.sync)}
 				/>
 			)}
-			{status in POSTING_TONES && (
-				<Banner
-					tone={POSTING_TONES[status]}
-					title={t(`postingStatus.${status}.label`)}
-					message={
-						(status === "failed" && document.posting_error) || t(`postingStatus.${status}.message`)
-					}
-				/>
-			)}
+			<PostingStatusNotice document={document} />
 			{document.duplicate_of_id && document.state === "draft" && (
 				<Banner
 					tone="accent"

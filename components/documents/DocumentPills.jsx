@@ -1,13 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import PostingStatusPill from "../inventorySystem/PostingStatusPill";
 import { Pill } from "../ui";
 
 const STATE_TONES = { draft: "neutral", posted: "success", cancelled: "error" };
-const POSTING_PILLS = {
-	pending: { tone: "info", icon: "time-outline" },
-	unknown: { tone: "accent", icon: "help-circle" },
-	failed: { tone: "error", icon: "alert-circle" },
-};
 
 export function DocumentStatePill({ state }) {
 	const { t } = useTranslation("documents");
@@ -17,16 +13,11 @@ export function DocumentStatePill({ state }) {
 /** The state of `document`, followed by whatever needs attention. */
 export default function DocumentPills({ document }) {
 	const { t } = useTranslation("documents");
-	const { state, posting_status, unmapped_line_count, refusal } = document;
+	const { state, unmapped_line_count, refusal } = document;
 	return (
 		<>
 			<DocumentStatePill state={state} />
-			{posting_status in POSTING_PILLS && (
-				<Pill
-					{...POSTING_PILLS[posting_status]}
-					label={t(`postingStatus.${posting_status}.label`)}
-				/>
-			)}
+			<PostingStatusPill document={document} />
 			{refusal && <Pill tone="error" icon="alert-circle" label={t("pills.refused")} />}
 			{document.queuedOperation && !refusal && (
 				<Pill tone="info" icon="cloud-upload-outline" label={t("pills.queued")} />

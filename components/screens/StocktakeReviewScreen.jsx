@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { ROUTES } from "../../constants/routes";
 import { useStores } from "../../hooks/useCatalog";
 import { useQueuedEntryOperations } from "../../hooks/useCount";
+import { useDocument } from "../../hooks/useDrafts";
 import { useOnlineAction } from "../../hooks/useOnlineAction";
 import { usePosting } from "../../hooks/usePosting";
 import { createReviewQuery } from "../../services/cache/stocktakeQueries";
@@ -17,6 +18,7 @@ import { useSessionStore } from "../../src/stores/useSessionStore";
 import { sumDecimals } from "../../utils/amounts";
 import { isPostingInProgress } from "../../utils/documents";
 import PostingDialog from "../documents/PostingDialog";
+import PostingStatusNotice from "../inventorySystem/PostingStatusNotice";
 import CountSyncBanner from "../stocktake/CountSyncBanner";
 import ReviewList from "../stocktake/ReviewList";
 import {
@@ -172,8 +174,6 @@ function listNotices({ summary, differences, late_entries }, queuedCount) {
 	const isDraft = summary.state === "draft";
 	return [
 		queuedCount > 0 && ["sending", "info", queuedCount],
-		isPostingInProgress(summary) && ["pending", "info"],
-		summary.posting_status === "failed" && ["failed", "error"],
 		summary.state === "posted" && ["posted", "success"],
 		summary.state === "cancelled" && ["cancelled", "error"],
 		late_entries.length > 0 && ["late", "error"],
@@ -181,6 +181,12 @@ function listNotices({ summary, differences, late_entries }, queuedCount) {
 		isDraft && differences.length === 0 && ["empty", "info"],
 		isDraft && differences.some(({ has_moved }) => has_moved) && ["moved", "accent"],
 	].filter(Boolean);
+}
+
+/** A review lacks the document's `posting_error`. */
+function PostingNotice({ id }) {
+	const { document } = useDocument(id);
+	return document && <PostingStatusNotice document={document} />;
 }
 
 function ReviewHeader({ review, queuedCount }) {
@@ -201,6 +207,7 @@ function ReviewHeader({ review, queuedCount }) {
 					color={getColor(review.surplus_value, "success")}
 				/>
 			</Inline>
+			{review.summary.posting_status !== "idle" && <PostingNotice id={review.summary.id} />}
 			{listNotices(review, queuedCount).map(([key, tone, count]) => (
 				<Banner key={key} tone={tone} message={t(`review.notices.${key}`, { count })} />
 			))}

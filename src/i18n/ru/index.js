@@ -9,6 +9,7 @@ import common from "./common.json";
 import documents from "./documents.json";
 import edi from "./edi.json";
 import home from "./home.json";
+import inventorySystem from "./inventorySystem.json";
 import photoBill from "./photoBill.json";
 import recipes from "./recipes.json";
 import stocktake from "./stocktake.json";
@@ -26,6 +27,7 @@ export default {
 	documents,
 	edi,
 	home,
+	inventorySystem,
 	photoBill,
 	recipes,
 	stocktake,

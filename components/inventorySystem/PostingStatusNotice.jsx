@@ -1,0 +1,90 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useInventorySync, useOutcomeConfirmation } from "../../hooks/useInventorySystem";
+import { useSessionStore } from "../../src/stores/useSessionStore";
+import { Banner, Button, Group, Row, Sheet, Text } from "../ui";
+import { describePostingError, getPostingStage, POSTING_STAGES } from "./postingStatus";
+
+/** Says how far iiko is with the Post or Cancel of `document`, and offers the user's next step. */
+export default function PostingStatusNotice({ document }) {
+	const { t } = useTranslation("inventorySystem");
+	const stage = getPostingStage(document);
+	if (!stage) return null;
+	const bannerProps = { ...POSTING_STAGES[stage], title: t(`stages.${stage}.label`) };
+	if (stage === "confirmationRequired") {
+		return <ConfirmationNotice document={document} bannerProps={bannerProps} />;
+	}
+	if (stage === "cancelInSystem") {
+		return <CancelInSystemNotice document={document} bannerProps={bannerProps} />;
+	}
+	const message = document.posting_error
+		? describePostingError(document.posting_error)
+		: t(`stages.${stage}.message`);
+	return <Banner {...bannerProps} message={message} />;
+}
+
+function CancelInSystemNotice({ document, bannerProps }) {
+	const { t } = useTranslation("inventorySystem");
+	const { query, request } = useInventorySync();
+	return (
+		<>
+			<Banner
+				{...bannerProps}
+				message={t("stages.cancelInSystem.message", { number: document.external_id })}
+			/>
+			<Button
+				label={t("sync.now")}
+				variant="tonal"
+				isLoading={request.isPending || query.data?.is_running}
+				onPress={() => request.mutate()}
+			/>
+		</>
+	);
+}
+
+function ConfirmationNotice({ document, bannerProps }) {
+	const { t } = useTranslation("inventorySystem");
+	const isManager = useSessionStore(({ profile }) => profile?.employee.role === "manager");
+	const [isOpen, setIsOpen] = useState(false);
+	const confirmation = useOutcomeConfirmation(document);
+	const action = document.state === "posted" ? "cancel" : "post";
+	const instruction = t(`confirmation.${action}.instruction`, { number: document.external_id });
+	if (!isManager) return <Banner {...bannerProps} message={t("confirmation.needsManager")} />;
+
+	function sendAnswer(isPosted) {
+		setIsOpen(false);
+		confirmation.mutate(isPosted);
+	}
+
+	return (
+		<>
+			<Banner {...bannerProps} message={instruction} />
+			<Button
+				label={t("confirmation.open")}
+				variant="tonal"
+				isLoading={confirmation.isPending}
+				onPress={() => setIsOpen(true)}
+			/>
+			<Sheet isOpen={isOpen} title={t("confirmation.title")} onClose={() => setIsOpen(false)}>
+				<Text color="secondary">{instruction}</Text>
+				<Group>
+					<Row
+						icon="checkmark-circle-outline"
+						tone="success"
+						title={t("confirmation.posted")}
+						subtitle={t(`confirmation.${action}.postedHint`)}
+						onPress={() => sendAnswer(true)}
+					/>
+					<Row
+						icon="close-circle-outline"
+						tone="error"
+						title={t("confirmation.notPosted")}
+						subtitle={t(`confirmation.${action}.notPostedHint`)}
+						onPress={() => sendAnswer(false)}
+					/>
+				</Group>
+			</Sheet>
+		</>
+	);
+}

@@ -1,0 +1,90 @@
+import {
+	CONNECTED_FACILITY,
+	controlIiko,
+	postExactStocktake,
+	removeCloudKey,
+	saveMilkConsumption,
+	waitUntilDocumentMatches,
+} from "../e2e/support/iiko";
+import { connectApi, createFacility, expect, test as base } from "./support";
+
+const test = base.extend({
+	facility: async ({ locale }, use) =>
+		use(await createFacility({ ...CONNECTED_FACILITY, language: locale })),
+});
+
+test("sync", async ({ facility, openPhone, capture, t }) => {
+	const page = await openPhone(facility.manager);
+	await expect(page.getByText(/iiko/)).toBeVisible();
+	await capture(page, "home");
+	await page.getByText(/iiko/).click();
+	await expect(page.getByText(t("inventorySystem:settings.unpostAll.title"))).toBeVisible();
+	await capture(page, "settings");
+
+	await controlIiko(facility, { faults: [{ kind: "error_page", count: 100 }] });
+	await page.getByRole("button", { name: t("inventorySystem:sync.now") }).click();
+	await page.goto("/");
+	await expect(page.getByText(t("inventorySystem:sync.failed"))).toBeVisible();
+	await capture(page, "home-error");
+
+	// A real first sync of this facility ends too soon to be photographed.
+	await page.route("**/inventory-system/sync", async (route) => {
+		const response = await route.fetch();
+		const json = { ...(await response.json()), synced_at: null, progress_percent: 41 };
+		await route.fulfill({ response, json: { ...json, error_code: null } });
+	});
+	await page.reload();
+	await expect(page.getByText(/41%/)).toBeVisible();
+	await capture(page, "home-first-sync");
+});
+
+test("posting", async ({ facility, openPhone, capture, t }) => {
+	const api = connectApi(facility.manager);
+	const { id } = await saveMilkConsumption(api, facility);
+	const fault = { method: "POST", path: "/writeoff", count: 100 };
+	const text = "Запрещено проводить документы задним числом.\nПериод закрыт.";
+	await controlIiko(facility, { faults: [{ ...fault, kind: "refusal", text }] });
+	await api.post(`/documents/${id}/post`, {});
+	const page = await openPhone(facility.manager, `/documents/${id}`);
+	await expect(page.getByRole("alert").getByText(/Период закрыт/)).toBeVisible();
+	await capture(page, "refused");
+
+	await controlIiko(facility, { faults: [{ ...fault, kind: "lost_response" }] });
+	await api.post(`/documents/${id}/post`, {});
+	await expect(page.getByText(t("inventorySystem:stages.unknown.message"))).toBeVisible();
+	await capture(page, "checking");
+});
+
+test("cancelling", async ({ facility, openPhone, capture, t }) => {
+	const api = connectApi(facility.manager);
+	await removeCloudKey(api);
+	const { id } = await saveMilkConsumption(api, facility);
+	await api.post(`/documents/${id}/post`, {});
+	await waitUntilDocumentMatches(api, id, { state: "posted" });
+	await api.post(`/documents/${id}/cancel`, {});
+	const page = await openPhone(facility.manager, `/documents/${id}`);
+	await expect(page.getByRole("button", { name: t("inventorySystem:sync.now") })).toBeVisible();
+	await capture(page, "cancel-in-iiko");
+
+	const stocktakeId = await postExactStocktake(api, facility);
+	await api.post(`/documents/${stocktakeId}/cancel`, {});
+	await page.goto(`/stocktakes/${stocktakeId}/review`);
+	const confirmButton = page.getByRole("button", { name: t("inventorySystem:confirmation.open") });
+	await expect(confirmButton).toBeVisible();
+	await capture(page, "confirmation-required");
+	await confirmButton.click();
+	await capture(page, "confirmation");
+});
+
+test("records that iiko owns", async ({ facility, openPhone, capture, t }) => {
+	const page = await openPhone(facility.manager, "/items");
+	await page.getByRole("searchbox").fill("33%");
+	await page.getByRole("button", { name: /33%/ }).click();
+	await expect(page.getByText(t("catalog:item.external"))).toBeVisible();
+	await capture(page, "item");
+
+	await page.goto("/suppliers");
+	await page.getByRole("button", { name: /0099010012/ }).click();
+	await expect(page.getByText(t("catalog:suppliers.external"))).toBeVisible();
+	await capture(page, "supplier");
+});
