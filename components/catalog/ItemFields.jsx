@@ -26,7 +26,7 @@ const MAX_SUGGESTION_COUNT = 12;
 const MAX_PACK_COUNT = 20;
 
 /** A text field that offers the categories of `items`, so that one category is not spelled two ways. */
-export function CategoryField({ form, items, isReadOnly }) {
+export function CategoryField({ form, items }) {
 	const { t } = useTranslation("catalog");
 	const { category } = form.values;
 	const categories = useMemo(
@@ -34,15 +34,10 @@ export function CategoryField({ form, items, isReadOnly }) {
 		[items],
 	);
 	const index = useMemo(() => createSearchIndex(categories, String), [categories]);
-	const suggestions =
-		isReadOnly || categories.includes(category) ? [] : searchIndex(index, category);
+	const suggestions = categories.includes(category) ? [] : searchIndex(index, category);
 	return (
 		<Stack gap="xs">
-			<TextField
-				label={t("item.category")}
-				readOnly={isReadOnly}
-				{...form.getFieldProps("category")}
-			/>
+			<TextField label={t("item.category")} {...form.getFieldProps("category")} />
 			{suggestions.length > 0 && (
 				<ChipBar>
 					{suggestions.slice(0, MAX_SUGGESTION_COUNT).map((name) => (

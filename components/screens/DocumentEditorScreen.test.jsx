@@ -137,7 +137,7 @@ test("a Post that awaits the inventory system locks the draft", async () => {
 
 	await pressButton("Post");
 
-	expect(await screen.findByText(/The state changes when it confirms/)).toBeOnTheScreen();
+	expect(await screen.findByText(/The state changes when iiko confirms/)).toBeOnTheScreen();
 	expect(screen.queryByText("Post")).toBeNull();
 });
 

@@ -73,7 +73,7 @@ function ItemEditor({ item, itemsById }) {
 					onChange={(value) => form.setValue("unit", value)}
 				/>
 			</Stack>
-			<CategoryField form={form} items={otherItems} isReadOnly={isExternal} />
+			<CategoryField form={form} items={otherItems} />
 			<DecimalField
 				label={t("item.minStock")}
 				hint={t("item.minStockHint")}

@@ -1,9 +1,8 @@
-import { expect, test } from "./support";
+import { connectApi, createFacility, expect, test } from "./support";
 import {
 	CONNECTED_FACILITY,
 	controlIiko,
 	postExactStocktake,
-	removeCloudKey,
 	saveMilkConsumption,
 	waitUntilDocumentMatches,
 } from "./support/iiko";
@@ -68,11 +67,10 @@ test("a Post without an answer shows Checking with iiko, and Home shows the outa
 });
 
 test("without a cloud key a document is cancelled in iiko, or on a manager's word", async ({
-	facility,
-	api,
 	openPhone,
 }) => {
-	await removeCloudKey(api);
+	const facility = await createFacility({ ...CONNECTED_FACILITY, lacks_cloud_key: true });
+	const api = connectApi(facility.manager);
 	const { id } = await saveMilkConsumption(api, facility);
 	const { external_id } = await api.post(`/documents/${id}/post`, {});
 	await waitUntilDocumentMatches(api, id, { state: "posted" });

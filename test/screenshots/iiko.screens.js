@@ -2,7 +2,6 @@ import {
 	CONNECTED_FACILITY,
 	controlIiko,
 	postExactStocktake,
-	removeCloudKey,
 	saveMilkConsumption,
 	waitUntilDocumentMatches,
 } from "../e2e/support/iiko";
@@ -55,9 +54,13 @@ test("posting", async ({ facility, openPhone, capture, t }) => {
 	await capture(page, "checking");
 });
 
-test("cancelling", async ({ facility, openPhone, capture, t }) => {
+test("cancelling", async ({ locale, openPhone, capture, t }) => {
+	const facility = await createFacility({
+		...CONNECTED_FACILITY,
+		language: locale,
+		lacks_cloud_key: true,
+	});
 	const api = connectApi(facility.manager);
-	await removeCloudKey(api);
 	const { id } = await saveMilkConsumption(api, facility);
 	await api.post(`/documents/${id}/post`, {});
 	await waitUntilDocumentMatches(api, id, { state: "posted" });

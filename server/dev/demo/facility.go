@@ -25,6 +25,8 @@ type Options struct {
 	Language               string `json:"language"`
 	ReclaimsVAT            bool   `json:"reclaims_vat"`
 	HasInventoryConnection bool   `json:"has_inventory_connection"`
+	// LacksCloudKey leaves the iiko connection able to cancel only receipts.
+	LacksCloudKey bool `json:"lacks_cloud_key"`
 }
 
 // Translate returns the text in the facility's language.

@@ -42,7 +42,7 @@ func connectIikoSimulator(ctx context.Context, environment Environment, facility
 			}
 		},
 	})
-	account := simulator.DescribeConnection(environment.ServeSimulator(simulator), true)
+	account := simulator.DescribeConnection(environment.ServeSimulator(simulator), !facility.LacksCloudKey)
 	account.Settings[inventorysync.SettingDefaultSupplierID] = state.Suppliers[len(state.Suppliers)-1].ID
 	if err := environment.Connections.Save(ctx, facility.Manager, account); err != nil {
 		return err

@@ -220,8 +220,7 @@ func mergePacks(packs, additions []api.Pack) []api.Pack {
 
 func haveSameOwnedFields(a, b api.Item) bool {
 	isSamePack := func(a, b api.Pack) bool { return cleanText(a.Name) == cleanText(b.Name) && a.Factor.Equal(b.Factor) }
-	return cleanText(a.Name) == cleanText(b.Name) && cleanText(a.Category) == cleanText(b.Category) &&
-		a.Unit == b.Unit && slices.EqualFunc(a.Packs, b.Packs, isSamePack)
+	return cleanText(a.Name) == cleanText(b.Name) && a.Unit == b.Unit && slices.EqualFunc(a.Packs, b.Packs, isSamePack)
 }
 
 func checkItemUnused(ctx context.Context, db database.Querier, facilityID, itemID uuid.UUID) error {
