@@ -11,6 +11,7 @@ export const ROUTES = {
 	lockDate: "LockDate",
 	sync: "Sync",
 	syncConflict: "SyncConflict",
+	inventorySystem: "InventorySystem",
 	catalog: "Catalog",
 	itemEditor: "ItemEditor",
 	suppliers: "Suppliers",

@@ -23,6 +23,10 @@ import (
 	"zapas/internal/testrecords"
 )
 
+const encryptionKey = "test key"
+
+var loopbackOnly = connection.Allowlist{"http://127.0.0.1:*"}
+
 // fixture is a facility that is connected to its own simulator with the sample state.
 type fixture struct {
 	*testrecords.Fixture
@@ -41,7 +45,7 @@ func connect(t testing.TB, options iiko.Options) *fixture {
 	f.server = httptest.NewServer(f.simulator)
 	t.Cleanup(f.server.Close)
 	t.Cleanup(func() { expectEqual(t, "violations", strings.Join(f.simulator.ListViolations(), "; "), "") })
-	connections, err := connection.NewService(f.Pool, "test key", connection.Allowlist{"http://127.0.0.1:*"})
+	connections, err := connection.NewService(f.Pool, encryptionKey, loopbackOnly)
 	f.RequireNoError(err)
 	f.service = inventorysync.Service{Pool: f.Pool, Connections: connections}
 	f.saveConnection(true)
