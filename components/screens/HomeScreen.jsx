@@ -11,6 +11,7 @@ import SetupSteps from "../administration/SetupSteps";
 import CounterCard from "../home/CounterCard";
 import { COUNTERS, RECEIVING_TILES, ROW_GROUPS } from "../home/homeEntries";
 import Tile from "../home/Tile";
+import InventorySyncBanner from "../inventorySystem/InventorySyncBanner";
 import SyncBanner from "../sync/SyncBanner";
 import SyncPill from "../sync/SyncPill";
 import { EmptyState, Group, Inline, Row, Screen, SectionLabel } from "../ui";
@@ -52,6 +53,7 @@ export default function HomeScreen({ navigation }) {
 			onRefresh={refetch}
 		>
 			<SyncBanner />
+			<InventorySyncBanner onPress={() => navigation.navigate(ROUTES.inventorySystem)} />
 			{employee.is_admin && <SetupSteps />}
 			<CounterCard entries={filterAllowed(COUNTERS)} counters={counters} onOpen={openEntry} />
 			{tiles.length > 0 && (
