@@ -37,6 +37,7 @@ export function usePosting(document, { onSuccess } = {}) {
 		cancel: () => start("cancel"),
 		resend: (answers) => mutate({ ...variables, body: { ...variables.body, ...answers } }),
 		dismiss: reset,
+		document,
 		action: variables?.action,
 		error: error?.code === "offline" ? null : error,
 		isPending,

@@ -1,24 +1,25 @@
-import { downloadAttachment } from "../src/api/generated";
+import { downloadAttachment, getAttachment } from "../src/api/generated";
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
-/** Reads the two forms that the server writes: `filename*=utf-8''…` and `filename="…"`. */
-function parseFileName(contentDisposition = "") {
-	const [, encoded, plain] =
-		/filename(?:\*=utf-8''([^;]+)|="?([^";]+))/i.exec(contentDisposition) ?? [];
-	const name = encoded ? decodeURIComponent(encoded) : plain;
-	return name?.replace(/[/\\]/g, "_");
+/** The name, type and size of an attachment, which never change. */
+export function createAttachmentQuery(id) {
+	return {
+		queryKey: ["attachments", id],
+		queryFn: async () => (await getAttachment({ path: { id } })).data,
+		staleTime: Infinity,
+	};
 }
 
-/** Downloads an attachment to a temporary LocalFile through the `files` adapter. */
-export async function fetchAttachmentFile(files, id) {
+/** Downloads an Attachment to a temporary LocalFile through the `files` adapter. */
+export async function fetchAttachmentFile(files, { id, file_name }) {
 	const { data, headers } = await downloadAttachment({
 		path: { id },
 		responseType: "arraybuffer",
 		timeout: DOWNLOAD_TIMEOUT_MS,
 	});
 	return files.write({
-		name: parseFileName(headers["content-disposition"]) ?? id,
+		name: file_name,
 		type: headers["content-type"],
 		content: new Uint8Array(data),
 	});

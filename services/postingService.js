@@ -1,7 +1,7 @@
-import { cancelDocument, postDocument } from "../src/api/generated";
+import { cancelDocument, linkDuplicateDocument, postDocument } from "../src/api/generated";
 import { ApiError, isConnectionError } from "../utils/apiError";
 import { isPostingInProgress } from "../utils/documents";
-import { cacheDocument, createDocumentQuery } from "./cache/documentQueries";
+import { cacheDocument, createDocumentQuery, uncacheDocument } from "./cache/documentQueries";
 import { invalidateResources } from "./cache/queryClient";
 import { waitForDraftWrites } from "./draftService";
 import { dependsOnAny } from "./outbox/queueRules";
@@ -66,4 +66,15 @@ export async function changeDocumentState(context, { document, action, body }) {
 	cacheDocument(queryClient, result);
 	invalidateResources(queryClient, ["stock"]);
 	return result;
+}
+
+/** Gives the originals of `draft` to the first copy of its delivery, and deletes `draft`. */
+export async function linkDuplicate(context, draft, firstDocumentId) {
+	const body = {
+		first_document_id: firstDocumentId,
+		version: await resolveVersion(context, draft),
+	};
+	const { data: first } = await linkDuplicateDocument({ path: { id: draft.id }, body });
+	uncacheDocument(context.queryClient, draft.id);
+	cacheDocument(context.queryClient, first);
 }

@@ -1,64 +1,75 @@
-import { Image } from "expo-image";
+import { useQueries } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { useOnlineAction } from "../../hooks/useOnlineAction";
-import { fetchAttachmentFile } from "../../services/attachmentService";
+import { createAttachmentQuery, fetchAttachmentFile } from "../../services/attachmentService";
 import { useAdapters } from "../../src/config/adapters";
-import { Button, Group, Row, Sheet, Spinner, useSnackbar } from "../ui";
+import { useFormat } from "../../src/i18n/useFormat";
+import { Group, Icon, Row, Spinner } from "../ui";
+import PhotoViewer from "./PhotoViewer";
 
-/** The original photos and files. A photo opens in a sheet; another file in the share sheet. */
+const PHOTO_TYPES = ["image/jpeg", "image/png", "image/webp"];
+const BYTES_PER_KB = 1024;
+
+const isPhoto = (attachment) => PHOTO_TYPES.includes(attachment?.content_type);
+
+/** The original photos and files. A photo opens in a viewer; another file in the share sheet. */
 export default function DocumentAttachments({ attachmentIds }) {
 	const { t } = useTranslation("documents");
+	const { formatDateTime } = useFormat();
 	const { files, sharing } = useAdapters();
-	const { showError } = useSnackbar();
-	const [photo, setPhoto] = useState(null);
-	const opening = useOnlineAction(async (id) => {
-		const file = await fetchAttachmentFile(files, id);
-		if (file.type.startsWith("image/")) setPhoto(file);
-		else await sharing.shareFile(file);
+	const queries = useQueries({ queries: attachmentIds.map(createAttachmentQuery) });
+	const [openPhotoId, setOpenPhotoId] = useState(null);
+	const exporting = useOnlineAction(async (attachment) =>
+		sharing.shareFile(await fetchAttachmentFile(files, attachment)),
+	);
+	// Fetching a missing description again gives the user the cause of its absence.
+	const opening = useOnlineAction(async (query) => {
+		const attachment = query.data ?? (await query.refetch({ throwOnError: true })).data;
+		if (isPhoto(attachment)) setOpenPhotoId(attachment.id);
+		else exporting.mutate(attachment);
 	});
+
+	function describeFile({ created_at, size }) {
+		const kilobytes = Math.ceil(size / BYTES_PER_KB);
+		return `${formatDateTime(created_at)} · ${t("originals.size", { kilobytes })}`;
+	}
+
+	function renderRow(query, index) {
+		const id = attachmentIds[index];
+		const attachment = query.data;
+		const isExporting = exporting.isPending && exporting.variables.id === id;
+		const actionIcon = isPhoto(attachment) || !attachment ? "chevron-forward" : "share-outline";
+		return (
+			<Row
+				key={id}
+				icon={isPhoto(attachment) ? "image-outline" : "document-attach-outline"}
+				tone="neutral"
+				title={attachment?.file_name ?? t("detail.attachment", { number: index + 1 })}
+				subtitle={attachment && describeFile(attachment)}
+				trailing={
+					isExporting ? <Spinner /> : <Icon name={actionIcon} size={18} color="secondary" />
+				}
+				isDisabled={exporting.isPending}
+				onPress={() => opening.mutate(query)}
+			/>
+		);
+	}
+
 	return (
 		<>
-			<Group title={t("detail.attachments")}>
-				{attachmentIds.map((id, index) => (
-					<Row
-						key={id}
-						icon="document-attach-outline"
-						tone="neutral"
-						title={t("detail.attachment", { number: index + 1 })}
-						trailing={opening.isPending && opening.variables === id && <Spinner />}
-						hasChevron
-						onPress={() => opening.mutate(id)}
-					/>
-				))}
-			</Group>
-			{photo && (
-				<Sheet
-					isOpen
-					isScrollable={false}
-					title={t("detail.attachments")}
-					footer={
-						<Button
-							label={t("actions.share")}
-							variant="secondary"
-							icon="share-outline"
-							onPress={() => sharing.shareFile(photo).catch(showError)}
-						/>
-					}
-					onClose={() => setPhoto(null)}
-				>
-					<Image
-						source={{ uri: photo.uri }}
-						accessibilityLabel={photo.name}
-						contentFit="contain"
-						style={styles.photo}
-					/>
-				</Sheet>
+			<Group title={t("detail.attachments")}>{queries.map(renderRow)}</Group>
+			{openPhotoId && (
+				<PhotoViewer
+					photos={queries.map(({ data }) => data).filter(isPhoto)}
+					photoId={openPhotoId}
+					isSharing={exporting.isPending}
+					onChange={setOpenPhotoId}
+					onShare={exporting.mutate}
+					onClose={() => setOpenPhotoId(null)}
+				/>
 			)}
 		</>
 	);
 }
-
-const styles = StyleSheet.create({ photo: { flex: 1 } });

@@ -1,9 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { ROUTES } from "../../constants/routes";
 import { getErrorMessage } from "../../src/i18n";
 import { useFormat } from "../../src/i18n/useFormat";
+import DuplicateDialog from "./DuplicateDialog";
 import { Button, ConfirmDialog, Group, Row, Sheet, Text } from "../ui";
 
 const RETRYABLE_CODES = ["posting_outcome_unknown", "posting_not_applied"];
@@ -82,25 +81,6 @@ function CountOrderDialog({ posting, params }) {
 				))}
 			</Group>
 		</Sheet>
-	);
-}
-
-function DuplicateDialog({ posting, params }) {
-	const { t } = useTranslation("documents");
-	const navigation = useNavigation();
-	return (
-		<ConfirmDialog
-			isOpen
-			title={t("duplicate.title")}
-			message={t("duplicate.message", params)}
-			confirmLabel={t("duplicate.open")}
-			cancelLabel={t("posting.back")}
-			onClose={posting.dismiss}
-			onConfirm={() => {
-				posting.dismiss();
-				navigation.push(ROUTES.documentDetail, { id: params.document_id });
-			}}
-		/>
 	);
 }
 

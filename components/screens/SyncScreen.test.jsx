@@ -44,6 +44,32 @@ test("Discard drops a refused edit after a confirmation", async () => {
 	expect(backend.state.documents[0].comment).toBe("");
 });
 
+test("sign-out warns of unsent work, which is sent after the next sign-in", async () => {
+	const { backend, acceptSaves } = await renderRefusedEdit(new Problem(503, "unavailable"));
+	const { state } = backend;
+	await screen.findByText("Saved on this phone");
+	await pressButton("Back");
+	fireEvent.press(await screen.findByRole("tab", { name: "Settings" }));
+
+	await pressButton("Sign out");
+	await screen.findByText("1 change is not sent yet");
+	await pressButton("Sign out");
+	await screen.findByRole("button", { name: "Sign in" });
+	acceptSaves();
+	await act(() => signIn({ email: state.profile.employee.email, password: state.password }));
+
+	await waitFor(() => expect(state.documents[0].comment).toBe("For the banquet"));
+});
+
+test("sign-out does not warn when everything is sent", async () => {
+	await renderApp({ path: "settings" });
+
+	await pressButton("Sign out");
+
+	await screen.findByText("Sign out?");
+	expect(screen.queryByText(/not sent yet/)).toBeNull();
+});
+
 test("an expired session asks for sign-in and keeps the outbox", async () => {
 	const { backend, acceptSaves } = await renderRefusedEdit(new Problem(401, "session_expired"));
 	const { state } = backend;

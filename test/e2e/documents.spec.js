@@ -1,5 +1,9 @@
+import { randomUUID } from "node:crypto";
 import { expect, setOffline, test } from "./support";
-import { postDocument, saveDraft, stockKitchen } from "./support/documents";
+import { postDocument, saveDraft, saveDuplicate, stockKitchen } from "./support/documents";
+
+const COUNT_EVE = "2026-03-01";
+const COUNT_DAY = "2026-03-02";
 
 function getButton(page, name) {
 	return page.getByRole("button", { name });
@@ -140,4 +144,76 @@ test("an offline edit that conflicts shows both versions, and the chosen one is 
 
 	await expect(page.getByText("Everything is sent")).toBeVisible();
 	expect((await api.get(`/documents/${draft.id}`)).lines).toMatchObject([{ qty: "3" }]);
+});
+
+for (const [answer, expectedQty] of [
+	["Before the count", "7"],
+	["After the count", "5"],
+]) {
+	test(`a write-off of 2 kg "${answer}" of 7 kg leaves ${expectedQty} kg`, async ({
+		facility,
+		api,
+		openPhone,
+	}) => {
+		const stock = await stockKitchen(api, { date: COUNT_EVE });
+		const count = await saveDraft(api, {
+			type: "stocktake",
+			date: COUNT_DAY,
+			store_to_id: stock.kitchen.id,
+		});
+		await api.put(`/documents/${count.id}/count-entries/${randomUUID()}`, {
+			item_id: stock.halibut.id,
+			qty: "7",
+			counted_at: `${COUNT_DAY}T15:00:00+03:00`,
+		});
+		await api.post(`/documents/${count.id}/post`, {});
+		const { id } = await saveDraft(api, { ...describeConsumption(stock, "2"), date: COUNT_DAY });
+		const page = await openPhone(facility.merchandiser, `/drafts/${id}`);
+
+		await getButton(page, "Post").click();
+		await expect(page.getByText("Counted that day at 15:00: Halibut fillet.")).toBeVisible();
+		await getButton(page, answer).click();
+
+		await expect(page.getByText("Document posted")).toBeVisible();
+		expect(await getKitchenQty(api, stock)).toBe(expectedQty);
+	});
+}
+
+test("a second copy of a delivery is linked to the first, which gains its photo", async ({
+	facility,
+	api,
+	openPhone,
+}) => {
+	const { first, draft } = await saveDuplicate(facility.manager);
+	const page = await openPhone(facility.merchandiser, `/drafts/${draft.id}`);
+
+	await getButton(page, /^Post$/).click();
+	await getButton(page, "Link to the first one").click();
+
+	await expect(getButton(page, "Накладная 418.jpg")).toBeVisible();
+	await expect(getButton(page, "Копия водителя.jpg")).toBeVisible();
+	expect((await api.get("/documents")).items).toMatchObject([{ id: first.id, state: "posted" }]);
+});
+
+test("an original photo is zoomed by a double tap and shared under its name", async ({
+	facility,
+	openPhone,
+}) => {
+	const { first } = await saveDuplicate(facility.manager);
+	const page = await openPhone(facility.accountant, `/documents/${first.id}`);
+	await getButton(page, "Накладная 418.jpg").click();
+	const viewer = page.getByRole("dialog");
+	const photo = viewer.getByRole("img", { name: "Накладная 418.jpg" });
+	const getWidth = async () => (await photo.boundingBox()).width;
+	await expect(viewer.getByRole("progressbar")).toBeHidden();
+	const fittedWidth = await getWidth();
+
+	await photo.dblclick();
+	await expect.poll(getWidth).toBeCloseTo(3 * fittedWidth);
+	const [download] = await Promise.all([
+		page.waitForEvent("download"),
+		getButton(viewer, "Share").click(),
+	]);
+
+	expect(download.suggestedFilename()).toBe("Накладная 418.jpg");
 });

@@ -44,6 +44,20 @@ paths:
             "*/*":
               schema: { type: string, format: binary }
         default: { $ref: "#/components/responses/Problem" }
+  /attachments/{id}/description:
+    get:
+      operationId: getAttachment
+      summary: Read a file's name, type and size
+      x-access: {}
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The stored file.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Attachment" }
+        default: { $ref: "#/components/responses/Problem" }
 components:
   schemas:
     Attachment:

@@ -69,6 +69,13 @@ func findDuplicateOf(ctx context.Context, db database.Querier, draft api.Documen
 	return id, nil
 }
 
+// AreCopies reports whether first and second are different documents of one delivery.
+func AreCopies(first, second api.Document) bool {
+	firstKey, secondKey := getDeliveryKey(first), getDeliveryKey(second)
+	return first.ID != second.ID && firstKey != nil && secondKey != nil && *firstKey == *secondKey &&
+		*first.SupplierID == *second.SupplierID && first.Date.Equal(second.Date.Time)
+}
+
 // getDeliveryKey returns the number_key column. A cash purchase has none, because tills restart
 // their numbers and the fiscal key identifies it. Neither has the "no number" mark of paper forms.
 func getDeliveryKey(document api.Document) *string {

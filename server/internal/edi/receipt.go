@@ -79,6 +79,21 @@ func LinkReceipt(ctx context.Context, db database.Querier, principal auth.Princi
 	})
 }
 
+// ReplaceReceipt ties the documents whose receipt is previousID to the receipt receiptID.
+func ReplaceReceipt(ctx context.Context, tx pgx.Tx, principal auth.Principal, previousID, receiptID uuid.UUID) error {
+	rows, _ := tx.Query(ctx, `SELECT id FROM edi_documents WHERE facility_id = $1 AND receipt_id = $2`, principal.FacilityID, previousID)
+	ids, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
+	if err != nil {
+		return fmt.Errorf("list electronic documents of receipt %s: %w", previousID, err)
+	}
+	for _, id := range ids {
+		if err := setReceipt(ctx, tx, principal, id, receiptID); err != nil {
+			return err
+		}
+	}
+	return notifyChange(ctx, tx, principal.FacilityID)
+}
+
 func checkReceivable(summary api.EdiDocumentSummary) error {
 	if err := checkInForce(summary); err != nil {
 		return err

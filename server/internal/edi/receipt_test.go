@@ -6,11 +6,13 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/shopspring/decimal"
 
 	"zapas/api"
 	"zapas/internal/document"
 	"zapas/internal/edi"
+	"zapas/internal/posting"
 )
 
 func (f *fixture) loadReceipt(id *uuid.UUID) api.Document {
@@ -75,6 +77,24 @@ func TestRevisionOfAReceivedDeliveryCanOnlyBeLinkedToItsReceipt(t *testing.T) {
 		f.expectEqual("problems", []string{edi.ErrDuplicateReceipt.Code}, listProblemCodes(results))
 		f.expectEqual("receipt", receiptID, f.getDocument(revisionID).Summary.ReceiptID)
 	}
+}
+
+func TestDocumentFollowsItsDraftToTheFirstCopy(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	id := f.importDocument(createTransfer("1"))
+	draft := f.loadReceipt(f.createReceipts(id)[0].ReceiptID)
+	paperID := uuid.New()
+	paperInput := api.DocumentInput{Type: draft.Type, Date: draft.Date, Number: draft.Number, SupplierID: draft.SupplierID}
+
+	f.requireNoError(pgx.BeginFunc(t.Context(), f.pool, func(tx pgx.Tx) error {
+		_, err := document.Save(t.Context(), tx, f.Manager, paperID, paperInput)
+		f.requireNoError(err)
+		_, err = posting.LinkDuplicate(t.Context(), tx, f.Accountant, draft.ID, paperID, nil)
+		return err
+	}))
+
+	f.expectEqual("receipt", &paperID, f.getDocument(id).Summary.ReceiptID)
 }
 
 func TestConcurrentRequestsForTwoCopiesGiveOneReceipt(t *testing.T) {

@@ -24,6 +24,11 @@ func (s *Server) UploadAttachment(ctx context.Context, request api.UploadAttachm
 	return api.UploadAttachment200JSONResponse(saved), err
 }
 
+func (s *Server) GetAttachment(ctx context.Context, request api.GetAttachmentRequestObject) (api.GetAttachmentResponseObject, error) {
+	file, err := attachment.Get(ctx, s.pool, getPrincipal(ctx), request.ID)
+	return api.GetAttachment200JSONResponse(file), err
+}
+
 func (s *Server) DownloadAttachment(ctx context.Context, request api.DownloadAttachmentRequestObject) (api.DownloadAttachmentResponseObject, error) {
 	file, content, err := s.attachments.Read(ctx, getPrincipal(ctx), request.ID)
 	if err != nil {

@@ -22,6 +22,10 @@ func init() {
 			id := s.signIn(s.facility.Manager).uploadFile(api.SectionEdi, "a.xml", sampleFile)
 			return accessRequest{path: formatUploadPath(id, api.SectionEdi, "a.xml"), body: sampleFile}
 		},
+		"getAttachment": func(s *testServer) accessRequest {
+			id := s.signIn(s.facility.Manager).uploadFile(api.SectionEdi, "a.xml", sampleFile)
+			return accessRequest{path: "/attachments/" + id.String() + "/description"}
+		},
 		"downloadAttachment": func(s *testServer) accessRequest {
 			id := s.signIn(s.facility.Manager).uploadFile(api.SectionEdi, "a.xml", sampleFile)
 			return accessRequest{path: "/attachments/" + id.String()}
