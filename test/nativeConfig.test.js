@@ -7,6 +7,8 @@ import { EXPO_ENVIRONMENT } from "../scripts/expoEnvironment.cjs";
 const USAGE_KEYS = ["Camera", "Microphone", "PhotoLibrary", "SpeechRecognition"].map(
 	(resource) => `NS${resource}UsageDescription`,
 );
+// A build phase of expo-dev-launcher removes it from a release build.
+const DEVELOPMENT_USAGE_KEY = "NSLocalNetworkUsageDescription";
 
 let projectDirectory;
 
@@ -19,6 +21,12 @@ function listGrantedPermissions() {
 	return [...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"[^>]*>/g)]
 		.filter(([element]) => !element.includes('tools:node="remove"'))
 		.map(([, permission]) => permission);
+}
+
+function listUsageKeys(path) {
+	return readProjectFile(`ios/Zapas/${path}`)
+		.match(/NS\w+UsageDescription/g)
+		.sort();
 }
 
 // Prebuild edits package.json, so it runs on a copy.
@@ -48,6 +56,28 @@ test("Android asks only for the permissions that the features use", () => {
 	]);
 });
 
+test("Android allows cleartext HTTP in debug builds only", () => {
+	const allowsCleartext = (variant) =>
+		readProjectFile(`android/app/src/${variant}/AndroidManifest.xml`).includes(
+			'android:usesCleartextTraffic="true"',
+		);
+
+	expect(["main", "debug"].filter(allowsCleartext)).toEqual(["debug"]);
+});
+
+test("Android resizes for the keyboard and leaves Back to the app", () => {
+	const manifest = readProjectFile("android/app/src/main/AndroidManifest.xml");
+
+	expect(manifest).toContain('android:windowSoftInputMode="adjustResize"');
+	expect(manifest).toContain('android:enableOnBackInvokedCallback="false"');
+});
+
+test("Android can find the speech recognizer", () => {
+	expect(readProjectFile("android/app/src/main/AndroidManifest.xml")).toContain(
+		"android.speech.RecognitionService",
+	);
+});
+
 test("Android keeps the cache out of backups", () => {
 	expect(readProjectFile("android/app/src/main/AndroidManifest.xml")).toContain(
 		'android:allowBackup="false"',
@@ -58,15 +88,16 @@ test("Android raises the size limit of AsyncStorage", () => {
 	expect(readProjectFile("android/gradle.properties")).toContain("AsyncStorage_db_size_in_MB=64");
 });
 
-test.each(["Info.plist", "Supporting/ru.lproj/InfoPlist.strings"])(
-	"iOS explains each permission in %s",
-	(path) => {
-		expect(readProjectFile(`ios/Zapas/${path}`).match(/NS\w+UsageDescription/g)).toEqual(
-			expect.arrayContaining(USAGE_KEYS),
-		);
-	},
-);
+test("iOS asks only for the permissions that the features use", () => {
+	expect(listUsageKeys("Info.plist")).toEqual([...USAGE_KEYS, DEVELOPMENT_USAGE_KEY].sort());
+});
 
-test("iOS does not ask for Face ID", () => {
-	expect(readProjectFile("ios/Zapas/Info.plist")).not.toContain("NSFaceIDUsageDescription");
+test("iOS explains each permission in Russian", () => {
+	expect(listUsageKeys("Supporting/ru.lproj/InfoPlist.strings")).toEqual(USAGE_KEYS);
+});
+
+test("iOS refuses cleartext HTTP outside the local network", () => {
+	expect(readProjectFile("ios/Zapas/Info.plist")).toMatch(
+		/NSAllowsArbitraryLoads<\/key>\s*<false\/>/,
+	);
 });

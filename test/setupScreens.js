@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { cleanup, configure } from "@testing-library/react-native/pure";
+import { cleanupAsync, configure } from "@testing-library/react-native/pure";
 import { usePreferencesStore } from "../src/stores/usePreferencesStore";
 
 jest.mock(
@@ -12,7 +12,7 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock
 configure({ asyncUtilTimeout: 20_000 });
 
 // The library's own cleanup yields first, and the app's timers then update it outside `act`.
-afterEach(() => cleanup());
+afterEach(() => cleanupAsync());
 
 // The fake backend has no live updates, so the socket never opens.
 globalThis.WebSocket = class {

@@ -18,7 +18,7 @@ test("dragging stops at the edges of the picture", () => {
 });
 
 test("zooming out stops at the fitted picture", () => {
-	const view = zoomView({ x: 200, y: 100, scale: 2 }, 0.1, { x: 0, y: 0 }, FRAME);
+	const view = zoomView({ x: 200, y: 100, scale: 2 }, 0.1, { x: 400, y: 600 }, FRAME);
 
 	expect(view).toEqual(FITTED_VIEW);
 });

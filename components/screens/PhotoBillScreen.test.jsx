@@ -54,11 +54,11 @@ test("a missing program is named, with Retry instead of Retake", async () => {
 });
 
 test("a denied camera is explained, with a way to the settings", async () => {
-	const { adapters } = await renderApp({ path: "photo-bills" });
+	const { adapters, user } = await renderApp({ path: "photo-bills" });
 	await screen.findByText("Photograph a paper waybill");
 	adapters.photos.take.mockRejectedValue({ code: "permission_denied" });
 
-	await pressButton("Take a photo");
+	await user.press(screen.getByRole("button", { name: "Take a photo" }));
 	await pressButton(/Camera access is off/);
 
 	expect(adapters.systemSettings.open).toHaveBeenCalled();

@@ -245,6 +245,22 @@ paths:
                 format: binary
         default:
           $ref: "#/components/responses/Problem"
+  /attachments/{id}/description:
+    get:
+      operationId: getAttachment
+      summary: Read a file's name, type and size
+      x-access: {}
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The stored file.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Attachment"
+        default:
+          $ref: "#/components/responses/Problem"
   /barcode-links:
     get:
       operationId: listBarcodeLinks
@@ -831,6 +847,42 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/DocumentHistory"
+        default:
+          $ref: "#/components/responses/Problem"
+  /documents/{id}/link:
+    post:
+      operationId: linkDuplicateDocument
+      summary: Move a draft's originals to the first copy of its delivery, and delete
+        the draft
+      x-access:
+        sections:
+          - warehouse_documents
+          - photo_bill
+          - direct_note
+          - edi
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - first_document_id
+              properties:
+                first_document_id:
+                  type: string
+                  format: uuid
+                version:
+                  type: integer
+      responses:
+        "200":
+          description: The first copy.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
         default:
           $ref: "#/components/responses/Problem"
   /edi-inbox:

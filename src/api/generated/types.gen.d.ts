@@ -1900,6 +1900,28 @@ export type UploadAttachmentResponses = {
     200: Attachment;
 };
 export type UploadAttachmentResponse = UploadAttachmentResponses[keyof UploadAttachmentResponses];
+export type GetAttachmentData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/attachments/{id}/description';
+};
+export type GetAttachmentErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type GetAttachmentError = GetAttachmentErrors[keyof GetAttachmentErrors];
+export type GetAttachmentResponses = {
+    /**
+     * The stored file.
+     */
+    200: Attachment;
+};
+export type GetAttachmentResponse = GetAttachmentResponses[keyof GetAttachmentResponses];
 export type ListBarcodeLinksData = {
     body?: never;
     path?: never;
@@ -2516,6 +2538,31 @@ export type GetDocumentHistoryResponses = {
     200: DocumentHistory;
 };
 export type GetDocumentHistoryResponse = GetDocumentHistoryResponses[keyof GetDocumentHistoryResponses];
+export type LinkDuplicateDocumentData = {
+    body: {
+        first_document_id: string;
+        version?: number;
+    };
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/documents/{id}/link';
+};
+export type LinkDuplicateDocumentErrors = {
+    /**
+     * The request was refused or failed.
+     */
+    default: Problem;
+};
+export type LinkDuplicateDocumentError = LinkDuplicateDocumentErrors[keyof LinkDuplicateDocumentErrors];
+export type LinkDuplicateDocumentResponses = {
+    /**
+     * The first copy.
+     */
+    200: Document;
+};
+export type LinkDuplicateDocumentResponse = LinkDuplicateDocumentResponses[keyof LinkDuplicateDocumentResponses];
 export type GetEdiInboxData = {
     body?: never;
     path?: never;

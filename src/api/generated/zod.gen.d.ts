@@ -4005,6 +4005,31 @@ export declare const zUploadAttachmentResponse: z.ZodObject<{
     size: z.ZodInt;
     created_at: z.ZodISODateTime;
 }, z.core.$strip>;
+export declare const zGetAttachmentPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The stored file.
+ */
+export declare const zGetAttachmentResponse: z.ZodObject<{
+    id: z.ZodUUID;
+    section: z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>;
+    file_name: z.ZodString;
+    content_type: z.ZodString;
+    size: z.ZodInt;
+    created_at: z.ZodISODateTime;
+}, z.core.$strip>;
 export declare const zListBarcodeLinksQuery: z.ZodObject<{
     cursor: z.ZodOptional<z.ZodString>;
     limit: z.ZodOptional<z.ZodInt>;
@@ -4954,6 +4979,135 @@ export declare const zGetDocumentHistoryResponse: z.ZodObject<{
         created_at: z.ZodISODateTime;
     }, z.core.$strip>>;
 }, z.core.$strip>;
+export declare const zLinkDuplicateDocumentBody: z.ZodObject<{
+    first_document_id: z.ZodUUID;
+    version: z.ZodOptional<z.ZodInt>;
+}, z.core.$strip>;
+export declare const zLinkDuplicateDocumentPath: z.ZodObject<{
+    id: z.ZodUUID;
+}, z.core.$strip>;
+/**
+ * The first copy.
+ */
+export declare const zLinkDuplicateDocumentResponse: z.ZodIntersection<z.ZodObject<{
+    id: z.ZodUUID;
+    facility_id: z.ZodUUID;
+    location_id: z.ZodUUID;
+    type: z.ZodEnum<{
+        receipt: "receipt";
+        cash_purchase: "cash_purchase";
+        direct_note: "direct_note";
+        transfer: "transfer";
+        consumption: "consumption";
+        production: "production";
+        stocktake: "stocktake";
+    }>;
+    state: z.ZodEnum<{
+        draft: "draft";
+        posted: "posted";
+        cancelled: "cancelled";
+    }>;
+    source: z.ZodEnum<{
+        photo: "photo";
+        edi: "edi";
+        qr: "qr";
+        voice: "voice";
+        scanner: "scanner";
+        assistant: "assistant";
+        manual: "manual";
+    }>;
+    section: z.ZodEnum<{
+        edi: "edi";
+        assistant: "assistant";
+        direct_note: "direct_note";
+        stocktake: "stocktake";
+        photo_bill: "photo_bill";
+        cash_receipts: "cash_receipts";
+        warehouse_documents: "warehouse_documents";
+        analytics: "analytics";
+        barcode_links: "barcode_links";
+        catalog: "catalog";
+    }>;
+    version: z.ZodInt;
+    number: z.ZodString;
+    date: z.ZodISODate;
+    occurred_at: z.ZodISODateTime;
+    is_time_defaulted: z.ZodBoolean;
+    supplier_id: z.ZodNullable<z.ZodUUID>;
+    store_from_id: z.ZodNullable<z.ZodUUID>;
+    store_to_id: z.ZodNullable<z.ZodUUID>;
+    reason: z.ZodNullable<z.ZodEnum<{
+        kitchen_use: "kitchen_use";
+        sales: "sales";
+        spoilage: "spoilage";
+        staff_meal: "staff_meal";
+        breakage: "breakage";
+    }>>;
+    recipe_id: z.ZodNullable<z.ZodUUID>;
+    portions: z.ZodNullable<z.ZodString>;
+    comment: z.ZodString;
+    total: z.ZodString;
+    vat: z.ZodString;
+    printed_total: z.ZodNullable<z.ZodString>;
+    printed_vat: z.ZodNullable<z.ZodString>;
+    has_total_mismatch: z.ZodBoolean;
+    has_vat_mismatch: z.ZodBoolean;
+    claim_total: z.ZodString;
+    line_count: z.ZodInt;
+    unmapped_line_count: z.ZodInt;
+    attachment_ids: z.ZodArray<z.ZodUUID>;
+    posting_status: z.ZodEnum<{
+        unknown: "unknown";
+        idle: "idle";
+        pending: "pending";
+        failed: "failed";
+    }>;
+    posting_error: z.ZodNullable<z.ZodString>;
+    external_id: z.ZodNullable<z.ZodString>;
+    created_by: z.ZodNullable<z.ZodUUID>;
+    created_at: z.ZodISODateTime;
+    updated_at: z.ZodISODateTime;
+}, z.core.$strip>, z.ZodObject<{
+    duplicate_of_id: z.ZodNullable<z.ZodUUID>;
+    lines: z.ZodArray<z.ZodObject<{
+        id: z.ZodUUID;
+        kind: z.ZodOptional<z.ZodEnum<{
+            goods: "goods";
+            output: "output";
+            ingredient: "ingredient";
+            trim_loss: "trim_loss";
+        }>>;
+        item_id: z.ZodOptional<z.ZodNullable<z.ZodUUID>>;
+        raw_text: z.ZodOptional<z.ZodString>;
+        qty: z.ZodString;
+        qty_expr: z.ZodOptional<z.ZodString>;
+        unit: z.ZodOptional<z.ZodString>;
+        factor: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        price: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        amount: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        vat_rate: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        printed_vat: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        accepted_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        shortage_reason: z.ZodOptional<z.ZodString>;
+        article: z.ZodOptional<z.ZodString>;
+        gtin: z.ZodOptional<z.ZodString>;
+        confidence: z.ZodOptional<z.ZodNullable<z.ZodNumber>>;
+        is_verified: z.ZodOptional<z.ZodBoolean>;
+        region: z.ZodOptional<z.ZodNullable<z.ZodObject<{
+            attachment_id: z.ZodUUID;
+            x: z.ZodNumber;
+            y: z.ZodNumber;
+            width: z.ZodNumber;
+            height: z.ZodNumber;
+        }, z.core.$strip>>>;
+        suggested_item_ids: z.ZodOptional<z.ZodArray<z.ZodUUID>>;
+        vat: z.ZodOptional<z.ZodString>;
+        stock_qty: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+        stock_amount: z.ZodOptional<z.ZodString>;
+        stock_vat: z.ZodOptional<z.ZodString>;
+        claim_amount: z.ZodOptional<z.ZodString>;
+    }, z.core.$strip>>;
+}, z.core.$strip>>;
 /**
  * The state of the connections that feed the inbox.
  */
