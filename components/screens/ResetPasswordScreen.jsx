@@ -6,6 +6,7 @@ import { useSubmit } from "../../hooks/useSubmit";
 import { signIn } from "../../services/sessionService";
 import { requestPasswordReset, resetPassword } from "../../src/api/generated";
 import { getErrorMessage } from "../../src/i18n";
+import EmailField from "../accounts/EmailField";
 import { parsePasswordReset, parseResetRequest } from "../administration/administrationForms";
 import {
 	ActionBar,
@@ -60,14 +61,7 @@ export default function ResetPasswordScreen({ route, navigation }) {
 	return (
 		<Screen hasGlow title={t("passwords.resetTitle")} footer={footer}>
 			<Text color="secondary">{t("passwords.resetMessage")}</Text>
-			<TextField
-				label={t("accounts:signIn.email")}
-				inputMode="email"
-				autoComplete="username"
-				autoCapitalize="none"
-				autoCorrect={false}
-				{...form.getFieldProps("email")}
-			/>
+			<EmailField autoComplete="username" {...form.getFieldProps("email")} />
 			<Button
 				label={t("passwords.requestCode")}
 				variant="tonal"

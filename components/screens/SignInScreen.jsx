@@ -8,7 +8,8 @@ import { useCanOpenRoute } from "../../src/config/routeAccess";
 import { getErrorMessage } from "../../src/i18n";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 import AccountFrame from "../accounts/AccountFrame";
-import { Banner, Button, PasswordField, Stack, TextField } from "../ui";
+import EmailField from "../accounts/EmailField";
+import { Banner, Button, PasswordField, Stack } from "../ui";
 
 export default function SignInScreen({ navigation }) {
 	const { t } = useTranslation("accounts");
@@ -34,15 +35,11 @@ export default function SignInScreen({ navigation }) {
 		<AccountFrame icon="cube" title={t("signIn.title")} message={t("signIn.message")}>
 			<Stack gap="lg">
 				{endReason && !error && <Banner message={getErrorMessage({ code: endReason })} />}
-				<TextField
-					label={t("signIn.email")}
+				<EmailField
 					value={email}
 					onChangeText={setEmail}
 					error={hasSubmitted && !email.trim() && t("signIn.emailRequired")}
-					inputMode="email"
 					autoComplete="username"
-					autoCapitalize="none"
-					autoCorrect={false}
 					enterKeyHint="next"
 					submitBehavior="submit"
 					onSubmitEditing={() => passwordInput.current.focus()}

@@ -4,6 +4,7 @@ import { useAdministrativeAction, useEmployees } from "../../../hooks/useAdminis
 import { useForm } from "../../../hooks/useForm";
 import { createEmployee, updateEmployee } from "../../../src/api/generated";
 import { zRole, zSection } from "../../../src/api/generated/zod.gen";
+import EmailField from "../../accounts/EmailField";
 import {
 	createEmployeeForm,
 	parseEmployeeForm,
@@ -64,14 +65,7 @@ function EmployeeEditor({ employee, defaultSections, onSaved }) {
 				autoFocus={!employee}
 				{...form.getFieldProps("name")}
 			/>
-			<TextField
-				label={t("accounts:signIn.email")}
-				hint={t("employees.emailHint")}
-				inputMode="email"
-				autoCapitalize="none"
-				autoCorrect={false}
-				{...form.getFieldProps("email")}
-			/>
+			<EmailField hint={t("employees.emailHint")} {...form.getFieldProps("email")} />
 			<SelectField
 				label={t("employees.role")}
 				hint={t("employees.roleHint")}
