@@ -59,3 +59,16 @@ test("basic plan", async ({ openPhone, capture, t }) => {
 	await expect(page.getByText(t("assistant:plan.title"))).toBeVisible();
 	await capture(page, "plan-notice");
 });
+
+test("nutrition suggestions in the item editor", async ({ facility, openPhone, capture, t }) => {
+	const page = await openPhone(facility.manager, "/item-editor");
+	await page.getByLabel(t("catalog:name"), { exact: true }).fill("Лосось филе");
+	await page.getByText(t("assistant:nutrition.credit")).scrollIntoViewIfNeeded();
+	await capture(page, "nutrition-suggestions");
+
+	await page
+		.getByRole("button", { name: t("assistant:nutrition.use") })
+		.first()
+		.click();
+	await expect(page.getByLabel(t("catalog:nutrients.kcal"))).toHaveValue("208");
+});

@@ -44,7 +44,7 @@ func (m *message) collectActionFeatures() {
 	features["has_taken_to_store"] = m.has("take") && to != nil
 	features["has_taken_from_store"] = m.has("take", "remove") && from != nil && !m.has("has_two_stores")
 	features["has_added_to_store"] = m.has("add") && (m.has("has_store", "stock") || !m.has("has_dish", "recipe")) && from == nil
-	features["has_used_up"] = m.has("use") && !m.has("write_off", "has_two_stores", "has_money")
+	features["has_used_up"] = (m.has("use") || m.has("spend") && m.language == Russian && !m.has("has_supplier")) && !m.has("write_off", "has_two_stores", "has_money")
 	features["has_got"] = m.has("get") && !m.has("have", "stock") && m.has("has_supplier", "has_money", "from", "has_period", "has_store")
 	features["has_bare_purchase"] = m.has("to_buy") && m.has("has_quantity") && !m.has("receive")
 	features["has_dish_edit"] = m.has("has_dish") && (m.has("scale") || m.has("edit") && (m.has("recipe") || len(m.listMentions(kindItem)) > 1))
@@ -65,6 +65,8 @@ func (m *message) collectQuestionFeatures() {
 	features["has_order_list"] = m.has("order") && m.has("create", "supplier")
 	features["has_running_out"] = m.has("runs_out") && !m.has("has_subject")
 	features["has_current_price"] = m.has("paying") && m.has("has_item") && !m.has("has_period")
+	features["has_goods_turnover"] = m.has("turnover") && m.has("has_no_dish")
+	features["has_other_topic"] = m.countUnknownWords() > 0 && !m.has("has_subject", "stock", "have", "how_much", "show")
 	features["has_item_rise"] = m.has("has_subject") && m.has("rise")
 	features["has_item_cost"] = m.has("has_subject") && m.has("cost")
 	features["has_cost_period"] = m.has("cost") && m.has("has_period", "most") && !m.has("has_quantity", "each")
@@ -73,7 +75,7 @@ func (m *message) collectQuestionFeatures() {
 	features["has_unit_question"] = m.has("has_item") && (m.has("each") && m.has("spend", "cost", "how_much") ||
 		m.has("how_much") && m.has("has_quantity") && m.has("auxiliary") && !m.has("have", "stock") || m.has("spend", "purchase") && m.has("last_time"))
 	features["has_who_purchase"] = m.has("who") && isBuying && !m.has("has_supplier")
-	features["has_money_made"] = m.has("money", "how_much") && m.has("produce") && !m.has("has_subject")
+	features["has_money_made"] = m.has("money", "how_much") && m.has("produce", "yield") && !m.has("has_subject")
 	features["has_money_used"] = m.has("money") && m.has("use", "take", "movement") && !m.has("write_off") || m.has("has_supplier") && m.has("move", "use")
 	features["has_money_held"] = m.has("money") && !m.has("has_period") && m.has("goods")
 	features["has_got_period"] = m.has("get", "order") && m.has("has_period")

@@ -107,7 +107,7 @@ func (m *message) isActionPossible(intent Intent) bool {
 func (m *message) isInquiry() bool {
 	firstAction, firstQuestion := m.findCue(actionCues...), m.findCue("question")
 	hasQuestionMark := slices.ContainsFunc(m.tokens, func(word token) bool { return word.text == "?" })
-	if m.has("inquiry") || firstQuestion >= 0 && (firstAction < 0 || firstQuestion <= firstAction || hasQuestionMark || m.has("how_much")) {
+	if m.has("inquiry") || m.has("give") && !m.has("has_two_stores") || firstQuestion >= 0 && (firstAction < 0 || firstQuestion <= firstAction || hasQuestionMark || m.has("how_much")) {
 		return true
 	}
 	return !m.has("polite") && (hasQuestionMark || m.isCue(m.findOpeningWord(), "auxiliary") && !m.isCue(m.findOpeningWord()+1, "negation"))

@@ -168,6 +168,10 @@ func (m *message) buildPlan(intent, offeredIntent Intent) Plan {
 	case intent.IsQuestion():
 		m.setSubject(&plan)
 	}
+	// "Enough for the weekend" asks about the stock that there is now.
+	if periods := m.listMentions(kindPeriod); intent == IntentBalance && len(periods) > 0 && m.getPreposition(periods[0].start).text == "for" && m.has("have") {
+		plan.Period = nil
+	}
 	if intent.IsQuestion() {
 		plan.Aspects = slices.DeleteFunc(slices.Clone(aspectCues), func(cue string) bool { return !m.has(cue) })
 		if intent == IntentSales && m.isNegated {

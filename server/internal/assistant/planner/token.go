@@ -93,7 +93,7 @@ func (t token) isNumeral() bool {
 }
 
 func (t token) isSeparator() bool {
-	return len(t.text) == 1 && strings.Contains(",;.!?\n", t.text)
+	return len(t.text) == 1 && strings.ContainsAny(t.text, ",;.!?\n")
 }
 
 func (t token) hasCue(cues ...string) bool {
