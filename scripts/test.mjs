@@ -1,4 +1,4 @@
-// Runs every check, or those named in the arguments, and prints the output of each that fails.
+// Runs every check, or those named in the arguments, and prints each one's output when it ends.
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 
@@ -38,8 +38,8 @@ async function runCheck(name, command) {
 	const [exitCode] = await once(child, "close");
 	if (exitCode !== 0) {
 		failedNames.push(name);
-		console.log(`$ ${command}\n${Buffer.concat(output)}`);
 	}
+	console.log(`$ ${command}\n${Buffer.concat(output)}`);
 	const seconds = Math.round((Date.now() - startTime) / 1000);
 	console.log(`${exitCode === 0 ? "ok    " : "FAILED"} ${name} (${seconds} s)`);
 }
