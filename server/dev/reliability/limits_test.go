@@ -57,6 +57,9 @@ func listRequestLimitCases(storeID uuid.UUID) []requestLimitCase {
 		{"confirming 201 cash receipts", post, "/cash-purchases", func(*testing.T) any {
 			return object{"receipts": make([]api.CashReceiptSelection, 201)}
 		}, "cash_receipt_selection_too_large"},
+		{"assistant message of 4,001 characters", post, "/assistant/messages", func(*testing.T) any {
+			return object{"text": strings.Repeat("я", 4001)}
+		}, "validation_failed"},
 
 		{"csv of 100,001 rows", post, salesPath, func(*testing.T) any {
 			return []byte("Date;Dish;Qty;Revenue\n" + strings.Repeat("2026-01-01;Soup;1;100\n", 100_001))

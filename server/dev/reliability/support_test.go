@@ -9,7 +9,7 @@ import (
 )
 
 // recoveryTimeout spans the three lookups that precede a second Post to iiko.
-const recoveryTimeout = 4 * time.Minute
+const recoveryTimeout = 150 * time.Second
 
 func startCluster(t *testing.T) *cluster.Cluster {
 	t.Helper()

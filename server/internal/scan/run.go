@@ -24,7 +24,9 @@ const (
 	// Timeout bounds the recognition of all pages of one scan.
 	Timeout = 20 * time.Minute
 	// maxAttemptCount stops a file that crashes the worker from doing so forever.
-	maxAttemptCount = 3
+	maxAttemptCount  = 3
+	refundTimeout    = time.Minute
+	refundRetryDelay = 500 * time.Millisecond
 	// isPending includes a running scan, whose worker may have crashed.
 	isPending = `status IN ('queued', 'running') AND NOT is_removed`
 	// SelectPending selects the id of each scan that needs a worker.
@@ -101,9 +103,8 @@ func (r Runner) RunNext(ctx context.Context, facilityID uuid.UUID) error {
 	err = r.recognize(ctx, current)
 	if refusal := problem.ToJobError(err); refusal != nil {
 		err = current.update(ctx, r.Pool, `status = 'failed', error = $3`, refusal)
-	} else if errors.Is(err, storage.ErrUnavailable) || database.IsUnavailable(err) {
-		// An outage says nothing about the file, so it uses no attempt.
-		err = errors.Join(err, current.update(ctx, r.Pool, `status = 'queued', attempt_count = attempt_count - 1`))
+	} else if errors.Is(err, storage.ErrUnavailable) || database.IsUnavailable(err) || errors.Is(err, context.Canceled) {
+		err = errors.Join(err, r.refundAttempt(ctx, current))
 	}
 	if errors.Is(err, errSuperseded) {
 		err = nil
@@ -112,6 +113,20 @@ func (r Runner) RunNext(ctx context.Context, facilityID uuid.UUID) error {
 		INSERT INTO scheduled_runs (facility_id, job_name, finished_at) VALUES ($1, 'scan', now())
 		ON CONFLICT (facility_id, job_name) DO UPDATE SET finished_at = now()`, facilityID)
 	return errors.Join(err, turnError)
+}
+
+// refundAttempt follows an outage or a cancellation, which says nothing about the file. It waits
+// for PostgreSQL, which can be the cause.
+func (r Runner) refundAttempt(ctx context.Context, current attempt) error {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), refundTimeout)
+	defer cancel()
+	for {
+		err := current.update(ctx, r.Pool, `attempt_count = attempt_count - 1`)
+		if !database.IsUnavailable(err) || ctx.Err() != nil {
+			return err
+		}
+		time.Sleep(refundRetryDelay)
+	}
 }
 
 func (r Runner) recognize(ctx context.Context, current attempt) error {
