@@ -110,5 +110,16 @@ func runExclusively(ctx context.Context, resources Resources, kind *Kind, id uui
 	if !isLocked {
 		return errBusy
 	}
+
+	// A restart of PostgreSQL releases the lock, so the job must stop before another worker starts it.
+	ctx, cancel := context.WithCancelCause(ctx)
+	var watcher sync.WaitGroup
+	defer watcher.Wait()
+	defer cancel(nil)
+	watcher.Go(func() {
+		// Nothing notifies this connection: the call returns only when the connection or ctx ends.
+		_, err := lockConnection.WaitForNotification(ctx)
+		cancel(err)
+	})
 	return kind.runWithBackoff(ctx, resources, id)
 }
