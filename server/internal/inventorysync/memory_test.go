@@ -7,7 +7,7 @@ import (
 	"os"
 	"os/exec"
 	"strconv"
-	"syscall"
+	"strings"
 	"testing"
 	"time"
 
@@ -55,7 +55,13 @@ func syncOnlyFacility(databaseURL string) error {
 	if err := pool.QueryRow(ctx, `SELECT id FROM facilities`).Scan(&facilityID); err != nil {
 		return err
 	}
-	return inventorysync.Service{Pool: pool, Connections: connections}.Sync(ctx, facilityID)
+	if err := (inventorysync.Service{Pool: pool, Connections: connections}).Sync(ctx, facilityID); err != nil {
+		return err
+	}
+	// The rusage of a child starts from its parent's peak, so the child reports its own. This needs Linux.
+	status, err := os.ReadFile("/proc/self/status")
+	fmt.Print(string(status))
+	return err
 }
 
 // BenchmarkFirstSync syncs in a child process, so that the simulator's memory does not count. It
@@ -77,10 +83,14 @@ func measureSync(b *testing.B, f *fixture, name string) {
 	child := exec.CommandContext(b.Context(), os.Args[0])
 	child.Env, child.Stderr = append(os.Environ(), syncDatabaseVariable+"="+f.Pool.Config().ConnString()), os.Stderr
 	start := time.Now()
-	f.RequireNoError(child.Run())
-	residentMB := float64(child.ProcessState.SysUsage().(*syscall.Rusage).Maxrss) / 1024
-	b.ReportMetric(time.Since(start).Seconds(), name+"-s")
-	b.ReportMetric(residentMB, name+"-peak-MB")
+	status, err := child.Output()
+	f.RequireNoError(err)
+	_, peakText, _ := strings.Cut(string(status), "VmHWM:")
+	var residentKB float64
+	_, err = fmt.Sscan(peakText, &residentKB)
+	f.RequireNoError(err)
+	residentMB := residentKB / 1024
+	fmt.Printf("%s sync: %.0f MB at peak, %s\n", name, residentMB, time.Since(start).Round(time.Second))
 	if residentMB > maxResidentMB {
 		b.Errorf("peak memory of the %s sync = %.0f MB, expected at most %d", name, residentMB, maxResidentMB)
 	}

@@ -19,8 +19,11 @@ import (
 	"zapas/internal/ledger"
 )
 
-// ledgerTimeStep is the smallest difference between two times in the ledger.
-const ledgerTimeStep = time.Microsecond
+const (
+	// ledgerTimeStep is the smallest difference between two times in the ledger.
+	ledgerTimeStep     = time.Microsecond
+	batchMovementCount = 1000
+)
 
 // importer writes one period's postings under the ledger's lock.
 type importer struct {
@@ -208,7 +211,23 @@ func (i *importer) writeChanged(ctx context.Context, postings ...ledger.Posting)
 	if err := i.tx.SendBatch(ctx, batch).Close(); err != nil {
 		return fmt.Errorf("record %d imported postings: %w", len(changed), err)
 	}
-	return i.writer.Import(ctx, changed...)
+	return i.importInBatches(ctx, changed)
+}
+
+// importInBatches bounds memory: the ledger loads the later history of every balance that a call touches.
+func (i *importer) importInBatches(ctx context.Context, postings []ledger.Posting) error {
+	start, movementCount := 0, 0
+	for index, posting := range postings {
+		movementCount += len(posting.Movements)
+		if movementCount < batchMovementCount && index < len(postings)-1 {
+			continue
+		}
+		if err := i.writer.Import(ctx, postings[start:index+1]...); err != nil {
+			return err
+		}
+		start, movementCount = index+1, 0
+	}
+	return nil
 }
 
 func compareKeys(a, b ledger.Key) int {

@@ -42,7 +42,7 @@ func (o *Operation) submit(ctx context.Context) error {
 			return err
 		}
 		// Each Post has a new number: what the system does with a repeated one is not documented.
-		o.Document.ExternalID = new("Z-" + rand.Text()[:externalNumberLength])
+		o.Document.ExternalID = new("Z" + rand.Text()[:externalNumberLength])
 	}
 	if err := o.CheckStock(ctx); err != nil {
 		return err
