@@ -19,13 +19,14 @@ import (
 )
 
 var (
-	faultCountFlag = flag.Int("faults", 7, "number of faults; each run of 7 has every kind once")
+	faultCountFlag = flag.Int("faults", faultKindCount, "number of faults; each run of 7 has every kind once")
 	seedFlag       = flag.Uint64("seed", 1, "seed of the faults and the writes")
 	iikoFlag       = flag.Bool("iiko", false, "add a facility on iiko, whose lookups after a fault take minutes")
 )
 
 const (
-	facilityCount = 3
+	facilityCount  = 3
+	faultKindCount = 7
 	// maxDowntime bounds the random time between a fault and its repair.
 	maxDowntime = 1500 * time.Millisecond
 	// minWritesBetweenFaults proves that the cluster has recovered before the next fault.

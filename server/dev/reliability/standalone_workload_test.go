@@ -3,6 +3,7 @@ package reliability
 import (
 	"bytes"
 	"context"
+	"errors"
 	"fmt"
 	"math/rand/v2"
 	"net/http"
@@ -19,6 +20,7 @@ import (
 	"zapas/dev/demo"
 	"zapas/dev/simulator/taxservice"
 	"zapas/internal/finding"
+	"zapas/internal/scan"
 )
 
 const (
@@ -35,6 +37,8 @@ type standaloneWorkload struct {
 	itemIDs     []uuid.UUID
 	stocktakeID uuid.UUID
 	writers     []*writer
+
+	retriedBillCount int
 }
 
 func createStandaloneWorkload(t *testing.T, c *cluster.Cluster, taxServiceURL string, counters *requestCounters, seed uint64) *standaloneWorkload {
@@ -70,6 +74,9 @@ func (w *standaloneWorkload) run(ctx context.Context, done <-chan struct{}) erro
 }
 
 func (w *standaloneWorkload) checkJobsFinished(ctx context.Context) error {
+	if err := w.retryAbandonedBills(ctx); err != nil {
+		return err
+	}
 	var unfinished []string
 	err := w.pool.QueryRow(ctx, `SELECT array(
 		SELECT 'scan ' || status FROM scans WHERE facility_id = $1 AND status <> 'done'
@@ -77,6 +84,20 @@ func (w *standaloneWorkload) checkJobsFinished(ctx context.Context) error {
 		UNION ALL SELECT 'findings' WHERE $1 IN (`+finding.StaleFacilitiesQuery+`))`, w.facility.ID).Scan(&unfinished)
 	if len(unfinished) > 0 {
 		return fmt.Errorf("unfinished jobs of facility %s: %q", w.facility.ID, unfinished)
+	}
+	return err
+}
+
+// retryAbandonedBills presses Retry on each bill during which the worker was killed three times.
+// The worker cannot tell that from a file that crashes it, and gives up.
+func (w *standaloneWorkload) retryAbandonedBills(ctx context.Context) error {
+	var bills api.PhotoBillList
+	err := w.reader.Send(ctx, http.MethodGet, "/photo-bills?limit=2000", nil, &bills)
+	for _, bill := range bills.Items {
+		if bill.Error != nil && bill.Error.Code == scan.ErrFailed.Code {
+			w.retriedBillCount++
+			err = errors.Join(err, w.reader.Send(ctx, http.MethodPost, "/photo-bills/"+bill.ID.String()+"/retry", nil, nil))
+		}
 	}
 	return err
 }
@@ -97,6 +118,11 @@ func (w *standaloneWorkload) expectAcknowledgedWrites(t *testing.T) {
 		for id, content := range writer.billFiles {
 			w.expectPhotoBill(t, id, content)
 		}
+	}
+	t.Logf("%d documents; %d photo bills needed Retry", len(documents), w.retriedBillCount)
+	// One kill interrupts at most one scan of a facility, and each run of the schedule has one kill.
+	if maxCount := (*faultCountFlag + faultKindCount - 1) / faultKindCount / 3; w.retriedBillCount > maxCount {
+		t.Errorf("%d photo bills needed Retry, expected at most %d", w.retriedBillCount, maxCount)
 	}
 	w.expectDocuments(t, documents)
 	w.expectStock(t, documents)
