@@ -136,10 +136,12 @@ func (w *Writer) includeFallbackUsers(ctx context.Context, changed []*entry, sta
 	if len(itemIDs) == 0 {
 		return nil
 	}
+	// HAVING spares most items the search for an earlier receipt.
 	rows, _ := w.tx.Query(ctx, `
 		SELECT f.balance_id, f.occurred_at
 		FROM (SELECT item_id, min(occurred_at) AS occurred_at
-			FROM unnest($2::uuid[], $3::timestamptz[]) AS u (item_id, occurred_at) GROUP BY item_id) changed,
+			FROM unnest($2::uuid[], $3::timestamptz[]) AS u (item_id, occurred_at) GROUP BY item_id
+			HAVING EXISTS (SELECT FROM movements WHERE uses_fallback AND facility_id = $1 AND item_id = u.item_id)) changed,
 		LATERAL (
 			SELECT balance_id, min(occurred_at) AS occurred_at FROM movements
 			WHERE uses_fallback AND facility_id = $1 AND item_id = changed.item_id AND occurred_at >= coalesce((
