@@ -18,6 +18,7 @@ export default function DataProvider({ children }) {
 			() => setStartup({ isRestored: true, error: null }),
 			(error) => setStartup({ isRestored: false, error }),
 		);
+		focusManager.setFocused(AppState.currentState !== "background");
 		// iOS is "inactive" under a permission prompt or Control Centre, and keeps running.
 		const appStateSubscription = AppState.addEventListener("change", (state) =>
 			focusManager.setFocused(state !== "background"),

@@ -14,6 +14,9 @@ const BYTES_PER_KB = 1024;
 
 const isPhoto = (attachment) => PHOTO_TYPES.includes(attachment?.content_type);
 
+// The name of an electronic document has about 100 characters.
+const shortenFileName = (name) => name.replace(/^(.{24}).{4,}(.{12})$/u, "$1…$2");
+
 /** The original photos and files. A photo opens in a viewer; another file in the share sheet. */
 export default function DocumentAttachments({ attachmentIds }) {
 	const { t } = useTranslation("documents");
@@ -46,7 +49,11 @@ export default function DocumentAttachments({ attachmentIds }) {
 				key={id}
 				icon={isPhoto(attachment) ? "image-outline" : "document-attach-outline"}
 				tone="neutral"
-				title={attachment?.file_name ?? t("detail.attachment", { number: index + 1 })}
+				title={
+					attachment
+						? shortenFileName(attachment.file_name)
+						: t("detail.attachment", { number: index + 1 })
+				}
 				subtitle={attachment && describeFile(attachment)}
 				trailing={
 					isExporting ? <Spinner /> : <Icon name={actionIcon} size={18} color="secondary" />

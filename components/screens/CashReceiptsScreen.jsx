@@ -83,6 +83,12 @@ export default function CashReceiptsScreen({ navigation }) {
 		await actions.addCode(data).then(haptics.tick, showError);
 	}
 
+	// The system camera cannot share the device with the scanner.
+	function chooseFiles(source) {
+		setIsScanning(false);
+		sources.choose(source, actions.addFiles);
+	}
+
 	function finishConfirmation(results) {
 		const refusal = results.find(({ error }) => error);
 		if (refusal) return showError(refusal.error);
@@ -197,7 +203,7 @@ export default function CashReceiptsScreen({ navigation }) {
 				isOpen={openSheet === "upload"}
 				title={t("uploadTitle")}
 				subtitle={t("uploadHint")}
-				onChoose={(source) => sources.choose(source, actions.addFiles)}
+				onChoose={chooseFiles}
 				onClose={closeSheet}
 			/>
 			<FiscalNumbersSheet

@@ -5,13 +5,16 @@ import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SPACING } from "../../constants/theme";
+import { MAX_FONT_SCALE, SPACING } from "../../constants/theme";
 import { IconButton } from "./Button";
 import { useBottomInset } from "./keyboard";
 import { Inline, Stack } from "./Layout";
 import { Text } from "./Text";
 import { createThemedStyles, useTheme } from "./theme";
 import { useRefreshControl } from "./useRefreshControl";
+
+// A large title shares its row with buttons, and at 130% a word breaks on a 360-point screen.
+const MAX_LARGE_TITLE_SCALE = 1.1;
 
 function useIsTabScreen() {
 	return useContext(BottomTabBarHeightContext) !== undefined;
@@ -91,7 +94,12 @@ function Header({ title, subtitle, overline, headerRight, onBack, onClose }) {
 					</Text>
 				) : null}
 				{title ? (
-					<Text role="heading" variant={onLeave ? "heading" : "title"} numberOfLines={2}>
+					<Text
+						role="heading"
+						variant={onLeave ? "heading" : "title"}
+						numberOfLines={2}
+						maxFontSizeMultiplier={onLeave ? MAX_FONT_SCALE : MAX_LARGE_TITLE_SCALE}
+					>
 						{title}
 					</Text>
 				) : null}
