@@ -124,7 +124,7 @@ export default function DirectNoteScreen({ navigation }) {
 		/>
 	);
 	const footer = (
-		<ActionBar>
+		<ActionBar isTall>
 			{mode === "voice" ? (
 				<VoicePanel
 					speech={speech}

@@ -169,7 +169,7 @@ export default function CountWorkspace({ count, catalog: { items, itemsById }, r
 			}
 			footer={
 				mode !== "list" && (
-					<ActionBar>
+					<ActionBar isTall>
 						{mode === "voice" ? (
 							<VoicePanel
 								speech={speech}

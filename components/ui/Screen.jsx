@@ -7,7 +7,7 @@ import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_FONT_SCALE, SPACING } from "../../constants/theme";
 import { IconButton } from "./Button";
-import { useBottomInset } from "./keyboard";
+import { useBottomInset, useIsKeyboardVisible } from "./keyboard";
 import { Inline, Stack } from "./Layout";
 import { Text } from "./Text";
 import { createThemedStyles, useTheme } from "./theme";
@@ -114,12 +114,16 @@ function Header({ title, subtitle, overline, headerRight, onBack, onClose }) {
 	);
 }
 
-/** The bar under a screen: an optional `summary` with its `total`, then `children` in a column. */
-export function ActionBar({ summary, total, children }) {
+/**
+ * The bar under a screen: an optional `summary` with its `total`, then `children` in a column.
+ * With `isTall` it hides while the keyboard is open, because the two would cover the field.
+ */
+export function ActionBar({ summary, total, isTall, children }) {
 	const styles = useStyles();
+	const isHidden = useIsKeyboardVisible() && isTall;
 	const paddingBottom = Math.max(useScreenBottomInset(), SPACING.md);
 	return (
-		<Stack style={[styles.actionBar, { paddingBottom }]}>
+		<Stack style={[styles.actionBar, { paddingBottom }, isHidden && styles.hidden]}>
 			{summary || total ? (
 				<Inline>
 					<Text variant="caption" color="secondary" style={styles.fill}>
@@ -139,6 +143,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
 	screen: { flex: 1, backgroundColor: colors.background },
 	glow: { position: "absolute", top: 0, left: 0, right: 0, height: 260 },
 	fill: { flex: 1 },
+	hidden: { display: "none" },
 	header: { minHeight: 68, paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: 10 },
 	headerWithButton: { paddingLeft: SPACING.xs },
 	leaveButton: { marginRight: -SPACING.xs },
