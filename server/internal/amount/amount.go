@@ -31,9 +31,6 @@ func RoundMoney(value decimal.Decimal) decimal.Decimal { return value.Round(Mone
 // RoundQty rounds half away from zero to 3 decimals.
 func RoundQty(value decimal.Decimal) decimal.Decimal { return value.Round(QtyPlaces) }
 
-// RoundPrice rounds a unit price or cost half away from zero to 4 decimals.
-func RoundPrice(value decimal.Decimal) decimal.Decimal { return value.Round(PricePlaces) }
-
 // IsInRange reports whether value is nil or in [0, 10^12), the range of every input figure.
 func IsInRange(value *decimal.Decimal) bool {
 	return value == nil || !value.IsNegative() && value.LessThan(maxValue)

@@ -9,9 +9,9 @@ import (
 	openapi "github.com/oapi-codegen/runtime/types"
 
 	"zapas/api"
-	"zapas/internal/assistant/planner"
 	"zapas/internal/attachment"
 	"zapas/internal/auth"
+	"zapas/internal/calendar"
 	"zapas/internal/document"
 	"zapas/internal/posting"
 	"zapas/internal/recipe"
@@ -42,7 +42,7 @@ func newFixture(t *testing.T) *fixture {
 }
 
 func (f *fixture) getToday() time.Time {
-	return planner.GetDate(time.Now().In(f.Manager.TimeZone))
+	return calendar.GetDate(time.Now().In(f.Manager.TimeZone)).Time
 }
 
 // ask returns the answer to the last of texts.

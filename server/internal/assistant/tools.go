@@ -12,6 +12,7 @@ import (
 	"zapas/api"
 	"zapas/internal/assistant/planner"
 	"zapas/internal/auth"
+	"zapas/internal/calendar"
 	"zapas/internal/database"
 	"zapas/internal/problem"
 )
@@ -65,7 +66,7 @@ var toolsByIntent = map[planner.Intent]func(*tools, context.Context) (answer, er
 func (s *Service) newTools(ctx context.Context, db database.Querier, principal auth.Principal) (*tools, error) {
 	index, err := s.indexes.load(ctx, db, principal)
 	now := time.Now().In(principal.TimeZone)
-	return &tools{db: db, principal: principal, index: index, now: now, today: planner.GetDate(now)}, err
+	return &tools{db: db, principal: principal, index: index, now: now, today: calendar.GetDate(now).Time}, err
 }
 
 // run answers plan. A refusal of a domain package becomes an answer, and undoes what the tool wrote.

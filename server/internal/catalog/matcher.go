@@ -2,13 +2,9 @@ package catalog
 
 import (
 	"cmp"
-	"context"
 	"slices"
 
-	"github.com/google/uuid"
-
 	"zapas/api"
-	"zapas/internal/database"
 )
 
 const (
@@ -37,15 +33,6 @@ type matcherEntry struct {
 type Match struct {
 	Item        *api.Item
 	Suggestions []api.Item
-}
-
-// LoadMatcher returns a Matcher of the facility's items.
-func LoadMatcher(ctx context.Context, db database.Querier, facilityID uuid.UUID) (*Matcher, error) {
-	items, err := ListAllItems(ctx, db, facilityID)
-	if err != nil {
-		return nil, err
-	}
-	return NewMatcher(items), nil
 }
 
 // NewMatcher indexes items.

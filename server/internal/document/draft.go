@@ -8,12 +8,12 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	openapi "github.com/oapi-codegen/runtime/types"
 	"github.com/shopspring/decimal"
 
 	"zapas/api"
 	"zapas/internal/amount"
 	"zapas/internal/auth"
+	"zapas/internal/calendar"
 	"zapas/internal/catalog"
 	"zapas/internal/problem"
 )
@@ -59,7 +59,7 @@ func applyInput(document api.Document, input api.DocumentInput, items catalog.It
 		return document, err
 	}
 
-	document.Date = toDate(input.Date.Time)
+	document.Date = calendar.GetDate(input.Date.Time)
 	document.IsTimeDefaulted = input.IsTimeDefaulted || input.OccurredAt == nil
 	if document.IsTimeDefaulted {
 		document.OccurredAt = getDefaultTime(input.Date.Time, document.CreatedAt, timeZone)
@@ -113,15 +113,10 @@ func applyTypeFields(document *api.Document, input api.DocumentInput) {
 
 // getDefaultTime returns createdAt if it falls on date in timeZone, and otherwise noon of date.
 func getDefaultTime(date, createdAt time.Time, timeZone *time.Location) time.Time {
-	if toDate(createdAt.In(timeZone)) == toDate(date) {
+	if calendar.GetDate(createdAt.In(timeZone)) == calendar.GetDate(date) {
 		return createdAt
 	}
 	return time.Date(date.Year(), date.Month(), date.Day(), 12, 0, 0, 0, timeZone).UTC()
-}
-
-// toDate returns the calendar day of value in its own time zone.
-func toDate(value time.Time) openapi.Date {
-	return openapi.Date{Time: time.Date(value.Year(), value.Month(), value.Day(), 0, 0, 0, 0, time.UTC)}
 }
 
 func mergeIDs(ids, additions []uuid.UUID) []uuid.UUID {

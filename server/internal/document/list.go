@@ -11,6 +11,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/auth"
+	"zapas/internal/calendar"
 	"zapas/internal/catalog"
 	"zapas/internal/database"
 	"zapas/internal/page"
@@ -73,9 +74,6 @@ func buildConditions(principal auth.Principal, filter Filter) (string, pgx.Named
 		conditions = append(conditions, condition)
 		arguments[name] = value
 	}
-	getDayStart := func(day time.Time) time.Time {
-		return time.Date(day.Year(), day.Month(), day.Day(), 0, 0, 0, 0, principal.TimeZone)
-	}
 
 	if !principal.HasSection(api.SectionWarehouseDocuments) {
 		addCondition(`d.section = ANY (@sections)`, "sections", principal.Sections)
@@ -96,10 +94,10 @@ func buildConditions(principal auth.Principal, filter Filter) (string, pgx.Named
 		addCondition(`EXISTS (SELECT FROM document_lines l WHERE l.document_id = d.id AND l.item_id = @item_id)`, "item_id", filter.ItemID)
 	}
 	if filter.From != nil {
-		addCondition(`d.occurred_at >= @from`, "from", getDayStart(*filter.From))
+		addCondition(`d.occurred_at >= @from`, "from", calendar.GetDayStart(*filter.From, principal.TimeZone))
 	}
 	if filter.To != nil {
-		addCondition(`d.occurred_at < @until`, "until", getDayStart(filter.To.AddDate(0, 0, 1)))
+		addCondition(`d.occurred_at < @until`, "until", calendar.GetDayStart(filter.To.AddDate(0, 0, 1), principal.TimeZone))
 	}
 	if search := catalog.GetNameKey(filter.Search); search != "" {
 		addCondition(searchCondition, "search", search)

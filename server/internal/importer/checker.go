@@ -3,7 +3,6 @@ package importer
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -145,8 +144,4 @@ func (c *checker) checkSavable(skipsInvalidRows bool) error {
 		return ErrNoRows
 	}
 	return nil
-}
-
-func getDayStart(date time.Time, timeZone *time.Location) time.Time {
-	return time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, timeZone)
 }

@@ -17,6 +17,7 @@ import (
 	"zapas/internal/amount"
 	"zapas/internal/audit"
 	"zapas/internal/auth"
+	"zapas/internal/calendar"
 	"zapas/internal/catalog"
 	"zapas/internal/database"
 	"zapas/internal/document"
@@ -78,7 +79,7 @@ type itemChecker struct {
 func ImportItems(ctx context.Context, db database.Querier, principal auth.Principal, content []byte, params api.ImportItemsParams) (api.ImportResult, error) {
 	countedAt := time.Now().In(principal.TimeZone)
 	if params.Date != nil {
-		start := getDayStart(params.Date.Time, principal.TimeZone)
+		start := calendar.GetDayStart(params.Date.Time, principal.TimeZone)
 		if start.After(countedAt) {
 			return api.ImportResult{}, problem.InvalidField("date", "range")
 		}

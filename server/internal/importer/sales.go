@@ -15,6 +15,7 @@ import (
 	"zapas/api"
 	"zapas/internal/amount"
 	"zapas/internal/auth"
+	"zapas/internal/calendar"
 	"zapas/internal/catalog"
 	"zapas/internal/database"
 	"zapas/internal/ledger"
@@ -121,7 +122,7 @@ func createSalesChecker(ctx context.Context, db database.Querier, principal auth
 		return nil, err
 	}
 	c := &salesChecker{
-		checker: base, dates: createDateParser(base.table, params.DateOrder), today: getDayStart(time.Now().In(principal.TimeZone), time.UTC),
+		checker: base, dates: createDateParser(base.table, params.DateOrder), today: calendar.GetDate(time.Now().In(principal.TimeZone)).Time,
 		matcher: catalog.NewMatcher(items), matches: map[string]catalog.Match{},
 	}
 	for _, item := range slices.DeleteFunc(slices.Clone(items), func(item api.Item) bool { return item.IsArchived }) {

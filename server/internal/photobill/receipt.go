@@ -14,6 +14,7 @@ import (
 	"zapas/api"
 	"zapas/internal/attachment"
 	"zapas/internal/auth"
+	"zapas/internal/calendar"
 	"zapas/internal/catalog"
 	"zapas/internal/database"
 	"zapas/internal/document"
@@ -156,7 +157,7 @@ func chooseDate(printed string, photographedAt time.Time) openapi.Date {
 	const minYear, maxDaysAhead = 2000, 31
 	date, err := time.Parse(time.DateOnly, printed)
 	if err != nil || date.Year() < minYear || date.After(photographedAt.AddDate(0, 0, maxDaysAhead)) {
-		date = time.Date(photographedAt.Year(), photographedAt.Month(), photographedAt.Day(), 0, 0, 0, 0, time.UTC)
+		return calendar.GetDate(photographedAt)
 	}
 	return openapi.Date{Time: date}
 }

@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 
 	"zapas/api"
+	"zapas/internal/calendar"
 	"zapas/internal/ledger"
 	"zapas/internal/stocktake"
 )
@@ -56,8 +57,7 @@ func (o *Operation) findNearestCounts(ctx context.Context) ([]ledger.CountTime, 
 	if err != nil {
 		return nil, err
 	}
-	year, month, day := d.OccurredAt.In(o.principal.TimeZone).Date()
-	from := time.Date(year, month, day, 0, 0, 0, 0, o.principal.TimeZone)
+	from := calendar.GetDayStart(d.OccurredAt.In(o.principal.TimeZone), o.principal.TimeZone)
 	counts, err := ledger.ListCountTimes(ctx, o.tx, d.FacilityID, movements, from, from.AddDate(0, 0, 1))
 	if err != nil {
 		return nil, err

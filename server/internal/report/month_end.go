@@ -9,6 +9,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/auth"
+	"zapas/internal/calendar"
 	"zapas/internal/database"
 	"zapas/internal/edi"
 	"zapas/internal/ledger"
@@ -17,7 +18,7 @@ import (
 // GetMonthEnd returns what a lock date of date would leave unfinished at principal's location.
 func GetMonthEnd(ctx context.Context, db database.Querier, principal auth.Principal, date openapi.Date) (api.MonthEnd, error) {
 	result := api.MonthEnd{Date: date, NegativeBalances: []api.NegativeBalance{}}
-	until := getDayStart(date.Time, principal.TimeZone).AddDate(0, 0, 1)
+	until := calendar.GetDayStart(date.Time, principal.TimeZone).AddDate(0, 0, 1)
 	err := db.QueryRow(ctx, `
 		SELECT count(*) FILTER (WHERE type <> 'stocktake'), count(*) FILTER (WHERE type = 'stocktake')
 		FROM documents WHERE facility_id = $1 AND location_id = $2 AND state = 'draft' AND occurred_at < $3`,

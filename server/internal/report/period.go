@@ -3,10 +3,10 @@ package report
 import (
 	"time"
 
-	openapi "github.com/oapi-codegen/runtime/types"
 	"github.com/shopspring/decimal"
 
 	"zapas/api"
+	"zapas/internal/calendar"
 	"zapas/internal/problem"
 )
 
@@ -31,10 +31,10 @@ func resolvePeriod(filters api.ReportFilters, timeZone *time.Location) (period, 
 	if filters.To != nil {
 		lastDay = filters.To.Time
 	}
-	result := period{until: getDayStart(lastDay, timeZone).AddDate(0, 0, 1)}
+	result := period{until: calendar.GetDayStart(lastDay, timeZone).AddDate(0, 0, 1)}
 	result.from = result.until.AddDate(0, 0, -defaultDayCount)
 	if filters.From != nil {
-		result.from = getDayStart(filters.From.Time, timeZone)
+		result.from = calendar.GetDayStart(filters.From.Time, timeZone)
 	}
 	if !result.from.Before(result.until) || result.from.Year() < minYear || lastDay.Year() > maxYear {
 		return result, ErrInvalidPeriod
@@ -42,19 +42,9 @@ func resolvePeriod(filters api.ReportFilters, timeZone *time.Location) (period, 
 	return result, nil
 }
 
-// getDayStart returns the midnight in timeZone that starts the calendar day of date.
-func getDayStart(date time.Time, timeZone *time.Location) time.Time {
-	return time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, timeZone)
-}
-
-// toDate returns the calendar day of value in its own time zone.
-func toDate(value time.Time) openapi.Date {
-	return openapi.Date{Time: getDayStart(value, time.UTC)}
-}
-
 func countDays(from, until time.Time) int {
 	const secondsPerDay = 24 * 60 * 60
-	return int((toDate(until).Unix() - toDate(from).Unix()) / secondsPerDay)
+	return int((calendar.GetDate(until).Unix() - calendar.GetDate(from).Unix()) / secondsPerDay)
 }
 
 func (p period) getLastDay() time.Time { return p.until.AddDate(0, 0, -1) }
@@ -81,7 +71,7 @@ func (p period) getStepDayCount() int {
 func (p period) createSeries() []api.ReportPoint {
 	var series []api.ReportPoint
 	for start := p.from; start.Before(p.until); start = start.AddDate(0, 0, p.getStepDayCount()) {
-		series = append(series, api.ReportPoint{Date: toDate(start)})
+		series = append(series, api.ReportPoint{Date: calendar.GetDate(start)})
 	}
 	return series
 }

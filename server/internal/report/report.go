@@ -12,6 +12,7 @@ import (
 	"zapas/api"
 	"zapas/internal/amount"
 	"zapas/internal/auth"
+	"zapas/internal/calendar"
 	"zapas/internal/database"
 	"zapas/internal/problem"
 )
@@ -36,7 +37,7 @@ func Compute(ctx context.Context, db database.Querier, principal auth.Principal,
 	previous := s.period.getPrevious()
 	report := api.Report{
 		Kind: kind, Filters: s.filters, StepDayCount: s.period.getStepDayCount(),
-		Headline: api.ReportHeadline{PreviousFrom: toDate(previous.from), PreviousTo: toDate(previous.getLastDay())},
+		Headline: api.ReportHeadline{PreviousFrom: calendar.GetDate(previous.from), PreviousTo: calendar.GetDate(previous.getLastDay())},
 		Items:    []api.ReportRow{}, Series: []api.ReportPoint{}, Suppliers: []api.ReportRow{}, Entries: []api.ReportEntry{},
 	}
 	switch kind {

@@ -11,6 +11,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/auth"
+	"zapas/internal/calendar"
 	"zapas/internal/catalog"
 	"zapas/internal/database"
 	"zapas/internal/document"
@@ -37,7 +38,7 @@ func loadScope(ctx context.Context, db database.Querier, principal auth.Principa
 	if err != nil {
 		return nil, err
 	}
-	filters.From, filters.To = new(toDate(resolved.from)), new(toDate(resolved.getLastDay()))
+	filters.From, filters.To = new(calendar.GetDate(resolved.from)), new(calendar.GetDate(resolved.getLastDay()))
 	s := &scope{db: db, principal: principal, filters: filters, period: resolved}
 	if err := s.resolveAliases(ctx); err != nil {
 		return nil, err

@@ -9,10 +9,10 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	openapi "github.com/oapi-codegen/runtime/types"
 
 	"zapas/api"
 	"zapas/internal/auth"
+	"zapas/internal/calendar"
 	"zapas/internal/catalog"
 	"zapas/internal/database"
 	"zapas/internal/document"
@@ -78,11 +78,10 @@ func CreateDraft(ctx context.Context, tx database.Querier, principal auth.Princi
 }
 
 func newDraftInput(principal auth.Principal, storeID uuid.UUID, source api.DocumentSource) api.DocumentInput {
-	year, month, day := time.Now().In(principal.TimeZone).Date()
 	return api.DocumentInput{
 		Type:      api.DocumentTypeStocktake,
 		Source:    &source,
-		Date:      openapi.Date{Time: time.Date(year, month, day, 0, 0, 0, 0, time.UTC)},
+		Date:      calendar.GetDate(time.Now().In(principal.TimeZone)),
 		StoreToID: &storeID,
 	}
 }

@@ -13,6 +13,7 @@ import (
 	"github.com/shopspring/decimal"
 
 	"zapas/api"
+	"zapas/internal/calendar"
 )
 
 // testNow is a Wednesday.
@@ -77,7 +78,7 @@ func (f fixture) converse(texts ...string) Plan {
 	var plan Plan
 	for _, text := range texts {
 		if plan = Parse(text, f.index, testNow, plan); plan.Intent.IsAction() {
-			plan.Gap = plan.FindGap(f.index, GetDate(testNow))
+			plan.Gap = plan.FindGap(f.index, calendar.GetDate(testNow).Time)
 		}
 	}
 	return plan

@@ -7,6 +7,7 @@ import (
 
 	"github.com/shopspring/decimal"
 
+	"zapas/internal/calendar"
 	"zapas/internal/vocabulary"
 )
 
@@ -60,7 +61,7 @@ type message struct {
 }
 
 func readMessage(text string, index *Index, now time.Time, defaultLanguage Language) *message {
-	m := &message{index: index, tokens: tokenize(text), today: GetDate(now)}
+	m := &message{index: index, tokens: tokenize(text), today: calendar.GetDate(now).Time}
 	index.correctSpelling(m.tokens)
 	annotate(m.tokens)
 	m.findNames()

@@ -19,11 +19,6 @@ func (p Period) IsDay() bool {
 	return p.From.Equal(p.To)
 }
 
-// GetDate returns the date of instant in its own time zone, as a Period holds dates.
-func GetDate(instant time.Time) time.Time {
-	return time.Date(instant.Year(), instant.Month(), instant.Day(), 0, 0, 0, 0, time.UTC)
-}
-
 func newDay(day time.Time) Period {
 	return Period{day, day}
 }
