@@ -1,23 +1,25 @@
 package taxid_test
 
 import (
+	_ "embed"
+	"encoding/json"
 	"testing"
 
 	"zapas/internal/taxid"
 )
 
+// The app's utils/taxId.test.js runs the same vectors.
+//
+//go:embed testdata/vectors.json
+var vectorsJSON []byte
+
 func TestIsValid(t *testing.T) {
-	for taxID, expected := range map[string]bool{
-		"7707083893":   true,
-		"500100732259": true,
-		"7707083894":   false,
-		"500100732269": false,
-		"500100732258": false,
-		"77070838":     false,
-		"77O7083893":   false,
-		"0000000000":   false,
-		"":             false,
-	} {
+	var vectors map[string]bool
+	if err := json.Unmarshal(vectorsJSON, &vectors); err != nil {
+		t.Fatal(err)
+	}
+
+	for taxID, expected := range vectors {
 		if actual := taxid.IsValid(taxID); actual != expected {
 			t.Errorf("IsValid(%q) = %t, expected %t", taxID, actual, expected)
 		}
