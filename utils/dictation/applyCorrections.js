@@ -1,13 +1,11 @@
 import Big from "big.js";
 import { findCandidates } from "./matchName.js";
+import { isNumber, isWord, PRODUCT_TYPES } from "./tokenTypes.js";
 
-const MEASURE_TYPES = new Set(["unit", "pack", "money", "percent"]);
-const PRODUCT_TYPES = new Set(["times", "at", "on", "of"]);
+const NUMBER_SUFFIX_TYPES = new Set(["unit", "pack", "money", "percent"]);
 const ABSENCE_WORDS = new Set(["нет", "no"]);
 
-const isWord = (token) => token?.type === "word";
-const isNumber = (token) => token?.type === "number";
-const isMeasure = (token) => MEASURE_TYPES.has(token?.type);
+const isNumberSuffix = (token) => NUMBER_SUFFIX_TYPES.has(token?.type);
 const isPause = (token) => token?.type === "separator";
 const toZero = (token) => ({ ...token, type: "number", value: Big(0) });
 
@@ -71,7 +69,7 @@ function removeNegations(tokens) {
 		const isRepeated = result.some((token) =>
 			isNumber(next) ? isNumber(token) && token.value.eq(next.value) : token.text === next?.text,
 		);
-		const length = isMeasure(tokens[position + 2]) ? 2 : 1;
+		const length = isNumberSuffix(tokens[position + 2]) ? 2 : 1;
 		const following = tokens.slice(position + length + 1).find((token) => !isPause(token));
 		const isContrast = following?.type === next?.type;
 		const isAfterthought =
@@ -130,8 +128,8 @@ function retract(spoken, pending) {
 }
 
 function retractNumber(spoken, pending) {
-	const length = isNumber(pending[0]) && isMeasure(pending[1]) ? 2 : 1;
-	const measure = isMeasure(pending[length - 1]) ? pending[length - 1] : null;
+	const length = isNumber(pending[0]) && isNumberSuffix(pending[1]) ? 2 : 1;
+	const measure = isNumberSuffix(pending[length - 1]) ? pending[length - 1] : null;
 	const following = pending[length];
 	const position = findReplacedNumber(spoken, pending[0], measure, following);
 	if (position < 0) {
@@ -140,7 +138,7 @@ function retractNumber(spoken, pending) {
 	// The speaker continues past the replaced number, so the rest of the first attempt is void too.
 	const isRestart =
 		following && !isWord(following) && !isPause(following) && following.type !== "and";
-	const hasMeasure = isMeasure(spoken[position + 1]);
+	const hasMeasure = isNumberSuffix(spoken[position + 1]);
 	const tailLength = countLeading(spoken.slice(position), (token) => !isWord(token));
 	const isSameKindTail =
 		spoken[position + 2]?.type === "number" && spoken[position + 3]?.type === "unit";

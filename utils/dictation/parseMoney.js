@@ -1,9 +1,9 @@
 import { joinDigitGroups } from "./parseQuantity.js";
+import { isMeasure, isNumber } from "./tokenTypes.js";
 
 const PRICE_MARKERS = new Set(["at", "price"]);
 const TOTAL_MARKERS = new Set(["total", "on"]);
 
-const isMeasure = (token) => token?.type === "unit" || token?.type === "pack";
 const isKopecks = (token) => token?.type === "money" && token.factor !== "1";
 
 /**
@@ -71,7 +71,7 @@ function readSum(tokens, position) {
 	const kopecks = tokens[kopecksPosition];
 	const hasKopecksWord = isKopecks(tokens[kopecksPosition + 1]);
 	if (
-		kopecks?.type === "number" &&
+		isNumber(kopecks) &&
 		kopecks.value.lt(100) &&
 		(hasCurrency || hasKopecksWord || value.gte(100))
 	) {
@@ -94,7 +94,7 @@ function readBasis(tokens, position) {
 	}
 	if (
 		["per", "total"].includes(first?.type) &&
-		second?.type === "number" &&
+		isNumber(second) &&
 		second.value.gt(0) &&
 		isMeasure(third)
 	) {

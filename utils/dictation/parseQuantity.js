@@ -1,10 +1,9 @@
 import Big from "big.js";
+import { isMeasure, isNumber, PRODUCT_TYPES } from "./tokenTypes.js";
 
 const SIGNS = { plus: 1, and: 1, minus: -1 };
-const PRODUCT_TYPES = new Set(["times", "of", "at", "on"]);
 
-const isMeasure = (token) => token?.type === "unit" || token?.type === "pack";
-export const isSmallUnit = (measure) => measure?.type === "unit" && Number(measure.factor) < 1;
+const isSmallUnit = (measure) => measure?.type === "unit" && Number(measure.factor) < 1;
 /** Kilograms, litres and their parts, as opposed to pieces and packs. */
 export const isContinuousUnit = (measure) => measure?.type === "unit" && measure.unit !== "pcs";
 
@@ -63,7 +62,7 @@ function readFactor(tokens, position, stockUnit) {
 	// «Килограмма три» is about three kilograms, while «кило двести» is 1.2.
 	if (
 		isMeasure(first) &&
-		second?.type === "number" &&
+		isNumber(second) &&
 		!isMeasure(third) &&
 		(second.value.lt(10) || isSmallUnit(first))
 	) {
@@ -87,7 +86,7 @@ function readFactor(tokens, position, stockUnit) {
 		};
 	}
 	// "Two 5 kg bags".
-	if (second?.type === "number" && isContinuousUnit(third) && fourth?.type === "pack") {
+	if (isNumber(second) && isContinuousUnit(third) && fourth?.type === "pack") {
 		const factors = [
 			{ value: first.value, measure: fourth },
 			{ value: second.value, measure: third },
@@ -145,7 +144,7 @@ export function joinDigitGroups(first, second) {
 	return isHundreds ? first.value.times(100).plus(second.value) : null;
 }
 
-const isInteger = (token) => token?.type === "number" && token.value.mod(1).eq(0);
+const isInteger = (token) => isNumber(token) && token.value.mod(1).eq(0);
 
 /** Returns the factors of a term that follows another without an operator, or null if it cannot. */
 function readCompoundPart(previous, { factors }, stockUnit) {

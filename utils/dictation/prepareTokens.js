@@ -3,6 +3,7 @@ import { applyCorrections } from "./applyCorrections.js";
 import { RESERVED_NAME_TYPES } from "./getItemIndex.js";
 import { readNumbers } from "./readNumbers.js";
 import { tokenize } from "./tokenize.js";
+import { isMeasure, isNumber } from "./tokenTypes.js";
 
 const UNREAD_NUMBER_TYPES = new Set(["point", "denominator"]);
 
@@ -20,7 +21,7 @@ function resolveToken(token, previous, next, index) {
 	if (UNREAD_NUMBER_TYPES.has(token.type) || isNameWord(token, previous, next, index)) {
 		return { ...token, type: "word" };
 	}
-	const isBeforeMeasure = next?.type === "unit" || next?.type === "pack";
+	const isBeforeMeasure = isMeasure(next);
 	switch (token.type) {
 		case "article":
 			// "180 a kilo" is a price; "a kilo of flour" needs no article.
@@ -30,7 +31,7 @@ function resolveToken(token, previous, next, index) {
 		case "total":
 			return isBeforeMeasure ? { ...token, type: "per" } : token;
 		case "of":
-			return next?.type === "number" ? token : null;
+			return isNumber(next) ? token : null;
 		case "none":
 			return { ...token, type: "number", value: Big(0) };
 		default:

@@ -1,10 +1,7 @@
 import { readFigures } from "./readFigures.js";
+import { isMeasure, isNumber, isWord } from "./tokenTypes.js";
 
 const CONNECTOR_TYPES = new Set(["separator", "and"]);
-
-const isWord = (token) => token.type === "word";
-const isNumber = (token) => token?.type === "number";
-const isMeasure = (token) => token?.type === "unit" || token?.type === "pack";
 
 /**
  * Reads tokens as one line: figures, a name, figures. `names` looks names up (see createNameLookup).

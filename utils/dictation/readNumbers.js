@@ -1,6 +1,7 @@
 import Big from "big.js";
 import { NUMBER_HOMOPHONES } from "./grammarWords.js";
 import { FRACTION_JOINERS } from "./lexicon.js";
+import { isMeasure } from "./tokenTypes.js";
 
 // Each reader takes the tokens and a start index, and returns `{ value, next }` or null.
 
@@ -12,8 +13,8 @@ export function readNumbers(sourceTokens) {
 	while (index < tokens.length) {
 		const previous = result.at(-1);
 		// "A kilo and a half": the fraction belongs to the number before the unit.
-		const addend = ["unit", "pack"].includes(previous?.type) && readAddend(tokens, index);
-		if (addend && !["unit", "pack"].includes(tokens[addend.next]?.type)) {
+		const addend = isMeasure(previous) && readAddend(tokens, index);
+		if (addend && !isMeasure(tokens[addend.next])) {
 			previous.addend = addend.value;
 			previous.end = tokens[addend.next - 1].end;
 			index = addend.next;

@@ -1,4 +1,5 @@
 import { readLine } from "./readLine.js";
+import { isMeasure } from "./tokenTypes.js";
 
 /** The penalties that rank the readings of a phrase. Only their order of magnitude matters. */
 const COSTS = {
@@ -73,7 +74,7 @@ function listLineEnds(tokens, start) {
 
 /** A line never starts with an operator, or with the unit of the preceding number. */
 function canStartLine(token, previous) {
-	if (token?.type === "unit" || token?.type === "pack") {
+	if (isMeasure(token)) {
 		return previous.type !== "number";
 	}
 	return (
