@@ -19,7 +19,7 @@ export { ActionSheet, OptionSheet } from "./OptionSheet";
 export { Overlay, OverlayHost } from "./Overlay";
 export { Pill } from "./Pill";
 export { ProgressBar, Skeleton, Spinner } from "./Progress";
-export { CheckboxRow, CheckMark, DetailRow, Row, SwitchRow } from "./Row";
+export { CheckboxRow, DetailRow, Row, SwitchRow } from "./Row";
 export { ActionBar, Screen } from "./Screen";
 export { SegmentedControl } from "./SegmentedControl";
 export { ConfirmDialog, Sheet } from "./Sheet";
@@ -28,7 +28,6 @@ export {
 	ErrorState,
 	NoAccessState,
 	OfflineState,
-	PermissionDeniedState,
 	QueryState,
 	StaleDataNotice,
 } from "./States";

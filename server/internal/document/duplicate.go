@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 
 	"zapas/api"
+	"zapas/internal/calendar"
 	"zapas/internal/database"
 )
 
@@ -48,7 +49,7 @@ func FindDuplicate(ctx context.Context, db database.Querier, facilityID, supplie
 		Type:       api.DocumentTypeReceipt,
 		SupplierID: &supplierID,
 		Number:     number,
-		Date:       toDate(date),
+		Date:       calendar.GetDate(date),
 		CreatedAt:  time.Now(),
 	})
 }
