@@ -48,7 +48,8 @@ export const isShortLine = (line) =>
 
 export function formatDocumentTitle({ type, number }, t) {
 	const typeName = t(`documents:types.${type}`);
-	return number ? t("documents:numberedTitle", { type: typeName, number }) : typeName;
+	if (!number) return typeName;
+	return t("documents:numberedTitle", { context: type, type: typeName, number });
 }
 
 /** Returns the `{ unit, factor }` pairs in which `item` can be entered, its own unit first. */

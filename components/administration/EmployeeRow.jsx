@@ -17,6 +17,7 @@ export default function EmployeeRow({ employee, ...props }) {
 			tone={employee.is_active ? tone : "neutral"}
 			title={employee.name}
 			subtitle={employee.email}
+			subtitleLineCount={props.onPress ? 1 : undefined}
 			{...props}
 		>
 			<Pill label={t(`roles.${employee.role}`)} />

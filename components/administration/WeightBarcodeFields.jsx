@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Card, Chip, Inline, SectionLabel, SegmentedControl, Stack, Text } from "../ui";
+import { Card, Chip, ChipGroup, Inline, SectionLabel, SegmentedControl, Stack, Text } from "../ui";
 import { toggleValue } from "./administrationForms";
 
 const PREFIXES = Array.from({ length: 10 }, (_, digit) => `2${digit}`);
@@ -78,7 +78,7 @@ export default function WeightBarcodeFields({ form }) {
 			</View>
 			{prefixes.length > 0 && <SampleLabel {...form.values} />}
 			<LabelledControl label={t("facility.prefixes")}>
-				<Inline isWrapping gap="xs">
+				<ChipGroup>
 					{PREFIXES.map((prefix) => (
 						<Chip
 							key={prefix}
@@ -90,7 +90,7 @@ export default function WeightBarcodeFields({ form }) {
 							onPress={() => togglePrefix(prefix)}
 						/>
 					))}
-				</Inline>
+				</ChipGroup>
 			</LabelledControl>
 			{renderCountControl("item_digits", ITEM_DIGIT_COUNTS)}
 			{renderCountControl("weight_decimals", WEIGHT_DECIMAL_COUNTS)}

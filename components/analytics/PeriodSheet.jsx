@@ -1,10 +1,9 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { SPACING } from "../../constants/theme";
 import { useReportContext } from "../../hooks/useReport";
 import { DEFAULT_PRESET, PERIOD_PRESETS, resolvePreset } from "../../utils/analytics/period";
-import { Button, Chip, DateField, Inline, Sheet } from "../ui";
+import { Button, Chip, ChipGroup, DateField, Inline, Sheet } from "../ui";
 
 /** Chooses a preset or two dates, as `onChange({ period, from, to })`. It is open while mounted. */
 export default function PeriodSheet({ preset, period, onChange, onClose }) {
@@ -20,7 +19,7 @@ export default function PeriodSheet({ preset, period, onChange, onClose }) {
 	const footer = <Button label={t("filters.apply")} onPress={() => applyPeriod({ from, to })} />;
 	return (
 		<Sheet isOpen title={t("filters.period")} footer={footer} onClose={onClose}>
-			<Inline isWrapping style={styles.presets}>
+			<ChipGroup>
 				{PERIOD_PRESETS.map((name) => (
 					<Chip
 						key={name}
@@ -29,7 +28,7 @@ export default function PeriodSheet({ preset, period, onChange, onClose }) {
 						onPress={() => applyPeriod({ period: name })}
 					/>
 				))}
-			</Inline>
+			</ChipGroup>
 			<Inline gap="md" align="flex-start">
 				<DateField
 					label={t("filters.from")}
@@ -51,6 +50,5 @@ export default function PeriodSheet({ preset, period, onChange, onClose }) {
 }
 
 const styles = StyleSheet.create({
-	presets: { rowGap: 0, columnGap: SPACING.sm },
 	date: { flex: 1 },
 });

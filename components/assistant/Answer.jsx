@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { ROUTES } from "../../constants/routes";
 import { useCanOpenRoute } from "../../src/config/routeAccess";
-import { Card, Chip, Inline, Spinner, Stack, Text } from "../ui";
+import { Card, Chip, ChipGroup, Inline, Spinner, Stack, Text } from "../ui";
 import DraftCard from "./DraftCard";
 import FigureRow from "./FigureRow";
 import ProposalCard from "./ProposalCard";
@@ -42,12 +42,12 @@ export default function Answer({ message, isLatest, onChoose }) {
 			{action?.type === "draft_document" && <DraftCard id={action.document_id} />}
 			{action?.type === "recipe_proposal" && <ProposalCard id={action.recipe_id} />}
 			{(hasReport || choices.length > 0) && (
-				<View style={styles.chips}>
+				<ChipGroup style={styles.chips}>
 					{hasReport && <ReportChips action={action} />}
 					{choices.map((choice) => (
 						<Chip key={choice} label={choice} color="text" onPress={() => onChoose(choice)} />
 					))}
-				</View>
+				</ChipGroup>
 			)}
 		</Stack>
 	);
@@ -89,5 +89,5 @@ function ReportChips({ action: { report, filters, list } }) {
 
 const styles = StyleSheet.create({
 	activityLabel: { flex: 1 },
-	chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, marginVertical: -4 },
+	chips: { marginVertical: -4 },
 });

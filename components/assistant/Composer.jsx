@@ -75,7 +75,7 @@ export default function Composer({ chat, input, onInputChange }) {
 		<Stack gap="sm" style={styles.composer}>
 			{!isOnline && (
 				<Banner
-					tone="accent"
+					tone="info"
 					icon="cloud-offline-outline"
 					title={t("states.offlineTitle")}
 					message={t("offline")}

@@ -26,7 +26,7 @@ export default function NutritionSuggestions({ name, onSelect }) {
 	});
 	if (references.length === 0) return null;
 	return (
-		<Stack gap="xs">
+		<Stack gap="sm">
 			<Text variant="captionStrong" color="secondary">
 				{t("nutrition.title", { name: query.name })}
 			</Text>

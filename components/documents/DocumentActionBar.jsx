@@ -8,7 +8,8 @@ import { ActionBar, Inline } from "../ui";
 export default function DocumentActionBar({ document, children }) {
 	const { t } = useTranslation("documents");
 	const { formatCurrency } = useFormat();
-	const hasTotal = isPurchase(document) || Number(document.total) > 0;
+	const hasTotal =
+		(isPurchase(document) && document.lines.length > 0) || Number(document.total) > 0;
 	const summary = [
 		t("lineCount", { count: document.lines.length }),
 		isPurchase(document) && t("vatTotal", { vat: document.vat }),

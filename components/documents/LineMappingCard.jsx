@@ -10,7 +10,16 @@ import { isPresent } from "../../utils/amounts";
 import { mapLine } from "../../utils/documents";
 import { parsePositiveField } from "../../utils/lineForm";
 import ItemPicker from "../modals/ItemPicker";
-import { Button, Chip, createThemedStyles, DecimalField, Inline, Row, Text } from "../ui";
+import {
+	Button,
+	Chip,
+	ChipGroup,
+	createThemedStyles,
+	DecimalField,
+	Inline,
+	Row,
+	Text,
+} from "../ui";
 import { formatLineFigures } from "./formatLine";
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -65,7 +74,7 @@ export default function LineMappingCard({ line, preview, onChange, onEdit }) {
 					onAnswer={(factor) => changeLine({ ...line, factor })}
 				/>
 			) : (
-				<Inline isWrapping style={[styles.inset, styles.chips]}>
+				<ChipGroup style={styles.inset}>
 					{suggestions.map((suggestion, index) => (
 						<Chip
 							key={suggestion.id}
@@ -80,7 +89,7 @@ export default function LineMappingCard({ line, preview, onChange, onEdit }) {
 						color={suggestions.length > 0 ? "secondary" : "accent"}
 						onPress={() => setIsPickerOpen(true)}
 					/>
-				</Inline>
+				</ChipGroup>
 			)}
 			{isPickerOpen && (
 				<ItemPicker
@@ -126,7 +135,7 @@ function FactorQuestion({ line, item, onAnswer }) {
 					style={styles.saveButton}
 				/>
 			</Inline>
-			<Inline isWrapping style={styles.chips}>
+			<ChipGroup>
 				{item.packs.map(({ name, factor }) => (
 					<Chip
 						key={name}
@@ -134,7 +143,7 @@ function FactorQuestion({ line, item, onAnswer }) {
 						onPress={() => onAnswer(factor)}
 					/>
 				))}
-			</Inline>
+			</ChipGroup>
 		</View>
 	);
 }
@@ -149,7 +158,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		backgroundColor: colors.paper,
 	},
 	row: { paddingVertical: 6 },
-	chips: { rowGap: 0 },
 	question: { gap: SPACING.xs },
 	field: { flex: 1 },
 	saveButton: { marginTop: 23 },

@@ -4,7 +4,7 @@ export const DOCUMENT_ICONS = {
 	cash_purchase: { icon: "qr-code-outline", tone: "success" },
 	direct_note: { icon: "mic-outline", tone: "success" },
 	transfer: { icon: "swap-horizontal", tone: "info" },
-	consumption: { icon: "trash-outline", tone: "error" },
+	consumption: { icon: "arrow-up", tone: "error" },
 	production: { icon: "restaurant-outline", tone: "marking" },
 	stocktake: { icon: "clipboard-outline", tone: "accent" },
 };

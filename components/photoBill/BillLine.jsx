@@ -7,7 +7,7 @@ import { isLineUnchecked, isLineUnmapped } from "../../utils/documents";
 import { PriceRisePill } from "../analytics/PriceRisePill";
 import LineMappingCard from "../documents/LineMappingCard";
 import LineRow from "../documents/LineRow";
-import { Chip, Inline, Pill, Stack } from "../ui";
+import { Chip, ChipGroup, Inline, Pill, Stack } from "../ui";
 import LineCrop from "./LineCrop";
 
 const hasFigures = ({ qty, amount }) => Number(qty) > 0 && Number(amount) > 0;
@@ -53,7 +53,7 @@ export default function BillLine({ billId, line, reading, needsAttention, onChan
 				<PriceRisePill line={line} />
 			</LineRow>
 			{isUnchecked && (
-				<Inline isWrapping style={[styles.inset, styles.answers]}>
+				<ChipGroup style={[styles.inset, styles.answers]}>
 					{hasFigures(line) && (
 						<Chip
 							icon="checkmark"
@@ -63,7 +63,7 @@ export default function BillLine({ billId, line, reading, needsAttention, onChan
 						/>
 					)}
 					<Chip icon="create-outline" label={t("review.correct")} onPress={onEdit} />
-				</Inline>
+				</ChipGroup>
 			)}
 		</View>
 	);
@@ -72,5 +72,5 @@ export default function BillLine({ billId, line, reading, needsAttention, onChan
 const styles = StyleSheet.create({
 	card: { paddingTop: SPACING.md },
 	inset: { paddingHorizontal: 14 },
-	answers: { rowGap: 0, marginTop: -SPACING.md, paddingBottom: SPACING.sm },
+	answers: { marginTop: -SPACING.md, paddingBottom: SPACING.sm },
 });

@@ -10,6 +10,7 @@ import { getMonthEnd, setLockDate } from "../../src/api/generated";
 import { useCanOpenRoute } from "../../src/config/routeAccess";
 import { getPastMonth } from "../../utils/analytics/period";
 import { REPORT_KINDS } from "../../utils/analytics/reportKinds";
+import { capitalize } from "../../utils/capitalize";
 import {
 	ActionBar,
 	Banner,
@@ -84,7 +85,7 @@ export default function MonthEndScreen({ navigation }) {
 			{months.map((option) => (
 				<Chip
 					key={option.to}
-					label={format.formatWithPattern(option.to, "LLLL yyyy")}
+					label={capitalize(format.formatWithPattern(option.to, "LLLL yyyy"))}
 					isSelected={option.to === month.to}
 					onPress={() => setMonth(option)}
 				/>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useItems } from "../../hooks/useCatalog";
 import ItemPicker from "../modals/ItemPicker";
-import { Chip, Group, IconButton, Inline, Row } from "../ui";
+import { Chip, ChipGroup, Group, IconButton, Row } from "../ui";
 
 /** Dictated lines that are not counted yet. `onResolve(line, item)` follows the user's choice of item. */
 export default function UnresolvedLines({ lines, onResolve, onDismiss }) {
@@ -31,7 +31,7 @@ export default function UnresolvedLines({ lines, onResolve, onDismiss }) {
 					}
 					style={styles.row}
 				/>
-				<Inline isWrapping style={styles.chips}>
+				<ChipGroup style={styles.chips}>
 					{item ? (
 						<Chip
 							icon="keypad-outline"
@@ -58,7 +58,7 @@ export default function UnresolvedLines({ lines, onResolve, onDismiss }) {
 							/>
 						</>
 					)}
-				</Inline>
+				</ChipGroup>
 			</View>
 		);
 	}
@@ -83,5 +83,5 @@ export default function UnresolvedLines({ lines, onResolve, onDismiss }) {
 
 const styles = StyleSheet.create({
 	row: { paddingBottom: 0 },
-	chips: { gap: 0, columnGap: SPACING.sm, paddingHorizontal: 14, paddingBottom: SPACING.sm },
+	chips: { paddingHorizontal: 14, paddingBottom: SPACING.sm },
 });

@@ -29,6 +29,12 @@ export function Chip({ label, icon, color = "secondary", isSelected, hasChevron,
 	);
 }
 
+/** Chips that wrap. Their touch targets already keep the rows apart. */
+export function ChipGroup({ style, children }) {
+	const styles = useStyles();
+	return <View style={[styles.group, style]}>{children}</View>;
+}
+
 /** A horizontally scrolling line of chips that reaches the edges of the screen. */
 export function ChipBar({ children }) {
 	const styles = useStyles();
@@ -85,6 +91,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
 	},
 	selected: { borderColor: tones.accent.border, backgroundColor: tones.accent.fill },
 	label: { flexShrink: 1 },
+	group: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
 	bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg, marginVertical: -5 },
 	barContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

@@ -15,7 +15,9 @@ import { Touchable } from "./Touchable";
 export function Row({
 	title,
 	titleColor,
+	titleLineCount,
 	subtitle,
+	subtitleLineCount,
 	icon,
 	tone,
 	leading,
@@ -40,11 +42,11 @@ export function Row({
 				<View style={styles.body}>
 					<Inline gap="md" align={hasFooter ? "flex-start" : "center"}>
 						<View style={styles.text}>
-							<Text variant="bodyStrong" color={titleColor}>
+							<Text variant="bodyStrong" color={titleColor} numberOfLines={titleLineCount}>
 								{title}
 							</Text>
 							{subtitle ? (
-								<Text variant="caption" color="secondary">
+								<Text variant="caption" color="secondary" numberOfLines={subtitleLineCount}>
 									{subtitle}
 								</Text>
 							) : null}

@@ -11,6 +11,20 @@ const DATE_LOCALES = { en: enGB, ru };
 const DAY_PATTERN = "yyyy-MM-dd";
 const MINUTE_MS = 60_000;
 
+// A Russian pack name would have to be declined after a number; its usual abbreviation is not.
+const PACK_ABBREVIATIONS = new Map([
+	["банка", "бан."],
+	["бутылка", "бут."],
+	["ведро", "вед."],
+	["канистра", "кан."],
+	["коробка", "кор."],
+	["лоток", "лот."],
+	["мешок", "меш."],
+	["пачка", "пач."],
+	["упаковка", "уп."],
+	["ящик", "ящ."],
+]);
+
 function createNumberFormatters({ language, t }) {
 	function appendSuffix(text, suffix) {
 		return suffix && text !== MISSING_VALUE ? text + NO_BREAK_SPACE + suffix : text;
@@ -26,7 +40,7 @@ function createNumberFormatters({ language, t }) {
 		formatUnit,
 		formatCurrency: (value, options) => appendSuffix(formatMoney(value, options), "₽"),
 		formatQuantity: (value, unit, options) =>
-			appendSuffix(formatNumber(value, options), formatUnit(unit)),
+			appendSuffix(formatNumber(value, options), PACK_ABBREVIATIONS.get(unit) ?? formatUnit(unit)),
 		formatPercent(value, options) {
 			const text = formatNumber(value, { digits: 1, ...options });
 			return text === MISSING_VALUE ? text : `${text}%`;

@@ -79,6 +79,10 @@ describe("formatters", () => {
 		expect(createFormattersFor("ru").formatQuantity("2.500", "kg")).toBe("2,5\u00A0кг");
 	});
 
+	test("a Russian pack name is abbreviated after a number", () => {
+		expect(createFormattersFor("ru").formatQuantity("5", "коробка")).toBe("5\u00A0кор.");
+	});
+
 	test("an instant falls on the facility's day", () => {
 		expect(createFormattersFor("en").formatDate("2027-01-10T21:30:00Z")).toBe("11 Jan 2027");
 	});
