@@ -3,11 +3,21 @@ import { useMemo, useState } from "react";
 
 import { createDraftInput } from "../services/draftService";
 import { useSessionStore } from "../src/stores/useSessionStore";
-import { CREATABLE_TYPES, hasSourceStore, toLocalDocument } from "../utils/documents";
+import { CREATABLE_TYPES, hasSourceStore, isPurchase, toLocalDocument } from "../utils/documents";
 import { useStores } from "./useCatalog";
 import { useDocumentList } from "./useDrafts";
 
-/** The stores of the employee's previous document of the type, or the location's only store. */
+/** The employee's latest document of `type`, else a colleague's, else for a purchase any purchase. */
+function findPreviousDocument(documents, type, employeeId) {
+	const sameType = documents.filter((document) => document.type === type);
+	return (
+		sameType.find(({ created_by }) => created_by === employeeId) ??
+		sameType[0] ??
+		(isPurchase({ type }) ? documents.find(isPurchase) : undefined)
+	);
+}
+
+/** The stores of `previous`, or the location's only store. */
 function chooseDefaultStores({ type, storeId }, stores, previous) {
 	const findStoreId = (id) =>
 		(stores.length === 1 ? stores[0] : stores.find((store) => store.id === id))?.id;
@@ -30,9 +40,7 @@ export function useNewDraft({ type: requestedType, storeId }) {
 	const employeeId = useSessionStore((session) => session.profile?.employee.id);
 	const { stores } = useStores();
 	const { documents } = useDocumentList();
-	const previous = documents.find(
-		(document) => document.type === type && document.created_by === employeeId,
-	);
+	const previous = findPreviousDocument(documents, type, employeeId);
 	return useMemo(
 		() =>
 			toLocalDocument(id, {

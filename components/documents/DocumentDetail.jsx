@@ -96,14 +96,15 @@ function DetailActions({ document, commands }) {
 	const { id, type, state } = document;
 	const countRoute = document.state === "draft" ? ROUTES.stocktakeCount : ROUTES.stocktakeReview;
 	const isEditable = commands.canEdit && type !== "stocktake";
+	const needsMatching = isEditable && document.unmapped_line_count > 0;
 	const postingProps = { isWide: true, isLoading: posting.isPending };
 
 	const buttons = [
 		isEditable && (
 			<Button
 				key="edit"
-				label={t("actions.edit")}
-				variant="secondary"
+				label={t(needsMatching ? "commands.matchLines" : "actions.edit")}
+				variant={needsMatching ? "primary" : "secondary"}
 				isWide
 				onPress={() => navigation.popTo(ROUTES.documentEditor, { id })}
 			/>
@@ -135,7 +136,7 @@ function DetailActions({ document, commands }) {
 				onPress={() => navigation.navigate(countRoute, { id })}
 			/>
 		),
-		(isEditable || commands.canRepost) && (
+		(isEditable || commands.canRepost) && !needsMatching && (
 			<Button
 				key="post"
 				label={t(isEditable ? "commands.post" : "commands.repost")}

@@ -7,6 +7,7 @@ import { useStocktakeHint } from "../../hooks/useStocktakes";
 import { useCanOpenRoute } from "../../src/config/routeAccess";
 import { useFormat } from "../../src/i18n/useFormat";
 import { useSessionStore } from "../../src/stores/useSessionStore";
+import { capitalize } from "../../utils/capitalize";
 import SetupSteps from "../administration/SetupSteps";
 import CounterCard from "../home/CounterCard";
 import { COUNTERS, RECEIVING_TILES, ROW_GROUPS } from "../home/homeEntries";
@@ -15,10 +16,6 @@ import InventorySyncBanner from "../inventorySystem/InventorySyncBanner";
 import SyncBanner from "../sync/SyncBanner";
 import SyncPill from "../sync/SyncPill";
 import { EmptyState, Group, Inline, Row, Screen, SectionLabel } from "../ui";
-
-function capitalize(text) {
-	return text[0].toUpperCase() + text.slice(1);
-}
 
 export default function HomeScreen({ navigation }) {
 	const { t } = useTranslation("home");

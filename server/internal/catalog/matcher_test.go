@@ -67,6 +67,16 @@ func TestMatchOnlySuggestsWhenUnsure(t *testing.T) {
 	}
 }
 
+func TestMatchOmitsAChanceResemblanceBesideAGoodSuggestion(t *testing.T) {
+	matcher := catalog.NewMatcher([]api.Item{{Name: "Сливки 33%"}, {Name: "Оливки"}, {Name: "Сливки 20%"}})
+
+	actual := matcher.Match("Сливки питьевые 33% ультрапастеризованные").Suggestions
+
+	if len(actual) != 2 || actual[0].Name != "Сливки 33%" || actual[1].Name != "Сливки 20%" {
+		t.Errorf("suggestions = %+v, expected the two creams", actual)
+	}
+}
+
 func TestMatchOffersNothingForUnrelatedOrArchivedNames(t *testing.T) {
 	for _, text := range []string{"", "%%", "Доставка", "Old stock"} {
 		if actual := createMatcher().Match(text); actual.Item != nil || len(actual.Suggestions) > 0 {
