@@ -54,7 +54,7 @@ function SheetPanel({ title, subtitle, onClose, footer, isScrollable = true, chi
 			<Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
 			<Animated.View style={[styles.sheet, !isScrollable && styles.fill, position]}>
 				<Inline style={styles.header}>
-					<View style={styles.fill}>
+					<View style={styles.titles}>
 						<Text role="heading" variant="heading">
 							{title}
 						</Text>
@@ -129,6 +129,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
 	},
 	fill: { flex: 1 },
 	header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
+	titles: { flex: 1, paddingVertical: SPACING.sm },
 	content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 	footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
 }));

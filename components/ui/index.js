@@ -1,7 +1,7 @@
 export { Banner } from "./Banner";
 export { Button, IconButton } from "./Button";
 export { Card, Group, GroupCell, SectionLabel, StatCard } from "./Card";
-export { Chip, ChipBar, FilterChip } from "./Chip";
+export { Chip, ChipBar, ChipGroup, FilterChip } from "./Chip";
 export {
 	DateField,
 	DecimalField,

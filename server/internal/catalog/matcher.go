@@ -11,6 +11,8 @@ const (
 	suggestionCount = 3
 	// minSuggestionScore leaves out items that share only a syllable with the line.
 	minSuggestionScore = 0.25
+	// minShareOfBestScore leaves out a chance resemblance when another item fits far better.
+	minShareOfBestScore = 0.6
 	// numberConflictPenalty ranks "cream 20%" below any other cream for a line of "cream 33%".
 	numberConflictPenalty = 0.6
 )
@@ -88,8 +90,9 @@ func (m *Matcher) suggestItems(name parsedName) []api.Item {
 	}
 
 	type candidate struct {
-		entry *matcherEntry
-		score float64
+		entry     *matcherEntry
+		textScore float64
+		score     float64
 	}
 	var candidates []candidate
 	for index, sharedCount := range sharedCounts {
@@ -98,16 +101,19 @@ func (m *Matcher) suggestItems(name parsedName) []api.Item {
 		if sharedCount == 0 || score < minSuggestionScore {
 			continue
 		}
+		current := candidate{entry: entry, textScore: score, score: score}
 		if hasConflictingNumbers(name, entry.name) {
-			score *= numberConflictPenalty
+			current.score *= numberConflictPenalty
 		}
-		candidates = append(candidates, candidate{entry, score})
+		candidates = append(candidates, current)
 	}
 	slices.SortStableFunc(candidates, func(a, b candidate) int { return cmp.Compare(b.score, a.score) })
 
 	var suggestions []api.Item
-	for _, best := range candidates[:min(suggestionCount, len(candidates))] {
-		suggestions = append(suggestions, best.entry.item)
+	for _, current := range candidates[:min(suggestionCount, len(candidates))] {
+		if current.textScore >= minShareOfBestScore*candidates[0].score {
+			suggestions = append(suggestions, current.entry.item)
+		}
 	}
 	return suggestions
 }
