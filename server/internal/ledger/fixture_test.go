@@ -34,7 +34,7 @@ func newFixtureIn(t *testing.T, pool *pgxpool.Pool) *fixture {
 	return f
 }
 
-func (f *fixture) check(err error) {
+func (f *fixture) requireNoError(err error) {
 	f.t.Helper()
 	if err != nil {
 		f.t.Fatal(err)
@@ -44,7 +44,7 @@ func (f *fixture) check(err error) {
 func (f *fixture) createItem() uuid.UUID {
 	id := uuid.New()
 	_, err := f.pool.Exec(f.t.Context(), `INSERT INTO items (id, facility_id, name, name_key, unit) VALUES ($1, $2, $3, $3, 'kg')`, id, f.ID, id.String())
-	f.check(err)
+	f.requireNoError(err)
 	return id
 }
 
@@ -110,7 +110,7 @@ func (f *fixture) apply(postings ...ledger.Posting) (deficits []ledger.Deficit) 
 	for _, posting := range postings {
 		var err error
 		deficits, err = f.tryApply(posting)
-		f.check(err)
+		f.requireNoError(err)
 	}
 	return deficits
 }
@@ -121,13 +121,13 @@ func (f *fixture) setLockDay(day int) {
 	if day > 0 {
 		lockDate = new(getNoon(day))
 	}
-	f.check(ledger.SetLockDate(f.t.Context(), f.pool, f.Accountant, lockDate))
+	f.requireNoError(ledger.SetLockDate(f.t.Context(), f.pool, f.Accountant, lockDate))
 }
 
 // describeBalances returns "qty worth value" of the non-zero balances at the instant at, or now if it is nil.
 func (f *fixture) describeBalances(at *time.Time) map[ledger.Key]string {
 	balances, err := ledger.ListBalances(f.t.Context(), f.pool, f.ID, ledger.BalanceFilter{At: at})
-	f.check(err)
+	f.requireNoError(err)
 	descriptions := map[ledger.Key]string{}
 	for _, balance := range balances {
 		if !balance.Qty.IsZero() || !balance.StockValue.IsZero() {

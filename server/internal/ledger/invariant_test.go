@@ -88,7 +88,7 @@ func (h *history) change(index int, posting ledger.Posting) {
 		}
 		return
 	}
-	h.check(err)
+	h.requireNoError(err)
 
 	before := slices.Clone(h.posted)
 	h.posted[index] = posting

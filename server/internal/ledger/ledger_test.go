@@ -45,7 +45,7 @@ func TestSurplusOfItemNeverReceivedHasNoCost(t *testing.T) {
 
 	balances, err := ledger.ListBalances(t.Context(), f.pool, f.ID, ledger.BalanceFilter{})
 
-	f.check(err)
+	f.requireNoError(err)
 	if len(balances) != 1 || !balances[0].HasNoCost {
 		t.Errorf("balances = %+v, expected one without a cost", balances)
 	}
@@ -67,7 +67,7 @@ func TestPreviewLeavesLedgerUnchanged(t *testing.T) {
 	f.apply(newReceipt(f.kitchen, 1, 5, 500))
 
 	var deficits []ledger.Deficit
-	f.check(f.write(func(writer *ledger.Writer) (err error) {
+	f.requireNoError(f.write(func(writer *ledger.Writer) (err error) {
 		deficits, err = writer.Preview(t.Context(), newIssue(f.kitchen, 2, 7))
 		return err
 	}))
@@ -88,7 +88,7 @@ func TestBackdatingBeforeCountChangesVarianceNotBalance(t *testing.T) {
 
 	f.expectBalance(f.kitchen, nil, "14 worth 1400")
 	variances, err := ledger.ComputeVariances(t.Context(), f.pool, f.ID, f.KitchenID, *stocktake.DocumentID, counts)
-	f.check(err)
+	f.requireNoError(err)
 	if actual := fmt.Sprint(variances[0].Qty, variances[0].Value); actual != "-2 -200" {
 		t.Errorf("variance = %s, expected -2 -200", actual)
 	}
@@ -103,7 +103,7 @@ func TestVarianceUsesBookAtLastEntryAndFlagsMovement(t *testing.T) {
 	variances, err := ledger.ComputeVariances(t.Context(), f.pool, f.ID, f.KitchenID, *stocktake.DocumentID, []ledger.Count{count})
 	f.apply(stocktake)
 
-	f.check(err)
+	f.requireNoError(err)
 	if actual := variances[0]; actual.Qty.String() != "-3" || actual.Value.String() != "-300" || !actual.HasMoved {
 		t.Errorf("variance = %+v, expected -3 worth -300 with HasMoved", actual)
 	}
@@ -143,7 +143,7 @@ func TestImportBooksLockedMovementOnFirstOpenDay(t *testing.T) {
 	f.apply(stored)
 	f.setLockDay(5)
 
-	f.check(f.write(func(writer *ledger.Writer) error { return writer.Import(t.Context(), stored, late) }))
+	f.requireNoError(f.write(func(writer *ledger.Writer) error { return writer.Import(t.Context(), stored, late) }))
 
 	f.expectBalance(f.kitchen, new(getNoon(5)), "5 worth 500")
 	f.expectBalance(f.kitchen, new(getNoon(6)), "6 worth 600")
@@ -166,7 +166,7 @@ func TestTurnoverSeparatesInflowsFromOutflows(t *testing.T) {
 
 	turnovers, err := ledger.ListTurnovers(t.Context(), f.pool, f.ID, ledger.BalanceFilter{}, getNoon(3), getNoon(6))
 
-	f.check(err)
+	f.requireNoError(err)
 	row := turnovers[0]
 	actual := fmt.Sprint(row.OpeningQty, row.OpeningValue, row.InQty, row.InValue, row.OutQty, row.OutValue, row.ClosingQty, row.ClosingValue)
 	if expected := "10 1000 10 2000 5 750 15 2250"; actual != expected {
@@ -178,11 +178,11 @@ func TestVerifyReportsAlteredFigures(t *testing.T) {
 	f := newFixture(t)
 	f.apply(newReceipt(f.kitchen, 1, 10, 1000), newTransfer(f.kitchen, f.bar, 2, 4))
 	_, err := f.pool.Exec(t.Context(), `UPDATE balances SET qty = 7 WHERE qty = 6; UPDATE movements SET value = 401 WHERE kind = 'transfer_in'`)
-	f.check(err)
+	f.requireNoError(err)
 
 	messages, err := ledger.Verify(t.Context(), f.pool, f.ID)
 
-	f.check(err)
+	f.requireNoError(err)
 	if len(messages) != 2 {
 		t.Errorf("messages = %q, expected one for each store", messages)
 	}

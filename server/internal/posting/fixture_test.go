@@ -7,53 +7,36 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgxpool"
 	openapi "github.com/oapi-codegen/runtime/types"
 	"github.com/shopspring/decimal"
 
 	"zapas/api"
-	"zapas/internal/catalog"
 	"zapas/internal/document"
 	"zapas/internal/ledger"
 	"zapas/internal/posting"
 	"zapas/internal/problem"
-	"zapas/internal/testdb"
+	"zapas/internal/testrecords"
 )
 
 // fixture is a facility with one item.
 type fixture struct {
-	testdb.Facility
-	t      *testing.T
-	pool   *pgxpool.Pool
+	*testrecords.Fixture
 	itemID uuid.UUID
 }
 
 func newFixture(t *testing.T) *fixture {
 	t.Parallel()
-	pool := testdb.Create(t)
-	f := &fixture{Facility: testdb.CreateFacility(t, pool), t: t, pool: pool}
+	f := &fixture{Fixture: testrecords.Create(t)}
 	f.itemID = f.createItem("Halibut")
 	return f
 }
 
-func (f *fixture) check(err error) {
-	f.t.Helper()
-	if err != nil {
-		f.t.Fatal(err)
-	}
-}
-
 func (f *fixture) createItem(name string) uuid.UUID {
-	item, err := catalog.CreateItem(f.t.Context(), f.pool, f.ID, api.ItemInput{Name: name, Unit: "kg"})
-	f.check(err)
-	return item.ID
+	return f.CreateItem(name, api.UnitKg).ID
 }
 
 func (f *fixture) createSupplier(name string) *uuid.UUID {
-	supplier, err := catalog.CreateSupplier(f.t.Context(), f.pool, f.ID, api.SupplierInput{Name: name})
-	f.check(err)
-	return &supplier.ID
+	return new(f.CreateSupplier(name).ID)
 }
 
 // getTime returns an hour in Moscow on a day of March 2026.
@@ -89,74 +72,69 @@ func (f *fixture) newReceipt(at time.Time, qty, price string) api.DocumentInput 
 }
 
 func (f *fixture) save(input api.DocumentInput) uuid.UUID {
-	f.t.Helper()
-	id := uuid.New()
-	f.check(pgx.BeginFunc(f.t.Context(), f.pool, func(tx pgx.Tx) error {
-		_, err := document.Save(f.t.Context(), tx, f.Manager, id, input)
-		return err
-	}))
-	return id
+	f.T.Helper()
+	return f.Save(input).ID
 }
 
 func (f *fixture) tryPost(id uuid.UUID, request api.PostingRequest) (api.Document, error) {
-	return posting.Post(f.t.Context(), f.pool, f.Manager, id, request)
+	return posting.Post(f.T.Context(), f.Pool, f.Manager, id, request)
 }
 
 func (f *fixture) tryCancel(id uuid.UUID, request api.PostingRequest) (api.Document, error) {
-	return posting.Cancel(f.t.Context(), f.pool, f.Manager, id, request)
+	return posting.Cancel(f.T.Context(), f.Pool, f.Manager, id, request)
 }
 
 func (f *fixture) post(input api.DocumentInput) uuid.UUID {
-	f.t.Helper()
+	f.T.Helper()
 	id := f.save(input)
 	_, err := f.tryPost(id, api.PostingRequest{})
-	f.check(err)
+	f.RequireNoError(err)
 	return id
 }
 
 func (f *fixture) cancel(id uuid.UUID) {
-	f.t.Helper()
+	f.T.Helper()
 	_, err := f.tryCancel(id, api.PostingRequest{})
-	f.check(err)
+	f.RequireNoError(err)
 }
 
 func (f *fixture) load(id uuid.UUID) api.Document {
-	stored, err := document.Load(f.t.Context(), f.pool, f.ID, id)
-	f.check(err)
+	stored, err := document.Load(f.T.Context(), f.Pool, f.ID, id)
+	f.RequireNoError(err)
 	return stored
 }
 
 // expectStock compares "qty worth value" of the item, and verifies the whole ledger.
 func (f *fixture) expectStock(storeID uuid.UUID, expected string) {
-	f.t.Helper()
-	balances, err := ledger.ListBalances(f.t.Context(), f.pool, f.ID, ledger.BalanceFilter{StoreIDs: []uuid.UUID{storeID}, ItemID: &f.itemID})
-	f.check(err)
+	f.T.Helper()
+	balances, err := ledger.ListBalances(f.T.Context(), f.Pool, f.ID, ledger.BalanceFilter{StoreIDs: []uuid.UUID{storeID}, ItemID: &f.itemID})
+	f.RequireNoError(err)
 	actual := "0 worth 0"
 	if len(balances) > 0 {
 		actual = fmt.Sprintf("%s worth %s", balances[0].Qty, balances[0].StockValue)
 	}
 	if actual != expected {
-		f.t.Errorf("stock = %s, expected %s", actual, expected)
+		f.T.Errorf("stock = %s, expected %s", actual, expected)
 	}
-	if messages, err := posting.Verify(f.t.Context(), f.pool, f.ID); err != nil || len(messages) > 0 {
-		f.t.Errorf("Verify = %q, %v, expected no difference", messages, err)
+	if messages, err := posting.Verify(f.T.Context(), f.Pool, f.ID); err != nil || len(messages) > 0 {
+		f.T.Errorf("Verify = %q, %v, expected no difference", messages, err)
 	}
 }
 
 // expectProblem returns the parameters of err, which must have the code of expected.
 func (f *fixture) expectProblem(err error, expected *problem.Error) map[string]any {
-	f.t.Helper()
+	f.T.Helper()
 	actual, isProblem := errors.AsType[*problem.Error](err)
 	if !isProblem || actual.Code != expected.Code {
-		f.t.Fatalf("error = %v, expected %s", err, expected.Code)
+		f.T.Fatalf("error = %v, expected %s", err, expected.Code)
 	}
 	return actual.Params
 }
 
 func (f *fixture) expectDeficit(err error, expectedQty string) {
-	f.t.Helper()
+	f.T.Helper()
 	deficits := f.expectProblem(err, posting.ErrNegativeStock)["deficits"].([]api.StockDeficit)
 	if len(deficits) != 1 || deficits[0].DeficitQty.String() != expectedQty || deficits[0].ItemName != "Halibut" {
-		f.t.Errorf("deficits = %+v, expected %s of Halibut", deficits, expectedQty)
+		f.T.Errorf("deficits = %+v, expected %s of Halibut", deficits, expectedQty)
 	}
 }

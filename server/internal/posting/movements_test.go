@@ -46,8 +46,8 @@ func TestShortDeliveryAddsAcceptedPart(t *testing.T) {
 
 func TestFacilityThatReclaimsVATValuesStockWithoutIt(t *testing.T) {
 	f := newFixture(t)
-	_, err := f.pool.Exec(t.Context(), `UPDATE facilities SET reclaims_vat = true`)
-	f.check(err)
+	_, err := f.Pool.Exec(t.Context(), `UPDATE facilities SET reclaims_vat = true`)
+	f.RequireNoError(err)
 	f.Manager.ReclaimsVAT = true
 	receipt := f.newReceipt(getTime(1, 9), "1", "1220")
 	receipt.Lines[0].VatRate = toDecimal("22")
@@ -139,14 +139,14 @@ func TestReviewOfDraftCountEstimatesSalesAsPostingDoes(t *testing.T) {
 	id := f.save(f.newInput(api.DocumentTypeStocktake, getTime(2, 15), "14"))
 
 	for _, state := range []string{"draft", "posted"} {
-		review, err := posting.ReviewStocktake(t.Context(), f.pool, f.Manager, id)
+		review, err := posting.ReviewStocktake(t.Context(), f.Pool, f.Manager, id)
 
-		f.check(err)
+		f.RequireNoError(err)
 		if actual := review.Differences[0]; actual.Qty.String() != "-1" || !actual.IsEstimated {
 			t.Errorf("%s difference = %+v, expected an estimated -1", state, actual)
 		}
 		_, err = f.tryPost(id, api.PostingRequest{})
-		f.check(err)
+		f.RequireNoError(err)
 	}
 }
 
@@ -157,7 +157,7 @@ func TestCancellingCountRejoinsSales(t *testing.T) {
 
 	f.cancel(f.postCount(2, 15, "14"))
 
-	movements, err := ledger.ListDocumentMovements(t.Context(), f.pool, f.ID, salesID)
+	movements, err := ledger.ListDocumentMovements(t.Context(), f.Pool, f.ID, salesID)
 	if err != nil || len(movements) != 1 {
 		t.Errorf("sales movements = %+v, %v, expected one", movements, err)
 	}
@@ -169,7 +169,7 @@ func TestReviewAcceptsStocktakeWithUnmappedLine(t *testing.T) {
 	input := f.newInput(api.DocumentTypeStocktake, getTime(2, 15), "14", "3")
 	input.Lines[1].ItemID = nil
 
-	review, err := posting.ReviewStocktake(t.Context(), f.pool, f.Manager, f.save(input))
+	review, err := posting.ReviewStocktake(t.Context(), f.Pool, f.Manager, f.save(input))
 
 	if err != nil || len(review.Differences) != 1 {
 		t.Errorf("differences = %+v, %v, expected one", review.Differences, err)

@@ -27,7 +27,7 @@ func (f *fixture) runConcurrently(call func(index int) (api.Document, error)) (s
 		if err == nil {
 			successCount++
 		} else if !errors.Is(err, posting.ErrNegativeStock) {
-			f.t.Errorf("error = %v, expected none or negative_stock", err)
+			f.T.Errorf("error = %v, expected none or negative_stock", err)
 		}
 	}
 	return successCount
@@ -42,7 +42,7 @@ func TestCancelRestoresStockAndRepostTakesItAgain(t *testing.T) {
 	f.expectStock(f.KitchenID, "10 worth 1000")
 	reposted, err := f.tryPost(id, api.PostingRequest{})
 
-	f.check(err)
+	f.RequireNoError(err)
 	f.expectStock(f.KitchenID, "6 worth 600")
 	if reposted.State != api.DocumentStatePosted || reposted.Version != 4 {
 		t.Errorf("document is %s at version %d, expected posted at 4", reposted.State, reposted.Version)
@@ -54,12 +54,12 @@ func TestRetryOfPostAfterCancelReturnsFirstResultAndStaysCancelled(t *testing.T)
 	id := f.save(f.newReceipt(getTime(1, 9), "10", "100"))
 	request := api.PostingRequest{OperationID: new(uuid.New())}
 	first, err := f.tryPost(id, request)
-	f.check(err)
+	f.RequireNoError(err)
 	f.cancel(id)
 
 	repeated, err := f.tryPost(id, request)
 
-	f.check(err)
+	f.RequireNoError(err)
 	if repeated.Version != first.Version || f.load(id).State != api.DocumentStateCancelled {
 		t.Errorf("retry gave version %d and state %s, expected %d and cancelled", repeated.Version, f.load(id).State, first.Version)
 	}
@@ -109,7 +109,7 @@ func TestPendingDocumentMovesStockOnlyWhenConfirmed(t *testing.T) {
 	f := newFixture(t)
 	id := f.save(f.newReceipt(getTime(1, 9), "10", "100"))
 	runSteps := func(steps func(*posting.Operation) error) {
-		f.check(pgx.BeginFunc(t.Context(), f.pool, func(tx pgx.Tx) error {
+		f.RequireNoError(pgx.BeginFunc(t.Context(), f.Pool, func(tx pgx.Tx) error {
 			operation, err := posting.Begin(t.Context(), tx, f.Manager, id, api.DocumentStatePosted, api.PostingRequest{})
 			if err != nil {
 				return err
@@ -132,10 +132,10 @@ func TestPendingDocumentMovesStockOnlyWhenConfirmed(t *testing.T) {
 func TestVerifyReportsDocumentThatDiffersFromItsMovements(t *testing.T) {
 	f := newFixture(t)
 	f.post(f.newReceipt(getTime(1, 9), "10", "100"))
-	_, err := f.pool.Exec(t.Context(), `UPDATE documents SET state = 'cancelled'`)
-	f.check(err)
+	_, err := f.Pool.Exec(t.Context(), `UPDATE documents SET state = 'cancelled'`)
+	f.RequireNoError(err)
 
-	messages, err := posting.Verify(t.Context(), f.pool, f.ID)
+	messages, err := posting.Verify(t.Context(), f.Pool, f.ID)
 
 	if err != nil || len(messages) != 1 {
 		t.Errorf("Verify = %q, %v, expected one difference", messages, err)

@@ -17,53 +17,53 @@ import (
 )
 
 func (f *fixture) openCount(employee auth.Principal) uuid.UUID {
-	opened, err := stocktake.Open(f.t.Context(), f.pool, employee, api.StocktakeInput{ID: uuid.New(), StoreID: f.KitchenID})
-	f.check(err)
+	opened, err := stocktake.Open(f.T.Context(), f.Pool, employee, api.StocktakeInput{ID: uuid.New(), StoreID: f.KitchenID})
+	f.RequireNoError(err)
 	return opened.Summary.ID
 }
 
 func (f *fixture) saveEntry(employee auth.Principal, countID, entryID uuid.UUID, qty string, at time.Time) (api.CountEntry, error) {
 	input := api.CountEntryInput{ItemID: f.itemID, Qty: *toDecimal(qty), CountedAt: at}
-	return stocktake.SaveEntry(f.t.Context(), f.pool, employee, countID, entryID, input)
+	return stocktake.SaveEntry(f.T.Context(), f.Pool, employee, countID, entryID, input)
 }
 
 func (f *fixture) addEntry(employee auth.Principal, countID uuid.UUID, qty string, at time.Time) uuid.UUID {
-	f.t.Helper()
+	f.T.Helper()
 	entry, err := f.saveEntry(employee, countID, uuid.New(), qty, at)
-	f.check(err)
+	f.RequireNoError(err)
 	return entry.ID
 }
 
 func (f *fixture) postEntries(countID uuid.UUID) {
-	f.t.Helper()
+	f.T.Helper()
 	_, err := f.tryPost(countID, api.PostingRequest{})
-	f.check(err)
+	f.RequireNoError(err)
 }
 
 func (f *fixture) reviewCount(countID uuid.UUID) api.StocktakeReview {
-	f.t.Helper()
-	review, err := stocktake.Review(f.t.Context(), f.pool, f.Manager, countID)
-	f.check(err)
+	f.T.Helper()
+	review, err := stocktake.Review(f.T.Context(), f.Pool, f.Manager, countID)
+	f.RequireNoError(err)
 	return review
 }
 
 func (f *fixture) expectVariance(countID uuid.UUID, expected string) {
-	f.t.Helper()
+	f.T.Helper()
 	difference := f.reviewCount(countID).Differences[0]
 	if actual := fmt.Sprintf("%s worth %s", difference.Qty, difference.Value); actual != expected {
-		f.t.Errorf("variance = %s, expected %s", actual, expected)
+		f.T.Errorf("variance = %s, expected %s", actual, expected)
 	}
 }
 
 // expectCountLines compares the document's lines as "[qty:qty_expr ...]".
 func (f *fixture) expectCountLines(countID uuid.UUID, expected string) {
-	f.t.Helper()
+	f.T.Helper()
 	var lines []string
 	for _, line := range f.load(countID).Lines {
 		lines = append(lines, line.Qty.String()+":"+line.QtyExpr)
 	}
 	if actual := fmt.Sprint(lines); actual != expected {
-		f.t.Errorf("lines = %s, expected %s", actual, expected)
+		f.T.Errorf("lines = %s, expected %s", actual, expected)
 	}
 }
 
@@ -112,7 +112,7 @@ func TestBillEnteredDuringOpenCountAsksForOrder(t *testing.T) {
 	_, err := f.tryPost(billID, api.PostingRequest{})
 	f.expectProblem(err, posting.ErrCountOrderRequired)
 	_, err = f.tryPost(billID, api.PostingRequest{CountOrder: new(api.CountOrderBefore)})
-	f.check(err)
+	f.RequireNoError(err)
 	f.postEntries(countID)
 
 	f.expectStock(f.KitchenID, "16 worth 1600")
@@ -137,7 +137,7 @@ func TestRepeatedEntryCountsOnce(t *testing.T) {
 
 	_, err := f.saveEntry(f.Manager, countID, entryID, "3", getTime(1, 10))
 
-	f.check(err)
+	f.RequireNoError(err)
 	f.expectCountLines(countID, "[3:]")
 }
 
@@ -157,9 +157,9 @@ func TestReplayDoesNotRestoreUndoneEntry(t *testing.T) {
 	arrivedID, delayedID := f.addEntry(f.Manager, countID, "3", getTime(1, 10)), uuid.New()
 
 	for _, entryID := range []uuid.UUID{arrivedID, delayedID} {
-		f.check(stocktake.UndoEntry(t.Context(), f.pool, f.Manager, countID, entryID))
+		f.RequireNoError(stocktake.UndoEntry(t.Context(), f.Pool, f.Manager, countID, entryID))
 		_, err := f.saveEntry(f.Manager, countID, entryID, "3", getTime(1, 10))
-		f.check(err)
+		f.RequireNoError(err)
 	}
 
 	f.expectCountLines(countID, "[]")
@@ -170,9 +170,9 @@ func TestEntryTimeIsCorrectedForPhoneClock(t *testing.T) {
 	phoneNow := time.Now().Add(5 * time.Hour)
 	input := api.CountEntryInput{ItemID: f.itemID, CountedAt: phoneNow.Add(-time.Hour), SentAt: &phoneNow}
 
-	entry, err := stocktake.SaveEntry(t.Context(), f.pool, f.Manager, f.openCount(f.Manager), uuid.New(), input)
+	entry, err := stocktake.SaveEntry(t.Context(), f.Pool, f.Manager, f.openCount(f.Manager), uuid.New(), input)
 
-	f.check(err)
+	f.RequireNoError(err)
 	if age := time.Since(entry.CountedAt).Round(10 * time.Minute); age != time.Hour {
 		t.Errorf("age of entry = %s, expected 1h", age)
 	}
@@ -199,7 +199,7 @@ func TestPostedEntryCannotBeUndone(t *testing.T) {
 	entryID := f.addEntry(f.Manager, countID, "7", getTime(2, 10))
 	f.postEntries(countID)
 
-	err := stocktake.UndoEntry(t.Context(), f.pool, f.Manager, countID, entryID)
+	err := stocktake.UndoEntry(t.Context(), f.Pool, f.Manager, countID, entryID)
 
 	f.expectProblem(err, document.ErrInvalidState)
 }
@@ -228,10 +228,10 @@ func TestUncountedItem(t *testing.T) {
 			f := newFixture(t)
 			f.post(f.newReceipt(getTime(1, 8), "10", "100"))
 			countID := f.openCount(f.Manager)
-			f.check(stocktake.ZeroItems(t.Context(), f.pool, f.Manager, countID, []uuid.UUID{f.createItem("Dill")}))
+			f.RequireNoError(stocktake.ZeroItems(t.Context(), f.Pool, f.Manager, countID, []uuid.UUID{f.createItem("Dill")}))
 
 			if uncounted := f.reviewCount(countID).Uncounted; testCase.isZeroed {
-				f.check(stocktake.ZeroItems(t.Context(), f.pool, f.Manager, countID, []uuid.UUID{uncounted[0].ItemID}))
+				f.RequireNoError(stocktake.ZeroItems(t.Context(), f.Pool, f.Manager, countID, []uuid.UUID{uncounted[0].ItemID}))
 			}
 			f.postEntries(countID)
 
@@ -243,8 +243,8 @@ func TestUncountedItem(t *testing.T) {
 func TestEntriesAddToRowsOfCountSheet(t *testing.T) {
 	f := newFixture(t)
 	rows := []api.DocumentLine{{RawText: "halibut", Qty: *toDecimal("1500"), Unit: "g"}}
-	draft, err := stocktake.CreateDraft(t.Context(), f.pool, f.Manager, uuid.New(), f.KitchenID, api.DocumentSourceAssistant, rows)
-	f.check(err)
+	draft, err := stocktake.CreateDraft(t.Context(), f.Pool, f.Manager, uuid.New(), f.KitchenID, api.DocumentSourceAssistant, rows)
+	f.RequireNoError(err)
 
 	f.addEntry(f.Merchandiser, f.openCount(f.Merchandiser), "2", draft.OccurredAt.Add(time.Second))
 

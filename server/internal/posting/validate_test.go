@@ -63,7 +63,7 @@ func TestOnlyManagerCancels(t *testing.T) {
 	f := newFixture(t)
 	id := f.post(f.newReceipt(getTime(1, 9), "1", "100"))
 
-	_, err := posting.Cancel(t.Context(), f.pool, f.Merchandiser, id, api.PostingRequest{})
+	_, err := posting.Cancel(t.Context(), f.Pool, f.Merchandiser, id, api.PostingRequest{})
 
 	f.expectProblem(err, problem.ErrForbidden)
 }
@@ -73,18 +73,18 @@ func TestAccountantPostsOnlyElectronicReceipts(t *testing.T) {
 	manual, electronic := f.newReceipt(getTime(1, 9), "1", "100"), f.newReceipt(getTime(1, 9), "1", "100")
 	electronic.Source = new(api.DocumentSourceEdi)
 
-	_, manualErr := posting.Post(t.Context(), f.pool, f.Accountant, f.save(manual), api.PostingRequest{})
-	_, electronicErr := posting.Post(t.Context(), f.pool, f.Accountant, f.save(electronic), api.PostingRequest{})
+	_, manualErr := posting.Post(t.Context(), f.Pool, f.Accountant, f.save(manual), api.PostingRequest{})
+	_, electronicErr := posting.Post(t.Context(), f.Pool, f.Accountant, f.save(electronic), api.PostingRequest{})
 
 	f.expectProblem(manualErr, problem.ErrForbidden)
-	f.check(electronicErr)
+	f.RequireNoError(electronicErr)
 }
 
 func TestPostDoesNotFindDocumentOfAnotherLocation(t *testing.T) {
 	f := newFixture(t)
 	id := f.save(f.newReceipt(getTime(1, 9), "1", "100"))
 
-	_, err := posting.Post(t.Context(), f.pool, testdb.CreateLocation(t, f.pool, f.ID).Manager, id, api.PostingRequest{})
+	_, err := posting.Post(t.Context(), f.Pool, testdb.CreateLocation(t, f.Pool, f.ID).Manager, id, api.PostingRequest{})
 
 	f.expectProblem(err, problem.ErrNotFound)
 }
@@ -122,7 +122,7 @@ func TestMerchandiserCannotConfirmNegativeStock(t *testing.T) {
 	f := newFixture(t)
 	id := f.save(f.newInput(api.DocumentTypeConsumption, getTime(2, 9), "1"))
 
-	_, err := posting.Post(t.Context(), f.pool, f.Merchandiser, id, api.PostingRequest{ConfirmNegativeStock: true})
+	_, err := posting.Post(t.Context(), f.Pool, f.Merchandiser, id, api.PostingRequest{ConfirmNegativeStock: true})
 
 	f.expectProblem(err, problem.ErrForbidden)
 	f.expectStock(f.KitchenID, "0 worth 0")
@@ -137,10 +137,10 @@ func TestCancelAfterUseNeedsAuditedConfirmation(t *testing.T) {
 	_, err := f.tryCancel(receiptID, api.PostingRequest{ConfirmNegativeStock: true})
 
 	f.expectDeficit(refusal, "6")
-	f.check(err)
+	f.RequireNoError(err)
 	f.expectStock(f.KitchenID, "-6 worth 0")
-	history, err := audit.ListHistory(t.Context(), f.pool, f.ID, receiptID)
-	f.check(err)
+	history, err := audit.ListHistory(t.Context(), f.Pool, f.ID, receiptID)
+	f.RequireNoError(err)
 	var actions []string
 	for _, entry := range history {
 		actions = append(actions, entry.Action)
@@ -153,7 +153,7 @@ func TestCancelAfterUseNeedsAuditedConfirmation(t *testing.T) {
 func TestLockDateRefusesPostAndCancel(t *testing.T) {
 	f := newFixture(t)
 	postedID := f.post(f.newReceipt(getTime(1, 9), "1", "100"))
-	f.check(ledger.SetLockDate(t.Context(), f.pool, f.Accountant, new(getTime(1, 9))))
+	f.RequireNoError(ledger.SetLockDate(t.Context(), f.Pool, f.Accountant, new(getTime(1, 9))))
 
 	_, postErr := f.tryPost(f.save(f.newReceipt(getTime(1, 23), "1", "100")), api.PostingRequest{})
 	_, cancelErr := f.tryCancel(postedID, api.PostingRequest{})
@@ -188,7 +188,7 @@ func TestBillBeforeCountLeavesCountedBalance(t *testing.T) {
 
 	_, err := f.tryPost(f.saveBillAfterCount(), api.PostingRequest{CountOrder: new(api.CountOrderBefore)})
 
-	f.check(err)
+	f.RequireNoError(err)
 	f.expectStock(f.KitchenID, "16 worth 1600")
 }
 
@@ -197,6 +197,6 @@ func TestBillAfterCountAddsToCountedBalance(t *testing.T) {
 
 	_, err := f.tryPost(f.saveBillAfterCount(), api.PostingRequest{CountOrder: new(api.CountOrderAfter)})
 
-	f.check(err)
+	f.RequireNoError(err)
 	f.expectStock(f.KitchenID, "22 worth 2200")
 }
