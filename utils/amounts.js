@@ -4,6 +4,7 @@ import Big from "big.js";
 export const MONEY_PLACES = 2;
 export const QUANTITY_PLACES = 3;
 export const PRICE_PLACES = 4;
+export const FACTOR_PLACES = 6;
 const ROUNDING_TOLERANCE_PER_LINE = "0.01";
 
 export const isPresent = (value) => value !== null && value !== undefined;

@@ -1,10 +1,16 @@
 import Big from "big.js";
 
-import { computeLine, isPresent, MONEY_PLACES, PRICE_PLACES, QUANTITY_PLACES } from "./amounts";
+import {
+	computeLine,
+	FACTOR_PLACES,
+	isPresent,
+	MONEY_PLACES,
+	PRICE_PLACES,
+	QUANTITY_PLACES,
+} from "./amounts";
 import { isShortLine } from "./documents";
 import { formatTypedNumber, parseTypedNumber } from "./typedNumber";
 
-const FACTOR_PLACES = 6;
 const PLACES = {
 	qty: QUANTITY_PLACES,
 	accepted_qty: QUANTITY_PLACES,

@@ -1,17 +1,16 @@
 import Big from "big.js";
 
 import { zItemInput, zPack, zSupplierInput } from "../../src/api/generated/zod.gen";
-import { QUANTITY_PLACES } from "../../utils/amounts";
+import { FACTOR_PLACES, QUANTITY_PLACES } from "../../utils/amounts";
 import { createFormReader } from "../../utils/formReader";
 import { isValidTaxId } from "../../utils/taxId";
 import { formatTypedNumber } from "../../utils/typedNumber";
 
 /** The most that 100 g can hold of each nutrient. */
-export const NUTRIENT_LIMITS = { kcal: 1000, protein: 100, fat: 100, carbs: 100 };
+const NUTRIENT_LIMITS = { kcal: 1000, protein: 100, fat: 100, carbs: 100 };
 export const NUTRIENTS = Object.keys(NUTRIENT_LIMITS);
 
 const GRAMS_PER_KG = 1000;
-const FACTOR_PLACES = 6;
 
 function isSameName(first, second) {
 	const getKey = (name) => name.trim().toLowerCase().replace(/\s+/g, " ").replaceAll("ё", "е");

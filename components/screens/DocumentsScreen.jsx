@@ -1,18 +1,17 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ROUTES } from "../../constants/routes";
 import { SPACING } from "../../constants/theme";
+import { useDaySections } from "../../hooks/useDaySections";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useDocumentNames } from "../../hooks/useDocumentNames";
 import { useDocumentList } from "../../hooks/useDrafts";
 import { zDocumentState } from "../../src/api/generated/zod.gen";
 import { useCanOpenRoute } from "../../src/config/routeAccess";
-import { useFormat } from "../../src/i18n/useFormat";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 import { canCreateDocuments, CREATABLE_TYPES, DOCUMENT_TYPES } from "../../utils/documents";
-import { groupBy } from "../../utils/groupBy";
 import DocumentRow from "../documents/DocumentRow";
 import { DOCUMENT_ICONS } from "../documents/documentStyle";
 import {
@@ -35,7 +34,6 @@ const NEW_BUTTON_SIZE = 56;
 /** Params `type` and `state` are the filters, so other screens and links can set them. */
 export default function DocumentsScreen({ route, navigation }) {
 	const { t } = useTranslation("documents");
-	const { formatRelativeDay } = useFormat();
 	const canOpenRoute = useCanOpenRoute();
 	const getNames = useDocumentNames();
 	const canCreate = useSessionStore(({ profile }) => canCreateDocuments(profile?.employee));
@@ -44,14 +42,7 @@ export default function DocumentsScreen({ route, navigation }) {
 	const [isChoosingType, setIsChoosingType] = useState(false);
 	const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
 	const { documents, query, isSearching, fetchNextPage } = useDocumentList({ type, state, search });
-	const sections = useMemo(
-		() =>
-			groupBy(documents, ({ date }) => date).map(([date, data]) => ({
-				title: formatRelativeDay(date),
-				data,
-			})),
-		[documents, formatRelativeDay],
-	);
+	const sections = useDaySections(documents);
 
 	function openDocument(document) {
 		const draftRoute =

@@ -1,15 +1,14 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ROUTES } from "../../constants/routes";
+import { useDaySections } from "../../hooks/useDaySections";
 import { useEdiBulkAction, useEdiImport } from "../../hooks/useEdiActions";
 import { useEdiDocuments, useEdiInbox, useEdiPrefetch } from "../../hooks/useEdiQueries";
 import { useAdapters } from "../../src/config/adapters";
 import { getErrorMessage } from "../../src/i18n";
-import { useFormat } from "../../src/i18n/useFormat";
 import { MAX_SELECTION_SIZE } from "../../utils/edi";
-import { groupBy } from "../../utils/groupBy";
 import { describeBulkResults, describeImportResults } from "../edi/describeResults";
 import EdiActionBar from "../edi/EdiActionBar";
 import EdiDocumentRow from "../edi/EdiDocumentRow";
@@ -33,7 +32,6 @@ export default function EdiInboxScreen({ route, navigation }) {
 	const { t } = useTranslation("edi");
 	const { haptics } = useAdapters();
 	const { showMessage } = useSnackbar();
-	const { formatRelativeDay } = useFormat();
 	const { kind, signature, has_marked } = route.params ?? {};
 	const filters = { kind, signature, has_marked };
 	const { query, records: documents, fetchNextPage } = useEdiDocuments(filters);
@@ -44,14 +42,7 @@ export default function EdiInboxScreen({ route, navigation }) {
 	const [resultSheet, setResultSheet] = useState(null);
 	const isSelecting = selectedIds !== null;
 	const selected = documents.filter(({ id }) => selectedIds?.includes(id));
-	const sections = useMemo(
-		() =>
-			groupBy(documents, ({ date }) => date).map(([date, data]) => ({
-				title: formatRelativeDay(date),
-				data,
-			})),
-		[documents, formatRelativeDay],
-	);
+	const sections = useDaySections(documents);
 	usePreventRemove(isSelecting, () => setSelectedIds(null));
 
 	const bulkAction = useEdiBulkAction({

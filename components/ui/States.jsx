@@ -2,7 +2,6 @@ import { useEffect, useReducer } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useAdapters } from "../../src/config/adapters";
 import { getErrorMessage } from "../../src/i18n";
 import { useFormat } from "../../src/i18n/useFormat";
 import { useNetworkStore } from "../../src/stores/useNetworkStore";
@@ -93,21 +92,6 @@ export function NoAccessState() {
 			tone="neutral"
 			title={t("states.noAccessTitle")}
 			message={t("states.noAccessMessage")}
-		/>
-	);
-}
-
-/** `permission` is "camera" or "microphone". */
-export function PermissionDeniedState({ permission }) {
-	const { t } = useTranslation();
-	const { systemSettings } = useAdapters();
-	return (
-		<EmptyState
-			icon={permission === "camera" ? "camera-outline" : "mic-off-outline"}
-			title={t(`permissions.${permission}.title`)}
-			message={t(`permissions.${permission}.message`)}
-			actionLabel={t("actions.openSettings")}
-			onAction={systemSettings.open}
 		/>
 	);
 }

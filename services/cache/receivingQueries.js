@@ -10,7 +10,7 @@ import { fetchAllPages } from "./queryClient";
 const POLL_INTERVAL_MS = 4000;
 
 /** True for a bill or a file of receipts that the server has not finished reading. */
-export const isRecognizing = ({ status }) => status === "queued" || status === "running";
+const isRecognizing = ({ status }) => status === "queued" || status === "running";
 
 /** True while the first request to the tax service is under way. */
 export const isFetchingReceipt = ({ is_fetching, error }) => is_fetching && !error;
