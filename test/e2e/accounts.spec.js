@@ -1,4 +1,4 @@
-import { expect, setOffline, test } from "./support";
+import { connectApi, expect, setOffline, test } from "./support";
 import { signIn, submitAccessCode } from "./support/accounts";
 
 function getTile(page, title) {
@@ -40,6 +40,9 @@ test("acceptance 2: a merchandiser has no Analytics, even by a link", async ({
 	await page.goto("/analytics");
 
 	await expect(page.getByRole("heading", { name: "No access" })).toBeVisible();
+	await expect(connectApi(facility.merchandiser).get("/reports/sales")).rejects.toMatchObject({
+		status: 403,
+	});
 });
 
 test("five wrong codes lock binding, also after a restart", async ({ facility, openPhone }) => {

@@ -2,8 +2,7 @@ import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { callServer, expect, test } from "./support";
 import { openPasswordReset, submitAccessCode, submitPasswordCode } from "./support/accounts";
-
-const getButton = (page, name) => page.getByRole("button", { name });
+import { getButton } from "./support/locators";
 
 test("a forgotten password is replaced with a mailed code", async ({ facility, openPhone }) => {
 	const { email } = facility.accountant;

@@ -1,15 +1,16 @@
 import { chooseFiles, createFacility, expect, setOffline, test } from "./support";
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+import { getExactButton } from "./support/locators";
 
 async function ask(page, text) {
 	await page.getByRole("textbox", { name: "Message" }).fill(text);
-	await getButton(page, "Send").click();
+	await getExactButton(page, "Send").click();
 }
 
 test.use({ facilityOptions: { plan: "ai" } });
 
-test("the basic plan shows the upgrade notice instead of the chat", async ({ openPhone }) => {
+test("acceptance 12: the basic plan shows the upgrade notice instead of the chat", async ({
+	openPhone,
+}) => {
 	const basic = await createFacility({ plan: "basic" });
 
 	const page = await openPhone(basic.manager, "/assistant");
@@ -18,7 +19,7 @@ test("the basic plan shows the upgrade notice instead of the chat", async ({ ope
 	await expect(page.getByRole("textbox")).toHaveCount(0);
 });
 
-test("a request for a transfer gives a draft card, and posts nothing", async ({
+test("acceptance 12: on the AI plan a request for a transfer gives a draft card, and posts nothing", async ({
 	facility,
 	api,
 	openPhone,
@@ -32,8 +33,8 @@ test("a request for a transfer gives a draft card, and posts nothing", async ({
 	await expect(page.getByText(/^5\skg$/)).toBeVisible();
 	const { items } = await api.get("/documents");
 	expect(items).toMatchObject([{ type: "transfer", state: "draft", source: "assistant" }]);
-	await getButton(page, "Review").click();
-	await expect(getButton(page, "Post")).toBeVisible();
+	await getExactButton(page, "Review").click();
+	await expect(getExactButton(page, "Post")).toBeVisible();
 });
 
 test("a dictated question is answered, and Open report carries its filters", async ({
@@ -44,12 +45,12 @@ test("a dictated question is answered, and Open report carries its filters", asy
 	const milk = await api.post("/items", { name: "Milk", unit: "l" });
 	const page = await openPhone(facility.manager, "/assistant");
 
-	await getButton(page, "Dictate").click();
+	await getExactButton(page, "Dictate").click();
 	await page.getByLabel("Simulated speech").fill("how much did we spend on milk");
 	await page.keyboard.press("Enter");
-	await getButton(page, "Stop dictation").click();
-	await getButton(page, "Send").click();
-	await getButton(page, "Open report").click();
+	await getExactButton(page, "Stop dictation").click();
+	await getExactButton(page, "Send").click();
+	await getExactButton(page, "Open report").click();
 
 	await expect(page).toHaveURL(new RegExp(`purchases_by_item\\?.*item_id=${milk.id}`));
 });
@@ -69,13 +70,13 @@ test("a lost answer is retried without a second draft, and history stays offline
 	await ask(page, "write off 2 l of milk from the bar");
 	await expect(page.getByRole("alert")).toHaveText("Needs connection");
 
-	await getButton(page, "Retry").click();
+	await getExactButton(page, "Retry").click();
 
-	await expect(getButton(page, "Review")).toBeVisible();
+	await expect(getExactButton(page, "Review")).toBeVisible();
 	expect((await api.get("/documents")).items).toHaveLength(1);
 	await setOffline(page, true);
 	await expect(page.getByText("Needs connection")).toBeVisible();
-	await expect(getButton(page, "Review")).toBeVisible();
+	await expect(getExactButton(page, "Review")).toBeVisible();
 });
 
 test("an attached recipe becomes active only on Approve, with suggested nutrition", async ({
@@ -87,17 +88,17 @@ test("an attached recipe becomes active only on Approve, with suggested nutritio
 	const page = await openPhone(facility.manager, "/assistant");
 	const buffer = Buffer.from("Recipe: Mash\nIngredient,Gross (g),Net (g)\nPotatoes,250,200\n");
 
-	await getButton(page, "Attach a file").click();
-	await chooseFiles(getButton(page, "PDF or spreadsheet"), {
+	await getExactButton(page, "Attach a file").click();
+	await chooseFiles(getExactButton(page, "PDF or spreadsheet"), {
 		name: "mash.csv",
 		mimeType: "text/csv",
 		buffer,
 	});
-	await getButton(page, "Send").click();
-	await getButton(page, "Use: Potatoes").click();
+	await getExactButton(page, "Send").click();
+	await getExactButton(page, "Use: Potatoes").click();
 
 	await expect(page.getByText("154 kcal")).toBeVisible();
 	expect((await api.get("/recipes?status=active")).items).toEqual([]);
-	await getButton(page, "Approve").click();
+	await getExactButton(page, "Approve").click();
 	await expect(page.getByText("Active", { exact: true })).toBeVisible();
 });

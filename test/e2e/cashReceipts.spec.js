@@ -1,11 +1,10 @@
 import { chooseFiles, createFacility, expect, setOffline, test } from "./support";
+import { getExactButton } from "./support/locators";
 import { addReceipt, buildReceiptCode, fetchReceiptsPdf } from "./support/paper";
 
 const BACKGROUND_JOB = { timeout: 60_000 };
 test.describe.configure({ timeout: 120_000 });
 test.use({ facilityOptions: { steps: ["tax_service"] } });
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 test("acceptance 6: a PDF with four codes, one imported earlier, gives three fetched and a duplicate", async ({
 	facility,
@@ -17,12 +16,12 @@ test("acceptance 6: a PDF with four codes, one imported earlier, gives three fet
 	await api.post("/cash-purchases", { receipts: [{ id }] });
 	const page = await openPhone(facility.merchandiser, "/cash-receipts");
 
-	await getButton(page, "Upload").click();
-	await chooseFiles(getButton(page, "PDF file"), await fetchReceiptsPdf(codes));
+	await getExactButton(page, "Upload").click();
+	await chooseFiles(getExactButton(page, "PDF file"), await fetchReceiptsPdf(codes));
 
 	await expect(page.getByText("Fetched", { exact: true })).toHaveCount(3, BACKGROUND_JOB);
 	await expect(page.getByText("Duplicate", { exact: true })).toHaveCount(1);
-	await getButton(page, "Confirm 3 purchases").click();
+	await getExactButton(page, "Confirm 3 purchases").click();
 	await expect(page.getByText("3 draft purchases created")).toBeVisible();
 	expect((await api.get("/documents?type=cash_purchase")).items).toHaveLength(4);
 });
@@ -33,7 +32,7 @@ test("a code scanned offline is fetched later, and a personal line is left out",
 	openPhone,
 }) => {
 	const page = await openPhone(facility.merchandiser, "/cash-receipts");
-	await getButton(page, "Scan").click();
+	await getExactButton(page, "Scan").click();
 	await setOffline(page, true);
 	await page.getByLabel("Simulated camera").fill(buildReceiptCode(1));
 	await page.keyboard.press("Enter");
@@ -42,9 +41,9 @@ test("a code scanned offline is fetched later, and a personal line is left out",
 	await setOffline(page, false);
 	await page.getByText("Fetched", { exact: true }).click(BACKGROUND_JOB);
 	await page.getByRole("checkbox", { name: /Чеснок/ }).click();
-	await getButton(page, "Confirm purchase").click();
+	await getExactButton(page, "Confirm purchase").click();
 
-	await expect(getButton(page, "Post")).toBeVisible();
+	await expect(getExactButton(page, "Post")).toBeVisible();
 	expect((await api.get("/documents")).items).toMatchObject([{ total: "890.5", line_count: 2 }]);
 });
 
@@ -54,15 +53,15 @@ test("typed numbers without the tax service give a purchase with their total", a
 	const { merchandiser } = await createFacility();
 	const page = await openPhone(merchandiser, "/cash-receipts");
 
-	await getButton(page, "Type in").click();
+	await getExactButton(page, "Type in").click();
 	await page.getByLabel("Fiscal drive (ФН)").fill("9999078900001234");
 	await page.getByLabel("Document (ФД)").fill("77");
 	await page.getByLabel("Fiscal sign (ФП)").fill("123456789");
 	await page.getByLabel("Time").fill("0:00");
 	await page.getByLabel("Total").fill("480,50");
-	await getButton(page, "Add receipt").click();
-	await getButton(page, "Confirm 1 purchase").click();
+	await getExactButton(page, "Add receipt").click();
+	await getExactButton(page, "Confirm 1 purchase").click();
 
-	await expect(getButton(page, "Add item")).toBeVisible();
+	await expect(getExactButton(page, "Add item")).toBeVisible();
 	await expect(page.getByText(/480\.50/).last()).toBeVisible();
 });

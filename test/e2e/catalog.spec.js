@@ -1,8 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { expect, setOffline, test } from "./support";
-
-const getButton = (page, name) => page.getByRole("button", { name });
+import { getButton } from "./support/locators";
 
 async function chooseItem(page, name) {
 	await page.getByRole("dialog").getByRole("searchbox").fill(name);

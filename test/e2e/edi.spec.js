@@ -1,12 +1,9 @@
 import { chooseFiles, expect, test } from "./support";
 import { createTransferFile } from "./support/edi";
+import { getButton } from "./support/locators";
 
 const SYRUP = { name: "Сироп Ваниль 1 л", qty: 2, amount: "1220.00", vat: "220.00" };
 const SAUCE = { name: "Соус Терияки 0,5", qty: 3, amount: "915.50", vat: "165.09" };
-
-function getButton(page, name) {
-	return page.getByRole("button", { name });
-}
 
 async function importAndCreateReceipt(page, file) {
 	await page.goto("/edi");

@@ -8,6 +8,7 @@ import {
 	submitPasswordCode,
 } from "./support/accounts";
 import { provideInstallation } from "./support/installation";
+import { getButton } from "./support/locators";
 
 const BUILD_TIMEOUT_MS = 300_000;
 const OWNER = { email: "owner@example.com", password: randomUUID() };
@@ -23,7 +24,6 @@ const test = base.extend({ installation: [provideInstallation, { timeout: BUILD_
 // Like a phone, the browser must not require the CORS headers that only the dev server sends.
 test.use({ launchOptions: { executablePath: findChromium(), args: ["--disable-web-security"] } });
 
-const getButton = (page, name) => page.getByRole("button", { name });
 const goBack = (page) => getButton(page, "Back").click();
 
 async function readDigits(page, pattern) {

@@ -1,10 +1,9 @@
 import { chooseFiles, expect, setOffline, test } from "./support";
+import { getExactButton } from "./support/locators";
 import { BLANK_PHOTO, fetchWaybillPhoto } from "./support/paper";
 
 const RECOGNITION = { timeout: 60_000 };
 test.describe.configure({ timeout: 120_000 });
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 async function createItems(api, mozzarellaName) {
 	await api.post("/items", { name: "Томаты", unit: "kg" });
@@ -22,10 +21,10 @@ test("acceptance 3: a known supplier's photo becomes one receipt, posted in four
 	const page = await openPhone(facility.merchandiser);
 
 	await page.getByRole("button", { name: /Photo bill/ }).click();
-	await chooseFiles(getButton(page, "Take a photo"), await fetchWaybillPhoto());
+	await chooseFiles(getExactButton(page, "Take a photo"), await fetchWaybillPhoto());
 	await expect(page.getByText("No. 418 · 8 Jan 2027 · to Kitchen")).toBeVisible(RECOGNITION);
 	await expect(page.getByText("3 lines · VAT 1,155.91")).toBeVisible();
-	await getButton(page, "Save draft receipt").click();
+	await getExactButton(page, "Save draft receipt").click();
 
 	const listDocuments = async () => (await api.get("/documents")).items;
 	await expect
@@ -33,7 +32,7 @@ test("acceptance 3: a known supplier's photo becomes one receipt, posted in four
 		.toMatchObject([
 			{ state: "draft", total: "12715", line_count: 3, attachment_ids: [expect.any(String)] },
 		]);
-	await getButton(page, "Post").click();
+	await getExactButton(page, "Post").click();
 	await expect.poll(listDocuments).toMatchObject([{ state: "posted" }]);
 });
 
@@ -47,16 +46,16 @@ test("a photo taken offline is read later, and one tap maps its unknown line", a
 	const page = await openPhone(facility.merchandiser, "/photo-bills");
 	await expect(page.getByText("Photograph a paper waybill")).toBeVisible();
 	await setOffline(page, true);
-	await chooseFiles(getButton(page, "Take a photo"), photo);
-	await getButton(page, "Review later").click();
+	await chooseFiles(getExactButton(page, "Take a photo"), photo);
+	await getExactButton(page, "Review later").click();
 	await page.reload();
 	await expect(page.getByText("Waiting for connection")).toBeVisible();
 
 	await setOffline(page, false);
 	await page.getByText("Ready for review").click(RECOGNITION);
 	await expect(page.getByRole("img", { name: "Сыр Моцарелла" })).toBeVisible();
-	await getButton(page, "Моцарелла").click();
-	await getButton(page, "Save draft receipt").click();
+	await getExactButton(page, "Моцарелла").click();
+	await getExactButton(page, "Save draft receipt").click();
 
 	await expect
 		.poll(async () => (await api.get("/documents")).items)
@@ -70,11 +69,11 @@ test("an unreadable photo says how to retake it and offers manual entry", async 
 }) => {
 	const page = await openPhone(facility.merchandiser, "/photo-bills");
 
-	await chooseFiles(getButton(page, "Take a photo"), BLANK_PHOTO);
+	await chooseFiles(getExactButton(page, "Take a photo"), BLANK_PHOTO);
 	await expect(page.getByText(/Retake it in good light/)).toBeVisible(RECOGNITION);
-	await getButton(page, "Enter by hand").click();
+	await getExactButton(page, "Enter by hand").click();
 
-	await expect(getButton(page, "Add item")).toBeVisible();
+	await expect(getExactButton(page, "Add item")).toBeVisible();
 	await expect
 		.poll(async () => (await api.get("/documents")).items)
 		.toMatchObject([{ type: "receipt", attachment_ids: [expect.any(String)] }]);
@@ -82,13 +81,13 @@ test("an unreadable photo says how to retake it and offers manual entry", async 
 
 test("a discarded bill leaves the list", async ({ facility, api, openPhone }) => {
 	const page = await openPhone(facility.merchandiser, "/photo-bills");
-	await chooseFiles(getButton(page, "Take a photo"), BLANK_PHOTO);
-	await expect(getButton(page, "Enter by hand")).toBeVisible(RECOGNITION);
+	await chooseFiles(getExactButton(page, "Take a photo"), BLANK_PHOTO);
+	await expect(getExactButton(page, "Enter by hand")).toBeVisible(RECOGNITION);
 
-	await getButton(page, "More actions").click();
-	await getButton(page, "Discard bill").click();
+	await getExactButton(page, "More actions").click();
+	await getExactButton(page, "Discard bill").click();
 	await expect(page.getByText("Discard this bill?")).toBeVisible();
-	await getButton(page, "Discard bill").last().click();
+	await getExactButton(page, "Discard bill").last().click();
 
 	await expect(page.getByText("Photograph a paper waybill")).toBeVisible();
 	await expect.poll(async () => (await api.get("/photo-bills")).items).toEqual([]);

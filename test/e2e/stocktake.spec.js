@@ -1,13 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { expect, setOffline, test } from "./support";
 import { say, scan } from "./support/devices";
+import { getButton } from "./support/locators";
 
 const DAIRY = [
 	["Milk", "l", "20", "90"],
 	["Butter", "kg", "4", "800"],
 ];
-
-const getButton = (page, name) => page.getByRole("button", { name });
 
 async function receiveItems(api, storeId, goods) {
 	const lines = [];
