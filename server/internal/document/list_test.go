@@ -1,6 +1,7 @@
 package document_test
 
 import (
+	"fmt"
 	"slices"
 	"testing"
 	"time"
@@ -60,6 +61,20 @@ func TestEachFilterSelectsItsDocument(t *testing.T) {
 		if actual := listIDs(f, f.Manager, filter); !slices.Equal(actual, expected) {
 			t.Errorf("filter %+v selects %v, expected %v", filter, actual, expected)
 		}
+	}
+}
+
+func TestSearchThatMatchesManyItemsSelectsTheirDocument(t *testing.T) {
+	f := createFixture(t)
+	var item api.Item
+	for index := range 30 {
+		item = f.CreateItem(fmt.Sprintf("Tea %d", index), api.UnitKg)
+	}
+	expected := []uuid.UUID{f.Save(f.BuildReceipt(testrecords.BuildLine(item, "1", "40"))).ID}
+	f.Save(f.BuildReceipt(testrecords.BuildLine(f.CreateItem("Rice", api.UnitKg), "1", "40")))
+
+	if actual := listIDs(f, f.Manager, document.Filter{Search: "tea"}); !slices.Equal(actual, expected) {
+		t.Errorf("search selects %v, expected %v", actual, expected)
 	}
 }
 

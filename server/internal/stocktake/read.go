@@ -46,7 +46,7 @@ func List(ctx context.Context, db database.Querier, principal auth.Principal) ([
 			SELECT id FROM documents WHERE facility_id = $1 AND location_id = $2 AND state = 'draft'
 			UNION SELECT document_id FROM count_entries WHERE facility_id = $1 AND is_late AND NOT is_undone
 			UNION SELECT (
-				SELECT id FROM documents WHERE facility_id = $1 AND store_to_id = s.id AND type = 'stocktake' AND state = 'posted'
+				SELECT id FROM documents WHERE facility_id = $1 AND location_id = $2 AND store_to_id = s.id AND type = 'stocktake' AND state = 'posted'
 				ORDER BY occurred_at DESC LIMIT 1)
 			FROM stores s WHERE s.facility_id = $1 AND s.location_id = $2)
 		ORDER BY d.occurred_at DESC, d.id`, principal.FacilityID, principal.LocationID)
