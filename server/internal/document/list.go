@@ -30,12 +30,9 @@ type Filter struct {
 	Search string
 }
 
-const searchCondition = `(
-	strpos(coalesce(d.number_key, upper(d.number)), @number_key) > 0
-	OR strpos(lower(d.number || ' ' || d.comment), @search) > 0
-	OR d.supplier_id IN (SELECT id FROM suppliers WHERE facility_id = @facility_id AND strpos(name_key, @search) > 0)
-	OR (SELECT true FROM document_lines l WHERE l.document_id = d.id
-		AND l.item_id IN (SELECT id FROM items WHERE facility_id = @facility_id AND strpos(name_key, @search) > 0) LIMIT 1))`
+// maxIndexedItemCount is the most items whose lines a search collects by index. More items occur in
+// so many documents that checking the latest ones fills a page sooner.
+const maxIndexedItemCount = 20
 
 // List returns a page of the documents that principal may read, latest movement first.
 func List(ctx context.Context, db database.Querier, principal auth.Principal, filter Filter, cursor *string, limit *int) (api.DocumentList, error) {
@@ -44,14 +41,23 @@ func List(ctx context.Context, db database.Querier, principal auth.Principal, fi
 		return api.DocumentList{}, err
 	}
 	conditions, arguments := buildConditions(principal, filter)
+	if search := catalog.GetNameKey(filter.Search); search != "" {
+		condition, err := buildSearchCondition(ctx, db, principal.FacilityID, search, arguments)
+		if err != nil {
+			return api.DocumentList{}, err
+		}
+		conditions += ` AND ` + condition
+	}
 	arguments["limit"] = request.Size + 1
 	if request.After != nil {
 		conditions += ` AND (d.occurred_at, d.id) < (@cursor_time, @cursor_id)`
 		arguments["cursor_time"], arguments["cursor_id"] = request.After.Time, request.After.ID
 	}
 
+	// The best index depends on how common the filters' values are, so the plan is not cached.
 	rows, _ := db.Query(ctx, `
-		SELECT to_json(d) FROM documents d WHERE `+conditions+` ORDER BY d.occurred_at DESC, d.id DESC LIMIT @limit`, arguments)
+		SELECT to_json(d) FROM documents d WHERE `+conditions+` ORDER BY d.occurred_at DESC, d.id DESC LIMIT @limit`,
+		pgx.QueryExecModeCacheDescribe, arguments)
 	documents, err := pgx.CollectRows(rows, pgx.RowTo[api.DocumentSummary])
 	if err != nil {
 		return api.DocumentList{}, fmt.Errorf("list documents: %w", err)
@@ -66,7 +72,25 @@ func List(ctx context.Context, db database.Querier, principal auth.Principal, fi
 	return api.DocumentList{Items: items, NextCursor: nextCursor}, nil
 }
 
-// buildConditions includes only the conditions in use, so that each combination has its own plan.
+// buildSearchCondition returns the condition for the name key search, and adds its values to arguments.
+func buildSearchCondition(ctx context.Context, db database.Querier, facilityID uuid.UUID, search string, arguments pgx.NamedArgs) (string, error) {
+	var itemIDs []uuid.UUID
+	err := db.QueryRow(ctx, `SELECT ARRAY(SELECT id FROM items WHERE facility_id = $1 AND strpos(name_key, $2) > 0)`, facilityID, search).Scan(&itemIDs)
+	if err != nil {
+		return "", fmt.Errorf("search items: %w", err)
+	}
+	arguments["search"], arguments["number_key"], arguments["item_ids"] = search, GetNumberKey(search), itemIDs
+	hasItem := `d.id IN (SELECT document_id FROM document_lines WHERE item_id = ANY (@item_ids))`
+	if len(itemIDs) > maxIndexedItemCount {
+		hasItem = `(SELECT true FROM document_lines l WHERE l.document_id = d.id AND l.item_id IN (SELECT unnest(@item_ids::uuid[])) LIMIT 1)`
+	}
+	return `(strpos(coalesce(d.number_key, upper(d.number)), @number_key) > 0
+		OR strpos(lower(d.number || ' ' || d.comment), @search) > 0
+		OR d.supplier_id IN (SELECT id FROM suppliers WHERE facility_id = @facility_id AND strpos(name_key, @search) > 0)
+		OR ` + hasItem + `)`, nil
+}
+
+// buildConditions covers every field of filter but Search.
 func buildConditions(principal auth.Principal, filter Filter) (string, pgx.NamedArgs) {
 	conditions := []string{`d.facility_id = @facility_id AND d.location_id = @location_id`}
 	arguments := pgx.NamedArgs{"facility_id": principal.FacilityID, "location_id": principal.LocationID}
@@ -91,17 +115,13 @@ func buildConditions(principal auth.Principal, filter Filter) (string, pgx.Named
 		addCondition(`@store_id IN (d.store_from_id, d.store_to_id)`, "store_id", filter.StoreID)
 	}
 	if filter.ItemID != nil {
-		addCondition(`EXISTS (SELECT FROM document_lines l WHERE l.document_id = d.id AND l.item_id = @item_id)`, "item_id", filter.ItemID)
+		addCondition(`d.id = ANY (ARRAY(SELECT document_id FROM document_lines WHERE item_id = @item_id))`, "item_id", filter.ItemID)
 	}
 	if filter.From != nil {
 		addCondition(`d.occurred_at >= @from`, "from", calendar.GetDayStart(*filter.From, principal.TimeZone))
 	}
 	if filter.To != nil {
 		addCondition(`d.occurred_at < @until`, "until", calendar.GetDayStart(filter.To.AddDate(0, 0, 1), principal.TimeZone))
-	}
-	if search := catalog.GetNameKey(filter.Search); search != "" {
-		addCondition(searchCondition, "search", search)
-		arguments["number_key"] = GetNumberKey(search)
 	}
 	return strings.Join(conditions, " AND "), arguments
 }
