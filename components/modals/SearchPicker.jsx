@@ -34,7 +34,10 @@ export default function SearchPicker({
 		[records, getSearchText],
 	);
 	const matches = useMemo(() => searchIndex(index, search), [index, search]);
-	const hasSearch = normalizeSearchText(search) !== "";
+	const searchText = normalizeSearchText(search);
+	const hasSearch = searchText !== "";
+	const isNewName =
+		hasSearch && !matches.some((record) => normalizeSearchText(record.name ?? "") === searchText);
 
 	function selectRecord(record) {
 		setSearch("");
@@ -43,7 +46,7 @@ export default function SearchPicker({
 
 	const createButton = onCreate && (
 		<Button
-			label={hasSearch ? t("picker.createNamed", { name: search.trim() }) : createLabel}
+			label={isNewName ? t("picker.createNamed", { name: search.trim() }) : createLabel}
 			variant="tonal"
 			icon="add"
 			onPress={() => onCreate(search.trim())}

@@ -35,6 +35,13 @@ export function Row({
 	const styles = useStyles();
 	const Container = props.onPress || props.onLongPress ? Touchable : View;
 	const hasFooter = Boolean(children);
+	// Above a footer, the subtitle runs under a one-line value instead of wrapping beside it.
+	const isSubtitleWide = hasFooter && value !== undefined && !valueCaption && !hasChevron;
+	const subtitleText = subtitle ? (
+		<Text variant="caption" color="secondary" numberOfLines={subtitleLineCount}>
+			{subtitle}
+		</Text>
+	) : null;
 	return (
 		<View style={[styles.frame, isHighlighted && styles.highlighted]}>
 			<Container style={[styles.row, hasFooter && styles.topAligned, style]} {...props}>
@@ -45,11 +52,7 @@ export function Row({
 							<Text variant="bodyStrong" color={titleColor} numberOfLines={titleLineCount}>
 								{title}
 							</Text>
-							{subtitle ? (
-								<Text variant="caption" color="secondary" numberOfLines={subtitleLineCount}>
-									{subtitle}
-								</Text>
-							) : null}
+							{!isSubtitleWide && subtitleText}
 						</View>
 						{value !== undefined && (
 							<RowValue value={value} color={valueColor} caption={valueCaption} />
@@ -57,6 +60,7 @@ export function Row({
 						{trailing}
 						{hasChevron && <Icon name="chevron-forward" size={18} color="secondary" />}
 					</Inline>
+					{isSubtitleWide && subtitleText}
 					{hasFooter && (
 						<Inline isWrapping style={styles.footer}>
 							{children}
