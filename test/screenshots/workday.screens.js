@@ -1,0 +1,184 @@
+import { say, scan } from "../e2e/support/devices";
+import { buildReceiptCode, fetchWaybillPhoto } from "../e2e/support/paper";
+import {
+	test as base,
+	chooseFiles,
+	connectApi,
+	createFacility,
+	expect,
+	setOffline,
+} from "./support";
+
+// Each test does one job from Home and checks the tap count that docs/user-guide.md states.
+
+const BACKGROUND_JOB = { timeout: 60_000 };
+const WORDS = {
+	en: { tomatoes: "tomatoes five kilos", price: "at 400", lemons: "Lemons", sauce: "Marinara" },
+	ru: { tomatoes: "томаты пять кило", price: "по 400", lemons: "Лимоны", sauce: "маринара" },
+};
+
+const test = base.extend({
+	restaurant: [
+		async ({}, use, { project }) =>
+			use(await createFacility({ language: project.use.locale, steps: ["all"] })),
+		{ scope: "worker" },
+	],
+
+	words: async ({ locale }, use) => use(WORDS[locale]),
+
+	/** `startJob(role)` opens Home. `tap` takes a locator, a translation key or a button's text. */
+	startJob: async ({ restaurant, openPhone, t }, use) => {
+		await use(async (role) => {
+			const page = await openPhone(restaurant[role]);
+			const getButton = (name) =>
+				page.getByRole("button", { name: name.includes(":") ? t(name) : name }).last();
+			const job = {
+				page,
+				getButton,
+				tapCount: 0,
+				async tap(...targets) {
+					for (const target of targets) {
+						await (typeof target === "string" ? getButton(target) : target).click();
+						job.tapCount += 1;
+					}
+				},
+				/** Takes the first suggestion for each new name. Later deliveries skip this, so it is not counted. */
+				async matchLines() {
+					const questions = page.getByRole("button", { name: t("documents:mapping.question") });
+					for (let count = await questions.count(); count > 0; count -= 1) {
+						await questions.first().locator("xpath=following::button[1]").click();
+						await expect(questions).toHaveCount(count - 1);
+					}
+				},
+				async post() {
+					await job.tap("documents:commands.post");
+					await expect(page.getByText(t("documents:posting.done.post"))).toBeVisible();
+				},
+			};
+			return job;
+		});
+	},
+});
+
+test("a paper waybill", async ({ startJob, capture, t }) => {
+	const job = await startJob("merchandiser");
+	await job.tap("home:PhotoBill.title");
+	await chooseFiles(job.getButton("photoBill:sources.camera"), await fetchWaybillPhoto());
+	job.tapCount += 1;
+	await expect(job.page.getByText(t("photoBill:review.title"))).toBeVisible(BACKGROUND_JOB);
+	await capture(job.page, "photo-review");
+	await job.matchLines();
+	await job.tap("photoBill:review.save");
+	await capture(job.page, "photo-draft");
+	await job.post();
+	expect(job.tapCount).toBe(4);
+});
+
+test("an electronic document", async ({ startJob, capture }) => {
+	const job = await startJob("merchandiser");
+	await job.tap("home:EdiDocuments.title", "918", "edi:createReceipt");
+	await expect(job.getButton("documents:commands.post")).toBeVisible();
+	await capture(job.page, "edi-draft");
+	await job.matchLines();
+	await job.post();
+	await capture(job.page, "edi-posted");
+	expect(job.tapCount).toBe(4);
+});
+
+test("a cash receipt", async ({ startJob, capture, t }) => {
+	const job = await startJob("merchandiser");
+	await job.tap("home:CashReceipts.title", "cashReceipts:sources.scan");
+	await scan(job.page, buildReceiptCode(101));
+	const row = job.page.getByRole("button", { name: /2026/ });
+	await expect(row).toContainText(t("cashReceipts:status.fetched"), BACKGROUND_JOB);
+	await job.tap(row, "cashReceipts:sheet.confirm");
+	await expect(job.getButton("documents:commands.post")).toBeVisible();
+	await capture(job.page, "receipt-draft");
+	await job.matchLines();
+	await job.post();
+	expect(job.tapCount).toBe(5);
+});
+
+test("a dictated delivery", async ({ startJob, words, capture }) => {
+	const job = await startJob("merchandiser");
+	await job.tap("home:DirectNote.title", "stocktake:speech.start");
+	await say(job.page, `${words.tomatoes} ${words.price}`);
+	await job.tap("stocktake:note.save");
+	await capture(job.page, "voice-draft");
+	await job.post();
+	expect(job.tapCount).toBe(4);
+});
+
+test("a transfer", async ({ startJob, words, capture, t }) => {
+	const job = await startJob("merchandiser");
+	await job.tap("home:Documents.title", "documents:list.new", "documents:typeHints.transfer");
+	await capture(job.page, "transfer-new");
+	await job.tap("documents:editor.addItem");
+	await job.page.getByRole("searchbox").fill(words.lemons);
+	await job.tap(words.lemons);
+	await job.page.getByLabel(t("documents:line.qty")).fill("0.1");
+	await job.tap("common:actions.add");
+	await job.post();
+	await capture(job.page, "transfer-posted");
+	expect(job.tapCount).toBe(7);
+});
+
+test("a production", async ({ startJob, words, capture }) => {
+	const job = await startJob("manager");
+	await job.tap("home:Documents.title", "documents:list.new", "documents:typeHints.production");
+	await capture(job.page, "production-new");
+	await job.tap("documents:header.recipe_id");
+	await job.page.getByRole("searchbox").fill(words.sauce);
+	await job.tap(words.sauce);
+	await job.post();
+	await capture(job.page, "production-posted");
+	expect(job.tapCount).toBe(6);
+});
+
+test("a count on two phones, one offline", async ({ restaurant, startJob, words, capture, t }) => {
+	const { items: stores } = await connectApi(restaurant.manager).get("/stores");
+	const { name } = stores.find(({ id }) => id === restaurant.stores.warehouse);
+	const lead = await startJob("manager");
+	await lead.tap("home:Stocktakes.title", name, "stocktake:speech.start");
+	await say(lead.page, words.tomatoes);
+
+	const colleague = await startJob("merchandiser");
+	await colleague.tap("home:Stocktakes.title");
+	const openCount = colleague.page.getByText(t("stocktake:participants", { count: 1 }));
+	await colleague.tap(openCount, "stocktake:speech.start");
+	await setOffline(colleague.page, true);
+	await say(colleague.page, words.tomatoes);
+	await capture(colleague.page, "count-offline");
+	await setOffline(colleague.page, false);
+
+	await expect(lead.page.getByText("5+5 = 10")).toBeVisible();
+	await lead.tap("stocktake:count.finish", "documents:commands.post", "stocktake:review.leave");
+	await expect(lead.page.getByText(t("stocktake:review.notices.posted"))).toBeVisible();
+	await capture(lead.page, "count-posted");
+	expect([lead.tapCount, colleague.tapCount]).toEqual([6, 3]);
+});
+
+test("signing", async ({ startJob, capture, t }) => {
+	const job = await startJob("accountant");
+	await expect(job.getButton("home:MonthEnd.title")).toBeVisible();
+	await capture(job.page, "accountant-home");
+	await job.tap("home:EdiDocuments.title", "918", "edi:sign", "edi:confirm.sign.submit");
+	await expect(
+		job.page.getByText(t("edi:signatures.signed"), { exact: true }).last(),
+	).toBeVisible();
+	await capture(job.page, "signed");
+	expect(job.tapCount).toBe(4);
+});
+
+test("month end", async ({ startJob, capture, t }) => {
+	const job = await startJob("accountant");
+	const lockLabel = t("analytics:monthEnd.lock", { date: "" }).trim();
+	await job.tap("home:MonthEnd.title", lockLabel);
+	await capture(job.page, "month-end-confirm");
+	await job.tap(job.page.getByRole("dialog").getByRole("button").nth(1));
+	await expect(
+		job.page.getByText(t("analytics:monthEnd.locked", { date: "" }).trim()),
+	).toBeVisible();
+	await capture(job.page, "month-end-locked");
+	expect(job.tapCount).toBe(3);
+});
