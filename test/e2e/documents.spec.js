@@ -1,13 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { expect, setOffline, test } from "./support";
 import { postDocument, saveDraft, saveDuplicate, stockKitchen } from "./support/documents";
+import { getButton } from "./support/locators";
 
 const COUNT_EVE = "2026-03-01";
 const COUNT_DAY = "2026-03-02";
-
-function getButton(page, name) {
-	return page.getByRole("button", { name });
-}
 
 async function chooseStore(page, field, name) {
 	await getButton(page, field).click();

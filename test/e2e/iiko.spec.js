@@ -6,16 +6,13 @@ import {
 	saveMilkConsumption,
 	waitUntilDocumentMatches,
 } from "./support/iiko";
+import { getExactButton } from "./support/locators";
 
 test.use({ facilityOptions: CONNECTED_FACILITY });
 
-function getButton(page, name) {
-	return page.getByRole("button", { name, exact: true });
-}
-
 async function cancelDocument(page) {
-	await getButton(page, "Cancel posting").click();
-	await getButton(page, "Cancel document").click();
+	await getExactButton(page, "Cancel posting").click();
+	await getExactButton(page, "Cancel document").click();
 }
 
 test("acceptance 11 with iiko: a refused consumption is posted, cancelled and its stock restored", async ({
@@ -31,14 +28,14 @@ test("acceptance 11 with iiko: a refused consumption is posted, cancelled and it
 	await controlIiko(facility, { faults: [{ ...refusal, count: 1 }] });
 	const page = await openPhone(facility.manager, `/documents/${id}`);
 
-	await getButton(page, "Post").click();
+	await getExactButton(page, "Post").click();
 	await expect(page.getByRole("alert").getByText("Период закрыт")).toBeVisible();
-	await getButton(page, "Post").click();
-	await expect(getButton(page, "Cancel posting")).toBeVisible();
+	await getExactButton(page, "Post").click();
+	await expect(getExactButton(page, "Cancel posting")).toBeVisible();
 	expect(await getQty()).toBeCloseTo(initialQty - 2);
 	await cancelDocument(page);
 
-	await expect(getButton(page, "Post again")).toBeVisible();
+	await expect(getExactButton(page, "Post again")).toBeVisible();
 	expect((await api.get(`/documents/${id}`)).state).toBe("cancelled");
 	expect(await getQty()).toBe(initialQty);
 });
@@ -54,14 +51,14 @@ test("a Post without an answer shows Checking with iiko, and Home shows the outa
 	});
 	const page = await openPhone(facility.merchandiser, `/documents/${id}`);
 
-	await getButton(page, "Post").click();
+	await getExactButton(page, "Post").click();
 	await expect(page.getByRole("alert").getByText("Checking with iiko")).toBeVisible();
-	await expect(getButton(page, "Edit")).toBeHidden();
+	await expect(getExactButton(page, "Edit")).toBeHidden();
 
 	await controlIiko(facility, { faults: [{ kind: "error_page", count: 100 }] });
 	await page.goto("/");
 	await page.getByRole("button", { name: /Last sync with iiko/ }).click();
-	await getButton(page, "Sync now").click();
+	await getExactButton(page, "Sync now").click();
 	await page.goBack();
 	await expect(page.getByRole("button", { name: /iiko is not answering/ })).toBeVisible();
 });
@@ -79,13 +76,13 @@ test("without a cloud key a document is cancelled in iiko, or on a manager's wor
 	await cancelDocument(page);
 	await expect(page.getByText(`Un-post document ${external_id} in iiko`)).toBeVisible();
 	await controlIiko(facility, { unpost_number: external_id });
-	await getButton(page, "Sync now").click();
-	await expect(getButton(page, "Post again")).toBeVisible();
+	await getExactButton(page, "Sync now").click();
+	await expect(getExactButton(page, "Post again")).toBeVisible();
 
 	await page.goto(`/documents/${await postExactStocktake(api, facility)}`);
 	await cancelDocument(page);
-	await getButton(page, "Confirm the result").click();
+	await getExactButton(page, "Confirm the result").click();
 	await page.getByRole("button", { name: /It is not posted/ }).click();
 	await expect(page.getByText("Result in iiko confirmed")).toBeVisible();
-	await expect(getButton(page, "Cancel posting")).toBeHidden();
+	await expect(getExactButton(page, "Cancel posting")).toBeHidden();
 });

@@ -19,7 +19,7 @@ import (
 )
 
 func (f *fixture) expectSignature(id uuid.UUID, expected api.EdiSignature, expectedError *string) {
-	f.t.Helper()
+	f.T.Helper()
 	summary := f.getDocument(id).Summary
 	f.expectEqual("signature", expected, summary.Signature)
 	f.expectEqual("signature error", expectedError, summary.SignatureError)
@@ -39,7 +39,7 @@ func (f *fixture) receiveDocuments(documentCount int) (ids []uuid.UUID, keys []d
 }
 
 func (f *fixture) expectEachSignedOnce(keys []diadoc.DocumentKey) {
-	f.t.Helper()
+	f.T.Helper()
 	for _, key := range keys {
 		f.expectEqual("title count", 1, len(f.box.ListAnswers(key)))
 	}
@@ -78,13 +78,13 @@ func TestDocumentIsNotSignedUntilTheOperatorConfirms(t *testing.T) {
 	f := createFixture(t)
 	id, key := f.receiveDocument(createTransfer("1"))
 	f.box.SetFaults(diadocsimulator.Faults{VerificationDelay: time.Hour})
-	_, err := edi.RequestSigning(t.Context(), f.pool, f.Accountant, []uuid.UUID{id, id})
-	f.requireNoError(err)
+	_, err := edi.RequestSigning(t.Context(), f.Pool, f.Accountant, []uuid.UUID{id, id})
+	f.RequireNoError(err)
 	// An old request is polled rarely, so SendAnswers returns without a verdict.
-	_, err = f.pool.Exec(t.Context(), `UPDATE edi_answers SET requested_at = now() - interval '1 minute'`)
-	f.requireNoError(err)
+	_, err = f.Pool.Exec(t.Context(), `UPDATE edi_answers SET requested_at = now() - interval '1 minute'`)
+	f.RequireNoError(err)
 
-	f.requireNoError(f.service.SendAnswers(t.Context(), f.ID))
+	f.RequireNoError(f.service.SendAnswers(t.Context(), f.ID))
 
 	sent := f.getDocument(id)
 	f.expectEqual("title count", 1, len(f.box.ListAnswers(key)))
@@ -169,8 +169,8 @@ func TestShortDeliverySignsWithDiscrepancies(t *testing.T) {
 	receipt := f.loadReceipt(f.createReceipts(id)[0].ReceiptID)
 	input := document.ToInput(receipt)
 	input.Lines[0].AcceptedQty, input.Lines[0].ShortageReason = new(decimal.NewFromInt(8)), "Leaked"
-	_, err := document.Save(t.Context(), f.pool, f.Merchandiser, receipt.ID, input)
-	f.requireNoError(err)
+	_, err := document.Save(t.Context(), f.Pool, f.Merchandiser, receipt.ID, input)
+	f.RequireNoError(err)
 
 	f.signDocuments(id)
 
@@ -183,9 +183,9 @@ func TestRejectionSendsTheReasonAsText(t *testing.T) {
 	f := createFixture(t)
 	id, key := f.receiveDocument(createTransfer("1"))
 
-	_, err := edi.RequestRejection(t.Context(), f.pool, f.Accountant, []uuid.UUID{id}, "Цена <не та>")
-	f.requireNoError(err)
-	f.requireNoError(f.service.SendAnswers(t.Context(), f.ID))
+	_, err := edi.RequestRejection(t.Context(), f.Pool, f.Accountant, []uuid.UUID{id}, "Цена <не та>")
+	f.RequireNoError(err)
+	f.RequireNoError(f.service.SendAnswers(t.Context(), f.ID))
 
 	f.expectSignature(id, api.EdiSignatureRejected, nil)
 	f.expectEqual("reason is sent", true, bytes.Contains(f.box.ListAnswers(key)[0], []byte("Цена &lt;не та&gt;")))

@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/go-cmp/cmp"
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/shopspring/decimal"
 
 	"zapas/api"
@@ -20,7 +19,7 @@ import (
 	"zapas/internal/connector/diadoc"
 	"zapas/internal/edi"
 	"zapas/internal/edi/edixml"
-	"zapas/internal/testdb"
+	"zapas/internal/testrecords"
 	"zapas/internal/teststorage"
 )
 
@@ -28,9 +27,7 @@ const milkGTIN = "04600000000015"
 
 // fixture is a facility that is connected to both simulators.
 type fixture struct {
-	testdb.Facility
-	t           testing.TB
-	pool        *pgxpool.Pool
+	*testrecords.Fixture
 	attachments *attachment.Service
 	connections *connection.Service
 	service     *edi.Service
@@ -42,19 +39,19 @@ type fixture struct {
 
 func createFixture(t testing.TB) *fixture {
 	t.Helper()
-	f := &fixture{t: t, pool: testdb.Create(t), operator: diadocsimulator.New(), marking: markingsimulator.New()}
-	f.Facility, f.box = testdb.CreateFacility(t, f.pool), f.operator.OpenBox("box")
-	f.attachments = attachment.NewService(f.pool, teststorage.Create(t))
+	f := &fixture{Fixture: testrecords.Create(t), operator: diadocsimulator.New(), marking: markingsimulator.New()}
+	f.box = f.operator.OpenBox("box")
+	f.attachments = attachment.NewService(f.Pool, teststorage.Create(t))
 	operatorServer, markingServer := httptest.NewServer(f.operator), httptest.NewServer(f.marking)
 	t.Cleanup(operatorServer.Close)
 	t.Cleanup(markingServer.Close)
 
 	var err error
-	f.connections, err = connection.NewService(f.pool, "test key", connection.Allowlist{operatorServer.URL, markingServer.URL})
-	f.requireNoError(err)
+	f.connections, err = connection.NewService(f.Pool, "test key", connection.Allowlist{operatorServer.URL, markingServer.URL})
+	f.RequireNoError(err)
 	f.operatorURL = operatorServer.URL
 	f.useCertificate("director")
-	f.requireNoError(f.connections.Save(t.Context(), f.Manager, connection.Connection{
+	f.RequireNoError(f.connections.Save(t.Context(), f.Manager, connection.Connection{
 		Kind: api.ConnectionKindMarking, URL: markingServer.URL, Settings: map[string]string{edi.SettingCertificateID: "director"},
 	}))
 	f.restartService()
@@ -62,24 +59,17 @@ func createFixture(t testing.TB) *fixture {
 }
 
 func (f *fixture) restartService() {
-	f.service = edi.NewService(f.pool, f.attachments, f.connections, signing.Signer{})
+	f.service = edi.NewService(f.Pool, f.attachments, f.connections, signing.Signer{})
 }
 
 func (f *fixture) useCertificate(certificateID string) {
-	f.requireNoError(f.connections.Save(f.t.Context(), f.Manager, f.box.DescribeConnection(f.operatorURL, certificateID)))
-}
-
-func (f *fixture) requireNoError(err error) {
-	f.t.Helper()
-	if err != nil {
-		f.t.Fatal(err)
-	}
+	f.RequireNoError(f.connections.Save(f.T.Context(), f.Manager, f.box.DescribeConnection(f.operatorURL, certificateID)))
 }
 
 func (f *fixture) expectEqual(name string, expected, actual any) {
-	f.t.Helper()
+	f.T.Helper()
 	if difference := cmp.Diff(expected, actual); difference != "" {
-		f.t.Errorf("%s differs (-expected +actual):\n%s", name, difference)
+		f.T.Errorf("%s differs (-expected +actual):\n%s", name, difference)
 	}
 }
 
@@ -102,58 +92,58 @@ func createWaybill(number, transferNumber string) supplierxml.Document {
 }
 
 func (f *fixture) importContent(content []byte) []api.EdiImportResult {
-	f.t.Helper()
-	results, err := edi.Import(f.t.Context(), f.pool, f.attachments, f.Merchandiser, edixml.File{Name: "file", Content: content})
-	f.requireNoError(err)
+	f.T.Helper()
+	results, err := edi.Import(f.T.Context(), f.Pool, f.attachments, f.Merchandiser, edixml.File{Name: "file", Content: content})
+	f.RequireNoError(err)
 	return results.Items
 }
 
 func (f *fixture) importDocument(document supplierxml.Document) uuid.UUID {
-	f.t.Helper()
+	f.T.Helper()
 	return *f.importContent(document.Encode())[0].ID
 }
 
 func (f *fixture) syncInbox() {
-	f.t.Helper()
-	f.requireNoError(f.service.SyncInbox(f.t.Context(), f.ID))
+	f.T.Helper()
+	f.RequireNoError(f.service.SyncInbox(f.T.Context(), f.ID))
 }
 
 // receiveDocument passes document through the operator.
 func (f *fixture) receiveDocument(document supplierxml.Document) (id uuid.UUID, key diadoc.DocumentKey) {
-	f.t.Helper()
+	f.T.Helper()
 	key = f.box.Deliver(document.Encode())
 	f.syncInbox()
-	f.requireNoError(f.pool.QueryRow(f.t.Context(), `SELECT id FROM edi_documents WHERE message_id = $1`, key.MessageID).Scan(&id))
+	f.RequireNoError(f.Pool.QueryRow(f.T.Context(), `SELECT id FROM edi_documents WHERE message_id = $1`, key.MessageID).Scan(&id))
 	return id, key
 }
 
 func (f *fixture) getDocument(id uuid.UUID) api.EdiDocument {
-	f.t.Helper()
-	document, err := edi.Get(f.t.Context(), f.pool, f.ID, id)
-	f.requireNoError(err)
+	f.T.Helper()
+	document, err := edi.Get(f.T.Context(), f.Pool, f.ID, id)
+	f.RequireNoError(err)
 	return document
 }
 
 func (f *fixture) listDocuments(filter edi.Filter) []api.EdiDocumentSummary {
-	f.t.Helper()
-	page, err := edi.List(f.t.Context(), f.pool, f.ID, filter, nil, new(2000))
-	f.requireNoError(err)
+	f.T.Helper()
+	page, err := edi.List(f.T.Context(), f.Pool, f.ID, filter, nil, new(2000))
+	f.RequireNoError(err)
 	return page.Items
 }
 
 // signDocuments returns the problem code of each request, or "" for an accepted one.
 func (f *fixture) signDocuments(ids ...uuid.UUID) []string {
-	f.t.Helper()
-	results, err := edi.RequestSigning(f.t.Context(), f.pool, f.Accountant, ids)
-	f.requireNoError(err)
-	f.requireNoError(f.service.SendAnswers(f.t.Context(), f.ID))
+	f.T.Helper()
+	results, err := edi.RequestSigning(f.T.Context(), f.Pool, f.Accountant, ids)
+	f.RequireNoError(err)
+	f.RequireNoError(f.service.SendAnswers(f.T.Context(), f.ID))
 	return listProblemCodes(results.Items)
 }
 
 func (f *fixture) createReceipts(ids ...uuid.UUID) []api.EdiActionResult {
-	f.t.Helper()
-	results, err := edi.CreateReceipts(f.t.Context(), f.pool, f.Accountant, ids)
-	f.requireNoError(err)
+	f.T.Helper()
+	results, err := edi.CreateReceipts(f.T.Context(), f.Pool, f.Accountant, ids)
+	f.RequireNoError(err)
 	return results.Items
 }
 

@@ -38,11 +38,11 @@ func TestImportGivesEachFileOfAnArchiveItsOwnResult(t *testing.T) {
 	writer := zip.NewWriter(&archive)
 	for index, content := range [][]byte{valid[:300], valid, valid, []byte("<notice/>")} {
 		entry, err := writer.Create(strconv.Itoa(index) + ".xml")
-		f.requireNoError(err)
+		f.RequireNoError(err)
 		_, err = entry.Write(content)
-		f.requireNoError(err)
+		f.RequireNoError(err)
 	}
-	f.requireNoError(writer.Close())
+	f.RequireNoError(writer.Close())
 
 	var statuses []api.EdiImportResultStatus
 	for _, result := range f.importContent(archive.Bytes()) {
@@ -100,12 +100,12 @@ func TestFeedFailureIsShownInTheInbox(t *testing.T) {
 	f := createFixture(t)
 	account := f.box.DescribeConnection(f.operatorURL, "director")
 	account.Secrets[edi.SecretClientSecret] = "wrong"
-	f.requireNoError(f.connections.Save(t.Context(), f.Manager, account))
+	f.RequireNoError(f.connections.Save(t.Context(), f.Manager, account))
 
 	f.syncInbox()
 
-	inbox, err := edi.GetInbox(t.Context(), f.pool, f.ID)
-	f.requireNoError(err)
+	inbox, err := edi.GetInbox(t.Context(), f.Pool, f.ID)
+	f.RequireNoError(err)
 	f.expectEqual("sync error", new("edi_credentials_refused"), inbox.SyncError)
 }
 
@@ -113,7 +113,7 @@ func TestCheckConnectionSignsInToBothServices(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	for _, kind := range []api.ConnectionKind{api.ConnectionKindEdi, api.ConnectionKindMarking} {
-		f.requireNoError(f.service.CheckConnection(t.Context(), f.ID, kind))
+		f.RequireNoError(f.service.CheckConnection(t.Context(), f.ID, kind))
 	}
 }
 
@@ -126,8 +126,8 @@ func TestListFiltersAndPages(t *testing.T) {
 	listIDs := func(filter edi.Filter) (ids []uuid.UUID) {
 		for page := (api.EdiDocumentList{}); ids == nil || page.NextCursor != nil; {
 			var err error
-			page, err = edi.List(t.Context(), f.pool, f.ID, filter, page.NextCursor, new(1))
-			f.requireNoError(err)
+			page, err = edi.List(t.Context(), f.Pool, f.ID, filter, page.NextCursor, new(1))
+			f.RequireNoError(err)
 			ids = append(ids, page.Items[0].ID)
 		}
 		return ids
@@ -149,9 +149,9 @@ func TestCountUnsignedLeavesOutSignedRevokedAndImportedDocuments(t *testing.T) {
 	f.syncInbox()
 	f.importDocument(createTransfer("imported"))
 
-	unsignedCount, err := edi.CountUnsigned(t.Context(), f.pool, f.Accountant, nil)
+	unsignedCount, err := edi.CountUnsigned(t.Context(), f.Pool, f.Accountant, nil)
 
-	f.requireNoError(err)
+	f.RequireNoError(err)
 	f.expectEqual("unsigned count", 2, unsignedCount)
 }
 
@@ -187,9 +187,9 @@ func TestSuggestedWaybillCanBeLinkedAndUnlinked(t *testing.T) {
 		return []int{len(transfer.Links), len(transfer.SuggestedLinks)}
 	}
 
-	f.requireNoError(edi.Link(t.Context(), f.pool, f.Accountant, waybillID, transferID))
+	f.RequireNoError(edi.Link(t.Context(), f.Pool, f.Accountant, waybillID, transferID))
 	f.expectEqual("links and suggestions after Link", []int{1, 0}, countLinks())
 
-	f.requireNoError(edi.Unlink(t.Context(), f.pool, f.Accountant, transferID, waybillID))
+	f.RequireNoError(edi.Unlink(t.Context(), f.Pool, f.Accountant, transferID, waybillID))
 	f.expectEqual("links and suggestions after Unlink", []int{0, 1}, countLinks())
 }

@@ -14,11 +14,11 @@ import (
 
 // checkCodes returns the document's codes by their text after a check.
 func (f *fixture) checkCodes(id uuid.UUID) map[string]api.MarkCode {
-	f.t.Helper()
-	f.requireNoError(edi.RequestCheck(f.t.Context(), f.pool, f.ID, id))
-	f.requireNoError(f.service.CheckMarkCodes(f.t.Context(), f.ID))
-	page, err := edi.ListMarkCodes(f.t.Context(), f.pool, f.ID, id, nil, nil)
-	f.requireNoError(err)
+	f.T.Helper()
+	f.RequireNoError(edi.RequestCheck(f.T.Context(), f.Pool, f.ID, id))
+	f.RequireNoError(f.service.CheckMarkCodes(f.T.Context(), f.ID))
+	page, err := edi.ListMarkCodes(f.T.Context(), f.Pool, f.ID, id, nil, nil)
+	f.RequireNoError(err)
 	codes := map[string]api.MarkCode{}
 	for _, code := range page.Items {
 		codes[code.Code] = code
@@ -106,9 +106,9 @@ func TestScanTellsWhetherAPackageBelongsToTheDocument(t *testing.T) {
 		"a unit beside packages":  {palletID, api.MarkCodeScan{Code: listed, Gtin: new(milkGTIN)}, "packaged"},
 	}
 	for name, testCase := range testCases {
-		match, err := edi.MatchMarkCode(t.Context(), f.pool, f.ID, testCase.id, testCase.scan)
+		match, err := edi.MatchMarkCode(t.Context(), f.Pool, f.ID, testCase.id, testCase.scan)
 
-		f.requireNoError(err)
+		f.RequireNoError(err)
 		f.expectEqual(name, testCase.expected, match.Result)
 	}
 }

@@ -16,19 +16,19 @@ import (
 )
 
 func (f *fixture) loadReceipt(id *uuid.UUID) api.Document {
-	f.t.Helper()
+	f.T.Helper()
 	if id == nil {
-		f.t.Fatal("the document has no receipt")
+		f.T.Fatal("the document has no receipt")
 	}
-	receipt, err := document.Load(f.t.Context(), f.pool, f.ID, *id)
-	f.requireNoError(err)
+	receipt, err := document.Load(f.T.Context(), f.Pool, f.ID, *id)
+	f.RequireNoError(err)
 	return receipt
 }
 
 func (f *fixture) importFixture(name string) uuid.UUID {
-	f.t.Helper()
+	f.T.Helper()
 	content, err := os.ReadFile("edixml/testdata/" + name)
-	f.requireNoError(err)
+	f.RequireNoError(err)
 	return *f.importContent(content)[0].ID
 }
 
@@ -72,7 +72,7 @@ func TestRevisionOfAReceivedDeliveryCanOnlyBeLinkedToItsReceipt(t *testing.T) {
 		revisionID := f.importDocument(revision)
 
 		results := f.createReceipts(revisionID)
-		f.requireNoError(edi.LinkReceipt(t.Context(), f.pool, f.Accountant, revisionID))
+		f.RequireNoError(edi.LinkReceipt(t.Context(), f.Pool, f.Accountant, revisionID))
 
 		f.expectEqual("problems", []string{edi.ErrDuplicateReceipt.Code}, listProblemCodes(results))
 		f.expectEqual("receipt", receiptID, f.getDocument(revisionID).Summary.ReceiptID)
@@ -87,9 +87,9 @@ func TestDocumentFollowsItsDraftToTheFirstCopy(t *testing.T) {
 	paperID := uuid.New()
 	paperInput := api.DocumentInput{Type: draft.Type, Date: draft.Date, Number: draft.Number, SupplierID: draft.SupplierID}
 
-	f.requireNoError(pgx.BeginFunc(t.Context(), f.pool, func(tx pgx.Tx) error {
+	f.RequireNoError(pgx.BeginFunc(t.Context(), f.Pool, func(tx pgx.Tx) error {
 		_, err := document.Save(t.Context(), tx, f.Manager, paperID, paperInput)
-		f.requireNoError(err)
+		f.RequireNoError(err)
 		_, err = posting.LinkDuplicate(t.Context(), tx, f.Accountant, draft.ID, paperID, nil)
 		return err
 	}))
@@ -109,8 +109,8 @@ func TestConcurrentRequestsForTwoCopiesGiveOneReceipt(t *testing.T) {
 	}
 	requests.Wait()
 
-	draftCount, _, err := document.CountDrafts(t.Context(), f.pool, f.Manager)
-	f.requireNoError(err)
+	draftCount, _, err := document.CountDrafts(t.Context(), f.Pool, f.Manager)
+	f.RequireNoError(err)
 	f.expectEqual("draft count", 1, draftCount)
 }
 
@@ -118,7 +118,7 @@ func TestDeletingTheDraftAllowsANewReceipt(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	id := f.importDocument(createTransfer("1"))
-	f.requireNoError(document.Delete(t.Context(), f.pool, f.Accountant, *f.createReceipts(id)[0].ReceiptID, nil))
+	f.RequireNoError(document.Delete(t.Context(), f.Pool, f.Accountant, *f.createReceipts(id)[0].ReceiptID, nil))
 
 	f.expectEqual("problems", []string{""}, listProblemCodes(f.createReceipts(id)))
 }
