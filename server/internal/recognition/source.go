@@ -29,13 +29,6 @@ type source struct {
 	isScan bool
 }
 
-// CheckFile returns the number of pages in content, or the refusal that recognition would give
-// for its format or size. It decodes no pixels, so an upload handler can call it.
-func CheckFile(ctx context.Context, content []byte) (pageCount int, err error) {
-	sources, err := listSources(ctx, [][]byte{content})
-	return len(sources), convertProgramError(err)
-}
-
 func listSources(ctx context.Context, files [][]byte) ([]source, error) {
 	var sources []source
 	for _, content := range files {
