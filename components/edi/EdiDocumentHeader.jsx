@@ -8,14 +8,17 @@ import { formatEdiSupplier, formatEdiTotal } from "./formatEdiDocument";
 import MarkingGroup from "./MarkingGroup";
 
 function listNotices({ summary, content }, t) {
-	const wordCode = (code) => getErrorMessage({ code });
+	const describeErrorCode = (code) => getErrorMessage({ code });
 	const isOpen = !summary.answer_refusal;
 	return [
 		summary.read_error && { tone: "error", message: t("errors.edi_unreadable") },
 		summary.is_revoked && { tone: "accent", message: t("errors.edi_revoked") },
 		summary.is_superseded && { tone: "accent", message: t("errors.edi_superseded") },
 		isOpen &&
-			summary.signature_error && { tone: "error", message: wordCode(summary.signature_error) },
+			summary.signature_error && {
+				tone: "error",
+				message: describeErrorCode(summary.signature_error),
+			},
 		summary.pending_action && { icon: "time-outline", message: t("notices.pending") },
 		summary.early_withdrawn_count > 0 && {
 			tone: "error",
@@ -24,7 +27,7 @@ function listNotices({ summary, content }, t) {
 		isOpen && summary.has_short_delivery && { tone: "accent", message: t("notices.shortDelivery") },
 		isOpen && content.is_withdrawing_codes && { message: t("notices.withdrawsCodes") },
 		summary.receipt_refusal === "edi_foreign_currency" && {
-			message: wordCode(summary.receipt_refusal),
+			message: describeErrorCode(summary.receipt_refusal),
 		},
 		!["transfer", "waybill"].includes(summary.form) && { message: t(`notices.${summary.form}`) },
 		summary.revision_number > 0 && summary.receipt_state && { message: t("notices.revision") },

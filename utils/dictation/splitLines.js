@@ -27,20 +27,22 @@ export function splitLines(tokens, context) {
 		if (!best[start]) {
 			continue;
 		}
-		const offer = (end, cost, lines) => {
+		const keepIfCheaper = (end, cost, lines) => {
 			if (!best[end] || best[start].cost + cost < best[end].cost) {
 				best[end] = { cost: best[start].cost + cost, lines: [...best[start].lines, ...lines] };
 			}
 		};
 		if (CONNECTOR_TYPES.has(tokens[start].type)) {
-			offer(start + 1, tokens[start].type === "plus" ? COSTS.line : 0, []);
+			keepIfCheaper(start + 1, tokens[start].type === "plus" ? COSTS.line : 0, []);
 			continue;
 		}
 		for (const end of listLineEnds(tokens, start)) {
 			const line = readLine(tokens.slice(start, end), context);
 			if (line) {
 				const isNameSplit = tokens[start].type === "word" && tokens[start - 1]?.type === "word";
-				offer(end, getLineCost(line, context) + (isNameSplit ? COSTS.splitName : 0), [line]);
+				keepIfCheaper(end, getLineCost(line, context) + (isNameSplit ? COSTS.splitName : 0), [
+					line,
+				]);
 			}
 		}
 	}

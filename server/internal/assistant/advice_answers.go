@@ -35,7 +35,7 @@ func (t *tools) answerNorms(ctx context.Context) (answer, error) {
 		rows = slices.DeleteFunc(rows, func(row report.Consumption) bool { return !row.ExcessValue.IsPositive() })
 		data["Count"], data["Figure"] = len(rows), t.formatMoney(sum(rows, func(row report.Consumption) *decimal.Decimal { return &row.ExcessValue }))
 	}
-	result := t.say(key, data)
+	result := t.formatAnswer(key, data)
 	result.details.Rows = listRows(rows, func(row report.Consumption) api.AssistantRow {
 		return api.AssistantRow{Label: row.Name, Caption: t.format("norms.row", describeRow(row)), Value: t.formatMoney(row.ExcessValue)}
 	})
@@ -75,7 +75,7 @@ func (t *tools) answerFindings(ctx context.Context) (answer, error) {
 			reportKind = api.ReportKindPurchasesByItem
 		}
 	}
-	result := t.withReport(t.say("findings", data), reportKind, s.filters)
+	result := t.withReport(t.formatAnswer("findings", data), reportKind, s.filters)
 	result.details.Rows, result.action.List = rows, new(api.AssistantActionListFindings)
 	return result, nil
 }
@@ -95,7 +95,7 @@ func (t *tools) answerReorder(ctx context.Context) (answer, error) {
 	if data["Count"] = len(rows); len(rows) > 0 {
 		data["Leader"], data["Figure"] = rows[0].Name, t.formatQty(rows[0].OrderQty, rows[0].Unit)
 	}
-	result := t.withReport(t.say("reorder", data), api.ReportKindStockBalance, s.filters)
+	result := t.withReport(t.formatAnswer("reorder", data), api.ReportKindStockBalance, s.filters)
 	result.action.List = new(api.AssistantActionListReorder)
 	result.details.Rows = listRows(rows, func(row api.ReorderItem) api.AssistantRow {
 		caption := t.format("reorder.row", values{"Qty": t.formatQty(row.Qty, row.Unit), "Supplier": t.getSupplierName(row.SupplierID)})

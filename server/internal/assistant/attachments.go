@@ -73,7 +73,7 @@ func (t *tools) explainFileFailure(err error) answer {
 		t.plan.Intent = planner.IntentUnknown
 		return t.explainRefusal(refusal)
 	}
-	return t.say("refusal.file", nil)
+	return t.formatAnswer("refusal.file", nil)
 }
 
 func (s *Service) completeAnswer(ctx context.Context, principal auth.Principal, pending pendingAnswer) error {

@@ -25,7 +25,7 @@ func (t *tools) ask(gap planner.Gap) answer {
 		item := t.index.ItemsByID[line.ItemIDs[0]]
 		data["Item"], data["Unit"] = item.Name, t.formatUnit(item.Unit)
 	}
-	result := t.say("ask."+string(gap.Kind), data)
+	result := t.formatAnswer("ask."+string(gap.Kind), data)
 
 	switch gap.Kind {
 	case planner.GapItem, planner.GapDish:

@@ -191,7 +191,7 @@ func (t *tools) amendDraft(ctx context.Context, id uuid.UUID, amendment api.Docu
 }
 
 func (t *tools) describeDraft(draft api.Document) answer {
-	result := t.say("draft", values{
+	result := t.formatAnswer("draft", values{
 		"Type": string(draft.Type), "IsAmendment": t.plan.IsAmendment, "UnmappedCount": draft.UnmappedLineCount, "IsDuplicate": draft.DuplicateOfID != nil,
 		"LacksSupplier": draft.Type == api.DocumentTypeReceipt && draft.SupplierID == nil,
 		"LacksPrices":   draft.Type == api.DocumentTypeReceipt && draft.Total.IsZero(),

@@ -23,7 +23,7 @@ func (t *tools) answerRecipe(ctx context.Context) (answer, error) {
 	}
 	dish := t.index.ItemsByID[t.plan.Dish.ItemIDs[0]]
 	if !t.index.HasRecipe[dish.ID] && t.plan.HasAspect("nutrition") {
-		return t.say("recipe.item", values{"Item": dish.Name, "Nutrition": t.formatNutrition(dish.Nutrition)}), nil
+		return t.formatAnswer("recipe.item", values{"Item": dish.Name, "Nutrition": t.formatNutrition(dish.Nutrition)}), nil
 	}
 	card, err := t.loadCard(ctx, dish)
 	if err != nil {
@@ -43,7 +43,7 @@ func (t *tools) answerRecipe(ctx context.Context) (answer, error) {
 	if data["Figure"] = data["Cost"]; t.plan.HasAspect("nutrition") {
 		data["Figure"] = data["Nutrition"]
 	}
-	result := t.say("recipe.card", data)
+	result := t.formatAnswer("recipe.card", data)
 	for _, line := range figures.Lines {
 		result.details.Rows = append(result.details.Rows, api.AssistantRow{Label: line.ItemName, Value: t.formatQty(scale(line.GrossQty), line.Unit)})
 	}
@@ -162,7 +162,7 @@ func applyEdit(lines []api.RecipeLineInput, edit planner.Line, item api.Item) (r
 
 func (t *tools) saveProposal(ctx context.Context, dish api.Item, input api.RecipeInput) (answer, error) {
 	id, err := recipe.Propose(ctx, t.db, t.principal, input)
-	result := t.say("recipe.proposal", values{"Item": dish.Name, "ReplacesCard": t.index.HasRecipe[dish.ID]})
+	result := t.formatAnswer("recipe.proposal", values{"Item": dish.Name, "ReplacesCard": t.index.HasRecipe[dish.ID]})
 	result.action = &api.AssistantAction{Type: api.AssistantActionTypeRecipeProposal, RecipeID: &id}
 	return result, err
 }

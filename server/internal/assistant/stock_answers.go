@@ -52,9 +52,9 @@ func (t *tools) describeItemBalance(item api.Item, balances, everywhere []api.St
 	data["Figure"] = t.formatQty(sum(balances, func(balance api.StockBalance) *decimal.Decimal { return &balance.Qty }), item.Unit)
 	if len(everywhere) == 1 && len(balances) == 1 {
 		data["Store"] = t.getStoreName(&balances[0].StoreID)
-		return t.say("balance.item", data)
+		return t.formatAnswer("balance.item", data)
 	}
-	result := t.say("balance.item", data)
+	result := t.formatAnswer("balance.item", data)
 	result.details.Rows = listRows(everywhere, func(balance api.StockBalance) api.AssistantRow {
 		return api.AssistantRow{Label: t.getStoreName(&balance.StoreID), Value: t.formatQty(balance.Qty, item.Unit)}
 	})
@@ -74,7 +74,7 @@ func (t *tools) describeBalances(balances []api.StockBalance, data values) answe
 		slices.Reverse(totals)
 	}
 	data["Count"], data["Figure"] = len(totals), data["Value"]
-	result := t.say("balance.list", data)
+	result := t.formatAnswer("balance.list", data)
 	result.details.Rows = listRows(totals, func(total api.StockBalance) api.AssistantRow {
 		item := t.index.ItemsByID[total.ItemID]
 		return api.AssistantRow{Label: item.Name, Value: t.formatQty(total.Qty, item.Unit)}
@@ -108,7 +108,7 @@ func (t *tools) describeMovement(ctx context.Context, s selection) (answer, erro
 		rows = slices.DeleteFunc(rows, func(row api.ReportRow) bool { return row.DaysLeft == nil })
 		sortRows(rows, true, func(row api.ReportRow) *decimal.Decimal { return row.DaysLeft })
 		data["Count"] = len(rows)
-		result := t.say("movement.days_list", data)
+		result := t.formatAnswer("movement.days_list", data)
 		result.details.Rows = listRows(rows, func(row api.ReportRow) api.AssistantRow {
 			return api.AssistantRow{Label: row.Name, Caption: t.formatQty(*row.ClosingQty, *row.Unit), Value: t.formatDays(row.DaysLeft)}
 		})
@@ -116,7 +116,7 @@ func (t *tools) describeMovement(ctx context.Context, s selection) (answer, erro
 	}
 	data["Figure"] = t.formatMoney(sum(rows, func(row api.ReportRow) *decimal.Decimal { return row.OutValue }))
 	data["In"] = t.formatMoney(sum(rows, func(row api.ReportRow) *decimal.Decimal { return row.InValue }))
-	result := t.say("movement.list", data)
+	result := t.formatAnswer("movement.list", data)
 	result.details.Rows = listRows(rows, func(row api.ReportRow) api.AssistantRow {
 		return api.AssistantRow{Label: row.Name, Caption: t.formatQty(*row.OutQty, *row.Unit), Value: t.formatMoney(*row.OutValue)}
 	})
@@ -126,12 +126,12 @@ func (t *tools) describeMovement(ctx context.Context, s selection) (answer, erro
 func (t *tools) describeItemMovement(movement api.Report, data values) answer {
 	totals, unit := movement.Totals, t.index.ItemsByID[*movement.Filters.ItemID].Unit
 	if totals.Unit == nil {
-		return t.say("movement.none", data)
+		return t.formatAnswer("movement.none", data)
 	}
 	data["In"], data["Closing"], data["Figure"] = t.formatQty(*totals.InQty, unit), t.formatQty(*totals.ClosingQty, unit), t.formatQty(*totals.OutQty, unit)
 	if t.plan.HasAspect("days_left") {
 		data["Figure"] = t.formatDays(totals.DaysLeft)
-		return t.say("movement.days", data)
+		return t.formatAnswer("movement.days", data)
 	}
 
 	type outflow struct {
@@ -151,7 +151,7 @@ func (t *tools) describeItemMovement(movement api.Report, data values) answer {
 		outflows[index].qty = outflows[index].qty.Sub(*entry.Qty)
 	}
 	sortRows(outflows, false, func(current outflow) *decimal.Decimal { return &current.qty })
-	result := t.say("movement.item", data)
+	result := t.formatAnswer("movement.item", data)
 	result.details.Rows = listRows(outflows, func(current outflow) api.AssistantRow {
 		return api.AssistantRow{Label: current.cause, Value: t.formatQty(current.qty, unit)}
 	})
@@ -179,7 +179,7 @@ func (t *tools) describeWriteOffs(ctx context.Context, s selection) (answer, err
 	if s.filters.ItemID != nil && len(rows) == 1 {
 		data["Qty"], rows = t.formatQty(*rows[0].Qty, *rows[0].Unit), nil
 	}
-	result := t.say("movement.write_offs", data)
+	result := t.formatAnswer("movement.write_offs", data)
 	result.details.Rows = listRows(rows, t.toAmountRow)
 	return result, err
 }

@@ -100,7 +100,7 @@ func (t *tools) comparePriceList(ctx context.Context) (answer, error) {
 	}
 	data := t.describe(s)
 	data["Count"], data["LowerCount"], data["HigherCount"], data["SkippedCount"] = len(comparisons), countWithSign(-1), countWithSign(1), len(offers)-len(comparisons)
-	result := t.say("price_list", data)
+	result := t.formatAnswer("price_list", data)
 	for _, current := range comparisons[:min(len(comparisons), maxComparisonRowCount)] {
 		caption := t.format("price_list.row", values{"Offered": t.formatPrice(current.offered, current.item.Unit), "Paid": t.formatMoney(current.paid)})
 		result.details.Rows = append(result.details.Rows, api.AssistantRow{Label: current.item.Name, Caption: caption, Value: t.formatChange(&current.change)})

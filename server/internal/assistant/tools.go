@@ -105,7 +105,7 @@ func (t *tools) runQuestion(ctx context.Context) (answer, error) {
 	}
 	if t.plan.Period != nil && t.plan.Period.From.After(t.today) {
 		if t.plan.Period = nil; t.plan.Intent == planner.IntentSales || t.plan.Intent == planner.IntentPurchases {
-			return t.say("no_forecast", nil), nil
+			return t.formatAnswer("no_forecast", nil), nil
 		}
 	}
 	return toolsByIntent[t.plan.Intent](t, ctx)
@@ -125,7 +125,7 @@ func (t *tools) runAction(ctx context.Context) (answer, error) {
 
 // explain answers an intent that has no tool.
 func (t *tools) explain() answer {
-	result := t.say(string(t.plan.Intent), nil)
+	result := t.formatAnswer(string(t.plan.Intent), nil)
 	switch {
 	case t.plan.OfferedIntent != "":
 		result.details.Choices = []string{t.format("choice.prepare_draft", nil)}
@@ -146,7 +146,7 @@ func (t *tools) explainRefusal(refusal *problem.Error) answer {
 	if t.templates.Lookup(key) == nil {
 		key = "refusal.other"
 	}
-	result := t.say(key, refusal.Params)
+	result := t.formatAnswer(key, refusal.Params)
 	result.plan = planner.Plan{Language: t.plan.Language}
 	return result
 }

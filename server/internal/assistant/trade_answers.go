@@ -26,7 +26,7 @@ func (t *tools) answerPurchases(ctx context.Context) (answer, error) {
 		data["Qty"], rows = t.formatQty(*rows[0].Qty, *rows[0].Unit), t.nameSuppliers(purchases.Suppliers)
 	}
 	sortRows(rows, t.plan.HasAspect("least"), getAmount)
-	result := t.say("purchases", data)
+	result := t.formatAnswer("purchases", data)
 	result.details.Rows = listRows(rows, t.toAmountRow)
 
 	kind := api.ReportKindPurchasesByItem
@@ -62,7 +62,7 @@ func (t *tools) answerSuppliers(ctx context.Context) (answer, error) {
 	if len(rows) > 0 {
 		key, data["Leader"], data["Figure"] = "suppliers", rows[0].Name, t.formatMoney(*rows[0].Amount)
 	}
-	result := t.say(key, data)
+	result := t.formatAnswer(key, data)
 	result.details.Rows, result.details.Choices = listRows(rows, t.toAmountRow), choices
 	return t.withReport(result, api.ReportKindPurchasesBySupplier, s.filters), nil
 }
@@ -97,7 +97,7 @@ func (t *tools) answerPrice(ctx context.Context) (answer, error) {
 			data["Change"] = t.formatChange(change)
 		}
 	}
-	result := t.say(key, data)
+	result := t.formatAnswer(key, data)
 	result.details.Choices, result.details.Rows = choices, listRows(rows, func(row api.ReportRow) api.AssistantRow {
 		return api.AssistantRow{Label: row.Name, Value: t.formatPrice(*getPrice(row), *row.Unit)}
 	})
@@ -140,7 +140,7 @@ func (t *tools) answerSales(ctx context.Context) (answer, error) {
 	}
 	data, rows, metric := t.describe(s), sales.Items, t.chooseSalesMetric()
 	if len(rows) == 0 {
-		return t.withReport(t.say("sales.none", data), api.ReportKindSales, s.filters), nil
+		return t.withReport(t.formatAnswer("sales.none", data), api.ReportKindSales, s.filters), nil
 	}
 	revenue := sum(rows, func(row api.ReportRow) *decimal.Decimal { return row.Revenue })
 	margin := sum(rows, func(row api.ReportRow) *decimal.Decimal { return row.Margin })
@@ -158,7 +158,7 @@ func (t *tools) answerSales(ctx context.Context) (answer, error) {
 	} else if t.plan.HasAspect("most", "least", "popular") {
 		data["Leader"], data["IsLeast"], data["Figure"] = rows[0].Name, t.plan.HasAspect("least"), metric.format(rows[0])
 	}
-	result := t.say("sales", data)
+	result := t.formatAnswer("sales", data)
 	result.details.Rows = listRows(rows, func(row api.ReportRow) api.AssistantRow {
 		return api.AssistantRow{Label: row.Name, Value: metric.format(row)}
 	})
@@ -187,7 +187,7 @@ func (t *tools) answerABC(ctx context.Context) (answer, error) {
 			data["Figure"] = t.formatMoney(sum(rows, getAmount))
 		}
 	}
-	result := t.say("abc", data)
+	result := t.formatAnswer("abc", data)
 	result.details.Rows = listRows(analysis.Items, func(row api.ReportRow) api.AssistantRow {
 		return api.AssistantRow{Label: row.Name, Caption: string(*row.Class) + " · " + t.formatPercent(row.Share), Value: t.formatMoney(*row.Amount)}
 	})

@@ -58,7 +58,7 @@ func (w *wording) format(key string, data any) string {
 	return text.String()
 }
 
-func (w *wording) say(key string, data values) answer {
+func (w *wording) formatAnswer(key string, data values) answer {
 	highlight, _ := data["Figure"].(string)
 	return answer{text: w.format(key, data), details: api.AssistantDetails{Highlight: highlight}}
 }

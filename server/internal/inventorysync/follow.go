@@ -59,7 +59,7 @@ func (s *session) followPosted(ctx context.Context, sent sentDocument, operation
 	if !sent.IsUnchanged && !isInProgress(sent.PostingStatus) {
 		return false, nil
 	}
-	err = settle(ctx, s.pool, s.principal, sent, applied)
+	err = settle(ctx, s.pool, s.principal, sent, confirmOperation)
 	if database.IsUniqueViolation(err, "documents_posted_delivery") {
 		return false, nil
 	}
@@ -81,7 +81,7 @@ func (s *session) followIfCancelled(ctx context.Context, sent sentDocument) erro
 		if err != nil || isLocked {
 			return err
 		}
-		return applied(ctx, tx, operation)
+		return confirmOperation(ctx, tx, operation)
 	})
 }
 

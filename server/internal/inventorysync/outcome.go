@@ -75,8 +75,8 @@ func getTarget(state api.DocumentState) api.DocumentState {
 // outcome ends a Post or Cancel, or hands it to a manager.
 type outcome func(ctx context.Context, tx pgx.Tx, operation *posting.Operation) error
 
-// applied changes the document's state and its movements.
-func applied(ctx context.Context, tx pgx.Tx, operation *posting.Operation) error {
+// confirmOperation changes the document's state and its movements.
+func confirmOperation(ctx context.Context, tx pgx.Tx, operation *posting.Operation) error {
 	d := operation.Document
 	movements, err := posting.BuildMovements(ctx, tx, d, false)
 	if err != nil {
@@ -88,14 +88,14 @@ func applied(ctx context.Context, tx pgx.Tx, operation *posting.Operation) error
 	return operation.Confirm(ctx)
 }
 
-// failed keeps the state and makes the document editable again.
-func failed(postingError string) outcome {
+// failOperation keeps the state and makes the document editable again.
+func failOperation(postingError string) outcome {
 	return func(ctx context.Context, _ pgx.Tx, operation *posting.Operation) error {
 		return operation.SetStatus(ctx, api.PostingStatusFailed, &postingError)
 	}
 }
 
-func unprovable(ctx context.Context, _ pgx.Tx, operation *posting.Operation) error {
+func requestConfirmation(ctx context.Context, _ pgx.Tx, operation *posting.Operation) error {
 	return operation.SetStatus(ctx, api.PostingStatusUnknown, new(CodeConfirmationRequired))
 }
 
@@ -164,9 +164,9 @@ func ConfirmOutcome(ctx context.Context, db database.Querier, principal auth.Pri
 		if err := audit.Record(ctx, tx, principal, "document.outcome_confirmed", id, audit.Details{"is_posted": input.IsPosted}); err != nil {
 			return err
 		}
-		finish := failed(CodeConfirmedNotApplied)
+		finish := failOperation(CodeConfirmedNotApplied)
 		if input.IsPosted == (target == api.DocumentStatePosted) {
-			finish = applied
+			finish = confirmOperation
 		}
 		if err := finish(ctx, tx, operation); err != nil {
 			return err

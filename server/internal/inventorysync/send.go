@@ -61,9 +61,9 @@ func (s Service) abandonDocuments(ctx context.Context, facilityID uuid.UUID) err
 	}
 	due, err := listSent(ctx, s.Pool, facilityID, dueCondition)
 	for _, sent := range due {
-		result := failed(CodeDisconnected)
+		result := failOperation(CodeDisconnected)
 		if sent.SendCount > 0 {
-			result = unprovable
+			result = requestConfirmation
 		}
 		err = errors.Join(err, settle(ctx, s.Pool, principal, sent, result))
 	}
@@ -109,7 +109,7 @@ func (a *attempt) post(ctx context.Context) error {
 	case err != nil:
 		return err
 	case postError == nil:
-		return a.settle(ctx, applied)
+		return a.settle(ctx, confirmOperation)
 	case errors.Is(postError, inventory.ErrUnavailable):
 		return a.postpone(ctx, postError)
 	}
@@ -118,9 +118,9 @@ func (a *attempt) post(ctx context.Context) error {
 	status, lookupError := a.system.LookUp(ctx, external)
 	switch {
 	case status == inventory.StatusPosted:
-		return a.settle(ctx, applied)
+		return a.settle(ctx, confirmOperation)
 	case inventory.IsRefusal(postError) && (lookupError == nil || a.sent.SendCount == 1):
-		return a.settle(ctx, failed(a.describe(postError)))
+		return a.settle(ctx, failOperation(a.describe(postError)))
 	default:
 		return a.save(ctx)
 	}
@@ -140,18 +140,18 @@ func (a *attempt) resolvePost(ctx context.Context) error {
 	canSend := a.sent.SendCount < maxSendCount
 	switch {
 	case status == inventory.StatusPosted:
-		return a.settle(ctx, applied)
+		return a.settle(ctx, confirmOperation)
 	case a.sent.DraftID != "" && canSend:
 		// Posting a draft by its id twice moves stock once.
 		return a.post(ctx)
 	case a.sent.MissCount < requiredMissCount:
 		return a.save(ctx)
 	case status == inventory.StatusUnprovable:
-		return a.settle(ctx, unprovable)
+		return a.settle(ctx, requestConfirmation)
 	case canSend:
 		return a.post(ctx)
 	default:
-		return a.settle(ctx, failed(a.sent.LastError))
+		return a.settle(ctx, failOperation(a.sent.LastError))
 	}
 }
 
@@ -162,11 +162,11 @@ func (a *attempt) cancel(ctx context.Context) error {
 	case err != nil:
 		return a.postpone(ctx, err)
 	case status == inventory.StatusNotPosted:
-		return a.settle(ctx, applied)
+		return a.settle(ctx, confirmOperation)
 	case a.sent.SendCount >= maxSendCount && status == inventory.StatusUnprovable:
-		return a.settle(ctx, unprovable)
+		return a.settle(ctx, requestConfirmation)
 	case a.sent.SendCount >= maxSendCount:
-		return a.settle(ctx, failed(a.sent.LastError))
+		return a.settle(ctx, failOperation(a.sent.LastError))
 	}
 
 	d, err := document.Load(ctx, a.pool, a.principal.FacilityID, a.sent.DocumentID)
@@ -182,19 +182,19 @@ func (a *attempt) cancel(ctx context.Context) error {
 	case err != nil:
 		return err
 	case errors.Is(unpostError, inventory.ErrCannotUnpost) && status == inventory.StatusUnprovable:
-		return a.settle(ctx, unprovable)
+		return a.settle(ctx, requestConfirmation)
 	case errors.Is(unpostError, inventory.ErrCannotUnpost):
 		a.sent.HasMovements = true
-		return errors.Join(a.save(ctx), a.settle(ctx, failed(CodeCancelInSystem)))
+		return errors.Join(a.save(ctx), a.settle(ctx, failOperation(CodeCancelInSystem)))
 	case errors.Is(unpostError, inventory.ErrUnavailable):
 		return a.postpone(ctx, unpostError)
 	}
 
 	switch status, _ := a.system.LookUp(ctx, external); {
 	case status == inventory.StatusNotPosted:
-		return a.settle(ctx, applied)
+		return a.settle(ctx, confirmOperation)
 	case inventory.IsRefusal(unpostError):
-		return a.settle(ctx, failed(a.describe(unpostError)))
+		return a.settle(ctx, failOperation(a.describe(unpostError)))
 	default:
 		return errors.Join(a.showUnknownIf(ctx, true), a.save(ctx))
 	}
@@ -232,7 +232,7 @@ func (a *attempt) lookUp(ctx context.Context) (inventory.Status, error) {
 // postpone gives up after cause only if no request can have been applied.
 func (a *attempt) postpone(ctx context.Context, cause error) error {
 	if a.sent.SendCount == 0 && (inventory.IsRefusal(cause) || time.Since(a.sent.RequestedAt) > maxUnsentAge) {
-		return a.settle(ctx, failed(a.describe(cause)))
+		return a.settle(ctx, failOperation(a.describe(cause)))
 	}
 	return a.save(ctx)
 }

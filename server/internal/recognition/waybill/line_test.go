@@ -139,14 +139,14 @@ func TestWithoutVATIsNotZeroRate(t *testing.T) {
 
 func TestOneMisreadDigitNeverVerifiesWrongValues(t *testing.T) {
 	rapid.Check(t, func(random *rapid.T) {
-		qty := decimal.New(random64(random, "qty", 1, 500), -int32(random64(random, "qtyDecimals", 0, 2)))
-		price := decimal.New(random64(random, "price", 2000, 300000), -2)
+		qty := decimal.New(drawInt64(random, "qty", 1, 500), -int32(drawInt64(random, "qtyDecimals", 0, 2)))
+		price := decimal.New(drawInt64(random, "price", 2000, 300000), -2)
 		net := amount.RoundMoney(qty.Mul(price))
 		gross := amount.AddVAT(net, decimal.NewFromInt(22))
 		cells := []string{qty.String(), price.StringFixed(2), net.StringFixed(2), gross.Sub(net).StringFixed(2), gross.StringFixed(2)}
-		column := random64(random, "column", 0, 4)
+		column := drawInt64(random, "column", 0, 4)
 		misread := []byte(cells[column])
-		misread[random64(random, "position", 0, int64(len(misread)-1))] = byte('0' + random64(random, "digit", 0, 9))
+		misread[drawInt64(random, "position", 0, int64(len(misread)-1))] = byte('0' + drawInt64(random, "digit", 0, 9))
 		cells[column] = string(misread)
 
 		document := readPhoto(t, updHeader, "1|Товар|166|кг|"+strings.Join(cells[:3], "|")+"|22%|"+strings.Join(cells[3:], "|"))
@@ -159,6 +159,6 @@ func TestOneMisreadDigitNeverVerifiesWrongValues(t *testing.T) {
 	})
 }
 
-func random64(random *rapid.T, label string, low, high int64) int64 {
+func drawInt64(random *rapid.T, label string, low, high int64) int64 {
 	return rapid.Int64Range(low, high).Draw(random, label)
 }
