@@ -9,7 +9,30 @@ const EQUIVALENT_STEMS = new Map(
 		картошк: "картофел",
 		морковк: "морков",
 		огурчик: "огурц",
-		лимончик: "лимон",
+		картох: "картофел",
+		картошечк: "картофел",
+		помидорчик: "томат",
+		молочк: "молок",
+		маслиц: "масл",
+		сметанк: "сметан",
+		сахарк: "сахар",
+		лучк: "лук",
+		репк: "репчат~",
+		перчик: "перц",
+		печенк: "печен",
+		капустк: "капуст",
+		водичк: "вод",
+		рукол: "руккол",
+		поре: "пор",
+		tom: "tomato",
+		spud: "potato",
+		coke: "cola",
+		shrimp: "prawn",
+		arugula: "rocket",
+		cilantro: "coriand",
+		mayo: "mayonnais",
+		parm: "parmesan",
+		mozz: "mozzarella",
 		яиц: "яйц",
 		яичк: "яйц",
 		гречк: "греч",
@@ -57,5 +80,6 @@ export function getWordKeys(word) {
 function normalizeStem(stem) {
 	// The last vowel of «огурец» and «сливок» is absent from their other forms.
 	const regular = stem.replace(/(..[^аеиоуыэюя])[ое]([кц])$/, "$1$2");
-	return EQUIVALENT_STEMS.get(regular) ?? regular;
+	// «Укропчик» is a diminutive of «укроп».
+	return EQUIVALENT_STEMS.get(regular) ?? regular.replace(/(....)чик$/, "$1");
 }

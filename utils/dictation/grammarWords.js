@@ -1,5 +1,25 @@
+import { ENGLISH_FILLERS, RUSSIAN_FILLERS } from "./fillerWords.js";
+
 /** Splits a comma-separated list of words and phrases. */
 export const splitList = (list) => list.split(",").map((entry) => entry.trim());
+
+const combineLists = (left, right) =>
+	splitList(left).flatMap((first) => splitList(right).map((second) => `${first} ${second}`));
+
+/** Where goods lie or were bought. A location joins two counts of one item, as "and" does. */
+const LOCATIONS = [
+	...combineLists(
+		"в, на, с, из",
+		`полке, полки, верхней полке, нижней полке, холодильнике, холодильника, морозилке, морозилки,
+		морозильнике, морозильной камере, камере, складе, склада, кухне, кухни, баре, бара, стеллаже,
+		витрине, подсобке, кладовке, кладовой, цеху, зале, столе, рынке, рынка, базе, магазине, магазина`,
+	),
+	...combineLists(
+		"in the, on the, at the, from the, behind the, under the",
+		`fridge, freezer, shelf, top shelf, bottom shelf, walk in, cooler, chiller, cellar, pantry, kitchen,
+		bar, back, counter, line, rack, store, dry store, storeroom, warehouse, market, shop, supermarket`,
+	),
+];
 
 /**
  * The words that structure a dictated line, by token type. Russian and English use different
@@ -19,37 +39,63 @@ export const GRAMMAR_WORDS = {
 		"цена, ценой, по цене, цена за единицу, price, priced at, price is, unit price, at a price of",
 	total: `за, сумма, суммой, на сумму, на общую сумму, общая сумма, итого, стоимость, стоимостью,
 		стоит, стоят, for, total, totals, totalling, totaling, total of, for a total of, amount, sum,
-		cost, costs, costing, worth, comes to, in total, total price, total cost, общая стоимость`,
+		cost, costs, costing, worth, comes to, in total, total price, total cost, общая стоимость,
+		paid, spent, cost us, cost me, came to, вышло, вышли, вышел, вышла, выходит, обошлось, обошлись,
+		обошелся, обошлась, заплатил, заплатила, заплатили, отдал, отдала, отдали, к оплате, charged,
+		по чеку, по накладной, receipt says, bill was, потратил, потратила, потратили, стоил, стоила, стоило, стоили,
+		for the lot, for everything, за все, за всю партию`,
 	per: "per, /",
 	each: "each, apiece, каждый, каждая, каждое, каждую, каждой",
 	percent: "%, процент, процента, процентов, percent, per cent",
-	and: `&, и, еще, также, and, another, more, also, на полке, в холодильнике, в морозилке, на складе,
-		in the fridge, in the freezer, on the shelf`,
+	and: `&, и, еще, также, and, another, more, also, out back, upstairs, downstairs, сверху, снизу,
+		наверху, внизу, ${LOCATIONS.join()}`,
 	separator: `дальше, далее, потом, затем, теперь, следующий, следующее, следующая, следующая позиция,
 		next, then, now, next item, next one, after that`,
 	correction: `нет, ой, точнее, вернее, то есть, стоп, ошибся, ошиблась, ошибка, исправь, поправка,
 		извини, извините, прости, простите, пардон, не так, отставить, отмена, no, nope, oops, sorry, i mean, i meant,
-		actually, rather, correction, wait, make that, make it, scratch that, my mistake`,
+		actually, rather, correction, wait, make that, make it, scratch that, my mistake,
+		my bad, whoops, woops, wrong, that's wrong, correct that, should say, извиняюсь, сорри, неверно, неправильно,
+		оговорился, оговорилась, исправляю, не то, тьфу, стало, change that to, вру, виноват, виновата, перепутал, перепутала`,
 	not: "не, not",
 	none: `нету, закончился, закончилась, закончилось, закончились, кончился, кончилась, кончилось,
 		кончились, не осталось, пусто, отсутствует, отсутствуют, none, nothing, out of stock, out of,
-		empty, all gone`,
-	filler: `а, э, ээ, эээ, эм, эмм, м, мм, ммм, хм, ну, так, вот, это, значит, короче, типа, как бы, ага,
-		да, ладно, окей, ок, хорошо, у нас, у меня, тут, здесь, там, есть, осталось, остался, осталась,
-		остались, остаток, в остатке, в наличии, лежит, примерно, около, где то, приблизительно, ровно,
-		всего, только, вроде, наверное, кажется, получается, будет, давай, давайте, запиши, запишите,
-		запишем, записываю, пиши, пишем, добавь, добавьте, добавить, добавим, поставь, пожалуйста, спасибо,
-		все, сейчас, секунду, подожди, погоди, посмотрим, смотри, привезли, пришло, пришли, купили, взяли,
-		приняли, получили, количество, в количестве, весом, вес, жирность, жирности, жирностью, с, со, в,
-		во, для, из, um, umm, uh, uhh, er, erm, hmm, ah, oh, ok, okay, so, well, like, right, alright,
-		all right, yeah, yes, please, thanks, thank you, the, we, i, we've, i've, we're, i'm, have, has, got, there,
-		here, there's, is, are, it, it's, that, that's, left, remaining, in stock, about, around, roughly,
-		approximately, exactly, just, only, maybe, i think, you know, let's see, let me see, hold on, put,
-		put down, write, write down, record, count, counted, received, bought, quantity, in, with, fat,
-		loose, altogether, overall, let's, let's do, see, looks like, or, basically, kind of, sort of, still,
-		some, в общем, слушай, хотя, блин, собственно, просто, вообще, по моему, россыпью,
-		насчитал, насчитала, посчитал, посчитала, имеется, порядка, чуть больше, почти, это самое`,
+		empty, all gone, ran out, run out, ran out of, run out of, finished, no more, больше нет,
+		don't have, haven't got, do not have, aren't any, isn't any, sold out, used up, по нулям, ничего нет`,
+	filler: `${RUSSIAN_FILLERS}, ${ENGLISH_FILLERS}`,
 };
+
+/** Words that describe a count beside a figure ("two full cases") and goods elsewhere ("whole milk"). */
+export const COUNT_ADJECTIVES = new Set(
+	splitList(
+		`full, whole, unopened, sealed, open, opened, extra, single, new, broken, cracked, spoiled, bad,
+		целый, целая, целое, полный, полная, полное, полных, полные, закрытый, закрытая, закрытых, закрытые,
+		открытый, открытая, открытых, открытые, запечатанных, початая, вскрытая, битых, битые, разбитых,
+		испорченных, гнилых`,
+	),
+);
+
+/** The stems of Russian ordinals, which give the number of a name: «сливки двадцатые». */
+export const ORDINAL_VALUES = new Map(
+	Object.entries({
+		перв: "1",
+		втор: "2",
+		трет: "3",
+		четверт: "4",
+		пят: "5",
+		шест: "6",
+		седьм: "7",
+		восьм: "8",
+		девят: "9",
+		десят: "10",
+		одиннадцат: "11",
+		двенадцат: "12",
+		пятнадцат: "15",
+		восемнадцат: "18",
+		двадцат: "20",
+		тридцат: "30",
+		сороков: "40",
+	}),
+);
 
 /** What recognisers write for a number word when a phrase gives them little context. */
 export const NUMBER_HOMOPHONES = new Map([

@@ -90,7 +90,7 @@ function isSafePartialName(entry, unspokenWords, words) {
 	// An English plural is a noun, not the modifier of an unspoken one: cherries, "Cherry tomatoes".
 	const isNounUnspoken = unspokenWords.includes(entry.words.at(-1));
 	const isForeignPlural = (word) =>
-		word.endsWith("s") && !entry.words.some(({ text }) => text === word);
+		/[^']s$/.test(word) && !entry.words.some(({ text }) => text === word);
 	return !(isNounUnspoken && words.some(isForeignPlural));
 }
 

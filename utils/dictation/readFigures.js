@@ -16,7 +16,7 @@ export function readFigures(tokens, entry, hasMoney) {
 	}
 	const figures = hasMoney
 		? (readWithMoney(tokens, entry) ?? readQuantity(tokens, entry))
-		: readQuantity(dropOuterTotal(tokens), entry);
+		: readQuantity(dropOuterMarkers(tokens), entry);
 	if (figures) {
 		return figures;
 	}
@@ -26,11 +26,10 @@ export function readFigures(tokens, entry, hasMoney) {
 		: { problem: "unclear_quantity" };
 }
 
-/** Without money, "five litres total" and «итого пять» only stress the quantity. */
-function dropOuterTotal(tokens) {
-	return tokens.filter(
-		({ type }, position) => type !== "total" || (position > 0 && position < tokens.length - 1),
-	);
+/** Without money, "five litres total", «итого пять» and "is at five" only stress the quantity. */
+function dropOuterMarkers(tokens) {
+	const start = ["total", "at"].includes(tokens[0].type) ? 1 : 0;
+	return tokens.slice(start, tokens.at(-1).type === "total" ? -1 : tokens.length);
 }
 
 function readQuantity(tokens, entry) {

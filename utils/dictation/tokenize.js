@@ -1,11 +1,15 @@
 import Big from "big.js";
+import { isRussianVerb } from "./fillerWords.js";
+import { ORDINAL_VALUES } from "./grammarWords.js";
 import { LEXICON, MAX_PHRASE_WORD_COUNT, PHRASE_STARTS } from "./lexicon.js";
 
 const LEXEME_PATTERN =
-	/по-[а-я]+ски|\d+\/\d+|(?<!\S)\.\d+|\d+(?:[.,]\d+|[\u00a0\u202f]\d{3}(?!\d))*|[a-zà-öø-ÿа-я]+(?:'[a-z]+)?|[½¼¾]|[-–—−+×*@&%₽/.,;:!?\n]/g;
+	/по-[а-я]+ски|(?<=\d)-(?:ы?е|ых|ь?и|[ыо]?й|а?я)(?![а-я])|\d+\/\d+|(?<!\S)\.\d+|\d+(?:[.,]\d+|[\u00a0\u202f]\d{3}(?!\d))*|[a-zà-öø-ÿа-я]+(?:'[a-z]+)?|[½¼¾]|[-–—−+×*@&%₽/.,;:!?\n]/g;
 const FRACTION_SIGNS = { "½": "1/2", "¼": "1/4", "¾": "3/4" };
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
 const PUNCTUATION = /^[.,;:!?\n]$/;
+const ORDINAL_ENDING = /(?:ы[ейх]|о[ей]|ого|ая|ую|ий|ь(?:[еия]|их|ей|его))$/;
+const MEASURE_ADJECTIVE = /^(.*?дцати|.*?)(.*?)(процент|литр|килограмм)(?:н|ов)[а-я]{2,3}$/;
 const DASH = /^[-–—]$/;
 
 /**
@@ -71,7 +75,9 @@ function classifyLexeme(lexeme, previous, next, language) {
 	if (previous?.type === "percent" && /^н?(ы[ейх]|о[ей]|ого|ая)$/.test(text)) {
 		return [];
 	}
-	const meanings = LEXICON.has(text) ? [LEXICON.get(text)] : splitCompoundWord(text);
+	const meanings =
+		readOrdinal(text, previous) ??
+		(LEXICON.has(text) ? [LEXICON.get(text)] : readUnlistedWord(text));
 	return meanings.map((meaning) => ({ ...lexeme, ...meaning }));
 }
 
@@ -98,21 +104,31 @@ function parseDigits(text, language) {
 	return /^\d*(\.\d+)?$/.test(decimal) ? { type: "digits", value: Big(decimal) } : { type: "word" };
 }
 
-/** Splits «полкило» and «тридцатитрехпроцентные»; any other word is a possible item name. */
-function splitCompoundWord(text) {
+/** Reads «двадцатые» and the ending of «20-е» as a percentage, which is always part of a name. */
+function readOrdinal(text, previous) {
+	if (text.startsWith("-")) {
+		return [{ type: "percent" }];
+	}
+	const value = ORDINAL_ENDING.test(text) && ORDINAL_VALUES.get(text.replace(ORDINAL_ENDING, ""));
+	// «Третьих» is a denominator, except after tens: «тридцать третьих».
+	const isAfterTens = previous?.type === "cardinal" && Number(previous.value) >= 20;
+	return value && (!LEXICON.has(text) || (isAfterTens && Number(value) < 10))
+		? [{ type: "cardinal", value }, { type: "percent" }]
+		: null;
+}
+
+/** Splits «полкило» and «пятилитровая»; any other word but a verb is a possible item name. */
+function readUnlistedWord(text) {
 	const halved = text.startsWith("пол") && LEXICON.get(text.slice(3));
 	if (halved && ["unit", "pack", "scale"].includes(halved.type)) {
 		return [LEXICON.get("пол"), halved];
 	}
-	const percentage = text.match(/^(.*?дцати|.*?)(.*?)процентн[а-я]+$/);
-	if (percentage) {
-		const cardinals = percentage
-			.slice(1)
-			.filter(Boolean)
-			.map((part) => LEXICON.get(part));
+	const [, tens, ones, measure] = text.match(MEASURE_ADJECTIVE) ?? [];
+	if (measure) {
+		const cardinals = [tens, ones].filter(Boolean).map((part) => LEXICON.get(part));
 		if (cardinals.every((meaning) => meaning?.type === "cardinal")) {
-			return [...cardinals, { type: "percent" }];
+			return [...cardinals, LEXICON.get(measure)];
 		}
 	}
-	return [{ type: "word" }];
+	return [{ type: isRussianVerb(text) ? "filler" : "word" }];
 }
