@@ -1,6 +1,10 @@
 package planner
 
-import "slices"
+import (
+	"slices"
+
+	"github.com/google/uuid"
+)
 
 // collectFeatures gathers the cues of unclaimed tokens, what the message mentions, and the
 // combinations that mean more than their parts.
@@ -28,13 +32,27 @@ func (m *message) collectMentionFeatures() {
 	features["has_dish"] = slices.ContainsFunc(items, m.isDish)
 	features["has_no_dish"] = len(items) > 0 && !m.has("has_dish")
 	features["has_only_dish"] = len(items) == 1 && m.has("has_dish") && !m.has("create")
+	features["has_ingredient_in_dish"] = len(items) > 1 && slices.ContainsFunc(items, func(name mention) bool {
+		return m.isDish(name) && m.getPreposition(name.start).hasCue("in")
+	})
 	features["has_store"] = len(m.listMentions(kindStore)) > 0
 	features["has_supplier"] = len(m.listMentions(kindSupplier)) > 0
 	features["has_money"] = len(m.listMentions(kindAmount, kindPrice)) > 0
 	features["has_quantity"] = len(quantities) > 0
 	features["has_several_quantities"] = len(quantities) > 1 && len(items) > 1
+	features["has_per_unit"] = m.hasPerUnit()
 	features["has_period"] = period != nil
 	features["has_past_period"] = period != nil && period.From.Before(m.today)
+}
+
+// hasPerUnit recognises "per kilo" and «за литр».
+func (m *message) hasPerUnit() bool {
+	for position := range m.tokens {
+		if m.isCue(position, "each", "for") && isUnitWord(m.getToken(position+1).text) {
+			return true
+		}
+	}
+	return false
 }
 
 func (m *message) collectActionFeatures() {
@@ -47,7 +65,8 @@ func (m *message) collectActionFeatures() {
 	features["has_used_up"] = (m.has("use") || m.has("spend") && m.language == Russian && !m.has("has_supplier")) && !m.has("write_off", "has_two_stores", "has_money")
 	features["has_got"] = m.has("get") && !m.has("have", "stock") && m.has("has_supplier", "has_money", "from", "has_period", "has_store")
 	features["has_bare_purchase"] = m.has("to_buy") && m.has("has_quantity") && !m.has("receive")
-	features["has_dish_edit"] = m.has("has_dish") && (m.has("scale") || m.has("edit") && (m.has("recipe") || len(m.listMentions(kindItem)) > 1))
+	features["has_implied_edit"] = m.has("has_ingredient_in_dish") && (m.findReplacedItem() != nil || m.has("create") && m.has("has_quantity"))
+	features["has_dish_edit"] = m.has("has_dish") && (m.has("scale", "has_implied_edit") || m.has("edit") && (m.has("recipe") || len(m.listMentions(kindItem)) > 1))
 	features["has_recipe_text"] = m.has("has_several_quantities") && m.has("composition", "prime_cost", "nutrition", "dish") && !m.has("has_store")
 }
 
@@ -61,6 +80,10 @@ func (m *message) collectQuestionFeatures() {
 		len(m.listMentions(kindItem)) > 1 && m.has("in") && !m.has("has_period", "has_store", "stock") ||
 		m.has("question") && m.has("in") && !m.has("how_much", "has_period", "has_store", "stock"))
 	features["has_dish_period"] = m.has("has_dish") && m.has("has_period")
+	features["has_dish_card"] = m.has("has_dish") && m.has("card")
+	features["has_dish_performance"] = m.has("performance") && slices.ContainsFunc(m.listMentions(kindItem, kindCategory), func(name mention) bool {
+		return slices.ContainsFunc(m.listItemIDs(name), func(id uuid.UUID) bool { return m.index.HasRecipe[id] })
+	})
 	features["has_item_amount"] = m.has("has_item") && m.has("how_much", "has_quantity")
 	features["has_order_list"] = m.has("order") && m.has("create", "supplier")
 	features["has_running_out"] = m.has("runs_out") && !m.has("has_subject")
@@ -74,11 +97,11 @@ func (m *message) collectQuestionFeatures() {
 		(m.has("supplier") && m.has("compare", "most") || m.has("where") && m.has("to_buy"))
 	features["has_unit_question"] = m.has("has_item") && (m.has("each") && m.has("spend", "cost", "how_much") ||
 		m.has("how_much") && m.has("has_quantity") && m.has("auxiliary") && !m.has("have", "stock") || m.has("spend", "purchase") && m.has("last_time"))
-	features["has_who_purchase"] = m.has("who") && isBuying && !m.has("has_supplier")
+	features["has_who_purchase"] = (m.has("who") || m.has("where") && m.has("get", "supplier")) && (isBuying || m.has("money")) && !m.has("has_supplier")
 	features["has_money_made"] = m.has("money", "how_much") && m.has("produce", "yield") && !m.has("has_subject")
 	features["has_money_used"] = m.has("money") && m.has("use", "take", "movement") && !m.has("write_off") || m.has("has_supplier") && m.has("move", "use")
 	features["has_money_held"] = m.has("money") && !m.has("has_period") && m.has("goods")
-	features["has_got_period"] = m.has("get", "order") && m.has("has_period")
+	features["has_got_period"] = m.has("get", "order") && m.has("has_period") || m.has("get") && m.language == Russian && !m.has("has_store")
 	features["has_where_gone"] = m.has("where") && m.has("take", "use") && !m.has("money")
 	features["has_produced"] = m.has("produce") && m.has("has_subject")
 	features["has_item_period"] = m.has("has_subject") && m.has("has_past_period") && !m.has("have", "stock", "was")

@@ -1,6 +1,7 @@
 package planner
 
 import (
+	"regexp"
 	"slices"
 	"strconv"
 	"strings"
@@ -8,6 +9,8 @@ import (
 
 // minScore is the least sum of weights that selects an intent.
 const minScore = 2
+
+var nonFiniteVerbPattern = regexp.MustCompile(`(ть|[сз]ти|ing)$`)
 
 type intentWeights struct {
 	intent  Intent
@@ -63,15 +66,15 @@ func (m *message) chooseIntent() (intent, unrequestedAction Intent) {
 			return IntentRestricted, action
 		}
 		return IntentRestricted, ""
-	case m.has("off_topic") && questionScore < 4, m.has("off_topic") && action != IntentUnknown:
+	case m.has("off_topic") && (questionScore < 4 || action != IntentUnknown || question == IntentBalance && !m.has("has_subject")):
 		return IntentUnknown, ""
 	case m.has("negated_action") && !isInquiry && (action == IntentUnknown || !hasActionVerb), m.isNegated && question == IntentUnknown && !hasActionVerb:
 		return IntentDeclined, ""
-	case action != IntentUnknown && !isInquiry && !m.has("hypothetical") && (hasActionVerb || !m.isNegated && (!m.has("remark") || m.has("create"))):
+	case action != IntentUnknown && !isInquiry && !m.has("hypothetical") && !m.isActionGoverned() && (hasActionVerb || !m.isNegated && (!m.has("remark") || m.has("create"))):
 		return action, ""
 	case m.has("order") && m.has("has_quantity", "command") && !isInquiry, m.has("has_bare_purchase") && !isInquiry:
 		return IntentOrder, ""
-	case action.IsDraft() && m.has("has_quantity") && (hasActionVerb || m.has("remark")) && !m.has("question", "show") && !m.isPastQuestion():
+	case action.IsDraft() && m.has("has_quantity") && (hasActionVerb || m.has("remark") || m.isActionGoverned()) && !m.has("question", "show") && !m.isPastQuestion():
 		return IntentUnrequested, action
 	case question != IntentUnknown:
 		return question, ""
@@ -91,7 +94,7 @@ func (m *message) isActionPossible(intent Intent) bool {
 	case intent == IntentRecipeNew:
 		return m.has("recipe") && m.has("create", "has_several_quantities", "has_recipe_text") || m.has("has_recipe_text")
 	case intent == IntentRecipeChange:
-		return m.has("edit", "scale") && m.has("recipe", "has_dish", "scale")
+		return m.has("edit", "scale", "has_implied_edit") && m.has("recipe", "has_dish", "scale")
 	case !intent.IsDraft():
 		return false
 	case m.has("has_quantity"):
@@ -103,14 +106,34 @@ func (m *message) isActionPossible(intent Intent) bool {
 }
 
 // isInquiry reports whether the message asks about something rather than for it. "Can you move…?"
-// is a request, and a question word after the action starts a subordinate clause.
+// is a request, and a question word after the action starts a subordinate clause, unless it opens a
+// new clause after a statement.
 func (m *message) isInquiry() bool {
 	firstAction, firstQuestion := m.findCue(actionCues...), m.findCue("question")
 	hasQuestionMark := slices.ContainsFunc(m.tokens, func(word token) bool { return word.text == "?" })
-	if m.has("inquiry") || m.has("give") && !m.has("has_two_stores") || firstQuestion >= 0 && (firstAction < 0 || firstQuestion <= firstAction || hasQuestionMark || m.has("how_much")) {
+	isAfterthought := !m.has("command", "create", "edit") && firstQuestion > 0 && m.tokens[firstQuestion].clause != m.tokens[firstQuestion-1].clause
+	if isAfterthought || m.has("inquiry") || m.has("give") && !m.has("has_two_stores") || firstQuestion >= 0 && (firstAction < 0 || firstQuestion <= firstAction || hasQuestionMark || m.has("how_much")) {
 		return true
 	}
 	return !m.has("polite") && (hasQuestionMark || m.isCue(m.findOpeningWord(), "auxiliary") && !m.isCue(m.findOpeningWord()+1, "negation"))
+}
+
+// isActionGoverned reports whether the first action is an infinitive or a gerund that depends on an
+// unknown word, as in "a shame to throw out" and «жалко выбрасывать». Only a wish or a need makes it a request.
+func (m *message) isActionGoverned() bool {
+	position := m.findCue(actionCues...)
+	if position < 0 {
+		return false
+	}
+	isAfterTo := m.getToken(position-1).text == "to"
+	if !isAfterTo && !nonFiniteVerbPattern.MatchString(m.tokens[position].text) {
+		return false
+	}
+	position -= 1 + boolToInt(isAfterTo)
+	for m.isCue(position, "filler", "stop") && !m.isCue(position, "need", "wish", "conjunction") {
+		position--
+	}
+	return m.isUnknown(position)
 }
 
 // isPastQuestion recognises "did we move…", which a report answers.

@@ -111,6 +111,7 @@ func annotate(tokens []token) {
 	for index := 0; index < len(tokens); {
 		index += tagCues(tokens[index:])
 	}
+	tagSeparatedVerbs(tokens)
 	for index := 0; index < len(tokens); {
 		index += tagConcepts(tokens[index:])
 	}
@@ -136,6 +137,24 @@ func tagCues(tokens []token) int {
 	}
 	tokens[0].cueLength = length
 	return max(length, 1)
+}
+
+// tagSeparatedVerbs gives the verb of "take the garlic out" the cues of "take out".
+func tagSeparatedVerbs(tokens []token) {
+	verbIndex := -1
+	for index, word := range tokens {
+		switch {
+		case word.hasCue("separable"):
+			verbIndex = index
+		case word.isSeparator():
+			verbIndex = -1
+		case word.hasCue("particle") && verbIndex >= 0:
+			if phrase := []token{tokens[verbIndex], word}; tagCues(phrase) == len(phrase) {
+				tokens[verbIndex].cues = slices.Concat(tokens[verbIndex].cues, phrase[0].cues)
+			}
+			verbIndex = -1
+		}
+	}
 }
 
 // tagConcepts is tagCues for the glossary.

@@ -165,6 +165,13 @@ func (m *message) addName(position int, matches []nameMatch) {
 	if m.getToken(name.end).isNumeral() && m.getToken(name.end+1).text == "%" {
 		name.isDoubtful = len(name.entries[0].numerals) > 0
 		name.end += 2
+	} else if m.getToken(position-2).isNumeral() && m.isCue(position-1, "percent") {
+		numeral := normalizeNumeral(m.tokens[position-2].text)
+		entries := slices.DeleteFunc(slices.Clone(name.entries), func(current *entry) bool { return !slices.Contains(current.numerals, numeral) })
+		if name.isDoubtful = len(entries) == 0 && len(name.entries[0].numerals) > 0; len(entries) > 0 {
+			name.entries = entries
+		}
+		name.start -= 2
 	}
 	m.addMention(name)
 }

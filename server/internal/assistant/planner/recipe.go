@@ -126,6 +126,11 @@ func (m *message) setExistingRecipe(plan *Plan) {
 			plan.ScaleFactor = new(decimal.RequireFromString(factor))
 		}
 	}
+	if replaced := m.findReplacedItem(); replaced != nil && plan.Intent == IntentRecipeChange {
+		line := m.newLine(*replaced, plan.Intent)
+		line.Edit = EditReplace
+		plan.Lines = append(plan.Lines, line)
+	}
 	for _, builder := range m.listLineBuilders(ingredients, IntentRecipeChange) {
 		isReplacement := len(plan.Lines) > 0 && plan.Lines[len(plan.Lines)-1].Edit == EditReplace
 		if builder.Edit = m.findEdit(builder); isReplacement || builder.Edit == EditReplace && builder.hasQty && len(ingredients) == 2 {
@@ -133,6 +138,20 @@ func (m *message) setExistingRecipe(plan *Plan) {
 		}
 		plan.Lines = append(plan.Lines, builder.Line)
 	}
+}
+
+// findReplacedItem returns the item after "instead of", or nil.
+func (m *message) findReplacedItem() *mention {
+	for _, name := range m.mentions {
+		position := name.start - 1
+		for m.isCue(position, "stop") {
+			position--
+		}
+		if name.kind == kindItem && name.isExcluded && m.getToken(position).hasCue("substitution") {
+			return &name
+		}
+	}
+	return nil
 }
 
 // findDish prefers the dish next to the word "recipe" or after "in", because an ingredient can have a card too.
