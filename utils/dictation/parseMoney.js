@@ -22,7 +22,7 @@ export function parseMoney(tokens) {
 				per = { count: 1, measure: tokens[++position] };
 			} else if (PRICE_MARKERS.has(type)) {
 				isPrice = true;
-			} else if (!TOTAL_MARKERS.has(type)) {
+			} else if (!TOTAL_MARKERS.has(type) && !isConnectorBeforeMarker(tokens, position)) {
 				return null;
 			}
 		}
@@ -44,6 +44,14 @@ export function parseMoney(tokens) {
 		}
 	}
 	return money.price || money.total ? money : null;
+}
+
+/** A location is a connector, so this passes over that of "5 kg from the shop for 350". */
+function isConnectorBeforeMarker(tokens, position) {
+	const nextType = tokens[position + 1]?.type;
+	return (
+		tokens[position].type === "and" && (PRICE_MARKERS.has(nextType) || TOTAL_MARKERS.has(nextType))
+	);
 }
 
 function readSum(tokens, position) {
@@ -70,10 +78,12 @@ function readSum(tokens, position) {
 	const kopecksPosition = tokens[next]?.type === "and" ? next + 1 : next;
 	const kopecks = tokens[kopecksPosition];
 	const hasKopecksWord = isKopecks(tokens[kopecksPosition + 1]);
+	// «По восемьдесят девять девяносто» is a price of 89.90.
+	const isSpelledPrice = first.isSpelled && PRICE_MARKERS.has(tokens[position - 1]?.type);
 	if (
 		isNumber(kopecks) &&
 		kopecks.value.lt(100) &&
-		(hasCurrency || hasKopecksWord || value.gte(100))
+		(hasCurrency || hasKopecksWord || isSpelledPrice || value.gte(100))
 	) {
 		return {
 			value: value.plus(kopecks.value.div(100)),

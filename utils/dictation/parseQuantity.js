@@ -4,6 +4,7 @@ import { isMeasure, isNumber, PRODUCT_TYPES } from "./tokenTypes.js";
 const SIGNS = { plus: 1, and: 1, minus: -1 };
 
 const isSmallUnit = (measure) => measure?.type === "unit" && Number(measure.factor) < 1;
+const createSmallUnit = (unit) => ({ type: "unit", unit, factor: "0.001" });
 /** Kilograms, litres and their parts, as opposed to pieces and packs. */
 export const isContinuousUnit = (measure) => measure?.type === "unit" && measure.unit !== "pcs";
 
@@ -47,7 +48,7 @@ function readProduct(tokens, start, stockUnit) {
 		position =
 			tokens[factor.next]?.type === "each" && factors.length > 1 ? factor.next + 1 : factor.next;
 		if (!PRODUCT_TYPES.has(tokens[position]?.type)) {
-			return { factors, next: position };
+			return { factors: inferPackSizeUnit(factors, stockUnit), next: position };
 		}
 		// «5 кг по 180» states a price, never a product.
 		if (tokens[position].type !== "times" && isContinuousUnit(factors.at(-1).measure)) {
@@ -57,16 +58,28 @@ function readProduct(tokens, start, stockUnit) {
 	}
 }
 
+/** «Пять пачек по 180» of goods kept in kilograms or litres gives the size in grams or millilitres. */
+function inferPackSizeUnit(factors, stockUnit) {
+	const [count, size] = factors;
+	const isSmallSize =
+		factors.length === 2 && count.measure?.type === "pack" && !size.measure && size.value.gte(100);
+	return isSmallSize && ["kg", "l"].includes(stockUnit)
+		? [count, { ...size, measure: createSmallUnit(stockUnit) }]
+		: factors;
+}
+
 function readFactor(tokens, position, stockUnit) {
 	const [first, second, third, fourth] = tokens.slice(position, position + 4);
-	// «Килограмма три» is about three kilograms, while «кило двести» is 1.2.
-	if (
-		isMeasure(first) &&
-		isNumber(second) &&
-		!isMeasure(third) &&
-		(second.value.lt(10) || isSmallUnit(first))
-	) {
+	if (isMeasure(first) && isNumber(second) && !isMeasure(third) && isEstimate(first, second)) {
 		return { factors: [{ value: second.value, measure: first }], next: position + 2 };
+	}
+	// «Мешок пятьдесят кило» is one pack and its size.
+	if (first?.type === "pack" && isNumber(second) && isContinuousUnit(third)) {
+		const factors = [
+			{ value: Big(1).plus(first.addend ?? 0), measure: first },
+			{ value: second.value, measure: third },
+		];
+		return { factors, next: position + 3 };
 	}
 	if (isMeasure(first)) {
 		return {
@@ -94,14 +107,27 @@ function readFactor(tokens, position, stockUnit) {
 		return { factors, next: position + 4 };
 	}
 	// «Два и пять» is a decimal, but «десять и два и три» is a sum.
-	const isEnumeration = fourth?.text === "и" || tokens[position - 1]?.text === "и";
-	const joined = !isEnumeration && joinNumbers(first, second, third, fourth, stockUnit);
+	// So is «три мешка по 25 и четыре кило».
+	const isPackSize =
+		tokens[position - 1]?.type === "at" && first.value.gte(10) && second?.text === "и";
+	const isEnumeration = isPackSize || fourth?.text === "и" || tokens[position - 1]?.text === "и";
+	// "One kilo two fifty" counts grams, which are spoken as pieces are.
+	const isRemainder = isContinuousUnit(tokens[position - 1]);
+	const joined =
+		!isEnumeration && joinNumbers(first, second, third, fourth, isRemainder ? "pcs" : stockUnit);
 	if (joined) {
 		const number = { type: "number", value: joined.value };
 		const factor = readFactor([number, ...tokens.slice(position + joined.length)], 0, stockUnit);
 		return { factors: factor.factors, next: position + joined.length - 1 + factor.next };
 	}
 	return { factors: [{ value: first.value, measure: null }], next: position + 1 };
+}
+
+/** «Килограмма три» and «штук пятьдесят» are estimates, while «кило двести» is 1.2. */
+function isEstimate(measure, { value }) {
+	const isPlural =
+		/(ов|штук)$/.test(measure.text) || (measure.text === "килограмм" && value.lt(100));
+	return isPlural || value.lt(10) || isSmallUnit(measure);
 }
 
 /** Joins two numbers that are spoken as one: «два и пять», "1 200 pcs", "two fifty grams". */
@@ -114,7 +140,8 @@ function joinNumbers(first, second, third, fourth, stockUnit) {
 		isInteger(third) &&
 		third.value.lt(10) &&
 		stockUnit !== "pcs" &&
-		!isSmallUnit(fourth)
+		!isSmallUnit(fourth) &&
+		fourth?.type !== "at"
 	) {
 		return { value: first.value.plus(third.value.div(10)), length: 3 };
 	}
@@ -163,7 +190,7 @@ function readCompoundPart(previous, { factors }, stockUnit) {
 	// «Два килограмма триста» and «два триста».
 	const isGrams =
 		part.value.gte(whole.measure ? 10 : 100) && part.value.lt(1000) && whole.value.mod(1).eq(0);
-	return isGrams ? [{ value: part.value, measure: { type: "unit", unit, factor: "0.001" } }] : null;
+	return isGrams ? [{ value: part.value, measure: createSmallUnit(unit) }] : null;
 }
 
 /** In "200 plus 300 grams" both terms are grams; in "2 plus 300 grams" the first is not. */

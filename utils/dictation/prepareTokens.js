@@ -1,6 +1,9 @@
 import Big from "big.js";
 import { applyCorrections } from "./applyCorrections.js";
 import { RESERVED_NAME_TYPES } from "./getItemIndex.js";
+import { COUNT_ADJECTIVES } from "./grammarWords.js";
+import { LEXICON } from "./lexicon.js";
+import { isContinuousUnit } from "./parseQuantity.js";
 import { readNumbers } from "./readNumbers.js";
 import { tokenize } from "./tokenize.js";
 import { isMeasure, isNumber } from "./tokenTypes.js";
@@ -11,9 +14,41 @@ const UNREAD_NUMBER_TYPES = new Set(["point", "denominator"]);
 export function prepareTokens(text, language, index) {
 	const tokens = readNumbers(tokenize(text, language))
 		.filter(({ type }) => type !== "filler")
+		.flatMap(expandArticle)
+		.map((token, position, all) => resolveContainer(token, position, all, index))
 		.map((token, position, all) => resolveToken(token, all[position - 1], all[position + 1], index))
 		.filter(Boolean);
 	return mergePercentages(applyCorrections(tokens, index));
+}
+
+/** "An egg" is one piece, if no figure follows the name. */
+function expandArticle(token, position, tokens) {
+	if (token.type !== "article" || tokens[position + 1]?.type !== "word") {
+		return [token];
+	}
+	const afterName = tokens.slice(position + 1).find(({ type }) => type !== "word");
+	const hasFigure = afterName && !["separator", "and"].includes(afterName.type);
+	return hasFigure
+		? [token]
+		: [
+				{ ...token, type: "number", value: Big(1) },
+				{ ...token, ...LEXICON.get("piece") },
+			];
+}
+
+/** A word of no item between a count and a size is a pack: "two sides of 3 kg", «две тушки по 3 кг». */
+function resolveContainer(token, position, tokens, index) {
+	const [operator, size, measure] = tokens.slice(position + 1, position + 4);
+	const isContainer =
+		token.type === "word" &&
+		// Without a name before the count, the word is the name of an unknown item.
+		tokens[position - 2]?.type === "word" &&
+		tokens[position - 1].type === "number" &&
+		["at", "of"].includes(operator?.type) &&
+		size?.type === "number" &&
+		isContinuousUnit(measure) &&
+		!index.getKeys(token.text).some((key) => index.entriesByKey.has(key));
+	return isContainer ? { ...token, type: "pack", pack: token.text, name: token.text } : token;
 }
 
 /** Decides the type of a token that depends on its neighbours; null drops it. */
@@ -30,6 +65,11 @@ function resolveToken(token, previous, next, index) {
 				: null;
 		case "total":
 			return isBeforeMeasure ? { ...token, type: "per" } : token;
+		case "word": {
+			const endsFigure =
+				["number", "unit", "pack"].includes(previous?.type) && next?.type !== "word";
+			return COUNT_ADJECTIVES.has(token.text) && (isBeforeMeasure || endsFigure) ? null : token;
+		}
 		case "of":
 			return isNumber(next) ? token : null;
 		case "none":

@@ -116,6 +116,10 @@ function readNameNumber(
 	const readings = [
 		second?.text === "и" &&
 			isNumber(third) && { value: first.value.plus(third.value.div(10)), length: 3 },
+		// The size grade "16/20" is spoken as «16 на 20».
+		["on", "times"].includes(second?.type) &&
+			isNumber(third) &&
+			third.value.gt(first.value) && { value: first.value.div(third.value), length: 3 },
 		isNumber(second) &&
 			second.value.lt(10) && { value: first.value.plus(second.value.div(10)), length: 2 },
 		{ value: first.value, length: 1 },

@@ -232,7 +232,7 @@ func (m *message) readQuarter(position int) (Period, int) {
 // "за месяц" and "last 3 days" as the days up to today.
 func (m *message) readRelativePeriod(position int) (Period, int) {
 	modifier, end := m.tokens[position], position
-	for m.isCue(end, "last", "before_last", "past", "this", "next") && !m.isCue(end, "year") || end > position && m.getToken(end).text == "the" {
+	for m.isCue(end, "last", "before_last", "past", "this", "next") && !m.isCue(end, "year", "month", "week") || end > position && m.getToken(end).text == "the" {
 		modifier.cues, end = slices.Concat(modifier.cues, m.tokens[end].cues), m.skipCue(end)
 	}
 	count, hasCount := 1, false
