@@ -1,8 +1,8 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useSearchResults } from "../../hooks/useSearchResults";
 import { groupBy } from "../../utils/groupBy";
-import { createSearchIndex, searchIndex } from "../../utils/search";
 import {
 	ActionBar,
 	Button,
@@ -45,14 +45,15 @@ export default function RecordListScreen({
 	const allRecords = useMemo(() => [...recordsById.values()], [recordsById]);
 	const hasArchive = allRecords.some(({ is_archived }) => is_archived);
 	const isArchiveShown = hasArchive && isArchiveSelected;
-	const index = useMemo(() => {
-		const records = allRecords.filter(({ is_archived = false }) => is_archived === isArchiveShown);
-		return createSearchIndex(records, getSearchText);
-	}, [allRecords, isArchiveShown, getSearchText]);
-	const sections = useMemo(() => {
-		const records = searchIndex(index, search);
-		return search ? [{ data: records }] : groupRecords(records, t);
-	}, [index, search, groupRecords, t]);
+	const records = useMemo(
+		() => allRecords.filter(({ is_archived = false }) => is_archived === isArchiveShown),
+		[allRecords, isArchiveShown],
+	);
+	const matches = useSearchResults(records, search, getSearchText);
+	const sections = useMemo(
+		() => (search ? [{ data: matches }] : groupRecords(matches, t)),
+		[matches, search, groupRecords, t],
+	);
 
 	const toolbar = allRecords.length > 0 && (
 		<>
@@ -80,7 +81,7 @@ export default function RecordListScreen({
 		<Screen
 			isScrollable={false}
 			title={t(`${textPrefix}title`)}
-			subtitle={index.length > 0 && t(`${textPrefix}count`, { count: index.length })}
+			subtitle={records.length > 0 && t(`${textPrefix}count`, { count: records.length })}
 			headerRight={headerRight}
 			toolbar={toolbar}
 			footer={

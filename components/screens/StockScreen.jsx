@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { ROUTES } from "../../constants/routes";
 import { useItems, useStock, useStores } from "../../hooks/useCatalog";
+import { useSearchResults } from "../../hooks/useSearchResults";
 import { useFormat } from "../../src/i18n/useFormat";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 import { sumDecimals } from "../../utils/amounts";
 import { canCreateDocuments } from "../../utils/documents";
 import { groupBy } from "../../utils/groupBy";
-import { createSearchIndex, searchIndex } from "../../utils/search";
 import { createStockRows } from "../../utils/stockRows";
 import {
 	Button,
@@ -24,6 +24,8 @@ import {
 	SearchField,
 	Sheet,
 } from "../ui";
+
+const getItemName = ({ item }) => item.name;
 
 function groupRows(rows, t) {
 	const needsAttention = (row) => row.isNegative || row.isLow;
@@ -49,17 +51,16 @@ export default function StockScreen({ route, navigation }) {
 	const [search, setSearch] = useState("");
 	const [selectedRow, setSelectedRow] = useState(null);
 
-	const index = useMemo(
-		() =>
-			createSearchIndex(createStockRows({ balances, itemsById, storeId }), ({ item }) => item.name),
+	const allRows = useMemo(
+		() => createStockRows({ balances, itemsById, storeId }),
 		[balances, itemsById, storeId],
 	);
-	const rows = useMemo(() => searchIndex(index, search), [index, search]);
+	const rows = useSearchResults(allRows, search, getItemName);
 	const sections = useMemo(
 		() => (search ? [{ data: rows }] : groupRows(rows, t)),
 		[rows, search, t],
 	);
-	const totalValue = useMemo(() => sumDecimals(index.map(({ record }) => record.value)), [index]);
+	const totalValue = useMemo(() => sumDecimals(allRows.map(({ value }) => value)), [allRows]);
 
 	const toolbar = (
 		<>
@@ -83,7 +84,7 @@ export default function StockScreen({ route, navigation }) {
 		<Screen
 			isScrollable={false}
 			title={t("stock.title")}
-			subtitle={query.data && t("stock.summary", { count: index.length, value: totalValue })}
+			subtitle={query.data && t("stock.summary", { count: allRows.length, value: totalValue })}
 			toolbar={toolbar}
 		>
 			<QueryState
