@@ -1,10 +1,13 @@
-import { Camera, CameraView } from "expo-camera";
 import { useKeepAwake } from "expo-keep-awake";
 import { toPermissionStatus } from "./permissions";
+
+// The library loads when a screen first needs the camera.
+const loadLibrary = () => require("expo-camera");
 
 /** Calls `onScan({ data, type })` for every frame that shows a code of `barcodeTypes`. */
 function ScannerView({ barcodeTypes, isTorchOn, onScan, onError, style }) {
 	useKeepAwake();
+	const { CameraView } = loadLibrary();
 	return (
 		<CameraView
 			facing="back"
@@ -20,6 +23,8 @@ function ScannerView({ barcodeTypes, isTorchOn, onScan, onError, style }) {
 
 export const camera = {
 	ScannerView,
-	getPermission: async () => toPermissionStatus(await Camera.getCameraPermissionsAsync()),
-	requestPermission: async () => toPermissionStatus(await Camera.requestCameraPermissionsAsync()),
+	getPermission: async () =>
+		toPermissionStatus(await loadLibrary().Camera.getCameraPermissionsAsync()),
+	requestPermission: async () =>
+		toPermissionStatus(await loadLibrary().Camera.requestCameraPermissionsAsync()),
 };
