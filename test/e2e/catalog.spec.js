@@ -83,7 +83,7 @@ test("an item created offline reaches the server and can be archived", async ({
 	await setOffline(page, true);
 
 	await getButton(page, "New item").click();
-	await page.getByLabel("Name").fill("Flour");
+	await page.getByLabel("Name", { exact: true }).fill("Flour");
 	await getButton(page, "Add a pack").click();
 	await page.getByLabel("Pack", { exact: true }).fill("sack");
 	await page.getByLabel("Holds").fill("12,5");
