@@ -57,7 +57,7 @@ func (filter BalanceFilter) buildBalanceQuery(facilityID uuid.UUID) (string, pgx
 		source = `
 			SELECT b.store_id, b.item_id, m.balance_qty AS qty, m.balance_value AS value, m.last_cost
 			FROM (` + source + `) b, LATERAL (
-				SELECT * FROM movements WHERE balance_id = b.id AND occurred_at <= @at
+				SELECT balance_qty, balance_value, last_cost FROM movements WHERE balance_id = b.id AND occurred_at <= @at
 				ORDER BY ` + reverseLedgerOrder + ` LIMIT 1) m`
 	}
 	arguments["limit"] = filter.Limit
@@ -100,14 +100,15 @@ type Turnover struct {
 func ListTurnovers(ctx context.Context, querier database.Querier, facilityID uuid.UUID, filter BalanceFilter, from, until time.Time) ([]Turnover, error) {
 	source, arguments := filter.buildQuery(facilityID)
 	arguments["from"], arguments["until"] = from, until
+	const columns = `balance_qty, balance_value, total_in_qty, total_in_value`
 	rows, _ := querier.Query(ctx, `
 		SELECT b.store_id, b.item_id, coalesce(o.balance_qty, 0), coalesce(o.balance_value, 0),
 			c.total_in_qty - coalesce(o.total_in_qty, 0), c.total_in_value - coalesce(o.total_in_value, 0),
 			c.balance_qty, c.balance_value
 		FROM (`+source+`) b
-		CROSS JOIN LATERAL (SELECT * FROM movements WHERE balance_id = b.id AND occurred_at < @until
+		CROSS JOIN LATERAL (SELECT `+columns+` FROM movements WHERE balance_id = b.id AND occurred_at < @until
 			ORDER BY `+reverseLedgerOrder+` LIMIT 1) c
-		LEFT JOIN LATERAL (SELECT * FROM movements WHERE balance_id = b.id AND occurred_at < @from
+		LEFT JOIN LATERAL (SELECT `+columns+` FROM movements WHERE balance_id = b.id AND occurred_at < @from
 			ORDER BY `+reverseLedgerOrder+` LIMIT 1) o ON true`, arguments)
 
 	var turnovers []Turnover
