@@ -53,7 +53,12 @@ export default function HomeScreen({ navigation }) {
 			<InventorySyncBanner onPress={() => navigation.navigate(ROUTES.inventorySystem)} />
 			{employee.is_admin && <SetupSteps />}
 			<CounterCard entries={filterAllowed(COUNTERS)} counters={counters} onOpen={openEntry} />
-			{tiles.length > 0 && (
+			{tiles.length === 1 && (
+				<Group title={t("groups.receiving")}>
+					<Row hasChevron {...getEntryProps(tiles[0])} />
+				</Group>
+			)}
+			{tiles.length > 1 && (
 				<View>
 					<SectionLabel title={t("groups.receiving")} />
 					<Inline isWrapping align="stretch" style={styles.tiles}>
