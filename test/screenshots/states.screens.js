@@ -64,6 +64,21 @@ test("long names and large sums", async ({ facility, locale, openPhone, capture,
 	await capture(page, "long-line");
 });
 
+test("a draft's details with an unmatched line", async ({ facility, openPhone, capture, t }) => {
+	const { id } = await saveDraft(connectApi(facility.manager), {
+		type: "receipt",
+		store_to_id: facility.stores.kitchen,
+		lines: [{ raw_text: "Сыр Моцарелла", qty: "8", unit: "кг", price: "827.5" }],
+	});
+	const page = await openPhone(facility.manager, `/documents/${id}`);
+	const matchButton = page.getByRole("button", { name: t("documents:commands.matchLines") });
+	await expect(matchButton).toBeVisible();
+	await capture(page, "unmatched-detail");
+
+	await matchButton.click();
+	await expect(page.getByText(t("documents:mapping.question"))).toBeVisible();
+});
+
 test("loading, failed and offline", async ({ facility, openPhone, capture, t }) => {
 	const page = await openPhone(facility.manager, "/analytics");
 	const openReport = (kind) => page.getByText(t(`analytics:kinds.${kind}.hint`)).click();
