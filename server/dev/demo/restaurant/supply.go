@@ -49,7 +49,7 @@ func (r *Restaurant) planSupply() {
 	})
 
 	r.Days[HistoryDayCount-cheaperOfferDayCount].addDocument(9*time.Hour+45*time.Minute, api.DocumentInput{
-		Type: api.DocumentTypeReceipt, Number: "2209", SupplierID: new(r.Suppliers["meadow"].ID), StoreToID: &r.KitchenID,
+		Type: api.DocumentTypeReceipt, Number: "2209", SupplierID: new(r.Suppliers["pantry"].ID), StoreToID: &r.KitchenID,
 		Lines: []api.DocumentLine{buildReceiptLine(r.Items["halibut"], decimal.NewFromInt(2), decimal.NewFromInt(1090), decimal.NewFromInt(10))},
 	})
 
