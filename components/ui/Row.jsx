@@ -104,7 +104,7 @@ export function DetailRow({ label, value, valueColor }) {
 	);
 }
 
-export function CheckMark({ isChecked }) {
+function CheckMark({ isChecked }) {
 	return (
 		<Icon
 			name={isChecked ? "checkmark-circle" : "ellipse-outline"}
