@@ -42,13 +42,14 @@ const (
 // List returns the location's open counts, each store's last posted count and the counts that have
 // late entries, latest first.
 func List(ctx context.Context, db database.Querier, principal auth.Principal) ([]api.StocktakeSummary, error) {
-	rows, _ := db.Query(ctx, selectSummaries+` AND d.id IN (
+	// With IN, the planner summarises every count of the history before it filters them.
+	rows, _ := db.Query(ctx, selectSummaries+` AND d.id = ANY (ARRAY(
 			SELECT id FROM documents WHERE facility_id = $1 AND location_id = $2 AND state = 'draft'
 			UNION SELECT document_id FROM count_entries WHERE facility_id = $1 AND is_late AND NOT is_undone
 			UNION SELECT (
 				SELECT id FROM documents WHERE facility_id = $1 AND location_id = $2 AND store_to_id = s.id AND type = 'stocktake' AND state = 'posted'
 				ORDER BY occurred_at DESC LIMIT 1)
-			FROM stores s WHERE s.facility_id = $1 AND s.location_id = $2)
+			FROM stores s WHERE s.facility_id = $1 AND s.location_id = $2))
 		ORDER BY d.occurred_at DESC, d.id`, principal.FacilityID, principal.LocationID)
 	summaries, err := pgx.CollectRows(rows, pgx.RowToStructByName[api.StocktakeSummary])
 	if err != nil {
