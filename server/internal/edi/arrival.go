@@ -60,6 +60,12 @@ func storeArrival(ctx context.Context, pool *pgxpool.Pool, attachments *attachme
 		if _, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtextextended('edi:' || $1::uuid, 0))`, principal.FacilityID); err != nil {
 			return fmt.Errorf("lock inbox: %w", err)
 		}
+		if !isImport {
+			// A concurrent sync may have stored the document since this one read the feed.
+			if id, err = findOperatorDocument(ctx, tx, principal.FacilityID, *incoming.record); err != nil || id != uuid.Nil {
+				return err
+			}
+		}
 		if id, err = findCopy(ctx, tx, principal.FacilityID, fingerprint[:], isImport); err != nil {
 			return err
 		}
@@ -88,6 +94,17 @@ func findCopy(ctx context.Context, db database.Querier, facilityID uuid.UUID, fi
 			ORDER BY received_at LIMIT 1), $4)`, facilityID, fingerprint, isImport, uuid.Nil).Scan(&id)
 	if err != nil {
 		return id, fmt.Errorf("find document with fingerprint %x: %w", fingerprint, err)
+	}
+	return id, nil
+}
+
+// findOperatorDocument returns uuid.Nil if no document has the message id and entity id of record.
+func findOperatorDocument(ctx context.Context, tx pgx.Tx, facilityID uuid.UUID, record diadoc.Document) (id uuid.UUID, err error) {
+	err = tx.QueryRow(ctx, `
+		SELECT coalesce((SELECT id FROM edi_documents WHERE facility_id = $1 AND message_id = $2 AND entity_id = $3), $4)`,
+		facilityID, record.MessageID, record.EntityID, uuid.Nil).Scan(&id)
+	if err != nil {
+		return id, fmt.Errorf("find document with entity id %s: %w", record.EntityID, err)
 	}
 	return id, nil
 }

@@ -8,6 +8,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 
 	"zapas/api"
 	diadocsimulator "zapas/dev/simulator/diadoc"
@@ -28,6 +29,23 @@ func TestConcurrentImportsOfResavedCopiesGiveOneDocument(t *testing.T) {
 	imports.Wait()
 
 	f.expectEqual("document count", 1, len(f.listDocuments(edi.Filter{})))
+}
+
+func TestConcurrentSyncsStoreEachDocumentOnce(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	const documentCount = 5
+	for index := range documentCount {
+		f.box.Deliver(createTransfer(strconv.Itoa(index + 1)).Encode())
+	}
+
+	var syncs errgroup.Group
+	for range 3 {
+		syncs.Go(func() error { return f.service.SyncInbox(t.Context(), f.ID) })
+	}
+	f.RequireNoError(syncs.Wait())
+
+	f.expectEqual("document count", documentCount, len(f.listDocuments(edi.Filter{})))
 }
 
 func TestImportGivesEachFileOfAnArchiveItsOwnResult(t *testing.T) {
