@@ -20,6 +20,7 @@ import (
 	"zapas/dev/demo"
 	"zapas/dev/simulator/iiko"
 	"zapas/internal/inventorysync"
+	"zapas/internal/testassert"
 )
 
 // connectedWorkload posts receipts in a facility whose Posts the worker sends to the iiko simulator.
@@ -33,9 +34,9 @@ type connectedWorkload struct {
 func createConnectedWorkload(t *testing.T, c *cluster.Cluster, counters *requestCounters, seed uint64) *connectedWorkload {
 	ctx := t.Context()
 	facility, err := c.CreateFacility(ctx)
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	phone, err := c.SignIn(ctx, facility.Manager)
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	w := &connectedWorkload{
 		writer:   writer{phone: phone, random: rand.New(rand.NewPCG(seed, 0)), counters: counters},
 		facility: facility, simulator: iiko.New(iiko.CreateSampleState(), iiko.Options{TimeZone: facility.Manager.TimeZone}),
@@ -44,8 +45,8 @@ func createConnectedWorkload(t *testing.T, c *cluster.Cluster, counters *request
 	t.Cleanup(server.Close)
 	account := w.simulator.DescribeConnection(server.URL, false)
 	account.Settings[inventorysync.SettingDefaultSupplierID] = iiko.FarmID
-	requireNoError(t, c.Services.Connections.Save(ctx, facility.Manager, account))
-	requireNoError(t, inventorysync.Service{Pool: c.Services.Pool, Connections: c.Services.Connections}.Sync(ctx, facility.ID))
+	testassert.RequireNoError(t, c.Services.Connections.Save(ctx, facility.Manager, account))
+	testassert.RequireNoError(t, inventorysync.Service{Pool: c.Services.Pool, Connections: c.Services.Connections}.Sync(ctx, facility.ID))
 	items := readResource[struct{ Items []api.Item }](t, phone, "/items").Items
 	w.milkID = items[slices.IndexFunc(items, func(item api.Item) bool { return item.Name == "Milk" })].ID
 	return w

@@ -16,6 +16,7 @@ import (
 
 	"zapas/dev/cluster"
 	"zapas/dev/simulator/taxservice"
+	"zapas/internal/testassert"
 )
 
 var (
@@ -84,11 +85,11 @@ func TestFaultsLoseAndRepeatNoWrite(t *testing.T) {
 		defer close(faultsDone)
 		return injectFaults(ctx, t, c, counters)
 	})
-	requireNoError(t, group.Wait())
+	testassert.RequireNoError(t, group.Wait())
 
 	recoveryStart := time.Now()
 	for _, w := range workloads {
-		requireNoError(t, waitUntilNoError(t.Context(), func() error { return w.checkJobsFinished(t.Context()) }))
+		testassert.RequireNoError(t, waitUntilNoError(t.Context(), func() error { return w.checkJobsFinished(t.Context()) }))
 	}
 	t.Logf("seed %d: %d faults, %d acknowledged writes, %d retries; the last job finished %s after the last write",
 		*seedFlag, *faultCountFlag, counters.acknowledged.Load(), counters.retried.Load(), time.Since(recoveryStart).Round(time.Second))
@@ -96,7 +97,7 @@ func TestFaultsLoseAndRepeatNoWrite(t *testing.T) {
 		w.expectAcknowledgedWrites(t)
 	}
 	_, err := c.RunCommand("verify-ledger")
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 }
 
 func injectFaults(ctx context.Context, t *testing.T, c *cluster.Cluster, counters *requestCounters) error {

@@ -17,6 +17,7 @@ import (
 	"github.com/xuri/excelize/v2"
 
 	"zapas/dev/paper"
+	"zapas/internal/testassert"
 )
 
 const (
@@ -36,29 +37,29 @@ func createArchive(t *testing.T, template *zip.Reader, content []byte, names ...
 	archive.RegisterCompressor(zip.Deflate, func(output io.Writer) (io.WriteCloser, error) { return flate.NewWriter(output, flate.BestSpeed) })
 	for _, name := range names {
 		entry, err := archive.Create(name)
-		requireNoError(t, err)
+		testassert.RequireNoError(t, err)
 		_, err = entry.Write(content)
-		requireNoError(t, err)
+		testassert.RequireNoError(t, err)
 	}
 	if template != nil {
 		for _, entry := range template.File {
 			if !slices.Contains(names, entry.Name) {
-				requireNoError(t, archive.Copy(entry))
+				testassert.RequireNoError(t, archive.Copy(entry))
 			}
 		}
 	}
-	requireNoError(t, archive.Close())
+	testassert.RequireNoError(t, archive.Close())
 	return buffer.Bytes()
 }
 
 // createWorkbook returns a valid xlsx file in which content replaces the part at path.
 func createWorkbook(t *testing.T, path string, content []byte) []byte {
 	workbook := excelize.NewFile()
-	requireNoError(t, workbook.SetCellValue("Sheet1", "A1", "Dish"))
+	testassert.RequireNoError(t, workbook.SetCellValue("Sheet1", "A1", "Dish"))
 	buffer, err := workbook.WriteToBuffer()
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	template, err := zip.NewReader(bytes.NewReader(buffer.Bytes()), int64(buffer.Len()))
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	return createArchive(t, template, content, path)
 }
 
@@ -69,14 +70,14 @@ func createTransferXML(unit string, size int) []byte {
 func createBlankPNG(t *testing.T, width, height int) []byte {
 	var buffer bytes.Buffer
 	encoder := png.Encoder{CompressionLevel: png.BestSpeed}
-	requireNoError(t, encoder.Encode(&buffer, image.NewGray(image.Rect(0, 0, width, height))))
+	testassert.RequireNoError(t, encoder.Encode(&buffer, image.NewGray(image.Rect(0, 0, width, height))))
 	return buffer.Bytes()
 }
 
 func createReceiptsPDF(t *testing.T, pageCount int) []byte {
 	const receiptsPerPage = 8
 	pdf, err := paper.RenderReceiptsPDF(slices.Repeat([]string{"1"}, pageCount*receiptsPerPage))
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	return pdf
 }
 
@@ -85,7 +86,7 @@ func createImagePDF(t *testing.T, width, height int) []byte {
 	var pixels bytes.Buffer
 	compressor := zlib.NewWriter(&pixels)
 	_, err := compressor.Write(make([]byte, (width+7)/8*height))
-	requireNoError(t, errors.Join(err, compressor.Close()))
+	testassert.RequireNoError(t, errors.Join(err, compressor.Close()))
 	return fmt.Appendf(nil, strings.Join([]string{
 		"%%PDF-1.4",
 		"1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj",

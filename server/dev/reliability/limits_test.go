@@ -14,6 +14,7 @@ import (
 
 	"zapas/api"
 	"zapas/dev/cluster"
+	"zapas/internal/testassert"
 )
 
 // maxRefusalMemory bounds the peak resident size, in bytes, of a process that refuses an input.
@@ -111,9 +112,9 @@ func TestInputPastALimitIsRefusedWithinMemoryCap(t *testing.T) {
 	t.Parallel()
 	c := startCluster(t)
 	facility, err := c.CreateFacility(t.Context())
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	phone, err := c.SignIn(t.Context(), facility.Manager)
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 
 	for _, test := range listRequestLimitCases(facility.KitchenID) {
 		t.Run(test.name, func(t *testing.T) {
@@ -152,14 +153,14 @@ func TestInputPastALimitIsRefusedWithinMemoryCap(t *testing.T) {
 
 // restartProcess resets the peak memory and the CPU time.
 func restartProcess(t *testing.T, process *cluster.Process) {
-	requireNoError(t, errors.Join(process.Stop(syscall.SIGKILL), process.Start(t.Context())))
+	testassert.RequireNoError(t, errors.Join(process.Stop(syscall.SIGKILL), process.Start(t.Context())))
 }
 
 func expectMemoryWithinCap(t *testing.T, process *cluster.Process) {
 	t.Helper()
 	memory, memoryError := process.ReadPeakMemory()
 	cpuTime, cpuError := process.ReadCPUTime()
-	requireNoError(t, errors.Join(memoryError, cpuError))
+	testassert.RequireNoError(t, errors.Join(memoryError, cpuError))
 	t.Logf("peak memory %d MB, CPU time %s with the start of the process", memory/1e6, cpuTime)
 	if memory > maxRefusalMemory {
 		t.Errorf("peak memory = %d bytes, expected at most %d", memory, int(maxRefusalMemory))
@@ -168,9 +169,9 @@ func expectMemoryWithinCap(t *testing.T, process *cluster.Process) {
 
 func recognizeBill(t *testing.T, phone *cluster.Phone, content []byte) (bill api.PhotoBill) {
 	id := uuid.New()
-	requireNoError(t, phone.Send(t.Context(), http.MethodPut, fmt.Sprintf("/attachments/%s?section=photo_bill&file_name=bill", id), content, nil))
-	requireNoError(t, phone.Send(t.Context(), http.MethodPut, "/photo-bills/"+id.String(), api.PhotoBillInput{AttachmentIds: []uuid.UUID{id}}, nil))
-	requireNoError(t, waitUntilNoError(t.Context(), func() error {
+	testassert.RequireNoError(t, phone.Send(t.Context(), http.MethodPut, fmt.Sprintf("/attachments/%s?section=photo_bill&file_name=bill", id), content, nil))
+	testassert.RequireNoError(t, phone.Send(t.Context(), http.MethodPut, "/photo-bills/"+id.String(), api.PhotoBillInput{AttachmentIds: []uuid.UUID{id}}, nil))
+	testassert.RequireNoError(t, waitUntilNoError(t.Context(), func() error {
 		if bill = readResource[api.PhotoBill](t, phone, "/photo-bills/"+id.String()); bill.Error == nil && bill.Result == nil {
 			return fmt.Errorf("photo bill %s is %s", id, bill.Status)
 		}

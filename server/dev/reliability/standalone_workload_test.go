@@ -21,6 +21,7 @@ import (
 	"zapas/dev/simulator/taxservice"
 	"zapas/internal/finding"
 	"zapas/internal/scan"
+	"zapas/internal/testassert"
 )
 
 const (
@@ -44,20 +45,20 @@ type standaloneWorkload struct {
 func createStandaloneWorkload(t *testing.T, c *cluster.Cluster, taxServiceURL string, counters *requestCounters, seed uint64) *standaloneWorkload {
 	ctx := t.Context()
 	facility, err := c.CreateFacility(ctx)
-	requireNoError(t, err)
-	requireNoError(t, c.Services.Connections.Save(ctx, facility.Manager, taxservice.DescribeConnection(taxServiceURL)))
+	testassert.RequireNoError(t, err)
+	testassert.RequireNoError(t, c.Services.Connections.Save(ctx, facility.Manager, taxservice.DescribeConnection(taxServiceURL)))
 	w := &standaloneWorkload{pool: c.Services.Pool, facility: facility, stocktakeID: uuid.New()}
 	w.reader, err = c.SignIn(ctx, facility.Manager)
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	for index := range itemCount {
 		var item api.Item
-		requireNoError(t, w.reader.Send(ctx, http.MethodPost, "/items", api.ItemInput{Name: fmt.Sprint("Item ", index), Unit: api.UnitKg}, &item))
+		testassert.RequireNoError(t, w.reader.Send(ctx, http.MethodPost, "/items", api.ItemInput{Name: fmt.Sprint("Item ", index), Unit: api.UnitKg}, &item))
 		w.itemIDs = append(w.itemIDs, item.ID)
 	}
-	requireNoError(t, w.reader.Send(ctx, http.MethodPost, "/stocktakes", api.StocktakeInput{ID: w.stocktakeID, StoreID: facility.BarID}, nil))
+	testassert.RequireNoError(t, w.reader.Send(ctx, http.MethodPost, "/stocktakes", api.StocktakeInput{ID: w.stocktakeID, StoreID: facility.BarID}, nil))
 	for index := range uint64(phonesPerFacility) {
 		phone, err := c.SignIn(ctx, facility.Manager)
-		requireNoError(t, err)
+		testassert.RequireNoError(t, err)
 		w.writers = append(w.writers, &writer{
 			workload: w, phone: phone, random: rand.New(rand.NewPCG(seed, index)), counters: counters, billFiles: map[uuid.UUID][]byte{},
 		})
@@ -104,7 +105,7 @@ func (w *standaloneWorkload) retryAbandonedBills(ctx context.Context) error {
 
 func readResource[T any](t *testing.T, phone *cluster.Phone, path string) (result T) {
 	t.Helper()
-	requireNoError(t, phone.Send(t.Context(), http.MethodGet, path, nil, &result))
+	testassert.RequireNoError(t, phone.Send(t.Context(), http.MethodGet, path, nil, &result))
 	return result
 }
 

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"zapas/dev/cluster"
+	"zapas/internal/testassert"
 )
 
 // recoveryTimeout spans the three lookups that precede a second Post to iiko.
@@ -14,12 +15,12 @@ const recoveryTimeout = 150 * time.Second
 func startCluster(t *testing.T) *cluster.Cluster {
 	t.Helper()
 	c, err := cluster.Start(t.Context(), map[string]string{"LOG_LEVEL": "error"})
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	t.Cleanup(func() {
 		if t.Failed() {
 			t.Logf("API log:\n%s\nworker log:\n%s", c.API.ReadLogTail(), c.Worker.ReadLogTail())
 		}
-		requireNoError(t, c.Close())
+		testassert.RequireNoError(t, c.Close())
 	})
 	return c
 }
@@ -34,12 +35,5 @@ func waitUntilNoError(ctx context.Context, check func() error) error {
 			return err
 		}
 		time.Sleep(100 * time.Millisecond)
-	}
-}
-
-func requireNoError(t testing.TB, err error) {
-	t.Helper()
-	if err != nil {
-		t.Fatal(err)
 	}
 }

@@ -19,6 +19,7 @@ import (
 	"zapas/api"
 	"zapas/dev/cluster"
 	"zapas/dev/mailsink"
+	"zapas/internal/testassert"
 )
 
 // installation is a cluster whose only facility was created on the command line.
@@ -33,7 +34,7 @@ type installation struct {
 func install(t *testing.T) installation {
 	i := installation{mailbox: &mailsink.Sink{Logger: slog.New(slog.DiscardHandler)}}
 	smtpURL, err := i.mailbox.Start(t.Context())
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	i.Cluster = startFromClone(t, map[string]string{"SMTP_URL": smtpURL, "MAIL_FROM": "zapas@example.com"})
 
 	i.credentials = api.Credentials{Email: "owner@example.com", Password: rand.Text(), DeviceID: uuid.NewString()}
@@ -53,26 +54,26 @@ func startFromClone(t *testing.T, settings map[string]string) *cluster.Cluster {
 	runCommand(t, exec.Command("git", "clone", "--quiet", "../../..", cloneDirectory))
 	t.Chdir(filepath.Join(cloneDirectory, "server"))
 	c, err := cluster.Start(t.Context(), settings)
-	requireNoError(t, err)
-	t.Cleanup(func() { requireNoError(t, c.Close()) })
+	testassert.RequireNoError(t, err)
+	t.Cleanup(func() { testassert.RequireNoError(t, c.Close()) })
 
 	t.Chdir(t.TempDir())
-	requireNoError(t, errors.Join(c.API.Stop(syscall.SIGTERM), c.Worker.Stop(syscall.SIGKILL), os.RemoveAll(cloneDirectory)))
-	requireNoError(t, errors.Join(c.Worker.Start(t.Context()), c.API.Start(t.Context())))
+	testassert.RequireNoError(t, errors.Join(c.API.Stop(syscall.SIGTERM), c.Worker.Stop(syscall.SIGKILL), os.RemoveAll(cloneDirectory)))
+	testassert.RequireNoError(t, errors.Join(c.Worker.Start(t.Context()), c.API.Start(t.Context())))
 	return c
 }
 
 func (i installation) startReplica(t *testing.T, settings map[string]string) cluster.Replica {
 	replica, err := i.StartReplica(t.Context(), settings)
-	requireNoError(t, err)
-	t.Cleanup(func() { requireNoError(t, replica.Stop(syscall.SIGTERM)) })
+	testassert.RequireNoError(t, err)
+	t.Cleanup(func() { testassert.RequireNoError(t, replica.Stop(syscall.SIGTERM)) })
 	return replica
 }
 
 // createDatabase returns the URL of an empty database on the cluster's PostgreSQL.
 func (i installation) createDatabase(t *testing.T, name string) string {
 	_, err := i.Services.Pool.Exec(t.Context(), "CREATE DATABASE "+name)
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	return strings.Replace(i.GetSetting("DATABASE_URL"), "/postgres?", "/"+name+"?", 1)
 }
 
@@ -85,7 +86,7 @@ func (i installation) newCommandWith(setting string, arguments ...string) *exec.
 
 func send[Result any](t *testing.T, phone *cluster.Phone, method, path string, body any) (result Result) {
 	t.Helper()
-	requireNoError(t, phone.Send(t.Context(), method, path, body, &result))
+	testassert.RequireNoError(t, phone.Send(t.Context(), method, path, body, &result))
 	return result
 }
 
@@ -106,11 +107,4 @@ func findMatch(t *testing.T, pattern, text string) string {
 		t.Fatalf("text = %q, expected a match of %s", text, pattern)
 	}
 	return match[1]
-}
-
-func requireNoError(t *testing.T, err error) {
-	t.Helper()
-	if err != nil {
-		t.Fatal(err)
-	}
 }

@@ -19,6 +19,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"zapas/api"
+	"zapas/internal/testassert"
 )
 
 const waitTimeout = 30 * time.Second
@@ -53,7 +54,7 @@ func (i installation) saveReceipt(t *testing.T, qty, price string) string {
 
 func waitForMessage(t *testing.T, socket *websocket.Conn, expected object) {
 	t.Helper()
-	requireNoError(t, socket.SetReadDeadline(time.Now().Add(waitTimeout)))
+	testassert.RequireNoError(t, socket.SetReadDeadline(time.Now().Add(waitTimeout)))
 	for {
 		var actual object
 		if err := socket.ReadJSON(&actual); err != nil {
@@ -69,10 +70,10 @@ func (i installation) checkLiveUpdate(t *testing.T) {
 	path := i.saveReceipt(t, "4", "1250")
 	socketURL := strings.Replace(i.startReplica(t, nil).Cluster.URL, "http", "ws", 1) + "/v1/live"
 	socket, response, err := websocket.DefaultDialer.DialContext(t.Context(), socketURL, nil)
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	defer response.Body.Close()
 	defer socket.Close()
-	requireNoError(t, socket.WriteJSON(object{"token": i.phone.Token}))
+	testassert.RequireNoError(t, socket.WriteJSON(object{"token": i.phone.Token}))
 	waitForMessage(t, socket, object{"type": "ready"})
 
 	posted := send[api.Document](t, i.phone, "POST", path+"/post", object{})
@@ -100,7 +101,7 @@ func (i installation) checkRestore(t *testing.T) {
 func (i installation) checkResetMail(t *testing.T) {
 	request := api.PasswordResetRequest{Email: i.credentials.Email, Language: api.MailLanguageEn}
 
-	requireNoError(t, i.NewPhone("").Send(t.Context(), "POST", "/password-reset-requests", request, nil))
+	testassert.RequireNoError(t, i.NewPhone("").Send(t.Context(), "POST", "/password-reset-requests", request, nil))
 
 	deadline := time.Now().Add(waitTimeout)
 	message, exists := i.mailbox.GetLatest(request.Email)
@@ -133,7 +134,7 @@ func (i installation) checkConcurrentMigrations(t *testing.T) {
 		migrations.Go(i.newCommandWith(setting, "migrate").Run)
 	}
 
-	requireNoError(t, migrations.Wait())
+	testassert.RequireNoError(t, migrations.Wait())
 	runCommand(t, i.newCommandWith(setting, "list-facilities"))
 }
 
@@ -156,10 +157,10 @@ func (i installation) checkMetrics(t *testing.T) {
 	send[api.Profile](t, replica.Cluster.NewPhone(i.phone.Token), "GET", "/me", nil)
 	isServedAt := func(origin string) bool {
 		response, err := http.Get(origin + "/metrics")
-		requireNoError(t, err)
+		testassert.RequireNoError(t, err)
 		defer response.Body.Close()
 		body, err := io.ReadAll(response.Body)
-		requireNoError(t, err)
+		testassert.RequireNoError(t, err)
 		return strings.Contains(string(body), `zapas_http_request_duration_seconds_count{route="GET /v1/me",status="200"} 1`)
 	}
 
@@ -175,7 +176,7 @@ func (i installation) checkLogs(t *testing.T) {
 	}
 
 	content, err := os.ReadFile(i.API.LogPath)
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 
 	findMatch(t, `"request_id":"([0-9a-f-]{36})"`, string(content))
 	for line := range strings.Lines(string(content)) {

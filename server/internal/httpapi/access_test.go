@@ -13,6 +13,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/auth"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
@@ -48,7 +49,7 @@ type declaredAccess struct {
 func TestEveryOperationEnforcesAccess(t *testing.T) {
 	t.Parallel()
 	contract, err := loadContract()
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	shared := newTestServer(t)
 	stranger := testdb.CreateFacility(t, shared.Pool).Manager
 
@@ -77,8 +78,8 @@ func readDeclaredAccess(t *testing.T, route *routers.Route) (access declaredAcce
 		t.Fatal("the operation declares no x-access")
 	}
 	encoded, err := json.Marshal(extension)
-	requireNoError(t, err)
-	requireNoError(t, json.Unmarshal(encoded, &access))
+	testassert.RequireNoError(t, err)
+	testassert.RequireNoError(t, json.Unmarshal(encoded, &access))
 	return access
 }
 

@@ -11,6 +11,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/auth"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
@@ -44,7 +45,7 @@ func init() {
 func (s *testServer) createCredentials(employee auth.Principal) api.Credentials {
 	credentials := api.Credentials{Email: employee.EmployeeID.String() + "@example.com", Password: "correct horse", DeviceID: "phone"}
 	hash, err := bcrypt.GenerateFromPassword([]byte(credentials.Password), bcrypt.MinCost)
-	requireNoError(s.t, err)
+	testassert.RequireNoError(s.t, err)
 	s.execSQL(`UPDATE employees SET email = $2, password_hash = $3 WHERE id = $1`, employee.EmployeeID, credentials.Email, hash)
 	return credentials
 }
@@ -52,7 +53,7 @@ func (s *testServer) createCredentials(employee auth.Principal) api.Credentials 
 // createBinding issues a code that differs from wrongBinding.
 func (s *testServer) createBinding(employee auth.Principal) api.DeviceBinding {
 	issued, err := s.Accounts.SaveAccessCode(s.t.Context(), s.facility.Manager, employee.EmployeeID, employee.LocationID, "482913")
-	requireNoError(s.t, err)
+	testassert.RequireNoError(s.t, err)
 	return api.DeviceBinding{AccessCode: issued.Code}
 }
 
@@ -69,7 +70,7 @@ func TestSignInAndBindingGiveTheRoleSectionsAndLocation(t *testing.T) {
 	s := newTestServer(t)
 	employee := s.facility.Accountant
 	issued, err := s.Accounts.IssueAccessCode(t.Context(), s.facility.Manager, employee.EmployeeID, employee.LocationID)
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 
 	session := decodeResponse[api.Session](s.newClient("").send("POST", "/sessions", s.createCredentials(employee)))
 	profile := decodeResponse[api.Profile](s.newClient(session.Token).send("POST", "/devices", api.DeviceBinding{AccessCode: issued.Code}))

@@ -11,6 +11,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/attachment"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
@@ -52,7 +53,7 @@ func TestDownloadReturnsOriginalBytesAndNameAsOpaqueFile(t *testing.T) {
 	response := s.signIn(s.facility.Accountant).send("GET", "/attachments/"+id.String(), nil).expectStatus(http.StatusOK)
 
 	_, disposition, err := mime.ParseMediaType(response.header.Get("Content-Disposition"))
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	if !bytes.Equal(response.body, sampleFile) || disposition["filename"] != fileName ||
 		response.header.Get("Content-Type") != "application/octet-stream" {
 		t.Errorf("body = %q, header = %v; expected the upload as application/octet-stream", response.body, response.header)

@@ -18,6 +18,7 @@ import (
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/google/uuid"
 
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
@@ -32,7 +33,7 @@ type mutation struct {
 func TestBadRequestIsNeverAServerError(t *testing.T) {
 	t.Parallel()
 	contract, err := loadContract()
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	shared := newTestServer(t)
 
 	for _, route := range contract.routes {
@@ -61,7 +62,7 @@ func TestBadRequestIsNeverAServerError(t *testing.T) {
 func TestExtremeDocumentCausesNoLaterServerError(t *testing.T) {
 	t.Parallel()
 	contract, err := loadContract()
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	s := newTestServer(t)
 	client, itemID := s.signIn(s.facility.Manager), createTestItem(s, "Tomatoes").ID
 	today := time.Now().In(s.facility.Manager.TimeZone).Format(time.DateOnly)
@@ -231,11 +232,11 @@ func changeField(value any, path []string, change func(current any) any) any {
 
 func encodeJSON(t *testing.T, value any) []byte {
 	encoded, err := json.Marshal(value)
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	return encoded
 }
 
 func convertToJSONValue(t *testing.T, body any) (value any) {
-	requireNoError(t, json.Unmarshal(encodeJSON(t, body), &value))
+	testassert.RequireNoError(t, json.Unmarshal(encodeJSON(t, body), &value))
 	return value
 }

@@ -8,6 +8,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/catalog"
+	"zapas/internal/testassert"
 )
 
 const linkedBarcodePath = "/barcode-links/00041273005187"
@@ -99,7 +100,7 @@ func TestMatcherMapsLineByLinkedBarcode(t *testing.T) {
 	s.signIn(s.facility.Manager).send(http.MethodPut, linkedBarcodePath, object{"item_id": itemID, "pack_qty": "0.95"})
 	lines := []api.DocumentLine{{RawText: "Пастеризованное", Gtin: "041273005187", Unit: "шт"}}
 
-	requireNoError(t, catalog.MatchLines(t.Context(), s.Pool, s.facility.ID, nil, lines))
+	testassert.RequireNoError(t, catalog.MatchLines(t.Context(), s.Pool, s.facility.ID, nil, lines))
 
 	if line := lines[0]; line.ItemID == nil || *line.ItemID != itemID || line.Factor == nil || line.Factor.String() != "0.95" {
 		t.Errorf("item_id = %v, factor = %v, expected %s and 0.95", line.ItemID, line.Factor, itemID)

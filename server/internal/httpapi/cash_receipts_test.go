@@ -9,6 +9,7 @@ import (
 	"zapas/api"
 	"zapas/dev/paper"
 	"zapas/internal/jobs"
+	"zapas/internal/testassert"
 )
 
 func init() {
@@ -51,7 +52,7 @@ func TestFileWithoutFiscalCodeStaysListedWithCause(t *testing.T) {
 	t.Parallel()
 	s := newTestServer(t)
 	pdf, err := paper.RenderReceiptsPDF([]string{"fn=1&fp=2"})
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	s.submitReceiptFile(pdf)
 
 	s.runJobs(jobs.RunScans)

@@ -17,6 +17,7 @@ import (
 	"zapas/internal/connection"
 	"zapas/internal/edi"
 	"zapas/internal/fiscal"
+	"zapas/internal/testassert"
 )
 
 const taxConnectionPath = "/connections/tax_service"
@@ -48,7 +49,7 @@ func (s *testServer) serveSimulator(simulator http.Handler) string {
 
 func (s *testServer) connectTaxService() connection.Connection {
 	account := taxsimulator.DescribeConnection(s.serveSimulator(taxsimulator.New()))
-	requireNoError(s.t, s.Connections.Save(s.t.Context(), s.facility.Manager, account))
+	testassert.RequireNoError(s.t, s.Connections.Save(s.t.Context(), s.facility.Manager, account))
 	return account
 }
 
@@ -70,7 +71,7 @@ func (c *testClient) expectTestResult(kind api.ConnectionKind, expectedCode stri
 	var result struct {
 		ErrorCode string `json:"error_code"`
 	}
-	requireNoError(c.t, json.Unmarshal(c.send("POST", "/connections/"+string(kind)+"/test", nil).expectStatus(http.StatusOK).body, &result))
+	testassert.RequireNoError(c.t, json.Unmarshal(c.send("POST", "/connections/"+string(kind)+"/test", nil).expectStatus(http.StatusOK).body, &result))
 	if result.ErrorCode != expectedCode {
 		c.t.Errorf("error_code of %s = %q, expected %q", kind, result.ErrorCode, expectedCode)
 	}

@@ -15,6 +15,7 @@ import (
 	"zapas/dev/simulator/trueapi"
 	"zapas/internal/connection"
 	"zapas/internal/edi"
+	"zapas/internal/testassert"
 )
 
 func createEdiFile(isWaybill bool) []byte {
@@ -69,7 +70,7 @@ func init() {
 			server := httptest.NewServer(trueapi.New())
 			s.t.Cleanup(server.Close)
 			marking := connection.Connection{Kind: api.ConnectionKindMarking, URL: server.URL}
-			requireNoError(s.t, s.Connections.Save(s.t.Context(), s.facility.Manager, marking))
+			testassert.RequireNoError(s.t, s.Connections.Save(s.t.Context(), s.facility.Manager, marking))
 			return documentCase("/mark-codes/check", nil)(s)
 		},
 		"linkEdiReceipt": func(s *testServer) accessRequest {

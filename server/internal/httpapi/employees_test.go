@@ -11,6 +11,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/auth"
+	"zapas/internal/testassert"
 )
 
 func init() {
@@ -61,13 +62,13 @@ func describeEmployee(employee auth.Principal) api.EmployeeInput {
 
 func (s *testServer) issueAccessCode(employee auth.Principal) uuid.UUID {
 	issued, err := s.Accounts.IssueAccessCode(s.t.Context(), s.facility.Manager, employee.EmployeeID, employee.LocationID)
-	requireNoError(s.t, err)
+	testassert.RequireNoError(s.t, err)
 	return issued.ID
 }
 
 func (c *testClient) getDevicePath(s *testServer) string {
 	principal, err := s.Accounts.Authenticate(s.t.Context(), c.token)
-	requireNoError(s.t, err)
+	testassert.RequireNoError(s.t, err)
 	return "/bound-devices/" + principal.DeviceID.String()
 }
 

@@ -29,6 +29,7 @@ import (
 	"zapas/internal/jobs"
 	"zapas/internal/live"
 	"zapas/internal/mailer"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 	"zapas/internal/teststorage"
 )
@@ -48,16 +49,16 @@ func newTestServer(t testing.TB) *testServer {
 	pool := testdb.Create(t)
 	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError}))
 	connections, err := connection.NewService(pool, "test encryption key", connection.Allowlist{"http://127.0.0.1:*"})
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	queue, err := jobs.NewQueue("redis://"+miniredis.RunT(t).Addr(), logger)
-	requireNoError(t, err)
-	t.Cleanup(func() { requireNoError(t, queue.Close()) })
+	testassert.RequireNoError(t, err)
+	t.Cleanup(func() { testassert.RequireNoError(t, queue.Close()) })
 
 	mailbox := &mailsink.Sink{Logger: logger}
 	smtpURL, err := mailbox.Start(t.Context())
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	mail, err := mailer.NewSender(smtpURL, "zapas@example.com")
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 
 	attachments := attachment.NewService(pool, teststorage.Create(t))
 	dependencies := httpapi.Dependencies{
@@ -72,7 +73,7 @@ func newTestServer(t testing.TB) *testServer {
 		Logger:      logger,
 	}
 	handler, err := httpapi.NewHandler(dependencies)
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	return &testServer{Dependencies: dependencies, t: t, handler: handler, mailbox: mailbox, facility: testdb.CreateFacility(t, pool)}
 }
 
@@ -80,21 +81,21 @@ func newTestServer(t testing.TB) *testServer {
 func (s *testServer) runJobs(kind *jobs.Kind) {
 	s.t.Helper()
 	resources := jobs.Resources{Pool: s.Pool, Accounts: s.Accounts, Mail: s.Mail, Attachments: s.Attachments, Connections: s.Connections}
-	requireNoError(s.t, kind.RunPending(s.t.Context(), resources))
+	testassert.RequireNoError(s.t, kind.RunPending(s.t.Context(), resources))
 }
 
 // execSQL arranges a state that no operation produces.
 func (s *testServer) execSQL(query string, arguments ...any) {
 	s.t.Helper()
 	_, err := s.Pool.Exec(s.t.Context(), query, arguments...)
-	requireNoError(s.t, err)
+	testassert.RequireNoError(s.t, err)
 }
 
 // signIn returns a client of employee on a new device that is bound to employee.LocationID.
 func (s *testServer) signIn(employee auth.Principal) *testClient {
 	s.t.Helper()
 	employee.InstallationID = uuid.NewString()
-	requireNoError(s.t, account.BindDevice(s.t.Context(), s.Pool, employee, "Test phone"))
+	testassert.RequireNoError(s.t, account.BindDevice(s.t.Context(), s.Pool, employee, "Test phone"))
 	return s.signInOnDevice(employee, employee.InstallationID)
 }
 
@@ -102,7 +103,7 @@ func (s *testServer) signIn(employee auth.Principal) *testClient {
 func (s *testServer) signInOnDevice(employee auth.Principal, installationID string) *testClient {
 	s.t.Helper()
 	session, err := s.Accounts.CreateSession(s.t.Context(), employee.EmployeeID, installationID)
-	requireNoError(s.t, err)
+	testassert.RequireNoError(s.t, err)
 	return s.newClient(session.Token)
 }
 
@@ -133,7 +134,7 @@ func (c *testClient) send(method, path string, body any) testResponse {
 	default:
 		var err error
 		content, err = json.Marshal(value)
-		requireNoError(c.t, err)
+		testassert.RequireNoError(c.t, err)
 	}
 	request := httptest.NewRequestWithContext(c.t.Context(), method, "/v1"+path, bytes.NewReader(content))
 	request.Header.Set("Content-Type", contentType)
@@ -167,7 +168,7 @@ func (r testResponse) expectStatus(expected int) testResponse {
 func (r testResponse) expectProblem(expectedStatus int, expectedCode string) (params object) {
 	r.t.Helper()
 	var refusal api.Problem
-	requireNoError(r.t, json.Unmarshal(r.expectStatus(expectedStatus).body, &refusal))
+	testassert.RequireNoError(r.t, json.Unmarshal(r.expectStatus(expectedStatus).body, &refusal))
 	if refusal.Code != expectedCode {
 		r.t.Fatalf("code = %s, expected %s; body: %s", refusal.Code, expectedCode, r.body)
 	}
@@ -183,14 +184,14 @@ func decodeResponse[T any](response testResponse) (result T) {
 	if response.status >= http.StatusMultipleChoices {
 		response.t.Fatalf("status = %d, expected 2xx; body: %s", response.status, response.body)
 	}
-	requireNoError(response.t, json.Unmarshal(response.body, &result))
+	testassert.RequireNoError(response.t, json.Unmarshal(response.body, &result))
 	return result
 }
 
 func (r testResponse) validate(request *http.Request) {
 	r.t.Helper()
 	contract, err := loadContract()
-	requireNoError(r.t, err)
+	testassert.RequireNoError(r.t, err)
 	_, pattern := contract.mux.Handler(request)
 	route := contract.routes[pattern]
 	if route == nil {
@@ -228,10 +229,3 @@ var loadContract = sync.OnceValues(func() (testContract, error) {
 	}
 	return contract, nil
 })
-
-func requireNoError(t testing.TB, err error) {
-	t.Helper()
-	if err != nil {
-		t.Fatal(err)
-	}
-}

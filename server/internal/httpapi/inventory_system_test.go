@@ -11,6 +11,7 @@ import (
 	"zapas/api"
 	"zapas/dev/simulator/iiko"
 	"zapas/internal/jobs"
+	"zapas/internal/testassert"
 )
 
 func init() {
@@ -39,7 +40,7 @@ func connectIiko(s *testServer) *iiko.Simulator {
 	simulator := iiko.New(iiko.CreateSampleState(), iiko.Options{TimeZone: s.facility.Manager.TimeZone})
 	server := httptest.NewServer(simulator)
 	s.t.Cleanup(server.Close)
-	requireNoError(s.t, s.Connections.Save(s.t.Context(), s.facility.Manager, simulator.DescribeConnection(server.URL, true)))
+	testassert.RequireNoError(s.t, s.Connections.Save(s.t.Context(), s.facility.Manager, simulator.DescribeConnection(server.URL, true)))
 	return simulator
 }
 

@@ -15,6 +15,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/live"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
@@ -46,18 +47,18 @@ func (s *testServer) waitUntilHubListens() {
 
 func (c *testClient) openSocket(socketURL string) testSocket {
 	connection, response, err := websocket.DefaultDialer.DialContext(c.t.Context(), socketURL, nil)
-	requireNoError(c.t, err)
-	requireNoError(c.t, response.Body.Close())
+	testassert.RequireNoError(c.t, err)
+	testassert.RequireNoError(c.t, response.Body.Close())
 	c.t.Cleanup(func() { connection.Close() })
-	requireNoError(c.t, connection.SetReadDeadline(time.Now().Add(socketTestTimeout)))
-	requireNoError(c.t, connection.WriteJSON(object{"token": c.token}))
+	testassert.RequireNoError(c.t, connection.SetReadDeadline(time.Now().Add(socketTestTimeout)))
+	testassert.RequireNoError(c.t, connection.WriteJSON(object{"token": c.token}))
 	return testSocket{t: c.t, connection: connection}
 }
 
 func (s testSocket) expectMessage(expected object) testSocket {
 	s.t.Helper()
 	var actual object
-	requireNoError(s.t, s.connection.ReadJSON(&actual))
+	testassert.RequireNoError(s.t, s.connection.ReadJSON(&actual))
 	if difference := cmp.Diff(expected, actual); difference != "" {
 		s.t.Fatalf("message (-expected +actual):\n%s", difference)
 	}
@@ -100,7 +101,7 @@ func TestSocketOmitsEventsOfOtherAudiences(t *testing.T) {
 	socket := s.signIn(s.facility.Merchandiser).openSocket(s.startLiveUpdates()).expectMessage(readyMessage)
 
 	for _, event := range events {
-		requireNoError(t, live.Notify(t.Context(), s.Pool, event))
+		testassert.RequireNoError(t, live.Notify(t.Context(), s.Pool, event))
 	}
 
 	socket.expectMessage(object{"type": "changed", "resource": "visible"})

@@ -13,6 +13,7 @@ import (
 	"zapas/internal/httpapi"
 	"zapas/internal/jobs"
 	"zapas/internal/mailer"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
@@ -48,7 +49,7 @@ func (r freshReset) MarshalJSON() ([]byte, error) {
 func (s *testServer) createReset(employee auth.Principal) api.PasswordReset {
 	email := s.createCredentials(employee).Email
 	issued, err := s.Accounts.IssuePasswordCode(s.t.Context(), s.facility.Manager, employee.EmployeeID)
-	requireNoError(s.t, err)
+	testassert.RequireNoError(s.t, err)
 	return api.PasswordReset{Email: email, Code: issued.Code, NewPassword: newPassword}
 }
 
@@ -65,7 +66,7 @@ func (s *testServer) replaceMail(sender mailer.Sender) {
 	var err error
 	s.Mail = sender
 	s.handler, err = httpapi.NewHandler(s.Dependencies)
-	requireNoError(s.t, err)
+	testassert.RequireNoError(s.t, err)
 }
 
 func (s *testServer) sendSignIn(email, password string) testResponse {
@@ -128,7 +129,7 @@ func TestAdministratorGetsTheCodeWhenMailIsNotSent(t *testing.T) {
 	email := s.createCredentials(s.facility.Accountant).Email
 	// This server closes the connection without a greeting.
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	defer listener.Close()
 	go func() {
 		if connection, err := listener.Accept(); err == nil {
@@ -136,7 +137,7 @@ func TestAdministratorGetsTheCodeWhenMailIsNotSent(t *testing.T) {
 		}
 	}()
 	failingSender, err := mailer.NewSender("smtp://"+listener.Addr().String(), "zapas@example.com")
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 
 	for expected, sender := range map[api.MailStatus]mailer.Sender{api.MailStatusNotConfigured: {}, api.MailStatusFailed: failingSender} {
 		s.replaceMail(sender)

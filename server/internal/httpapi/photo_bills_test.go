@@ -15,6 +15,7 @@ import (
 	"zapas/internal/attachment"
 	"zapas/internal/jobs"
 	"zapas/internal/photobill"
+	"zapas/internal/testassert"
 )
 
 func init() {
@@ -43,7 +44,7 @@ func init() {
 
 func (s *testServer) storeScanFile(section api.Section, content []byte) uuid.UUID {
 	file, err := s.Attachments.Save(s.t.Context(), s.facility.Manager, attachment.Upload{ID: uuid.New(), Section: section, FileName: "scan", Content: content})
-	requireNoError(s.t, err)
+	testassert.RequireNoError(s.t, err)
 	return file.ID
 }
 
@@ -61,7 +62,7 @@ func (s *testServer) recognizeBill(content []byte) api.PhotoBill {
 func (s *testServer) createDuplicateBill() (original api.Document, bill api.PhotoBill) {
 	pdf := paper.RenderPDF(paper.CreateThreeLineWaybill())
 	original, err := photobill.CreateDraft(s.t.Context(), s.Pool, s.Attachments, s.facility.Manager, uuid.New(), s.storeScanFile(api.SectionAssistant, pdf))
-	requireNoError(s.t, err)
+	testassert.RequireNoError(s.t, err)
 	return original, s.recognizeBill(pdf)
 }
 
@@ -134,7 +135,7 @@ func TestPhotoBillBecomesReceipt(t *testing.T) {
 
 	t.Run("deleting the draft discards the bill and frees its crops", func(t *testing.T) {
 		client.send(http.MethodDelete, "/documents/"+first.ID.String(), nil).expectStatus(http.StatusNoContent)
-		requireNoError(t, photobill.DeleteUnusedCrops(t.Context(), s.Pool, s.facility.ID))
+		testassert.RequireNoError(t, photobill.DeleteUnusedCrops(t.Context(), s.Pool, s.facility.ID))
 
 		client.send(http.MethodGet, firstPath+"/crops/"+receipt.Lines[0].ID.String(), nil).expectStatus(http.StatusNotFound)
 		if bills := decodeResponse[api.PhotoBillList](client.send(http.MethodGet, "/photo-bills", nil)).Items; len(bills) != 1 || bills[0].ID != second.ID {
@@ -159,7 +160,7 @@ func TestPhotoBillFailsWithCause(t *testing.T) {
 	t.Parallel()
 	s := newTestServer(t)
 	var blackPhoto bytes.Buffer
-	requireNoError(t, png.Encode(&blackPhoto, image.NewGray(image.Rect(0, 0, 200, 200))))
+	testassert.RequireNoError(t, png.Encode(&blackPhoto, image.NewGray(image.Rect(0, 0, 200, 200))))
 
 	for expected, content := range map[string][]byte{"photo_unreadable": blackPhoto.Bytes(), "unsupported_file_format": []byte("text")} {
 		if bill := s.recognizeBill(content); bill.Status != api.RecognitionStatusFailed || bill.Error.Code != expected {
@@ -186,7 +187,7 @@ func TestPrivateAttachmentBecomesDraftThatColleaguesCanRead(t *testing.T) {
 
 	draft, err := photobill.CreateDraft(t.Context(), s.Pool, s.Attachments, s.facility.Manager, uuid.New(), attachmentID)
 
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	if draft.SupplierID == nil || draft.LineCount != 3 || draft.Total.String() != "12715" {
 		t.Errorf("draft = %+v, expected a supplier and 3 lines for 12715", draft)
 	}

@@ -8,6 +8,7 @@ import (
 	"zapas/api"
 	"zapas/internal/catalog"
 	"zapas/internal/stocktake"
+	"zapas/internal/testassert"
 )
 
 func init() {
@@ -45,12 +46,12 @@ func init() {
 func (s *testServer) openKitchenCount() (id string) {
 	input := api.StocktakeInput{ID: uuid.New(), StoreID: s.facility.KitchenID}
 	opened, err := stocktake.Open(s.t.Context(), s.Pool, s.facility.Manager, input)
-	requireNoError(s.t, err)
+	testassert.RequireNoError(s.t, err)
 	return opened.Summary.ID.String()
 }
 
 func (s *testServer) createCountedItem() uuid.UUID {
 	item, err := catalog.CreateItem(s.t.Context(), s.Pool, s.facility.ID, api.ItemInput{Name: "Milk", Unit: api.UnitL})
-	requireNoError(s.t, err)
+	testassert.RequireNoError(s.t, err)
 	return item.ID
 }

@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
@@ -99,7 +100,7 @@ var unusualValues = []any{nil, "", "\x00", "0", "-1", "999999999999999", uuid.Ni
 func TestUnusualBodyValuesCauseNoServerError(t *testing.T) {
 	t.Parallel()
 	contract, err := loadContract()
-	requireNoError(t, err)
+	testassert.RequireNoError(t, err)
 	shared := newTestServer(t)
 
 	for _, route := range contract.routes {
@@ -113,9 +114,9 @@ func TestUnusualBodyValuesCauseNoServerError(t *testing.T) {
 			request := createRequest(&s)
 			client := s.signIn(s.facility.Manager)
 			encoded, err := json.Marshal(request.body)
-			requireNoError(t, err)
+			testassert.RequireNoError(t, err)
 			var body any
-			requireNoError(t, json.Unmarshal(encoded, &body))
+			testassert.RequireNoError(t, json.Unmarshal(encoded, &body))
 
 			replaceEachValue(body, func() {
 				if response := client.send(route.Method, request.path, body); response.status == http.StatusInternalServerError {

@@ -16,6 +16,7 @@ import (
 	"zapas/internal/auth"
 	"zapas/internal/catalog"
 	"zapas/internal/document"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
@@ -38,9 +39,7 @@ func Create(t testing.TB) *Fixture {
 // RequireNoError ends the test if err is not nil.
 func (f *Fixture) RequireNoError(err error) {
 	f.T.Helper()
-	if err != nil {
-		f.T.Fatal(err)
-	}
+	testassert.RequireNoError(f.T, err)
 }
 
 // ExpectError fails the test unless actual is expected.
