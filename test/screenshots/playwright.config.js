@@ -1,22 +1,35 @@
 const { defineConfig } = require("@playwright/test");
 const browserTestConfig = require("../../playwright.config");
 
-// Every pair of theme, language and width occurs in one variant.
-const VARIANTS = [
-	["dark", "en", 390],
-	["light", "ru", 390],
-	["light", "en", 360],
-	["dark", "ru", 360],
-];
 const HEIGHTS = { 390: 844, 360: 740 };
+
+function createVariant(colorScheme, locale, width, fontScale = 1) {
+	const isScaled = fontScale !== 1;
+	return {
+		name: `${colorScheme}-${locale}-${width}${isScaled ? "-large" : ""}`,
+		use: {
+			colorScheme,
+			locale,
+			fontScale,
+			// Chromium ignores text-size-adjust in a desktop viewport.
+			isMobile: isScaled,
+			viewport: { width, height: HEIGHTS[width] },
+			deviceScaleFactor: 2,
+		},
+	};
+}
 
 module.exports = defineConfig(browserTestConfig, {
 	testDir: ".",
 	testMatch: "*.screens.js",
 	outputDir: "../../test-results",
 	timeout: 180_000,
-	projects: VARIANTS.map(([colorScheme, locale, width]) => ({
-		name: `${colorScheme}-${locale}-${width}`,
-		use: { colorScheme, locale, viewport: { width, height: HEIGHTS[width] }, deviceScaleFactor: 2 },
-	})),
+	// Every pair of theme, language and width occurs in one of the first four variants.
+	projects: [
+		createVariant("dark", "en", 390),
+		createVariant("light", "ru", 390),
+		createVariant("light", "en", 360),
+		createVariant("dark", "ru", 360),
+		createVariant("light", "ru", 360, 1.3),
+	],
 });

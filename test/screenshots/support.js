@@ -6,6 +6,7 @@ import ru from "../../src/i18n/ru";
 import { test as base, createFacility, expect } from "../e2e/support";
 
 export { chooseFiles, connectApi, createFacility, expect, setOffline } from "../e2e/support";
+export { getButton, getExactButton, getExactText, getTopButton } from "../e2e/support/locators";
 
 const ANIMATION_DURATION_MS = 300;
 // These rules concern a desktop keyboard, which a phone does not have.
@@ -22,7 +23,28 @@ async function listViolations(page) {
 	);
 }
 
+/**
+ * Runs in the page. With `isMobile`, Chromium's text-size-adjust multiplies font size and line
+ * height only, as a phone's font scale does. On a phone, icons do not scale, and `Screen` caps a
+ * large title at 110%.
+ */
+function applyFontScale(fontScale) {
+	const styleSheet = new CSSStyleSheet();
+	styleSheet.replaceSync(`
+		body { text-size-adjust: ${fontScale * 100}% }
+		[style*="font-family: ionicons"] { text-size-adjust: 100% }
+		h1[style*="font-size: 24px"] { text-size-adjust: ${Math.min(fontScale, 1.1) * 100}% }
+	`);
+	document.adoptedStyleSheets.push(styleSheet);
+}
+
 export const test = base.extend({
+	/** The text size setting of the variant's phones. */
+	fontScale: [1, { option: true }],
+
+	prepareContext: async ({ fontScale }, use) =>
+		use((context) => context.addInitScript(applyFontScale, fontScale)),
+
 	/** A facility with all the demo data, in the variant's language, that a worker's tests share. */
 	demo: [
 		async ({}, use, { project }) =>

@@ -49,11 +49,14 @@ export const test = base.extend({
 	/** API calls as the manager of `facility`. */
 	api: async ({ facility }, use) => use(connectApi(facility.manager)),
 
+	/** Called with the browser context of each new phone before the app loads. */
+	prepareContext: async ({}, use) => use(async () => {}),
+
 	/**
 	 * `openPhone(account, path?, apiUrl?)` returns the page of a separate phone that is signed in, or of a
 	 * fresh installation when `account` is null. An uncaught error on any phone fails the test.
 	 */
-	openPhone: async ({ browser }, use) => {
+	openPhone: async ({ browser, prepareContext }, use) => {
 		const contexts = [];
 		const pageErrors = [];
 		await use(async (account, path = "/", apiUrl = process.env.E2E_API_URL) => {
@@ -72,6 +75,7 @@ export const test = base.extend({
 				}
 			});
 			await context.addInitScript((url) => (globalThis.zapasApiUrl = url), apiUrl);
+			await prepareContext(context);
 			const page = await context.newPage();
 			const devTools = await context.newCDPSession(page);
 			await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS });

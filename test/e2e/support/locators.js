@@ -7,3 +7,13 @@ export function getButton(page, name) {
 export function getExactButton(page, name) {
 	return page.getByRole("button", { name, exact: true });
 }
+
+/** Like `getButton`, for a name that also occurs on the screen under an open sheet or dialog. */
+export function getTopButton(page, name) {
+	return getButton(page, name).last();
+}
+
+/** A string `text` matches the whole text of an element. */
+export function getExactText(page, text) {
+	return page.getByText(text, { exact: true });
+}
