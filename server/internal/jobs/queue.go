@@ -19,6 +19,10 @@ const (
 
 // Queue hands jobs to the workers.
 type Queue struct {
+	// IsRecognitionIdle makes RunWorker give recognition only the CPU time that nothing else needs. A
+	// process that also serves the API must not set it: the garbage collector waits for every thread.
+	IsRecognitionIdle bool
+
 	redis  asynq.RedisConnOpt
 	client *asynq.Client
 	logger *slog.Logger

@@ -80,7 +80,7 @@ func (q *Queue) handleTask(ctx context.Context, resources Resources, kind *Kind,
 	}
 	id, err := uuid.FromBytes(task.Payload())
 	if err == nil {
-		err = runExclusively(ctx, resources, kind, id)
+		err = q.runWithPriority(ctx, resources, kind, id)
 	}
 	if errors.Is(err, errBusy) {
 		// The row may have become pending again after the other worker read it.
@@ -91,6 +91,21 @@ func (q *Queue) handleTask(ctx context.Context, resources Resources, kind *Kind,
 		q.logger.ErrorContext(ctx, "job failed", "kind", kind.name, "id", id, "error", err)
 	}
 	return nil
+}
+
+func (q *Queue) runWithPriority(ctx context.Context, resources Resources, kind *Kind, id uuid.UUID) error {
+	if kind.queue != queueRecognition || !q.IsRecognitionIdle {
+		return runExclusively(ctx, resources, kind, id)
+	}
+	// The priority lasts as long as the goroutine.
+	result := make(chan error)
+	go func() {
+		if err := setIdlePriority(); err != nil {
+			q.logger.WarnContext(ctx, "job runs at the worker's priority", "kind", kind.name, "error", err)
+		}
+		result <- runExclusively(ctx, resources, kind, id)
+	}()
+	return <-result
 }
 
 // runExclusively holds an advisory lock on a connection outside the pool, so that a long job takes

@@ -13,16 +13,20 @@ import (
 	"github.com/alicebob/miniredis/v2"
 	"github.com/google/uuid"
 
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
 const noPendingRows = `SELECT id FROM facilities WHERE false`
 
-func startWorker(t *testing.T, resources Resources, kinds ...*Kind) *Queue {
+func createQueue(t *testing.T) *Queue {
 	queue, err := NewQueue("redis://"+miniredis.RunT(t).Addr(), slog.New(slog.DiscardHandler))
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
+	return queue
+}
+
+func startWorker(t *testing.T, resources Resources, kinds ...*Kind) *Queue {
+	queue := createQueue(t)
 	var worker sync.WaitGroup
 	worker.Go(func() {
 		if err := errors.Join(queue.runWorker(t.Context(), resources, kinds), queue.Close()); err != nil {
