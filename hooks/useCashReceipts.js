@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 
 import { invalidateResources } from "../services/cache/queryClient";
@@ -16,6 +16,8 @@ import { useAdapters } from "../src/config/adapters";
 import { summarizeFiscalCode } from "../utils/fiscalCode";
 import { useOnlineAction } from "./useOnlineAction";
 import { useOutbox, useQueuedOperations } from "./useOutbox";
+
+const PERSONAL_LINES_KEY = ["personal_receipt_lines"];
 
 /** Puts the records of queued `operations` first, with the status "unsent" or "refused". */
 function mergeQueued(records = [], operations, describePayload) {
@@ -46,6 +48,33 @@ export function useCashReceipts() {
 		})),
 		files: mergeQueued(filesQuery.data, uploads, ({ file }) => ({ file_name: file.name })),
 	};
+}
+
+/**
+ * Returns `personalLines`, the indexes of the lines that are left out of each receipt, by its id.
+ * They exist only on this phone, in the persisted cache. A change drops the ids outside `receipts`.
+ */
+export function usePersonalLines(receipts) {
+	const queryClient = useQueryClient();
+	const { data: personalLines = {} } = useQuery({
+		queryKey: PERSONAL_LINES_KEY,
+		queryFn: skipToken,
+		meta: { isPinned: true },
+	});
+
+	function togglePersonalLine(receiptId, index) {
+		queryClient.setQueryData(PERSONAL_LINES_KEY, (current = {}) => {
+			const indexes = current[receiptId] ?? [];
+			return {
+				...Object.fromEntries(receipts.map(({ id }) => [id, current[id]])),
+				[receiptId]: indexes.includes(index)
+					? indexes.filter((other) => other !== index)
+					: [...indexes, index],
+			};
+		});
+	}
+
+	return { personalLines, togglePersonalLine };
 }
 
 /** `addCode` and `addFiles` are queued. The rest need a connection, except removing what is queued. */

@@ -37,13 +37,13 @@ export function useDocumentCommands(document) {
 		await sharing.shareFile(await printer.createPdf({ html, name }));
 	}
 
-	async function repeat() {
+	async function createCopy() {
 		const id = await createDraft(repeatDocument(document));
 		showMessage(t("commands.repeated"));
 		navigation.push(ROUTES.documentEditor, { id });
 	}
 
-	async function remove() {
+	async function deleteAndLeave() {
 		await deleteDraft(document);
 		showMessage(t("commands.deleted"));
 		if (navigation.canGoBack()) navigation.goBack();
@@ -59,7 +59,7 @@ export function useDocumentCommands(document) {
 		hasClaim: document.lines.some(isShortLine),
 		shareDocument: () => sharePdf(renderDocumentPage, t(`types.${document.type}`)).catch(showError),
 		shareClaim: () => sharePdf(renderClaimPage, t("pdf.claimTitle")).catch(showError),
-		repeat: () => repeat().catch(showError),
-		remove: () => remove().catch(showError),
+		repeat: () => createCopy().catch(showError),
+		remove: () => deleteAndLeave().catch(showError),
 	};
 }

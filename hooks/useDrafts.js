@@ -6,7 +6,7 @@ import { createDraft, deleteDraft, updateDraft } from "../services/draftService"
 import { DELETE_DOCUMENT, SAVE_DOCUMENT } from "../services/outbox/operations/documents";
 import { isPostingInProgress, toLocalDocument } from "../utils/documents";
 import { normalizeSearchText } from "../utils/search";
-import { useSuppliers } from "./useCatalog";
+import { useItems, useSuppliers } from "./useCatalog";
 import { useOutbox, useQueuedOperations } from "./useOutbox";
 
 // Covers a live socket that a proxy has dropped.
@@ -86,7 +86,8 @@ function compareDocuments(first, second) {
 
 /**
  * Returns the documents that match `{ type, state, search }`, newest first, with queued drafts
- * merged in. Until the server answers, and offline, the cached unfiltered list is filtered here.
+ * merged in. Until the server answers, and offline, the cached unfiltered list is filtered here,
+ * and `search` finds an item in the documents whose lines are cached.
  */
 export function useDocumentList({ type, state, search } = {}) {
 	const filters = {
@@ -98,15 +99,24 @@ export function useDocumentList({ type, state, search } = {}) {
 	const filteredQuery = useInfiniteQuery(createDocumentListQuery(filters));
 	const operations = useQueuedOperations(SAVE_DOCUMENT, DELETE_DOCUMENT);
 	const { suppliersById } = useSuppliers();
+	const { itemsById } = useItems();
+	const queryClient = useQueryClient();
 	const isFilteredByServer = filteredQuery.data !== undefined;
 	const query = isFilteredByServer || !recentQuery.data ? filteredQuery : recentQuery;
 
 	const documents = useMemo(() => {
 		const searchText = normalizeSearchText(search ?? "");
-		const matchesSearch = ({ number, comment, supplier_id }) =>
-			normalizeSearchText(
-				`${number} ${comment} ${suppliersById.get(supplier_id)?.name ?? ""}`,
-			).includes(searchText);
+		const getCachedLines = (id) =>
+			queryClient.getQueryData(createDocumentQuery(id).queryKey)?.lines;
+		const listSearchFields = ({ id, number, comment, supplier_id, lines = getCachedLines(id) }) => [
+			number,
+			comment,
+			suppliersById.get(supplier_id)?.name,
+			...(lines ?? []).map(({ item_id }) => itemsById.get(item_id)?.name),
+		];
+		const matchesSearch = (document) =>
+			searchText === "" ||
+			normalizeSearchText(listSearchFields(document).join(" ")).includes(searchText);
 		const rows = (query.data?.pages ?? []).flatMap((page) => page.items);
 		const rowsById = new Map(
 			rows.filter((row) => isFilteredByServer || matchesSearch(row)).map((row) => [row.id, row]),
@@ -119,7 +129,17 @@ export function useDocumentList({ type, state, search } = {}) {
 		return [...rowsById.values()]
 			.filter((row) => (!type || row.type === type) && (!state || row.state === state))
 			.sort(compareDocuments);
-	}, [query.data, isFilteredByServer, operations, suppliersById, type, state, search]);
+	}, [
+		query.data,
+		isFilteredByServer,
+		operations,
+		suppliersById,
+		itemsById,
+		queryClient,
+		type,
+		state,
+		search,
+	]);
 
 	const hasData = query.data !== undefined || documents.length > 0;
 	return {

@@ -8,7 +8,7 @@ import {
 	listMarkCodes,
 	syncEdiInbox,
 } from "../src/api/generated";
-import { isInProgress, MAX_SELECTION_SIZE } from "../utils/edi";
+import { isInProgress, matchesFilters, MAX_SELECTION_SIZE } from "../utils/edi";
 import { useOnlineAction } from "./useOnlineAction";
 import { listRecords, usePagedList } from "./usePagedList";
 
@@ -29,15 +29,28 @@ function createDocumentQuery(id) {
 	};
 }
 
-/** `filters` has the API's `kind`, `signature` and `has_marked`. */
-export function useEdiDocuments(filters) {
-	return usePagedList({
+function createListOptions(filters) {
+	return {
 		queryKey: [EDI_RESOURCE, "list", filters],
 		fetchPage: (cursor) =>
 			listEdiDocuments({ query: { ...filters, cursor, limit: MAX_SELECTION_SIZE } }),
 		refetchInterval: ({ state }) => listRecords(state.data).some(isInProgress) && POLL_INTERVAL_MS,
 		meta: META,
-	});
+	};
+}
+
+/**
+ * `filters` has the API's `kind`, `signature` and `has_marked`. Until the server answers, and
+ * offline, the cached unfiltered list is filtered here.
+ */
+export function useEdiDocuments(filters) {
+	const list = usePagedList(createListOptions(filters));
+	const unfiltered = usePagedList({ ...createListOptions({}), enabled: false });
+	if (list.query.data) return list;
+	const records = unfiltered.records.filter((document) => matchesFilters(document, filters));
+	if (records.length === 0) return list;
+	const { data, dataUpdatedAt } = unfiltered.query;
+	return { ...list, records, query: { ...list.query, data, dataUpdatedAt } };
 }
 
 /** Fetches the newest of `documents` once, so that they open offline. */

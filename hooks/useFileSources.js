@@ -4,8 +4,9 @@ import { useSnackbar } from "../components/ui";
 import { useAdapters } from "../src/config/adapters";
 
 /**
- * The ways to get photos and PDFs. `choose(source, onFiles)` opens "camera", "gallery" or "pdf",
- * and awaits `onFiles(localFiles)` unless the user cancels. It never rejects.
+ * The ways to get photos and files. `chooseFiles(source, onFiles)` opens "camera", "gallery",
+ * "pdf" or "file" (one file of any type), and awaits `onFiles(localFiles)` unless the user cancels.
+ * It never rejects.
  */
 export function useFileSources() {
 	const { photos, files } = useAdapters();
@@ -15,9 +16,10 @@ export function useFileSources() {
 		camera: () => photos.take(),
 		gallery: () => photos.pick({ multiple: true }),
 		pdf: () => files.pick({ types: ["application/pdf"], multiple: true }),
+		file: () => files.pick(),
 	};
 
-	async function choose(source, onFiles) {
+	async function chooseFiles(source, onFiles) {
 		try {
 			const localFiles = await pickers[source]();
 			setIsCameraDenied(false);
@@ -28,5 +30,5 @@ export function useFileSources() {
 		}
 	}
 
-	return { choose, isCameraDenied };
+	return { chooseFiles, isCameraDenied };
 }

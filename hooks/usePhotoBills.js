@@ -12,7 +12,10 @@ import { useOutbox, useQueuedOperations } from "./useOutbox";
 
 const MAX_FILE_COUNT = 50;
 
-/** Returns a bill as its queued `operations` leave it, with the status "unsent" or "refused". */
+/**
+ * Returns a bill as its queued `operations` leave it, with the status "unsent" or "refused".
+ * `hasAcceptedPages` means that the refusal concerns pages added to a bill that the server has.
+ */
 function toLocalBill(operations) {
 	const { subject_id, payload, created_at } = operations.at(-1);
 	const refusal = operations.find(({ is_refused }) => is_refused);
@@ -22,6 +25,9 @@ function toLocalBill(operations) {
 		error: (refusal ?? operations[0]).last_error,
 		attachment_ids: payload.attachment_ids,
 		created_at,
+		hasAcceptedPages: Boolean(
+			refusal && refusal.payload.attachment_ids.length > refusal.payload.uploads.length,
+		),
 	};
 }
 
@@ -54,25 +60,33 @@ export function usePhotoBillActions() {
 	const outbox = useOutbox();
 	const { files } = useAdapters();
 
-	async function savePages(id, keptIds, localFiles) {
+	/** Returns the payload of SAVE_PHOTO_BILL, or throws if `localFiles` are above a limit. */
+	async function persistPages(keptIds, localFiles) {
 		if (keptIds.length + localFiles.length > MAX_FILE_COUNT) {
 			throw new ApiError({ code: "too_many_pages" });
 		}
 		const persistedFiles = await persistUploads(files, localFiles);
 		const uploads = persistedFiles.map((file) => ({ id: randomUUID(), file }));
-		const attachment_ids = [...keptIds, ...uploads.map((upload) => upload.id)];
-		await outbox.enqueue(SAVE_PHOTO_BILL, id, { attachment_ids, uploads });
-		return id;
+		return { attachment_ids: [...keptIds, ...uploads.map(({ id }) => id)], uploads };
 	}
 
 	return {
 		/** Resolves to the id of the new bill. */
-		createBill: (localFiles) => savePages(randomUUID(), [], localFiles),
-		addPages: (bill, localFiles) => savePages(bill.id, bill.attachment_ids, localFiles),
-		async replacePages({ id }, localFiles) {
-			await outbox.discard(id);
-			await savePages(id, [], localFiles);
+		async createBill(localFiles) {
+			const id = randomUUID();
+			await outbox.enqueue(SAVE_PHOTO_BILL, id, await persistPages([], localFiles));
+			return id;
 		},
+		async addPages({ id, attachment_ids }, localFiles) {
+			await outbox.enqueue(SAVE_PHOTO_BILL, id, await persistPages(attachment_ids, localFiles));
+		},
+		async replacePages({ id }, localFiles) {
+			// The queued pages are the only copy, so they stay until the new ones are persisted.
+			const payload = await persistPages([], localFiles);
+			await outbox.discard(id);
+			await outbox.enqueue(SAVE_PHOTO_BILL, id, payload);
+		},
+		discardUnsentPages: ({ id }) => outbox.discard(id),
 		async discardBill({ id }) {
 			await outbox.discard(id);
 			await outbox.enqueue(DISCARD_PHOTO_BILL, id);

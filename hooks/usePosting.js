@@ -13,7 +13,7 @@ import { useOutbox } from "./useOutbox";
  * Post and Cancel for `document`. Render `<PostingDialog posting={posting} />` beside the buttons:
  * it shows `error` and answers the server's questions through `resend`, which keeps the operation id.
  */
-export function usePosting(document, { onSuccess } = {}) {
+export function usePosting(document) {
 	const { t } = useTranslation("documents");
 	const context = { queryClient: useQueryClient(), outbox: useOutbox() };
 	const { haptics } = useAdapters();
@@ -24,17 +24,17 @@ export function usePosting(document, { onSuccess } = {}) {
 			onSuccess(result, { action }) {
 				haptics.success();
 				showMessage(t(isPostingInProgress(result) ? "posting.sent" : `posting.done.${action}`));
-				onSuccess?.(result);
 			},
 			onError: (cause) => (cause.code === "offline" ? showError(cause) : haptics.error()),
 		},
 	);
 
-	const start = (action) => mutate({ document, action, body: { operation_id: randomUUID() } });
+	const sendRequest = (action) =>
+		mutate({ document, action, body: { operation_id: randomUUID() } });
 
 	return {
-		post: () => start("post"),
-		cancel: () => start("cancel"),
+		post: () => sendRequest("post"),
+		cancel: () => sendRequest("cancel"),
 		resend: (answers) => mutate({ ...variables, body: { ...variables.body, ...answers } }),
 		dismiss: reset,
 		document,

@@ -84,11 +84,11 @@ function useAvailability(speech, language) {
 	const isDownloading = isDownloadRequested && availability === "language_not_installed";
 
 	useEffect(() => {
-		const check = () =>
+		const checkAvailability = () =>
 			speech.getAvailability(language).then(setAvailability, () => setAvailability("unsupported"));
-		check();
+		checkAvailability();
 		// Android reports no progress for a download that it has scheduled.
-		const timer = isDownloading ? setInterval(check, DOWNLOAD_POLL_INTERVAL_MS) : null;
+		const timer = isDownloading ? setInterval(checkAvailability, DOWNLOAD_POLL_INTERVAL_MS) : null;
 		return () => clearInterval(timer);
 	}, [speech, language, isAppActive, isDownloading]);
 

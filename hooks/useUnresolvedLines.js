@@ -17,16 +17,19 @@ export function useUnresolvedLines(storeId) {
 		meta: { isPinned: true },
 	});
 	return useMemo(() => {
-		const update = (change) =>
+		const updateLines = (change) =>
 			queryClient.setQueryData(getQueryKey(storeId), (current = []) => change(current));
 		return {
 			lines,
 			addLine(line) {
 				const id = randomUUID();
-				update((current) => [{ ...line, id, counted_at: new Date().toISOString() }, ...current]);
+				updateLines((current) => [
+					{ ...line, id, counted_at: new Date().toISOString() },
+					...current,
+				]);
 				return id;
 			},
-			removeLine: (id) => update((current) => current.filter((line) => line.id !== id)),
+			removeLine: (id) => updateLines((current) => current.filter((line) => line.id !== id)),
 		};
 	}, [lines, storeId, queryClient]);
 }

@@ -4,7 +4,7 @@ import { randomUUID } from "expo-crypto";
 import vocabulary from "../server/internal/vocabulary/vocabulary.json";
 import { computeTotals, isPresent, scaleIngredient } from "./amounts";
 
-export const PURCHASE_TYPES = ["receipt", "cash_purchase", "direct_note"];
+const PURCHASE_TYPES = ["receipt", "cash_purchase", "direct_note"];
 export const DOCUMENT_TYPES = [
 	...PURCHASE_TYPES,
 	"transfer",

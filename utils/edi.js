@@ -18,6 +18,17 @@ export function isInProgress(document) {
 	return Boolean(document.pending_action) || document.is_checking;
 }
 
+/** Mirrors the server's list filters, for a cached list. `has_marked` is "true" or "false". */
+export function matchesFilters(document, { kind, signature, has_marked }) {
+	const isObsolete = document.is_revoked || document.is_superseded;
+	return (
+		(!kind || document.kind === kind) &&
+		(!signature || document.signature === signature) &&
+		!(signature === "awaiting" && isObsolete) &&
+		(!has_marked || String(document.has_marked) === has_marked)
+	);
+}
+
 /** Returns what the user confirms before signing or rejecting `documents`. */
 export function summarizeAnswer(documents) {
 	const answerable = documents.filter(isAnswerable);

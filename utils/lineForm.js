@@ -29,6 +29,7 @@ function isAmountGiven(line) {
 	if (!isPresent(line.amount)) return false;
 	return (
 		Boolean(line.raw_text) ||
+		!isPresent(line.qty) ||
 		computeLine({ ...line, amount: null }).amount !== computeLine(line).amount
 	);
 }

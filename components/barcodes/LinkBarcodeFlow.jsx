@@ -45,7 +45,7 @@ function PackSheet({ code, item, onLinked, onClose }) {
 	const currentItem = itemsById.get(currentLink?.item_id);
 	const isWeighed = code.weight && item.unit === "kg";
 
-	async function submit() {
+	async function submitLink() {
 		const { value: packQty, error: errorCode } = parsePositiveField("qty", text);
 		setError(errorCode && t(`documents:numberErrors.${errorCode}`));
 		if (!packQty || isSaving) {
@@ -70,7 +70,7 @@ function PackSheet({ code, item, onLinked, onClose }) {
 				<Button
 					label={t(currentLink ? "link.replace" : "link.save")}
 					isLoading={isSaving}
-					onPress={submit}
+					onPress={submitLink}
 				/>
 			}
 			onClose={onClose}
@@ -97,7 +97,7 @@ function PackSheet({ code, item, onLinked, onClose }) {
 					value={text}
 					error={error}
 					onChangeText={setText}
-					onSubmitEditing={submit}
+					onSubmitEditing={submitLink}
 				/>
 			)}
 			{!isWeighed && item.packs.length > 0 && (

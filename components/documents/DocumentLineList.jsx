@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useItems, useStock } from "../../hooks/useCatalog";
@@ -12,6 +12,7 @@ import {
 } from "../../utils/documents";
 import { PriceRisePill } from "../analytics/PriceRisePill";
 import { GroupedList, Pill } from "../ui";
+import { areRowPropsEqual } from "./areRowPropsEqual";
 import LineMappingCard from "./LineMappingCard";
 import LineRow from "./LineRow";
 
@@ -41,30 +42,45 @@ export default function DocumentLineList({ document, onChangeLine, onEditLine, .
 	const storeId = document.state !== "posted" && hasSourceStore(document) && document.store_from_id;
 
 	function renderLine({ item: line }) {
-		const onEdit = onEditLine && line.kind !== "output" ? () => onEditLine(line) : undefined;
-		if (onChangeLine && isLineUnmapped(line)) {
-			return <LineMappingCard line={line} onChange={onChangeLine} onEdit={onEdit} />;
-		}
 		const isIssued = storeId && line.item_id && line.kind !== "output" && line.kind !== "trim_loss";
-		const pills = [
-			getPriceRise(line) && <PriceRisePill key="price" line={line} />,
-			document.state === "draft" && isLineUnchecked(line) && (
-				<Pill key="unchecked" tone="accent" label={t("photoBill:doubts.unchecked")} />
-			),
-		].filter(Boolean);
 		return (
-			<LineRow
+			<DocumentLine
 				line={line}
 				item={itemsById.get(line.item_id)}
 				hasPrices={isPurchase(document)}
 				availableQty={isIssued ? getStockQty(storeId, line.item_id) : null}
 				issuedQty={issuedQuantities.get(line.item_id)}
-				onPress={onEdit}
-			>
-				{pills.length > 0 && pills}
-			</LineRow>
+				hasPriceRise={Boolean(getPriceRise(line))}
+				isUnchecked={document.state === "draft" && isLineUnchecked(line)}
+				onChange={onChangeLine}
+				onEdit={line.kind === "output" ? undefined : onEditLine}
+			/>
 		);
 	}
 
 	return <GroupedList sections={sections} renderItem={renderLine} {...listProps} />;
 }
+
+const DocumentLine = memo(function DocumentLine({
+	line,
+	hasPriceRise,
+	isUnchecked,
+	onChange,
+	onEdit,
+	...rowProps
+}) {
+	const { t } = useTranslation("photoBill");
+	const editLine = onEdit && (() => onEdit(line));
+	if (onChange && isLineUnmapped(line)) {
+		return <LineMappingCard line={line} onChange={onChange} onEdit={editLine} />;
+	}
+	const pills = [
+		hasPriceRise && <PriceRisePill key="price" line={line} />,
+		isUnchecked && <Pill key="unchecked" tone="accent" label={t("warnings.unchecked")} />,
+	].filter(Boolean);
+	return (
+		<LineRow line={line} onPress={editLine} {...rowProps}>
+			{pills.length > 0 && pills}
+		</LineRow>
+	);
+}, areRowPropsEqual);

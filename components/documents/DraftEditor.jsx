@@ -52,7 +52,7 @@ export default function DraftEditor({ document, query, firstLine, onUpdate }) {
 	const title = formatDocumentTitle(document, t);
 	const isSaved = Boolean(document.version || document.queuedOperation);
 
-	function post() {
+	function postDraft() {
 		setHasTriedPosting(true);
 		const isIncomplete = findMissingField(document);
 		if (!isIncomplete && document.unmapped_line_count === 0) return posting.post();
@@ -93,7 +93,7 @@ export default function DraftEditor({ document, query, firstLine, onUpdate }) {
 							label={t("commands.post")}
 							isWide
 							isLoading={posting.isPending}
-							onPress={post}
+							onPress={postDraft}
 						/>
 					)}
 				</DocumentActionBar>

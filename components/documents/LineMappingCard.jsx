@@ -110,7 +110,7 @@ function FactorQuestion({ line, item, onAnswer }) {
 	const [text, setText] = useState("");
 	const [error, setError] = useState(null);
 
-	function submit() {
+	function submitFactor() {
 		const result = parsePositiveField("factor", text);
 		setError(result.error && t(`numberErrors.${result.error}`));
 		if (result.value) onAnswer(result.value);
@@ -125,13 +125,13 @@ function FactorQuestion({ line, item, onAnswer }) {
 					value={text}
 					error={error}
 					onChangeText={setText}
-					onSubmitEditing={submit}
+					onSubmitEditing={submitFactor}
 					style={styles.field}
 				/>
 				<Button
 					label={t("actions.save")}
 					variant="tonal"
-					onPress={submit}
+					onPress={submitFactor}
 					style={styles.saveButton}
 				/>
 			</Inline>

@@ -49,7 +49,7 @@ function MovementTimeSheet({ document, onSave, onClose }) {
 	const [time, setTime] = useState(formatTime(document.occurred_at ?? document.created_at));
 	const [error, setError] = useState(null);
 
-	function submit() {
+	function submitTime() {
 		const [, hours, minutes] = TIME_PATTERN.exec(time.trim()) ?? [];
 		if (!hours) return setError(t("header.invalidTime"));
 		const occurredAt = fromZonedTime(`${day}T${hours.padStart(2, "0")}:${minutes}:00`, timeZone);
@@ -58,7 +58,7 @@ function MovementTimeSheet({ document, onSave, onClose }) {
 
 	const footer = (
 		<>
-			<Button label={t("actions.save")} onPress={submit} />
+			<Button label={t("actions.save")} onPress={submitTime} />
 			<Button
 				label={t("header.automatic")}
 				variant="quiet"

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "../../src/config/adapters";
@@ -16,27 +16,45 @@ function upsertLine(lines, line, index = lines.length) {
 
 /**
  * Adds, edits and removes the lines of a draft through `onUpdate(getChanges)`. The caller renders
- * `sheets`. `firstLine` opens in the line editor at once.
+ * `sheets`. `firstLine` opens in the line editor at once. A new line goes to `newLineIndex`, or last.
+ * `editLine` and `changeLine` keep their identity, for memoized rows.
  */
-export function useLineEditor({ document, firstLine, onUpdate }) {
+export function useLineEditor({ document, firstLine, newLineIndex, onUpdate }) {
 	const { t } = useTranslation("documents");
 	const { haptics } = useAdapters();
 	const { showMessage, showError } = useSnackbar();
 	const [editedLine, setEditedLine] = useState(firstLine ?? null);
 	const [isAdding, setIsAdding] = useState(false);
+	const onUpdateRef = useRef(onUpdate);
 
-	const saveLine = (line, index) =>
-		onUpdate(({ lines }) => ({ lines: upsertLine(lines, line, index) }));
+	useEffect(() => {
+		onUpdateRef.current = onUpdate;
+	});
+
+	const saveLine = useCallback(
+		(line, index) =>
+			onUpdateRef.current(({ lines }) => ({ lines: upsertLine(lines, line, index) })),
+		[],
+	);
+
+	const changeLine = useCallback(
+		(line) => {
+			// A dictated or recognised line can lack its quantity, which is then asked for.
+			if (Number(line.qty) === 0) setEditedLine({ ...line, qty: null });
+			else saveLine(line).catch(showError);
+		},
+		[saveLine, showError],
+	);
 
 	async function finishLine(line, { keepsAdding }) {
-		await saveLine(line);
+		await saveLine(line, newLineIndex);
 		haptics.tick();
 		setEditedLine(null);
 		setIsAdding(keepsAdding && document.lines.length + 1 < MAX_LINE_COUNT);
 	}
 
-	async function removeLine(line) {
-		const index = document.lines.findIndex(({ id }) => id === line.id);
+	async function removeLine(index) {
+		const line = document.lines[index];
 		await onUpdate(({ lines }) => ({ lines: lines.filter(({ id }) => id !== line.id) }));
 		setEditedLine(null);
 		showMessage(t("editor.lineRemoved"), {
@@ -50,6 +68,7 @@ export function useLineEditor({ document, firstLine, onUpdate }) {
 		else setIsAdding(true);
 	}
 
+	const editedIndex = editedLine ? document.lines.findIndex(({ id }) => id === editedLine.id) : -1;
 	const lineSheet = editedLine && (
 		<LineEditorSheet
 			key={editedLine.id}
@@ -58,15 +77,17 @@ export function useLineEditor({ document, firstLine, onUpdate }) {
 			canBeShort={document.type === "receipt"}
 			storeId={document.store_from_id}
 			onSave={(line) => finishLine(line, { keepsAdding: false })}
-			onSaveAndNext={editedLine.qty ? undefined : (line) => finishLine(line, { keepsAdding: true })}
-			onRemove={editedLine.qty ? () => removeLine(editedLine).catch(showError) : undefined}
+			{...(editedIndex < 0
+				? { onSaveAndNext: (line) => finishLine(line, { keepsAdding: true }) }
+				: { onRemove: () => removeLine(editedIndex).catch(showError) })}
 			onClose={() => setEditedLine(null)}
 		/>
 	);
 	return {
 		startAdding,
 		editLine: setEditedLine,
-		changeLine: (line) => saveLine(line).catch(showError),
+		changeLine,
+		isOpen: isAdding || editedLine !== null,
 		sheets: isAdding ? (
 			<ItemPicker
 				storeId={document.store_from_id}

@@ -26,7 +26,7 @@ export default function AnswerDialog({ action, documents, isLoading, error, onCo
 		{ name: "skipped", tone: "info", count: summary.skippedCount },
 	];
 
-	function confirm() {
+	function confirmAnswer() {
 		setIsSubmitted(true);
 		if (!lacksReason) onConfirm(reason.trim());
 	}
@@ -39,7 +39,7 @@ export default function AnswerDialog({ action, documents, isLoading, error, onCo
 			confirmLabel={t(`confirm.${action}.submit`)}
 			isDestructive={isRejection}
 			isLoading={isLoading}
-			onConfirm={confirm}
+			onConfirm={confirmAnswer}
 			onClose={onClose}
 		>
 			{error && <Banner tone="error" message={getErrorMessage(error)} />}

@@ -26,9 +26,13 @@ export default function EdiActionBar({
 	const [request, setRequest] = useState(null);
 	const answerableCount = documents.filter(isAnswerable).length;
 	const bindAnswer = (action) => ({
-		isDisabled: answerableCount === 0,
+		isDisabled: answerableCount === 0 || bulkAction.isPending,
 		style: styles.button,
-		onPress: () => setRequest({ action, documents }),
+		onPress() {
+			// The dialog would otherwise show the error of an earlier action.
+			bulkAction.reset();
+			setRequest({ action, documents });
+		},
 	});
 
 	if (!canAnswer && !receiptButton) return null;
@@ -60,10 +64,7 @@ export default function EdiActionBar({
 					onConfirm={(reason) =>
 						bulkAction.mutate({ ...request, reason }, { onSuccess: () => setRequest(null) })
 					}
-					onClose={() => {
-						bulkAction.reset();
-						setRequest(null);
-					}}
+					onClose={() => setRequest(null)}
 				/>
 			)}
 		</ActionBar>

@@ -21,7 +21,7 @@ export default function ResultSheet({ title, results, onClose }) {
 	const isShort = rows.length <= MAX_UNVIRTUALISED_ROW_COUNT;
 
 	function renderRow({ item, index }) {
-		function open() {
+		function openResult() {
 			onClose();
 			item.onPress();
 		}
@@ -33,7 +33,7 @@ export default function ResultSheet({ title, results, onClose }) {
 				title={item.title}
 				subtitle={item.message}
 				hasChevron={Boolean(item.onPress)}
-				onPress={item.onPress && open}
+				onPress={item.onPress && openResult}
 			/>
 		);
 	}

@@ -1,5 +1,8 @@
 import { ROUBLE_CODE } from "../../utils/edi";
 
+/** The letter codes of the currencies that suppliers use, by ISO 4217 number. */
+const CURRENCIES = { 156: "CNY", 398: "KZT", 840: "USD", 933: "BYN", 978: "EUR" };
+
 /** Returns, for example, "Transfer document No. 4480". */
 export function formatEdiTitle(document, t) {
 	return t("documentTitle", { form: t(`forms.${document.form}`), number: document.number });
@@ -13,5 +16,6 @@ export function formatEdiSupplier(document, t) {
 export function formatEdiTotal(document, format) {
 	if (document.total === null) return undefined;
 	const total = format.formatMoney(document.total);
-	return document.currency_code === ROUBLE_CODE ? total : `${total} (${document.currency_code})`;
+	const code = document.currency_code;
+	return code === ROUBLE_CODE ? total : `${total} ${CURRENCIES[code] ?? `(${code})`}`;
 }

@@ -13,15 +13,7 @@ import SearchPicker from "./SearchPicker";
  * closes it in `onSelect(item)`. `storeId` adds that store's stock; `newItem` (`{ name?, unit? }`)
  * prefills the creation form.
  */
-export default function ItemPicker({
-	title,
-	storeId,
-	newItem,
-	canCreate = true,
-	onSelect,
-	children,
-	...props
-}) {
+export default function ItemPicker({ title, storeId, newItem, onSelect, children, ...props }) {
 	const { t } = useTranslation("documents");
 	const { formatQuantity, formatUnit } = useFormat();
 	const { query, items } = useItems();
@@ -46,7 +38,7 @@ export default function ItemPicker({
 			getRowProps={getRowProps}
 			emptyMessage={t("picker.noItems")}
 			createLabel={t("picker.newItem")}
-			onCreate={canCreate && ((name) => setNewName(name || (newItem?.name ?? "")))}
+			onCreate={(name) => setNewName(name || (newItem?.name ?? ""))}
 			onSelect={onSelect}
 			{...props}
 		>

@@ -83,7 +83,7 @@ export default function LineEditorSheet({
 		setOpenSheet(null);
 	}
 
-	async function submit(save) {
+	async function submitLine(save) {
 		setHasSubmitted(true);
 		try {
 			if (result.line) await save(result.line);
@@ -100,13 +100,13 @@ export default function LineEditorSheet({
 					label={t("line.addAndNext")}
 					variant="secondary"
 					isWide
-					onPress={() => submit(onSaveAndNext)}
+					onPress={() => submitLine(onSaveAndNext)}
 				/>
 			)}
 			<Button
 				label={t(isNew ? "actions.add" : "actions.save")}
 				isWide
-				onPress={() => submit(onSave)}
+				onPress={() => submitLine(onSave)}
 			/>
 		</Inline>
 	);
@@ -130,7 +130,7 @@ export default function LineEditorSheet({
 				suffix={unitName}
 				hint={stockQty && t("line.available", { qty: formatQuantity(stockQty, item.unit) })}
 				autoFocus={isNew || !hasPrices}
-				onSubmitEditing={hasPrices ? undefined : () => submit(onSave)}
+				onSubmitEditing={hasPrices ? undefined : () => submitLine(onSave)}
 				{...getFieldProps("qty")}
 			/>
 			{item && (
@@ -151,14 +151,9 @@ export default function LineEditorSheet({
 							style={styles.column}
 							{...getFieldProps("price")}
 						/>
-						<DecimalField
-							label={t("line.amount")}
-							suffix="₽"
-							style={styles.column}
-							{...getFieldProps("amount")}
-						/>
+						<VatField value={form.vat_rate} onChange={(vat_rate) => changeForm({ vat_rate })} />
 					</Inline>
-					<VatField value={form.vat_rate} onChange={(vat_rate) => changeForm({ vat_rate })} />
+					<DecimalField label={t("line.amount")} suffix="₽" {...getFieldProps("amount")} />
 				</>
 			)}
 			{canBeShort && (
@@ -240,7 +235,15 @@ function VatField({ value, onChange }) {
 		{ value: null, label: t("line.withoutVat") },
 		...rates.map((rate) => ({ value: rate, label: formatPercent(rate) })),
 	];
-	return <SelectField label={t("line.vat")} options={options} value={value} onChange={onChange} />;
+	return (
+		<SelectField
+			label={t("line.vat")}
+			options={options}
+			value={value}
+			onChange={onChange}
+			style={styles.column}
+		/>
+	);
 }
 
 function ShortageFields({ form, unitName, getFieldProps, onChange }) {

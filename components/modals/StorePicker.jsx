@@ -5,12 +5,10 @@ import SearchPicker from "./SearchPicker";
 import { OptionSheet } from "../ui";
 
 /** Chooses a store of the bound location. It is open while mounted and calls `onSelect(store)`. */
-export default function StorePicker({ title, value, excludedId, onSelect, onClose }) {
+export default function StorePicker({ title, value, onSelect, onClose }) {
 	const { t } = useTranslation("documents");
 	const { query, stores, storesById } = useStores();
-	const options = stores
-		.filter(({ id }) => id !== excludedId)
-		.map(({ id, name }) => ({ value: id, label: name }));
+	const options = stores.map(({ id, name }) => ({ value: id, label: name }));
 	const sheetProps = { title: title ?? t("header.store"), onClose };
 	if (options.length === 0) {
 		return (

@@ -11,12 +11,12 @@ const getSearchText = ({ name, tax_id }) => `${name} ${tax_id}`;
 
 /**
  * Searches suppliers by name or tax id and creates them, offline too. It is open while mounted,
- * and the caller closes it in `onSelect(supplier)`. `newSupplier` prefills the creation form.
+ * and the caller closes it in `onSelect(supplier)`.
  */
-export default function SupplierPicker({ newSupplier, canCreate = true, onSelect, onClose }) {
+export default function SupplierPicker({ onSelect, onClose }) {
 	const { t } = useTranslation("documents");
 	const { query, suppliers } = useSuppliers();
-	const [initialFields, setInitialFields] = useState(null);
+	const [newName, setNewName] = useState(null);
 	return (
 		<SearchPicker
 			title={t("header.supplier_id")}
@@ -29,29 +29,27 @@ export default function SupplierPicker({ newSupplier, canCreate = true, onSelect
 			})}
 			emptyMessage={t("picker.noSuppliers")}
 			createLabel={t("picker.newSupplier")}
-			onCreate={
-				canCreate && ((name) => setInitialFields({ ...newSupplier, ...(name && { name }) }))
-			}
+			onCreate={setNewName}
 			onSelect={onSelect}
 			onClose={onClose}
 		>
-			{initialFields && (
+			{newName !== null && (
 				<NewSupplierSheet
-					initialFields={initialFields}
+					initialName={newName}
 					onCreated={onSelect}
-					onClose={() => setInitialFields(null)}
+					onClose={() => setNewName(null)}
 				/>
 			)}
 		</SearchPicker>
 	);
 }
 
-function NewSupplierSheet({ initialFields, onCreated, onClose }) {
+function NewSupplierSheet({ initialName, onCreated, onClose }) {
 	const { t } = useTranslation("documents");
 	const { showError } = useSnackbar();
 	const { suppliers, createSupplier } = useSuppliers();
-	const [name, setName] = useState(initialFields.name ?? "");
-	const [taxId, setTaxId] = useState(initialFields.tax_id ?? "");
+	const [name, setName] = useState(initialName);
+	const [taxId, setTaxId] = useState("");
 	const [errors, setErrors] = useState({});
 
 	async function saveSupplier() {
@@ -59,8 +57,9 @@ function NewSupplierSheet({ initialFields, onCreated, onClose }) {
 		if (!zSupplierInput.shape.name.safeParse(fields.name).success) {
 			return setErrors({ name: t(fields.name ? "picker.nameTooLong" : "fields.required") });
 		}
-		if (fields.tax_id && !isValidTaxId(fields.tax_id))
+		if (fields.tax_id && !isValidTaxId(fields.tax_id)) {
 			return setErrors({ taxId: t("picker.invalidTaxId") });
+		}
 		const existing = suppliers.find(({ tax_id }) => tax_id !== "" && tax_id === fields.tax_id);
 		onCreated(existing ?? (await createSupplier(fields)));
 	}

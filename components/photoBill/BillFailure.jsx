@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useDraftActions } from "../../hooks/useDrafts";
 import { useOnlineAction } from "../../hooks/useOnlineAction";
+import { usePhotoBillActions } from "../../hooks/usePhotoBills";
 import { invalidateResources } from "../../services/cache/queryClient";
 import { retryPhotoBill } from "../../src/api/generated";
 import { getErrorMessage } from "../../src/i18n";
@@ -11,16 +12,21 @@ import BillMenu from "./BillMenu";
 import PhotoTips from "./PhotoTips";
 import { canRetryScan } from "./scanStatus";
 
+/** The causes that a better photo removes. */
+const PHOTO_QUALITY_CODES = ["photo_unreadable", "waybill_table_not_found"];
+
 /** A bill that could not be read, or whose upload was refused. */
 export default function BillFailure({ bill, pageActions, onDiscard, children }) {
 	const { t } = useTranslation("photoBill");
 	const queryClient = useQueryClient();
 	const { showError } = useSnackbar();
 	const { createDraft } = useDraftActions();
+	const { discardUnsentPages } = usePhotoBillActions();
 	const retrying = useOnlineAction(() => retryPhotoBill({ path: { id: bill.id } }), {
 		onSuccess: () => invalidateResources(queryClient, ["photo-bills"]),
 	});
 	const { id, attachment_ids } = bill;
+	const needsBetterPhoto = PHOTO_QUALITY_CODES.includes(bill.error?.code);
 	const enterManually = () =>
 		createDraft({ id, type: "receipt", source: "photo", attachment_ids }).catch(showError);
 
@@ -34,6 +40,13 @@ export default function BillFailure({ bill, pageActions, onDiscard, children }) 
 					{bill.status === "failed" && (
 						<Button label={t("failure.manual")} variant="secondary" onPress={enterManually} />
 					)}
+					{bill.hasAcceptedPages && (
+						<Button
+							label={t("failure.keepPages")}
+							variant="secondary"
+							onPress={() => discardUnsentPages(bill).catch(showError)}
+						/>
+					)}
 					{canRetryScan(bill) ? (
 						<Button
 							label={t("actions.retry")}
@@ -41,14 +54,22 @@ export default function BillFailure({ bill, pageActions, onDiscard, children }) 
 							onPress={() => retrying.mutate()}
 						/>
 					) : (
-						<Button label={t("pages.retake")} icon="camera" onPress={pageActions.onRetake} />
+						<Button
+							label={t(needsBetterPhoto ? "pages.retake" : "failure.replace")}
+							icon={needsBetterPhoto ? "camera" : "document-outline"}
+							onPress={pageActions.onRetake}
+						/>
 					)}
 				</ActionBar>
 			}
 		>
 			{children}
-			<Banner tone="error" title={t("failure.title")} message={getErrorMessage(bill.error)} />
-			{!canRetryScan(bill) && <PhotoTips />}
+			<Banner
+				tone="error"
+				title={t(bill.status === "refused" ? "failure.refused" : "failure.title")}
+				message={getErrorMessage(bill.error)}
+			/>
+			{needsBetterPhoto && <PhotoTips />}
 		</Screen>
 	);
 }

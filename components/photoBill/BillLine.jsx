@@ -1,10 +1,11 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/theme";
-import { useItems } from "../../hooks/useCatalog";
 import { isLineUnchecked, isLineUnmapped } from "../../utils/documents";
 import { PriceRisePill } from "../analytics/PriceRisePill";
+import { areRowPropsEqual } from "../documents/areRowPropsEqual";
 import LineMappingCard from "../documents/LineMappingCard";
 import LineRow from "../documents/LineRow";
 import { Chip, ChipGroup, Inline, Pill, Stack } from "../ui";
@@ -13,21 +14,21 @@ import LineCrop from "./LineCrop";
 const hasFigures = ({ qty, amount }) => Number(qty) > 0 && Number(amount) > 0;
 
 /** Returns the translation keys of the reasons why `line` is not proven. */
-function listDoubts(line, reading) {
-	if (!hasFigures(line)) return ["doubts.missing"];
-	if (reading?.has_arithmetic_error) return ["doubts.arithmetic"];
-	const doubts = [
-		...(reading?.derived_fields ?? []).map((field) => `doubts.derived.${field}`),
-		...(reading?.repaired_fields ?? []).map((field) => `doubts.repaired.${field}`),
+function listWarnings(line, reading) {
+	if (!hasFigures(line)) return ["warnings.missing"];
+	if (reading?.has_arithmetic_error) return ["warnings.arithmetic"];
+	const warnings = [
+		...(reading?.derived_fields ?? []).map((field) => `warnings.derived.${field}`),
+		...(reading?.repaired_fields ?? []).map((field) => `warnings.repaired.${field}`),
 	];
-	return doubts.length > 0 ? doubts : ["doubts.unproven"];
+	return warnings.length > 0 ? warnings : ["warnings.unproven"];
 }
 
 /** A line of a bill. One that `needsAttention` shows its crop and asks one question at a time. */
-export default function BillLine({ billId, line, reading, needsAttention, onChange, onEdit }) {
+function BillLine({ billId, line, item, reading, needsAttention, onChange, onEdit }) {
 	const { t } = useTranslation("photoBill");
-	const { itemsById } = useItems();
-	const rowProps = { line, item: itemsById.get(line.item_id), hasPrices: true, onPress: onEdit };
+	const editLine = () => onEdit(line);
+	const rowProps = { line, item, hasPrices: true, onPress: editLine };
 	if (!needsAttention) return <LineRow {...rowProps} />;
 
 	const isUnchecked = isLineUnchecked(line);
@@ -36,7 +37,7 @@ export default function BillLine({ billId, line, reading, needsAttention, onChan
 			<LineCrop billId={billId} line={line} aspectRatio={reading?.crop_aspect_ratio} />
 			{isUnchecked && (
 				<Inline isWrapping>
-					{listDoubts(line, reading).map((key) => (
+					{listWarnings(line, reading).map((key) => (
 						<Pill key={key} tone="accent" icon="alert-circle" label={t(key)} />
 					))}
 				</Inline>
@@ -44,7 +45,7 @@ export default function BillLine({ billId, line, reading, needsAttention, onChan
 		</Stack>
 	);
 	if (isLineUnmapped(line)) {
-		return <LineMappingCard line={line} preview={preview} onChange={onChange} onEdit={onEdit} />;
+		return <LineMappingCard line={line} preview={preview} onChange={onChange} onEdit={editLine} />;
 	}
 	return (
 		<View style={styles.card}>
@@ -62,12 +63,14 @@ export default function BillLine({ billId, line, reading, needsAttention, onChan
 							onPress={() => onChange({ ...line, is_verified: true })}
 						/>
 					)}
-					<Chip icon="create-outline" label={t("review.correct")} onPress={onEdit} />
+					<Chip icon="create-outline" label={t("review.correct")} onPress={editLine} />
 				</ChipGroup>
 			)}
 		</View>
 	);
 }
+
+export default memo(BillLine, areRowPropsEqual);
 
 const styles = StyleSheet.create({
 	card: { paddingTop: SPACING.md },

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ROUTES } from "../../constants/routes";
-import { useSuppliers } from "../../hooks/useCatalog";
+import { useItems, useSuppliers } from "../../hooks/useCatalog";
 import { useDraftActions } from "../../hooks/useDrafts";
 import { usePriceRise } from "../../hooks/usePriceRise";
 import { useSubmit } from "../../hooks/useSubmit";
@@ -27,25 +27,26 @@ export default function BillReview({ bill, savedDraft, pageActions, onDiscard, c
 	const { showError } = useSnackbar();
 	const { updateDraft } = useDraftActions();
 	const { createSupplier } = useSuppliers();
-	const findPriceRise = usePriceRise();
+	const { itemsById } = useItems();
+	const getPriceRise = usePriceRise();
 	const [supplierName, setSupplierName] = useState(bill.supplier_name);
 	const { draft, readings, duplicate_of_id } = bill.result;
 	const document = savedDraft ?? toLocalDocument(bill.id, { ...draft, duplicate_of_id });
-	const update = (getChanges) => updateDraft(bill.id, getChanges, document);
-	const lineEditor = useLineEditor({ document, onUpdate: update });
+	const updateReceipt = (getChanges) => updateDraft(bill.id, getChanges, document);
+	const lineEditor = useLineEditor({ document, onUpdate: updateReceipt });
 	const availablePageActions = savedDraft ? {} : pageActions;
 
 	const saving = useSubmit(async () => {
 		const [name, tax_id] = [supplierName.trim(), bill.supplier_tax_id];
 		const newSupplier =
 			!document.supplier_id && tax_id && (await createSupplier({ name: name || tax_id, tax_id }));
-		await update(() => (newSupplier ? { supplier_id: newSupplier.id } : {}));
+		await updateReceipt(() => (newSupplier ? { supplier_id: newSupplier.id } : {}));
 		navigation.replace(ROUTES.documentDetail, { id: bill.id });
 	});
 
 	const readingsById = new Map(readings.map((reading) => [reading.line_id, reading]));
 	const needsAttention = (line) =>
-		isLineUnmapped(line) || isLineUnchecked(line) || Boolean(findPriceRise(line));
+		isLineUnmapped(line) || isLineUnchecked(line) || Boolean(getPriceRise(line));
 	const attentionLines = document.lines.filter(needsAttention);
 	const sections = [
 		{ title: t("documents:lineSections.attention"), tone: "accent", data: attentionLines },
@@ -85,10 +86,11 @@ export default function BillReview({ bill, savedDraft, pageActions, onDiscard, c
 					<BillLine
 						billId={bill.id}
 						line={line}
+						item={itemsById.get(line.item_id)}
 						reading={readingsById.get(line.id)}
 						needsAttention={needsAttention(line)}
 						onChange={lineEditor.changeLine}
-						onEdit={() => lineEditor.editLine(line)}
+						onEdit={lineEditor.editLine}
 					/>
 				)}
 				ListHeaderComponent={
@@ -98,7 +100,7 @@ export default function BillReview({ bill, savedDraft, pageActions, onDiscard, c
 							document={document}
 							supplierName={supplierName}
 							onChangeSupplierName={setSupplierName}
-							onChange={(fields) => update(() => fields).catch(showError)}
+							onChange={(fields) => updateReceipt(() => fields).catch(showError)}
 						/>
 						<BillNotices
 							bill={bill}

@@ -23,7 +23,7 @@ export default function FiscalNumbersSheet({ isOpen, onSubmit, onClose }) {
 		onChangeText: setValue(field),
 	});
 
-	async function submit() {
+	async function submitNumbers() {
 		setHasSubmitted(!code);
 		if (!code) return;
 		await onSubmit(code);
@@ -36,7 +36,7 @@ export default function FiscalNumbersSheet({ isOpen, onSubmit, onClose }) {
 			isOpen={isOpen}
 			title={t("form.title")}
 			subtitle={t("form.hint")}
-			footer={<Button label={t("form.submit")} onPress={() => submit().catch(showError)} />}
+			footer={<Button label={t("form.submit")} onPress={() => submitNumbers().catch(showError)} />}
 			onClose={onClose}
 		>
 			<TextField inputMode="numeric" {...getFieldProps("drive")} />

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { isFetchingReceipt } from "../../services/cache/receivingQueries";
 import { getErrorMessage } from "../../src/i18n";
 import { useFormat } from "../../src/i18n/useFormat";
-import { togglePersonalLine } from "../../src/stores/usePersonalLinesStore";
 import {
 	Banner,
 	Button,
@@ -25,6 +24,7 @@ export default function ReceiptSheet({
 	receipt,
 	personalIndexes = [],
 	isConfirming,
+	onToggleLine,
 	onConfirm,
 	onRetry,
 	onRemove,
@@ -81,7 +81,7 @@ export default function ReceiptSheet({
 							isChecked: !personalIndexes.includes(index),
 							isHighlighted: false,
 							valueCaption: personalIndexes.includes(index) && t("sheet.personal"),
-							onChange: () => togglePersonalLine(receipt.id, index),
+							onChange: () => onToggleLine(index),
 						})}
 					/>
 				))}

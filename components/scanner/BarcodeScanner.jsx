@@ -27,7 +27,7 @@ export default function BarcodeScanner({ barcodeTypes, onScan, isPaused, style }
 	const isAppActive = useIsAppActive();
 	const [isTorchOn, setIsTorchOn] = useState(false);
 	const [hasFailed, setHasFailed] = useState(false);
-	const [isNewSighting] = useState(createRepeatFilter);
+	const [isNewDetection] = useState(createRepeatFilter);
 	const isBusy = useRef(false);
 
 	useEffect(() => {
@@ -38,7 +38,7 @@ export default function BarcodeScanner({ barcodeTypes, onScan, isPaused, style }
 
 	async function handleScan(scan) {
 		const isIgnored = isPaused || isBusy.current;
-		if (!isNewSighting(scan.data, Date.now(), { isIgnored })) {
+		if (!isNewDetection(scan.data, Date.now(), { isIgnored })) {
 			return;
 		}
 		isBusy.current = true;

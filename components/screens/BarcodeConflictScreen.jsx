@@ -7,7 +7,7 @@ import { useFormat } from "../../src/i18n/useFormat";
 import { formatBarcode } from "../../utils/barcode/parseBarcode";
 import { ActionBar, Button, EmptyState, Group, Row, Screen, Text, useSnackbar } from "../ui";
 
-/** Settles a queued link of `barcode` that the server refused because a colleague linked it first. */
+/** Resolves a queued link of `barcode` that the server refused because a colleague linked it first. */
 export default function BarcodeConflictScreen({ route, navigation }) {
 	const { t } = useTranslation("barcodes");
 	const { formatQuantity } = useFormat();
@@ -22,12 +22,12 @@ export default function BarcodeConflictScreen({ route, navigation }) {
 	if (!operation) {
 		return (
 			<Screen {...header}>
-				<EmptyState icon="checkmark-circle-outline" tone="success" title={t("conflict.settled")} />
+				<EmptyState icon="checkmark-circle-outline" tone="success" title={t("conflict.resolved")} />
 			</Screen>
 		);
 	}
 
-	const settle = (promise) => promise.then(() => navigation.goBack(), showError);
+	const leaveAfter = (promise) => promise.then(() => navigation.goBack(), showError);
 	const renderLink = (title, { item_id, item_name, pack_qty }) => (
 		<Group title={title}>
 			<Row
@@ -42,7 +42,7 @@ export default function BarcodeConflictScreen({ route, navigation }) {
 			<Button
 				label={t("link.replace")}
 				onPress={() =>
-					settle(
+					leaveAfter(
 						outbox.enqueue(SAVE_BARCODE_LINK, barcode, { ...operation.payload, replace: true }),
 					)
 				}
@@ -50,7 +50,7 @@ export default function BarcodeConflictScreen({ route, navigation }) {
 			<Button
 				label={t("conflict.keep")}
 				variant="secondary"
-				onPress={() => settle(outbox.discard(barcode))}
+				onPress={() => leaveAfter(outbox.discard(barcode))}
 			/>
 		</ActionBar>
 	);

@@ -2,11 +2,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ROUTES } from "../../constants/routes";
-import { useCashReceiptActions, useCashReceipts } from "../../hooks/useCashReceipts";
+import {
+	useCashReceiptActions,
+	useCashReceipts,
+	usePersonalLines,
+} from "../../hooks/useCashReceipts";
 import { useFileSources } from "../../hooks/useFileSources";
 import { useAdapters } from "../../src/config/adapters";
 import { useFormat } from "../../src/i18n/useFormat";
-import { usePersonalLinesStore } from "../../src/stores/usePersonalLinesStore";
 import { sumDecimals } from "../../utils/amounts";
 import { isFiscalCode } from "../../utils/fiscalCode";
 import CameraDeniedBanner from "../photoBill/CameraDeniedBanner";
@@ -40,11 +43,11 @@ const BARCODE_TYPES = ["qr"];
 const MAX_CONFIRMED_COUNT = 200;
 
 function groupRows(files, receipts, t) {
-	const open = receipts.filter(({ document_id }) => !document_id);
+	const unconfirmed = receipts.filter(({ document_id }) => !document_id);
 	return [
 		{ title: t("list.files"), data: files },
-		{ title: t("list.attention"), tone: "accent", data: open.filter(hasFailed) },
-		{ title: t("list.receipts"), data: open.filter((receipt) => !hasFailed(receipt)) },
+		{ title: t("list.attention"), tone: "accent", data: unconfirmed.filter(hasFailed) },
+		{ title: t("list.receipts"), data: unconfirmed.filter((receipt) => !hasFailed(receipt)) },
 		{ title: t("list.drafts"), data: receipts.filter(({ document_id }) => document_id) },
 	];
 }
@@ -57,10 +60,11 @@ export default function CashReceiptsScreen({ navigation }) {
 	const { receipts, files, query, refresh } = useCashReceipts();
 	const actions = useCashReceiptActions();
 	const sources = useFileSources();
-	const personalLines = usePersonalLinesStore();
+	const { personalLines, togglePersonalLine } = usePersonalLines(receipts);
 	const [isScanning, setIsScanning] = useState(false);
 	// "upload", "type" or the id of a receipt.
 	const [openSheet, setOpenSheet] = useState(null);
+	const [replacedFile, setReplacedFile] = useState(null);
 	const closeSheet = () => setOpenSheet(null);
 	const openReceipt = receipts.find(({ id, document_id }) => id === openSheet && !document_id);
 	const readyReceipts = receipts
@@ -86,7 +90,15 @@ export default function CashReceiptsScreen({ navigation }) {
 	// The system camera cannot share the device with the scanner.
 	function chooseFiles(source) {
 		setIsScanning(false);
-		sources.choose(source, actions.addFiles);
+		sources.chooseFiles(source, async (localFiles) => {
+			await actions.addFiles(localFiles);
+			if (replacedFile) await actions.removeFile(replacedFile);
+		});
+	}
+
+	function openUpload(fileToReplace) {
+		setReplacedFile(fileToReplace);
+		setOpenSheet("upload");
 	}
 
 	function finishConfirmation(results) {
@@ -98,7 +110,7 @@ export default function CashReceiptsScreen({ navigation }) {
 		else showMessage(t("confirmed", { count: results.length }));
 	}
 
-	function confirm(selected) {
+	function confirmReceipts(selected) {
 		const selections = selected.map(({ id }) => ({ id, excluded_line_indexes: personalLines[id] }));
 		actions.confirmation.mutate(selections, { onSuccess: finishConfirmation });
 	}
@@ -109,6 +121,7 @@ export default function CashReceiptsScreen({ navigation }) {
 				<ReceiptFileRow
 					file={item}
 					onRetry={() => actions.retryFile(item)}
+					onReplace={() => openUpload(item)}
 					onRemove={() => actions.removeFile(item)}
 				/>
 			);
@@ -142,21 +155,24 @@ export default function CashReceiptsScreen({ navigation }) {
 					isWide
 					onPress={() => setIsScanning(!isScanning)}
 				/>
-				{["upload", "type"].map((sheet) => (
-					<Button
-						key={sheet}
-						label={t(`sources.${sheet}`)}
-						variant="secondary"
-						isWide
-						onPress={() => setOpenSheet(sheet)}
-					/>
-				))}
+				<Button
+					label={t("sources.upload")}
+					variant="secondary"
+					isWide
+					onPress={() => openUpload(null)}
+				/>
+				<Button
+					label={t("sources.type")}
+					variant="secondary"
+					isWide
+					onPress={() => setOpenSheet("type")}
+				/>
 			</Inline>
 			{readyCount > 0 && (
 				<Button
 					label={t("confirm", { count: readyCount })}
 					isLoading={actions.confirmation.isPending}
-					onPress={() => confirm(readyReceipts)}
+					onPress={() => confirmReceipts(readyReceipts)}
 				/>
 			)}
 		</ActionBar>
@@ -216,7 +232,8 @@ export default function CashReceiptsScreen({ navigation }) {
 					receipt={openReceipt}
 					personalIndexes={personalLines[openReceipt.id]}
 					isConfirming={actions.confirmation.isPending}
-					onConfirm={() => confirm([openReceipt])}
+					onToggleLine={(index) => togglePersonalLine(openReceipt.id, index)}
+					onConfirm={() => confirmReceipts([openReceipt])}
 					onRetry={() => actions.retryReceipt(openReceipt)}
 					onRemove={() => {
 						closeSheet();

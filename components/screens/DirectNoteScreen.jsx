@@ -10,12 +10,10 @@ import { useDocument, useDraftActions } from "../../hooks/useDrafts";
 import { useNewDraft } from "../../hooks/useNewDraft";
 import { useAdapters } from "../../src/config/adapters";
 import { useFormat } from "../../src/i18n/useFormat";
-import { createLine } from "../../utils/documents";
 import { applyScan, toDocumentLine } from "../../utils/stocktake/directNoteLines";
 import GoodsScanner from "../barcodes/GoodsScanner";
 import DocumentLineList from "../documents/DocumentLineList";
-import ItemPicker from "../modals/ItemPicker";
-import LineEditorSheet from "../modals/LineEditorSheet";
+import { useLineEditor } from "../documents/useLineEditor";
 import StorePicker from "../modals/StorePicker";
 import SupplierPicker from "../modals/SupplierPicker";
 import VoicePanel from "../speech/VoicePanel";
@@ -50,79 +48,52 @@ export default function DirectNoteScreen({ navigation }) {
 	const names = useDocumentNames()(document);
 	const [mode, setMode] = useState("voice");
 	const [openPicker, setOpenPicker] = useState(null);
-	const [editedLine, setEditedLine] = useState(null);
 	const closePicker = () => setOpenPicker(null);
 
-	async function update(getChanges) {
+	async function updateNote(getChanges) {
 		await updateDraft(newDraft.id, getChanges, { ...newDraft, source: mode });
 		setIsStarted(true);
 	}
-	const updateLines = (change) => update(({ lines }) => ({ lines: change(lines) }));
-	const removeLine = ({ id }) => updateLines((lines) => lines.filter((line) => line.id !== id));
-	const saveLine = (line) =>
-		updateLines((lines) =>
-			lines.some(({ id }) => id === line.id)
-				? lines.map((other) => (other.id === line.id ? line : other))
-				: [line, ...lines],
-		);
+	const updateLines = (change) => updateNote(({ lines }) => ({ lines: change(lines) }));
 
 	const { speech, forgetLastLine } = useDictation({
 		items,
 		documentType: "direct_note",
 		async onLine(dictated) {
 			const line = toDocumentLine(dictated);
-			await saveLine(line);
+			await updateLines((lines) => [line, ...lines]);
 			haptics.tick();
-			return () => removeLine(line);
+			return () => updateLines((lines) => lines.filter(({ id }) => id !== line.id));
+		},
+	});
+
+	const lineEditor = useLineEditor({
+		document,
+		newLineIndex: 0,
+		onUpdate(getChanges) {
+			forgetLastLine();
+			return updateNote(getChanges);
 		},
 	});
 
 	async function addScan(scan) {
-		const apply = (sign) =>
+		const countPackage = (sign) =>
 			updateLines((lines) => applyScan(lines, scan, { sign, packName: t("barcodes:packName") }));
-		await apply(1);
+		await countPackage(1);
 		haptics.tick();
-		return () => apply(-1);
-	}
-
-	function mapLine(line) {
-		forgetLastLine();
-		if (Number(line.qty) === 0) {
-			setEditedLine({ ...line, qty: null });
-		} else {
-			saveLine(line).catch(showError);
-		}
-	}
-
-	async function finishEditing(change) {
-		forgetLastLine();
-		await change;
-		setEditedLine(null);
-		closePicker();
+		return () => countPackage(-1);
 	}
 
 	function selectParty(field, { id }) {
 		closePicker();
-		update(() => ({ [field]: id })).catch(showError);
+		updateNote(() => ({ [field]: id })).catch(showError);
 	}
 
-	function finish() {
+	function finishNote() {
 		showMessage(t("note.saved"));
 		navigation.replace(ROUTES.documentEditor, { id: document.id });
 	}
 
-	const lineSheet = editedLine && (
-		<LineEditorSheet
-			key={editedLine.id}
-			line={editedLine}
-			hasPrices
-			onSave={(line) => finishEditing(saveLine(line))}
-			onRemove={
-				openPicker ? undefined : () => finishEditing(removeLine(editedLine)).catch(showError)
-			}
-			onClose={() => setEditedLine(null)}
-		/>
-	);
 	const footer = (
 		<ActionBar isTall>
 			{mode === "voice" ? (
@@ -134,7 +105,7 @@ export default function DirectNoteScreen({ navigation }) {
 				/>
 			) : (
 				<GoodsScanner
-					isPaused={Boolean(editedLine || openPicker)}
+					isPaused={lineEditor.isOpen || openPicker !== null}
 					onGoods={addScan}
 					viewfinderStyle={styles.viewfinder}
 				/>
@@ -149,7 +120,11 @@ export default function DirectNoteScreen({ navigation }) {
 						{formatCurrency(document.total)}
 					</Text>
 				</Stack>
-				<Button label={t("note.save")} isDisabled={document.lines.length === 0} onPress={finish} />
+				<Button
+					label={t("note.save")}
+					isDisabled={document.lines.length === 0}
+					onPress={finishNote}
+				/>
 			</Inline>
 		</ActionBar>
 	);
@@ -163,7 +138,7 @@ export default function DirectNoteScreen({ navigation }) {
 					icon="add"
 					color="accent"
 					label={t("documents:editor.addItem")}
-					onPress={() => setOpenPicker("item")}
+					onPress={lineEditor.startAdding}
 				/>
 			}
 			toolbar={
@@ -198,9 +173,8 @@ export default function DirectNoteScreen({ navigation }) {
 		>
 			<DocumentLineList
 				document={document}
-				onChangeLine={mapLine}
-				onEditLine={setEditedLine}
-
+				onChangeLine={lineEditor.changeLine}
+				onEditLine={lineEditor.editLine}
 				ListEmptyComponent={
 					<EmptyState
 						icon={mode === "voice" ? "mic-outline" : "barcode-outline"}
@@ -223,13 +197,7 @@ export default function DirectNoteScreen({ navigation }) {
 					onClose={closePicker}
 				/>
 			)}
-			{openPicker === "item" ? (
-				<ItemPicker onSelect={(item) => setEditedLine(createLine(item))} onClose={closePicker}>
-					{lineSheet}
-				</ItemPicker>
-			) : (
-				lineSheet
-			)}
+			{lineEditor.sheets}
 		</Screen>
 	);
 }

@@ -26,10 +26,11 @@ export default function DocumentEditorScreen({ route, navigation }) {
 		itemsById.has(params.itemId) ? createLine(itemsById.get(params.itemId)) : null,
 	);
 
-	async function update(getChanges) {
+	async function updateDocument(getChanges) {
 		await updateDraft(id, getChanges, newDraft);
-		if (!params.id)
+		if (!params.id) {
 			navigation.setParams({ id, type: undefined, storeId: undefined, itemId: undefined });
+		}
 	}
 
 	if (!employee) return null;
@@ -40,16 +41,17 @@ export default function DocumentEditorScreen({ route, navigation }) {
 		document.type !== "stocktake" &&
 		!isPostingInProgress(document) &&
 		canEditDocument(employee, document);
-	if (isEditable)
+	if (isEditable) {
 		return (
 			<DraftEditor
 				key={id}
 				document={document}
 				query={result.query}
 				firstLine={firstLine}
-				onUpdate={update}
+				onUpdate={updateDocument}
 			/>
 		);
+	}
 	if (params.id) return <DocumentDetail {...result} />;
 	return (
 		<Screen>

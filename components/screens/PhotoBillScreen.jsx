@@ -38,7 +38,7 @@ export default function PhotoBillScreen({ route, navigation }) {
 		setIsSheetOpen(true);
 	}
 
-	async function discard() {
+	async function discardWithDraft() {
 		await discardBill(bill);
 		if (document) await deleteDraft(document);
 		navigation.goBack();
@@ -71,15 +71,18 @@ export default function PhotoBillScreen({ route, navigation }) {
 			<BillStage
 				bill={bill}
 				savedDraft={document}
-				pageActions={{ onAddPage: () => askForPages("add"), onRetake: () => askForPages("retake") }}
-				onDiscard={() => discard().catch(showError)}
+				pageActions={{
+					onAddPage: () => askForPages("add"),
+					onRetake: () => askForPages("replace"),
+				}}
+				onDiscard={() => discardWithDraft().catch(showError)}
 			>
 				{sources.isCameraDenied && <CameraDeniedBanner />}
 			</BillStage>
 			<FileSourceSheet
 				isOpen={isSheetOpen}
 				title={t(`pages.${pageAction}`)}
-				onChoose={(source) => sources.choose(source, (files) => savePages(bill, files))}
+				onChoose={(source) => sources.chooseFiles(source, (files) => savePages(bill, files))}
 				onClose={() => setIsSheetOpen(false)}
 			/>
 		</>

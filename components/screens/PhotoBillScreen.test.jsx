@@ -1,11 +1,14 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { createFakeBackend } from "../../dev/fakeBackend";
+import { Problem } from "../../dev/fakeBackend/problem";
 import { createItem } from "../../dev/fakeBackend/resources/catalog";
 import { createPhotoBill } from "../../dev/fakeBackend/resources/receiving";
 import { renderApp } from "../../test/renderApp";
 
 const cream = createItem({ name: "Cream 33%", unit: "l" });
+const PDF = { uri: "file:///bill.pdf", name: "bill.pdf", size: 1024 };
+const OVERSIZED_PDF = { ...PDF, size: 26 * 1024 * 1024 };
 
 function renderBill(fields) {
 	const backend = createFakeBackend();
@@ -17,6 +20,11 @@ function renderBill(fields) {
 function createUnprovenLine(fields) {
 	const figures = { qty: "12", factor: "1", amount: "4680", confidence: 0.6, is_verified: false };
 	return { id: randomUUID(), item_id: cream.id, raw_text: "Сливки", ...figures, ...fields };
+}
+
+function acceptUpload({ path, query }) {
+	const created_at = new Date().toISOString();
+	return { ...path, ...query, content_type: "application/pdf", size: PDF.size, created_at };
 }
 
 async function pressButton(name) {
@@ -67,11 +75,41 @@ test("a denied camera is explained, with a way to the settings", async () => {
 test("a file above 25 MB is refused before it is queued", async () => {
 	const { adapters } = await renderApp({ path: "photo-bills" });
 	await screen.findByText("Photograph a paper waybill");
-	adapters.files.pick.mockResolvedValue([{ name: "bill.pdf", size: 26 * 1024 * 1024 }]);
+	adapters.files.pick.mockResolvedValue([OVERSIZED_PDF]);
 
 	await pressButton("PDF file");
 
 	const message = { text: "This file is larger than 25 MB." };
 	await waitFor(() => expect(adapters.snackbar.show).toHaveBeenCalledWith(message));
 	expect(adapters.files.persist).not.toHaveBeenCalled();
+});
+
+test("a refused added page can be dropped, which returns to the review", async () => {
+	const { backend, adapters } = await renderBill({ lines: [createUnprovenLine()] });
+	backend.handlers["PUT /attachments/:id"] = acceptUpload;
+	backend.handlers["PUT /photo-bills/:id"] = () =>
+		Promise.reject(new Problem(422, "too_many_pages"));
+	adapters.files.pick.mockResolvedValue([PDF]);
+	await pressButton(/A page may be missing/);
+	await pressButton("PDF file");
+	await screen.findByText(/more than 50 pages/);
+
+	await pressButton("Keep the earlier pages");
+
+	expect(await screen.findByText("Review bill")).toBeOnTheScreen();
+});
+
+test("a queued photo stays when its replacement is above the size limit", async () => {
+	const { adapters, setOnline } = await renderApp({ path: "photo-bills" });
+	await screen.findByText("Photograph a paper waybill");
+	await setOnline(false);
+	adapters.files.pick.mockResolvedValueOnce([PDF]).mockResolvedValueOnce([OVERSIZED_PDF]);
+	await pressButton("PDF file");
+	await pressButton("More actions");
+
+	await pressButton("Retake");
+	await pressButton("PDF file");
+
+	await waitFor(() => expect(adapters.snackbar.show).toHaveBeenCalled());
+	expect(adapters.files.remove).not.toHaveBeenCalled();
 });

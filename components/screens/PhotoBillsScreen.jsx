@@ -31,7 +31,7 @@ export default function PhotoBillsScreen({ navigation }) {
 	const openBill = (id) => navigation.push(ROUTES.photoBillReview, { id });
 	const getSourceProps = (source) => ({
 		label: t(`sources.${source}`),
-		onPress: () => sources.choose(source, async (files) => openBill(await createBill(files))),
+		onPress: () => sources.chooseFiles(source, async (files) => openBill(await createBill(files))),
 	});
 	const sections = [
 		{ title: t("list.unsaved"), data: bills.filter(({ is_saved }) => !is_saved) },
@@ -83,7 +83,7 @@ function BillRow({ bill, onPress }) {
 	const { t } = useTranslation("photoBill");
 	const { formatDateTime, formatMoney } = useFormat();
 	const { suppliers } = useSuppliers();
-	const status = useScanStatus(bill);
+	const { label, tone } = useScanStatus(bill);
 	const supplier = suppliers.find(({ tax_id }) => tax_id && tax_id === bill.supplier_tax_id);
 	const details = [
 		bill.number && t("number", { number: bill.number }),
@@ -92,13 +92,13 @@ function BillRow({ bill, onPress }) {
 	return (
 		<Row
 			icon="document-text-outline"
-			tone={bill.is_saved ? "neutral" : status.tone}
+			tone={bill.is_saved ? "neutral" : tone}
 			title={supplier?.name || bill.supplier_name || t("list.untitled")}
 			subtitle={details.filter(Boolean).join(" · ")}
 			value={isPresent(bill.line_sum) ? formatMoney(bill.line_sum) : undefined}
 			onPress={onPress}
 		>
-			{!bill.is_saved && <Pill {...status} />}
+			{!bill.is_saved && <Pill label={label} tone={tone} />}
 		</Row>
 	);
 }

@@ -1,4 +1,5 @@
 import { chooseFiles, expect, test } from "./support";
+import { scan } from "./support/devices";
 import { createTransferFile } from "./support/edi";
 import { getButton } from "./support/locators";
 
@@ -107,8 +108,7 @@ test.describe("connected to the simulators", () => {
 		await expect(page.getByText("Withdrawn before signing", { exact: true })).toBeVisible();
 
 		await getButton(page, "Scan a package").click();
-		await page.getByLabel("Simulated camera").fill(`]d2${withdrawn.code}93Xy1z`);
-		await page.keyboard.press("Enter");
+		await scan(page, `]d2${withdrawn.code}93Xy1z`);
 		await expect(page.getByText("In this document", { exact: true })).toBeVisible();
 	});
 });

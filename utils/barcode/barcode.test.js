@@ -63,24 +63,24 @@ describe("parseBarcode", () => {
 
 describe("createRepeatFilter", () => {
 	test("counts a code once while it stays in view", () => {
-		const isNewSighting = createRepeatFilter();
+		const isNewDetection = createRepeatFilter();
 
-		const results = [0, 600, 1200, 1800].map((time) => isNewSighting("A", time));
+		const results = [0, 600, 1200, 1800].map((time) => isNewDetection("A", time));
 
 		expect(results).toEqual([true, false, false, false]);
 	});
 
 	test("counts a code again after it has left the view", () => {
-		const isNewSighting = createRepeatFilter();
-		isNewSighting("A", 0);
+		const isNewDetection = createRepeatFilter();
+		isNewDetection("A", 0);
 
-		expect(isNewSighting("A", REPEAT_INTERVAL_MS)).toBe(true);
+		expect(isNewDetection("A", REPEAT_INTERVAL_MS)).toBe(true);
 	});
 
 	test("counts a code that came into view while the scanner was busy", () => {
-		const isNewSighting = createRepeatFilter();
-		isNewSighting("A", 0, { isIgnored: true });
+		const isNewDetection = createRepeatFilter();
+		isNewDetection("A", 0, { isIgnored: true });
 
-		expect(isNewSighting("A", 100)).toBe(true);
+		expect(isNewDetection("A", 100)).toBe(true);
 	});
 });
