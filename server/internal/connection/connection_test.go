@@ -10,11 +10,10 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/google/go-cmp/cmp"
-
 	"zapas/api"
 	"zapas/internal/connection"
 	"zapas/internal/database"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
@@ -31,12 +30,8 @@ func saveSample(t *testing.T) (*connection.Service, database.Querier, testdb.Fac
 	pool := testdb.Create(t)
 	facility := testdb.CreateFacility(t, pool)
 	service, err := connection.NewService(pool, "test key", connection.Allowlist{"iiko.example.com"})
-	if err != nil {
-		t.Fatal(err)
-	}
-	if err := service.Save(t.Context(), facility.Manager, sample); err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
+	testassert.RequireNoError(t, service.Save(t.Context(), facility.Manager, sample))
 	return service, pool, facility
 }
 
@@ -45,9 +40,8 @@ func TestLoadReturnsSavedConnection(t *testing.T) {
 
 	actual, err := service.Load(t.Context(), facility.ID, sample.Kind)
 
-	if difference := cmp.Diff(sample, actual); err != nil || difference != "" {
-		t.Errorf("error = %v, difference (-expected +actual):\n%s", err, difference)
-	}
+	testassert.RequireNoError(t, err)
+	testassert.ExpectEqual(t, "connection", actual, sample)
 }
 
 func TestAnotherFacilityIsNotConfigured(t *testing.T) {
@@ -63,9 +57,7 @@ func TestAnotherFacilityIsNotConfigured(t *testing.T) {
 func TestDatabaseHoldsNoSecretInPlainText(t *testing.T) {
 	service, db, facility := saveSample(t)
 	callError := fmt.Errorf(`Get "https://iiko.example.com/auth?pass=5baa61e4": %s is refused`, password)
-	if err := service.RecordResult(t.Context(), facility.ID, sample, callError); err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, service.RecordResult(t.Context(), facility.ID, sample, callError))
 
 	var stored string
 	err := db.QueryRow(t.Context(), `
@@ -113,9 +105,7 @@ func TestAllowlistMatchesSchemeHostAndPort(t *testing.T) {
 	}
 	for text, expected := range cases {
 		address, err := url.Parse(text)
-		if err != nil {
-			t.Fatal(err)
-		}
+		testassert.RequireNoError(t, err)
 		if actual := allowlist.Check(address) == nil; actual != expected {
 			t.Errorf("%s is allowed = %t, expected %t", text, actual, expected)
 		}
@@ -130,9 +120,7 @@ func TestClientRefusesRedirectToUnlistedOrigin(t *testing.T) {
 	listed := httptest.NewServer(http.RedirectHandler(unlisted.URL, http.StatusFound))
 	defer listed.Close()
 	service, err := connection.NewService(nil, "test key", connection.Allowlist{listed.URL})
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 
 	response, err := service.HTTPClient.Get(listed.URL)
 	if err == nil {

@@ -16,14 +16,15 @@ import (
 	"zapas/internal/connector/diadoc"
 	"zapas/internal/document"
 	"zapas/internal/edi"
+	"zapas/internal/testassert"
 )
 
 func (f *fixture) expectSignature(id uuid.UUID, expected api.EdiSignature, expectedError *string) {
 	f.T.Helper()
 	summary := f.getDocument(id).Summary
-	f.expectEqual("signature", expected, summary.Signature)
-	f.expectEqual("signature error", expectedError, summary.SignatureError)
-	f.expectEqual("pending action", (*api.EdiAction)(nil), summary.PendingAction)
+	testassert.ExpectEqual(f.T, "signature", summary.Signature, expected)
+	testassert.ExpectEqual(f.T, "signature error", summary.SignatureError, expectedError)
+	testassert.ExpectEqual(f.T, "pending action", summary.PendingAction, (*api.EdiAction)(nil))
 }
 
 func (f *fixture) countOperationIDs() int {
@@ -41,10 +42,10 @@ func (f *fixture) receiveDocuments(documentCount int) (ids []uuid.UUID, keys []d
 func (f *fixture) expectEachSignedOnce(keys []diadoc.DocumentKey) {
 	f.T.Helper()
 	for _, key := range keys {
-		f.expectEqual("title count", 1, len(f.box.ListAnswers(key)))
+		testassert.ExpectEqual(f.T, "title count", len(f.box.ListAnswers(key)), 1)
 	}
-	f.expectEqual("signed count", len(keys), len(f.listDocuments(edi.Filter{Signature: new(api.EdiSignatureSigned)})))
-	f.expectEqual("operation id count", len(keys), f.countOperationIDs())
+	testassert.ExpectEqual(f.T, "signed count", len(f.listDocuments(edi.Filter{Signature: new(api.EdiSignatureSigned)})), len(keys))
+	testassert.ExpectEqual(f.T, "operation id count", f.countOperationIDs(), len(keys))
 }
 
 func TestSigningWithLostResponsesSignsEachDocumentOnce(t *testing.T) {
@@ -87,10 +88,10 @@ func TestDocumentIsNotSignedUntilTheOperatorConfirms(t *testing.T) {
 	f.RequireNoError(f.service.SendAnswers(t.Context(), f.ID))
 
 	sent := f.getDocument(id)
-	f.expectEqual("title count", 1, len(f.box.ListAnswers(key)))
-	f.expectEqual("signature", api.EdiSignatureAwaiting, sent.Summary.Signature)
-	f.expectEqual("pending action", new(api.EdiActionSign), sent.Summary.PendingAction)
-	f.expectEqual("requester", "Accountant", sent.LastAnswer.EmployeeName)
+	testassert.ExpectEqual(t, "title count", len(f.box.ListAnswers(key)), 1)
+	testassert.ExpectEqual(t, "signature", sent.Summary.Signature, api.EdiSignatureAwaiting)
+	testassert.ExpectEqual(t, "pending action", sent.Summary.PendingAction, new(api.EdiActionSign))
+	testassert.ExpectEqual(t, "requester", sent.LastAnswer.EmployeeName, "Accountant")
 }
 
 func TestRetryAfterAnOutageReusesTheOperationID(t *testing.T) {
@@ -105,7 +106,7 @@ func TestRetryAfterAnOutageReusesTheOperationID(t *testing.T) {
 	f.signDocuments(id)
 
 	f.expectSignature(id, api.EdiSignatureSigned, nil)
-	f.expectEqual("patch and operation id counts", []int{2, 1}, []int{len(f.box.ListOperationIDs()), f.countOperationIDs()})
+	testassert.ExpectEqual(t, "patch and operation id counts", []int{len(f.box.ListOperationIDs()), f.countOperationIDs()}, []int{2, 1})
 }
 
 func TestLateSignatureErrorIsRetriedWithANewOperationID(t *testing.T) {
@@ -121,7 +122,7 @@ func TestLateSignatureErrorIsRetriedWithANewOperationID(t *testing.T) {
 	f.signDocuments(id)
 
 	f.expectSignature(id, api.EdiSignatureSigned, nil)
-	f.expectEqual("operation id count", 2, f.countOperationIDs())
+	testassert.ExpectEqual(t, "operation id count", f.countOperationIDs(), 2)
 }
 
 func TestExpiredCertificateSendsNothing(t *testing.T) {
@@ -133,7 +134,7 @@ func TestExpiredCertificateSendsNothing(t *testing.T) {
 	f.signDocuments(id)
 
 	f.expectSignature(id, api.EdiSignatureError, new("edi_certificate_expired"))
-	f.expectEqual("operation id count", 0, f.countOperationIDs())
+	testassert.ExpectEqual(t, "operation id count", f.countOperationIDs(), 0)
 }
 
 func TestOneRefusedRowStopsNoOther(t *testing.T) {
@@ -146,7 +147,7 @@ func TestOneRefusedRowStopsNoOther(t *testing.T) {
 
 	codes := f.signDocuments(invoiceID, f.importDocument(createTransfer("2")), uuid.New(), waybillID)
 
-	f.expectEqual("problems", []string{edi.ErrNoAnswerRequired.Code, edi.ErrImported.Code, "not_found", ""}, codes)
+	testassert.ExpectEqual(t, "problems", codes, []string{edi.ErrNoAnswerRequired.Code, edi.ErrImported.Code, "not_found", ""})
 	f.expectSignature(waybillID, api.EdiSignatureSigned, nil)
 }
 
@@ -159,7 +160,7 @@ func TestDocumentRejectedElsewhereIsNotSigned(t *testing.T) {
 	f.signDocuments(id)
 
 	f.expectSignature(id, api.EdiSignatureRejected, nil)
-	f.expectEqual("operation id count", 0, f.countOperationIDs())
+	testassert.ExpectEqual(t, "operation id count", f.countOperationIDs(), 0)
 }
 
 func TestShortDeliverySignsWithDiscrepancies(t *testing.T) {
@@ -175,7 +176,7 @@ func TestShortDeliverySignsWithDiscrepancies(t *testing.T) {
 	f.signDocuments(id)
 
 	f.expectSignature(id, api.EdiSignatureSigned, nil)
-	f.expectEqual("has discrepancies", true, f.getDocument(id).Summary.HasDiscrepancies)
+	testassert.ExpectEqual(t, "has discrepancies", f.getDocument(id).Summary.HasDiscrepancies, true)
 }
 
 func TestRejectionSendsTheReasonAsText(t *testing.T) {
@@ -188,5 +189,5 @@ func TestRejectionSendsTheReasonAsText(t *testing.T) {
 	f.RequireNoError(f.service.SendAnswers(t.Context(), f.ID))
 
 	f.expectSignature(id, api.EdiSignatureRejected, nil)
-	f.expectEqual("reason is sent", true, bytes.Contains(f.box.ListAnswers(key)[0], []byte("Цена &lt;не та&gt;")))
+	testassert.ExpectEqual(t, "reason is sent", bytes.Contains(f.box.ListAnswers(key)[0], []byte("Цена &lt;не та&gt;")), true)
 }

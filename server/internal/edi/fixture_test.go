@@ -5,7 +5,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/go-cmp/cmp"
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
@@ -64,13 +63,6 @@ func (f *fixture) restartService() {
 
 func (f *fixture) useCertificate(certificateID string) {
 	f.RequireNoError(f.connections.Save(f.T.Context(), f.Manager, f.box.DescribeConnection(f.operatorURL, certificateID)))
-}
-
-func (f *fixture) expectEqual(name string, expected, actual any) {
-	f.T.Helper()
-	if difference := cmp.Diff(expected, actual); difference != "" {
-		f.T.Errorf("%s differs (-expected +actual):\n%s", name, difference)
-	}
 }
 
 func createTransfer(number string, markCodes ...string) supplierxml.Document {

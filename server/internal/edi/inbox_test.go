@@ -15,6 +15,7 @@ import (
 	"zapas/internal/connector/diadoc"
 	"zapas/internal/edi"
 	"zapas/internal/edi/edixml"
+	"zapas/internal/testassert"
 )
 
 func TestConcurrentImportsOfResavedCopiesGiveOneDocument(t *testing.T) {
@@ -28,7 +29,7 @@ func TestConcurrentImportsOfResavedCopiesGiveOneDocument(t *testing.T) {
 	}
 	imports.Wait()
 
-	f.expectEqual("document count", 1, len(f.listDocuments(edi.Filter{})))
+	testassert.ExpectEqual(t, "document count", len(f.listDocuments(edi.Filter{})), 1)
 }
 
 func TestConcurrentSyncsStoreEachDocumentOnce(t *testing.T) {
@@ -45,7 +46,7 @@ func TestConcurrentSyncsStoreEachDocumentOnce(t *testing.T) {
 	}
 	f.RequireNoError(syncs.Wait())
 
-	f.expectEqual("document count", documentCount, len(f.listDocuments(edi.Filter{})))
+	testassert.ExpectEqual(t, "document count", len(f.listDocuments(edi.Filter{})), documentCount)
 }
 
 func TestImportGivesEachFileOfAnArchiveItsOwnResult(t *testing.T) {
@@ -67,7 +68,7 @@ func TestImportGivesEachFileOfAnArchiveItsOwnResult(t *testing.T) {
 		statuses = append(statuses, result.Status)
 	}
 
-	f.expectEqual("statuses", []api.EdiImportResultStatus{"failed", "imported", "duplicate", "skipped"}, statuses)
+	testassert.ExpectEqual(t, "statuses", statuses, []api.EdiImportResultStatus{"failed", "imported", "duplicate", "skipped"})
 }
 
 func TestFeedIsReadAcrossPagesAndResumesAfterARestart(t *testing.T) {
@@ -86,8 +87,8 @@ func TestFeedIsReadAcrossPagesAndResumesAfterARestart(t *testing.T) {
 	f.syncInbox()
 
 	documents := f.listDocuments(edi.Filter{})
-	f.expectEqual("document count", 2, len(documents))
-	f.expectEqual("signatures", []api.EdiSignature{"awaiting", "signed"}, []api.EdiSignature{documents[0].Signature, documents[1].Signature})
+	testassert.ExpectEqual(t, "document count", len(documents), 2)
+	testassert.ExpectEqual(t, "signatures", []api.EdiSignature{documents[0].Signature, documents[1].Signature}, []api.EdiSignature{"awaiting", "signed"})
 }
 
 func TestDocumentFromTheOperatorTakesOverItsImportedCopy(t *testing.T) {
@@ -97,8 +98,8 @@ func TestDocumentFromTheOperatorTakesOverItsImportedCopy(t *testing.T) {
 
 	receivedID, _ := f.receiveDocument(createTransfer("1"))
 
-	f.expectEqual("id", importedID, receivedID)
-	f.expectEqual("signature", api.EdiSignatureAwaiting, f.getDocument(importedID).Summary.Signature)
+	testassert.ExpectEqual(t, "id", receivedID, importedID)
+	testassert.ExpectEqual(t, "signature", f.getDocument(importedID).Summary.Signature, api.EdiSignatureAwaiting)
 }
 
 func TestUnreadableFileIsListedAndDoesNotStopTheFeed(t *testing.T) {
@@ -109,8 +110,8 @@ func TestUnreadableFileIsListedAndDoesNotStopTheFeed(t *testing.T) {
 	f.receiveDocument(createTransfer("2"))
 
 	unreadable := f.listDocuments(edi.Filter{})[0]
-	f.expectEqual("read error", &edixml.ErrTruncated.Code, unreadable.ReadError)
-	f.expectEqual("answer refusal", &edi.ErrUnreadable.Code, unreadable.AnswerRefusal)
+	testassert.ExpectEqual(t, "read error", unreadable.ReadError, &edixml.ErrTruncated.Code)
+	testassert.ExpectEqual(t, "answer refusal", unreadable.AnswerRefusal, &edi.ErrUnreadable.Code)
 }
 
 func TestFeedFailureIsShownInTheInbox(t *testing.T) {
@@ -124,7 +125,7 @@ func TestFeedFailureIsShownInTheInbox(t *testing.T) {
 
 	inbox, err := edi.GetInbox(t.Context(), f.Pool, f.ID)
 	f.RequireNoError(err)
-	f.expectEqual("sync error", new("edi_credentials_refused"), inbox.SyncError)
+	testassert.ExpectEqual(t, "sync error", inbox.SyncError, new("edi_credentials_refused"))
 }
 
 func TestCheckConnectionSignsInToBothServices(t *testing.T) {
@@ -151,10 +152,10 @@ func TestListFiltersAndPages(t *testing.T) {
 		return ids
 	}
 
-	f.expectEqual("all", []uuid.UUID{awaitingID, waybillID, markedID}, listIDs(edi.Filter{}))
-	f.expectEqual("marked", []uuid.UUID{markedID}, listIDs(edi.Filter{HasMarked: new(true)}))
-	f.expectEqual("waybills", []uuid.UUID{waybillID}, listIDs(edi.Filter{Kind: new(api.EdiKindTransportWaybill)}))
-	f.expectEqual("awaiting", []uuid.UUID{awaitingID}, listIDs(edi.Filter{Signature: new(api.EdiSignatureAwaiting)}))
+	testassert.ExpectEqual(t, "all", listIDs(edi.Filter{}), []uuid.UUID{awaitingID, waybillID, markedID})
+	testassert.ExpectEqual(t, "marked", listIDs(edi.Filter{HasMarked: new(true)}), []uuid.UUID{markedID})
+	testassert.ExpectEqual(t, "waybills", listIDs(edi.Filter{Kind: new(api.EdiKindTransportWaybill)}), []uuid.UUID{waybillID})
+	testassert.ExpectEqual(t, "awaiting", listIDs(edi.Filter{Signature: new(api.EdiSignatureAwaiting)}), []uuid.UUID{awaitingID})
 }
 
 func TestCountUnsignedLeavesOutSignedRevokedAndImportedDocuments(t *testing.T) {
@@ -170,7 +171,7 @@ func TestCountUnsignedLeavesOutSignedRevokedAndImportedDocuments(t *testing.T) {
 	unsignedCount, err := edi.CountUnsigned(t.Context(), f.Pool, f.Accountant, nil)
 
 	f.RequireNoError(err)
-	f.expectEqual("unsigned count", 2, unsignedCount)
+	testassert.ExpectEqual(t, "unsigned count", unsignedCount, 2)
 }
 
 func TestExactReferenceLinksInEitherOrderOfArrival(t *testing.T) {
@@ -180,8 +181,8 @@ func TestExactReferenceLinksInEitherOrderOfArrival(t *testing.T) {
 	firstTransferID, firstWaybillID := f.importDocument(createTransfer("А-1")), f.importDocument(createWaybill("T-1", "№ a-1"))
 	secondWaybillID, secondTransferID := f.importDocument(createWaybill("T-2", "2")), f.importDocument(createTransfer("2"))
 
-	f.expectEqual("link of the first transfer", &firstWaybillID, f.getDocument(firstTransferID).Summary.LinkedID)
-	f.expectEqual("link of the second waybill", &secondTransferID, f.getDocument(secondWaybillID).Summary.LinkedID)
+	testassert.ExpectEqual(t, "link of the first transfer", f.getDocument(firstTransferID).Summary.LinkedID, &firstWaybillID)
+	testassert.ExpectEqual(t, "link of the second waybill", f.getDocument(secondWaybillID).Summary.LinkedID, &secondTransferID)
 }
 
 func TestReferenceDoesNotLinkAnotherSuppliersDocument(t *testing.T) {
@@ -193,7 +194,7 @@ func TestReferenceDoesNotLinkAnotherSuppliersDocument(t *testing.T) {
 
 	waybill := f.getDocument(f.importDocument(createWaybill("T-1", "1")))
 
-	f.expectEqual("links and suggestions", 0, len(waybill.Links)+len(waybill.SuggestedLinks))
+	testassert.ExpectEqual(t, "links and suggestions", len(waybill.Links)+len(waybill.SuggestedLinks), 0)
 }
 
 func TestSuggestedWaybillCanBeLinkedAndUnlinked(t *testing.T) {
@@ -206,8 +207,8 @@ func TestSuggestedWaybillCanBeLinkedAndUnlinked(t *testing.T) {
 	}
 
 	f.RequireNoError(edi.Link(t.Context(), f.Pool, f.Accountant, waybillID, transferID))
-	f.expectEqual("links and suggestions after Link", []int{1, 0}, countLinks())
+	testassert.ExpectEqual(t, "links and suggestions after Link", countLinks(), []int{1, 0})
 
 	f.RequireNoError(edi.Unlink(t.Context(), f.Pool, f.Accountant, transferID, waybillID))
-	f.expectEqual("links and suggestions after Unlink", []int{0, 1}, countLinks())
+	testassert.ExpectEqual(t, "links and suggestions after Unlink", countLinks(), []int{0, 1})
 }

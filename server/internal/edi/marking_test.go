@@ -10,6 +10,7 @@ import (
 	markingsimulator "zapas/dev/simulator/trueapi"
 	"zapas/internal/connector/trueapi"
 	"zapas/internal/edi"
+	"zapas/internal/testassert"
 )
 
 // checkCodes returns the document's codes by their text after a check.
@@ -38,7 +39,7 @@ func TestOnlyAnIntroducedCodeIsInCirculation(t *testing.T) {
 	checked := f.checkCodes(f.importDocument(createTransfer("1", codes...)))
 
 	for index, expected := range []api.MarkCodeStatus{"in_circulation", "withdrawn", "withdrawn", "unknown", "unknown", "unknown"} {
-		f.expectEqual("status for "+systemStatuses[index], expected, checked[codes[index]].Status)
+		testassert.ExpectEqual(t, "status for "+systemStatuses[index], checked[codes[index]].Status, expected)
 	}
 }
 
@@ -51,11 +52,11 @@ func TestFailedCheckKeepsTheKnownStateAndItsTime(t *testing.T) {
 
 	f.marking.SetStatus(codes[0], markingsimulator.StatusTimeout)
 	f.marking.SetStatus(codes[1], trueapi.StatusNotFound)
-	f.expectEqual("codes after a timeout", known, f.checkCodes(id))
+	testassert.ExpectEqual(t, "codes after a timeout", f.checkCodes(id), known)
 
 	f.marking.SetFaults(markingsimulator.Faults{HasNoContract: true})
-	f.expectEqual("codes after a refusal", known, f.checkCodes(id))
-	f.expectEqual("check error", new("edi_marking_forbidden"), f.getDocument(id).Summary.CheckError)
+	testassert.ExpectEqual(t, "codes after a refusal", f.checkCodes(id), known)
+	testassert.ExpectEqual(t, "check error", f.getDocument(id).Summary.CheckError, new("edi_marking_forbidden"))
 }
 
 func TestOnlyAWithdrawalBeforeSigningIsAWarning(t *testing.T) {
@@ -71,7 +72,7 @@ func TestOnlyAWithdrawalBeforeSigningIsAWarning(t *testing.T) {
 	f.checkCodes(id)
 
 	summary := f.getDocument(id).Summary
-	f.expectEqual("withdrawn and early counts", []int{2, 1}, []int{summary.WithdrawnCount, summary.EarlyWithdrawnCount})
+	testassert.ExpectEqual(t, "withdrawn and early counts", []int{summary.WithdrawnCount, summary.EarlyWithdrawnCount}, []int{2, 1})
 }
 
 func TestVolumeEntryShowsItsGTINAndCountAndIsNotLookedUp(t *testing.T) {
@@ -81,8 +82,8 @@ func TestVolumeEntryShowsItsGTINAndCountAndIsNotLookedUp(t *testing.T) {
 
 	entry := f.checkCodes(f.importDocument(createTransfer("1", code)))[code]
 
-	f.expectEqual("entry", []string{"volume", milkGTIN, "12"}, []string{string(entry.Kind), entry.Gtin, entry.Qty.String()})
-	f.expectEqual("lookup count", 0, len(f.marking.ListBatchSizes()))
+	testassert.ExpectEqual(t, "entry", []string{string(entry.Kind), entry.Gtin, entry.Qty.String()}, []string{"volume", milkGTIN, "12"})
+	testassert.ExpectEqual(t, "lookup count", len(f.marking.ListBatchSizes()), 0)
 }
 
 func TestScanTellsWhetherAPackageBelongsToTheDocument(t *testing.T) {
@@ -109,6 +110,6 @@ func TestScanTellsWhetherAPackageBelongsToTheDocument(t *testing.T) {
 		match, err := edi.MatchMarkCode(t.Context(), f.Pool, f.ID, testCase.id, testCase.scan)
 
 		f.RequireNoError(err)
-		f.expectEqual(name, testCase.expected, match.Result)
+		testassert.ExpectEqual(t, name, match.Result, testCase.expected)
 	}
 }

@@ -13,6 +13,7 @@ import (
 	"zapas/internal/document"
 	"zapas/internal/edi"
 	"zapas/internal/posting"
+	"zapas/internal/testassert"
 )
 
 func (f *fixture) loadReceipt(id *uuid.UUID) api.Document {
@@ -39,9 +40,9 @@ func TestReceiptKeepsTheStatedAmountsAndTheOriginal(t *testing.T) {
 
 	receipt := f.loadReceipt(f.createReceipts(id)[0].ReceiptID)
 
-	f.expectEqual("total and VAT", []string{"720", "20.01"}, []string{receipt.Total.String(), receipt.Vat.String()})
-	f.expectEqual("attachments", []uuid.UUID{f.getDocument(id).Summary.AttachmentID}, receipt.AttachmentIds)
-	f.expectEqual("quantity of the service", decimal.NewFromInt(1), receipt.Lines[1].Qty)
+	testassert.ExpectEqual(t, "total and VAT", []string{receipt.Total.String(), receipt.Vat.String()}, []string{"720", "20.01"})
+	testassert.ExpectEqual(t, "attachments", receipt.AttachmentIds, []uuid.UUID{f.getDocument(id).Summary.AttachmentID})
+	testassert.ExpectEqual(t, "quantity of the service", receipt.Lines[1].Qty, decimal.NewFromInt(1))
 }
 
 func TestOnlyATransferInForceGivesAReceipt(t *testing.T) {
@@ -58,8 +59,8 @@ func TestOnlyATransferInForceGivesAReceipt(t *testing.T) {
 		revokedID, supersededID, revisionID, revisionID)
 
 	noDelivery := edi.ErrNoDelivery.Code
-	f.expectEqual("problems", []string{noDelivery, noDelivery, noDelivery, edi.ErrRevoked.Code, edi.ErrSuperseded.Code, "", edi.ErrHasReceipt.Code},
-		listProblemCodes(results))
+	testassert.ExpectEqual(t, "problems", listProblemCodes(results), []string{noDelivery, noDelivery, noDelivery, edi.ErrRevoked.Code, edi.ErrSuperseded.Code, "", edi.ErrHasReceipt.Code})
+
 }
 
 func TestRevisionOfAReceivedDeliveryCanOnlyBeLinkedToItsReceipt(t *testing.T) {
@@ -74,8 +75,8 @@ func TestRevisionOfAReceivedDeliveryCanOnlyBeLinkedToItsReceipt(t *testing.T) {
 		results := f.createReceipts(revisionID)
 		f.RequireNoError(edi.LinkReceipt(t.Context(), f.Pool, f.Accountant, revisionID))
 
-		f.expectEqual("problems", []string{edi.ErrDuplicateReceipt.Code}, listProblemCodes(results))
-		f.expectEqual("receipt", receiptID, f.getDocument(revisionID).Summary.ReceiptID)
+		testassert.ExpectEqual(t, "problems", listProblemCodes(results), []string{edi.ErrDuplicateReceipt.Code})
+		testassert.ExpectEqual(t, "receipt", f.getDocument(revisionID).Summary.ReceiptID, receiptID)
 	}
 }
 
@@ -94,7 +95,7 @@ func TestDocumentFollowsItsDraftToTheFirstCopy(t *testing.T) {
 		return err
 	}))
 
-	f.expectEqual("receipt", &paperID, f.getDocument(id).Summary.ReceiptID)
+	testassert.ExpectEqual(t, "receipt", f.getDocument(id).Summary.ReceiptID, &paperID)
 }
 
 func TestConcurrentRequestsForTwoCopiesGiveOneReceipt(t *testing.T) {
@@ -111,7 +112,7 @@ func TestConcurrentRequestsForTwoCopiesGiveOneReceipt(t *testing.T) {
 
 	draftCount, _, err := document.CountDrafts(t.Context(), f.Pool, f.Manager)
 	f.RequireNoError(err)
-	f.expectEqual("draft count", 1, draftCount)
+	testassert.ExpectEqual(t, "draft count", draftCount, 1)
 }
 
 func TestDeletingTheDraftAllowsANewReceipt(t *testing.T) {
@@ -120,5 +121,5 @@ func TestDeletingTheDraftAllowsANewReceipt(t *testing.T) {
 	id := f.importDocument(createTransfer("1"))
 	f.RequireNoError(document.Delete(t.Context(), f.Pool, f.Accountant, *f.createReceipts(id)[0].ReceiptID, nil))
 
-	f.expectEqual("problems", []string{""}, listProblemCodes(f.createReceipts(id)))
+	testassert.ExpectEqual(t, "problems", listProblemCodes(f.createReceipts(id)), []string{""})
 }

@@ -27,7 +27,7 @@ type fixture struct {
 	account   connection.Connection
 }
 
-func newUnconnectedFixture(t *testing.T) *fixture {
+func createUnconnectedFixture(t *testing.T) *fixture {
 	t.Parallel()
 	f := &fixture{Fixture: testrecords.Create(t), simulator: taxsimulator.New()}
 	server := httptest.NewServer(f.simulator)
@@ -38,13 +38,13 @@ func newUnconnectedFixture(t *testing.T) *fixture {
 	return f
 }
 
-func newFixture(t *testing.T) *fixture {
-	f := newUnconnectedFixture(t)
-	f.connect()
+func createFixture(t *testing.T) *fixture {
+	f := createUnconnectedFixture(t)
+	f.saveConnection()
 	return f
 }
 
-func (f *fixture) connect() {
+func (f *fixture) saveConnection() {
 	f.RequireNoError(f.fetcher.Connections.Save(f.T.Context(), f.Manager, f.account))
 }
 
@@ -53,38 +53,38 @@ func buildPayload(fiscalSign int) string {
 	return fmt.Sprintf("t=%sT0930&s=1250.50&fn=9999078900001234&i=4321&fp=%d", time.Now().AddDate(0, 0, -2).Format("20060102"), fiscalSign)
 }
 
-func (f *fixture) add(id uuid.UUID, payload string) error {
+func (f *fixture) addReceipt(id uuid.UUID, payload string) error {
 	return pgx.BeginFunc(f.T.Context(), f.Pool, func(tx pgx.Tx) error {
 		_, err := fiscal.Add(f.T.Context(), tx, f.Merchandiser, id, payload)
 		return err
 	})
 }
 
-func (f *fixture) addAndFetch(payload string) api.CashReceipt {
-	f.RequireNoError(f.add(uuid.New(), payload))
-	return f.fetch()
+func (f *fixture) addAndFetchReceipt(payload string) api.CashReceipt {
+	f.RequireNoError(f.addReceipt(uuid.New(), payload))
+	return f.fetchReceipts()
 }
 
-// fetch runs the due requests and returns the newest receipt.
-func (f *fixture) fetch() api.CashReceipt {
+// fetchReceipts runs the due requests and returns the newest receipt.
+func (f *fixture) fetchReceipts() api.CashReceipt {
 	f.RequireNoError(f.fetcher.FetchDue(f.T.Context(), f.ID))
-	return f.list()[0]
+	return f.listReceipts()[0]
 }
 
-func (f *fixture) list() []api.CashReceipt {
+func (f *fixture) listReceipts() []api.CashReceipt {
 	receipts, err := fiscal.List(f.T.Context(), f.Pool, f.Merchandiser, page.Request{Size: 50})
 	f.RequireNoError(err)
 	return receipts.Items
 }
 
-func (f *fixture) tryConfirm(id uuid.UUID, excludedIndexes ...int) api.CashPurchaseResult {
+func (f *fixture) tryConfirmReceipt(id uuid.UUID, excludedIndexes ...int) api.CashPurchaseResult {
 	results, err := fiscal.Confirm(f.T.Context(), f.Pool, f.Merchandiser, []api.CashReceiptSelection{{ID: id, ExcludedLineIndexes: excludedIndexes}})
 	f.RequireNoError(err)
 	return results.Items[0]
 }
 
-func (f *fixture) confirm(id uuid.UUID, excludedIndexes ...int) api.Document {
-	result := f.tryConfirm(id, excludedIndexes...)
+func (f *fixture) confirmReceipt(id uuid.UUID, excludedIndexes ...int) api.Document {
+	result := f.tryConfirmReceipt(id, excludedIndexes...)
 	if result.Error != nil {
 		f.T.Fatalf("confirmation error = %+v, expected none", result.Error)
 	}

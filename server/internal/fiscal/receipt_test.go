@@ -15,11 +15,11 @@ import (
 )
 
 func TestFetchedReceiptBecomesCashPurchase(t *testing.T) {
-	f := newFixture(t)
+	f := createFixture(t)
 	tomatoes := f.CreateItem("Томаты", api.UnitKg)
-	receipt := f.addAndFetch(buildPayload(validSign))
+	receipt := f.addAndFetchReceipt(buildPayload(validSign))
 
-	purchase := f.confirm(receipt.ID)
+	purchase := f.confirmReceipt(receipt.ID)
 
 	if purchase.Type != api.DocumentTypeCashPurchase || purchase.Total.String() != "1250.5" || purchase.SupplierID == nil ||
 		!purchase.OccurredAt.Equal(receipt.IssuedAt) || purchase.Lines[0].ItemID == nil || *purchase.Lines[0].ItemID != tomatoes.ID {
@@ -28,9 +28,9 @@ func TestFetchedReceiptBecomesCashPurchase(t *testing.T) {
 }
 
 func TestPersonalLineLeavesTotalMatched(t *testing.T) {
-	f := newFixture(t)
+	f := createFixture(t)
 
-	purchase := f.confirm(f.addAndFetch(buildPayload(validSign)).ID, 1)
+	purchase := f.confirmReceipt(f.addAndFetchReceipt(buildPayload(validSign)).ID, 1)
 
 	if purchase.LineCount != 2 || purchase.Total.String() != "890.5" || purchase.HasTotalMismatch {
 		t.Errorf("purchase = %+v, expected 2 lines for 890.5 without a mismatch", purchase)
@@ -38,83 +38,83 @@ func TestPersonalLineLeavesTotalMatched(t *testing.T) {
 }
 
 func TestRepeatedConfirmationKeepsDocument(t *testing.T) {
-	f := newFixture(t)
-	receipt := f.addAndFetch(buildPayload(validSign))
+	f := createFixture(t)
+	receipt := f.addAndFetchReceipt(buildPayload(validSign))
 
-	if first, second := f.confirm(receipt.ID), f.confirm(receipt.ID); first.ID != second.ID {
+	if first, second := f.confirmReceipt(receipt.ID), f.confirmReceipt(receipt.ID); first.ID != second.ID {
 		t.Errorf("second document = %s, expected %s", second.ID, first.ID)
 	}
 }
 
 func TestDeletedDraftReturnsReceiptToList(t *testing.T) {
-	f := newFixture(t)
-	purchase := f.confirm(f.addAndFetch(buildPayload(validSign)).ID)
+	f := createFixture(t)
+	purchase := f.confirmReceipt(f.addAndFetchReceipt(buildPayload(validSign)).ID)
 
 	f.RequireNoError(document.Delete(t.Context(), f.Pool, f.Merchandiser, purchase.ID, nil))
 
-	if receipt := f.list()[0]; !receipt.CanConfirm {
+	if receipt := f.listReceipts()[0]; !receipt.CanConfirm {
 		t.Errorf("receipt = %+v, expected can_confirm", receipt)
 	}
 }
 
 func TestAnotherSpellingIsDuplicateOfConfirmedReceipt(t *testing.T) {
-	f := newFixture(t)
-	purchase := f.confirm(f.addAndFetch(buildPayload(validSign)).ID)
+	f := createFixture(t)
+	purchase := f.confirmReceipt(f.addAndFetchReceipt(buildPayload(validSign)).ID)
 
-	duplicate := f.addAndFetch(strings.Replace(buildPayload(validSign), "i=", "fd=00", 1))
+	duplicate := f.addAndFetchReceipt(strings.Replace(buildPayload(validSign), "i=", "fd=00", 1))
 
 	f.expectStatus(duplicate, api.CashReceiptStatusDuplicate, "")
 	if actual := duplicate.OriginalDocumentID; actual == nil || *actual != purchase.ID {
 		t.Errorf("original_document_id = %v, expected %s", actual, purchase.ID)
 	}
-	if code := getCode(f.tryConfirm(duplicate.ID).Error); code != fiscal.ErrDuplicate.Code {
+	if code := getCode(f.tryConfirmReceipt(duplicate.ID).Error); code != fiscal.ErrDuplicate.Code {
 		t.Errorf("confirmation error = %q, expected %s", code, fiscal.ErrDuplicate.Code)
 	}
 }
 
 func TestConcurrentScansGiveOneOriginal(t *testing.T) {
-	f := newFixture(t)
+	f := createFixture(t)
 	var scans sync.WaitGroup
 	for range 4 {
-		scans.Go(func() { f.ExpectError(f.add(uuid.New(), buildPayload(validSign)), nil) })
+		scans.Go(func() { f.ExpectError(f.addReceipt(uuid.New(), buildPayload(validSign)), nil) })
 	}
 	scans.Wait()
 
-	f.fetch()
+	f.fetchReceipts()
 
-	if receiptCount, requestCount := len(f.list()), f.simulator.CountSubmissions(); receiptCount != 4 || requestCount != 1 {
+	if receiptCount, requestCount := len(f.listReceipts()), f.simulator.CountSubmissions(); receiptCount != 4 || requestCount != 1 {
 		t.Errorf("%d receipts and %d requests, expected 4 and 1", receiptCount, requestCount)
 	}
 }
 
 func TestReplayDoesNotRestoreRemovedReceipt(t *testing.T) {
-	f := newFixture(t)
-	id := f.addAndFetch(buildPayload(validSign)).ID
+	f := createFixture(t)
+	id := f.addAndFetchReceipt(buildPayload(validSign)).ID
 	f.RequireNoError(fiscal.Remove(t.Context(), f.Pool, f.Merchandiser, id))
 
-	f.RequireNoError(f.add(id, buildPayload(validSign)))
+	f.RequireNoError(f.addReceipt(id, buildPayload(validSign)))
 
-	if receipts := f.list(); len(receipts) != 0 {
+	if receipts := f.listReceipts(); len(receipts) != 0 {
 		t.Errorf("receipts = %+v, expected none", receipts)
 	}
 }
 
 func TestRefundIsNotImported(t *testing.T) {
-	f := newFixture(t)
+	f := createFixture(t)
 
-	refund := f.addAndFetch(buildPayload(validSign) + "&n=2")
+	refund := f.addAndFetchReceipt(buildPayload(validSign) + "&n=2")
 
 	f.expectStatus(refund, api.CashReceiptStatusFailed, fiscal.ErrNotPurchase.Code)
-	if code := getCode(f.tryConfirm(refund.ID).Error); code != fiscal.ErrNotPurchase.Code {
+	if code := getCode(f.tryConfirmReceipt(refund.ID).Error); code != fiscal.ErrNotPurchase.Code {
 		t.Errorf("confirmation error = %q, expected %s", code, fiscal.ErrNotPurchase.Code)
 	}
 }
 
 func TestReceiptWithoutConnectionKeepsDateAndSum(t *testing.T) {
-	f := newUnconnectedFixture(t)
-	receipt := f.addAndFetch(canonicalPayload)
+	f := createUnconnectedFixture(t)
+	receipt := f.addAndFetchReceipt(canonicalPayload)
 
-	purchase := f.confirm(receipt.ID)
+	purchase := f.confirmReceipt(receipt.ID)
 
 	f.expectStatus(receipt, api.CashReceiptStatusFound, fiscal.ErrNotConnected.Code)
 	if purchase.Date.String() != "2026-03-02" || purchase.PrintedTotal.String() != "1250.5" || purchase.LineCount != 0 {
@@ -123,22 +123,22 @@ func TestReceiptWithoutConnectionKeepsDateAndSum(t *testing.T) {
 }
 
 func TestRetryFetchesOnceConnected(t *testing.T) {
-	f := newUnconnectedFixture(t)
-	receipt := f.addAndFetch(buildPayload(validSign))
-	f.connect()
+	f := createUnconnectedFixture(t)
+	receipt := f.addAndFetchReceipt(buildPayload(validSign))
+	f.saveConnection()
 
 	f.RequireNoError(fiscal.Retry(t.Context(), f.Pool, f.Merchandiser, receipt.ID))
 
-	f.expectStatus(f.fetch(), api.CashReceiptStatusFetched, "")
+	f.expectStatus(f.fetchReceipts(), api.CashReceiptStatusFetched, "")
 }
 
 func TestInvalidSignIsNeverRequestedAgain(t *testing.T) {
-	f := newFixture(t)
-	receipt := f.addAndFetch(buildPayload(406))
+	f := createFixture(t)
+	receipt := f.addAndFetchReceipt(buildPayload(406))
 
 	f.ExpectError(fiscal.Retry(t.Context(), f.Pool, f.Merchandiser, receipt.ID), fiscal.ErrNotRetryable)
 	f.RequireNoError(fiscal.Remove(t.Context(), f.Pool, f.Merchandiser, receipt.ID))
-	rescanned := f.addAndFetch(buildPayload(406))
+	rescanned := f.addAndFetchReceipt(buildPayload(406))
 
 	f.expectStatus(rescanned, api.CashReceiptStatusFailed, "cash_receipt_sign_invalid")
 	if actual := f.simulator.CountSubmissions(); actual != 1 {
@@ -147,23 +147,23 @@ func TestInvalidSignIsNeverRequestedAgain(t *testing.T) {
 }
 
 func TestCorrectedSumReplacesFailedReceipt(t *testing.T) {
-	f := newFixture(t)
+	f := createFixture(t)
 	f.simulator.FindAnswer = func(taxsimulator.TicketInfo) taxsimulator.Answer { return taxsimulator.Answer{Code: 453} }
-	f.addAndFetch(strings.Replace(buildPayload(validSign), "1250", "1205", 1))
+	f.addAndFetchReceipt(strings.Replace(buildPayload(validSign), "1250", "1205", 1))
 	f.simulator.FindAnswer = taxsimulator.GenerateAnswer
 
-	f.expectStatus(f.addAndFetch(buildPayload(validSign)), api.CashReceiptStatusFetched, "")
+	f.expectStatus(f.addAndFetchReceipt(buildPayload(validSign)), api.CashReceiptStatusFetched, "")
 }
 
 func TestTransientFailureIsRetriedFiveTimes(t *testing.T) {
-	f := newFixture(t)
-	receipt := f.addAndFetch(buildPayload(404))
+	f := createFixture(t)
+	receipt := f.addAndFetchReceipt(buildPayload(404))
 	f.expectStatus(receipt, api.CashReceiptStatusFound, "cash_receipt_not_stored")
 
 	for receipt.IsFetching {
 		_, err := f.Pool.Exec(t.Context(), `UPDATE cash_receipts SET fetch_at = now()`)
 		f.RequireNoError(err)
-		receipt = f.fetch()
+		receipt = f.fetchReceipts()
 	}
 
 	f.expectStatus(receipt, api.CashReceiptStatusFailed, "cash_receipt_not_stored")
@@ -173,18 +173,18 @@ func TestTransientFailureIsRetriedFiveTimes(t *testing.T) {
 }
 
 func TestOldReceiptThatIsNotStoredFailsAtOnce(t *testing.T) {
-	f := newFixture(t)
+	f := createFixture(t)
 
-	receipt := f.addAndFetch("t=20200302T0930&s=1&fn=9999078900001234&i=1&fp=404")
+	receipt := f.addAndFetchReceipt("t=20200302T0930&s=1&fn=9999078900001234&i=1&fp=404")
 
 	f.expectStatus(receipt, api.CashReceiptStatusFailed, "cash_receipt_expired")
 }
 
 func TestCheckConnectionReportsRefusedToken(t *testing.T) {
-	f := newFixture(t)
+	f := createFixture(t)
 	f.RequireNoError(fiscal.CheckConnection(t.Context(), f.fetcher.Connections, f.ID))
 	f.account.Secrets[fiscal.SecretMasterToken] = "wrong"
-	f.connect()
+	f.saveConnection()
 
 	err := fiscal.CheckConnection(t.Context(), f.fetcher.Connections, f.ID)
 

@@ -3,7 +3,6 @@ package httpapi_test
 import (
 	"bytes"
 	"net/http"
-	"net/http/httptest"
 	"testing"
 	"time"
 
@@ -34,16 +33,16 @@ func importEdiFile(s *testServer, content []byte) string {
 }
 
 func init() {
-	documentCase := func(suffix string, body any) accessCase {
+	createDocumentCase := func(suffix string, body any) accessCase {
 		return func(s *testServer) accessRequest {
 			return accessRequest{path: "/edi-documents/" + importEdiFile(s, createEdiFile(false)) + suffix, body: body}
 		}
 	}
-	linkCase := func(s *testServer) accessRequest {
+	buildLinkRequest := func(s *testServer) accessRequest {
 		return accessRequest{path: "/edi-documents/" + importEdiFile(s, createEdiFile(false)) + "/links/" + importEdiFile(s, createEdiFile(true))}
 	}
 	// A bulk action answers 200 to anyone, and only the owner's result says more than not_found.
-	bulkCase := func(path, ownerText string) accessCase {
+	createBulkCase := func(path, ownerText string) accessCase {
 		return func(s *testServer) accessRequest {
 			body := object{"ids": []string{importEdiFile(s, createEdiFile(false))}, "reason": "Wrong price"}
 			return accessRequest{path: path, body: body, privateText: ownerText}
@@ -58,20 +57,18 @@ func init() {
 		"listEdiDocuments": func(s *testServer) accessRequest {
 			return accessRequest{path: "/edi-documents", privateText: importEdiFile(s, createEdiFile(false))}
 		},
-		"signEdiDocuments":   bulkCase("/edi-inbox/sign", edi.ErrImported.Code),
-		"rejectEdiDocuments": bulkCase("/edi-inbox/reject", edi.ErrImported.Code),
-		"createEdiReceipts":  bulkCase("/edi-inbox/receipts", "receipt_id"),
-		"getEdiDocument":     documentCase("", nil),
-		"listMarkCodes":      documentCase("/mark-codes", nil),
-		"matchMarkCode":      documentCase("/mark-codes/match", object{"code": "1"}),
-		"linkEdiDocuments":   linkCase,
-		"unlinkEdiDocuments": linkCase,
+		"signEdiDocuments":   createBulkCase("/edi-inbox/sign", edi.ErrImported.Code),
+		"rejectEdiDocuments": createBulkCase("/edi-inbox/reject", edi.ErrImported.Code),
+		"createEdiReceipts":  createBulkCase("/edi-inbox/receipts", "receipt_id"),
+		"getEdiDocument":     createDocumentCase("", nil),
+		"listMarkCodes":      createDocumentCase("/mark-codes", nil),
+		"matchMarkCode":      createDocumentCase("/mark-codes/match", object{"code": "1"}),
+		"linkEdiDocuments":   buildLinkRequest,
+		"unlinkEdiDocuments": buildLinkRequest,
 		"checkMarkCodes": func(s *testServer) accessRequest {
-			server := httptest.NewServer(trueapi.New())
-			s.t.Cleanup(server.Close)
-			marking := connection.Connection{Kind: api.ConnectionKindMarking, URL: server.URL}
+			marking := connection.Connection{Kind: api.ConnectionKindMarking, URL: s.serveSimulator(trueapi.New())}
 			testassert.RequireNoError(s.t, s.Connections.Save(s.t.Context(), s.facility.Manager, marking))
-			return documentCase("/mark-codes/check", nil)(s)
+			return createDocumentCase("/mark-codes/check", nil)(s)
 		},
 		"linkEdiReceipt": func(s *testServer) accessRequest {
 			id := importEdiFile(s, createEdiFile(false))

@@ -2,7 +2,6 @@ package httpapi_test
 
 import (
 	"net/http"
-	"net/http/httptest"
 	"testing"
 	"time"
 
@@ -38,9 +37,7 @@ func init() {
 
 func connectIiko(s *testServer) *iiko.Simulator {
 	simulator := iiko.New(iiko.CreateSampleState(), iiko.Options{TimeZone: s.facility.Manager.TimeZone})
-	server := httptest.NewServer(simulator)
-	s.t.Cleanup(server.Close)
-	testassert.RequireNoError(s.t, s.Connections.Save(s.t.Context(), s.facility.Manager, simulator.DescribeConnection(server.URL, true)))
+	testassert.RequireNoError(s.t, s.Connections.Save(s.t.Context(), s.facility.Manager, simulator.DescribeConnection(s.serveSimulator(simulator), true)))
 	return simulator
 }
 

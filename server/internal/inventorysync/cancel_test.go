@@ -10,31 +10,32 @@ import (
 	"zapas/dev/simulator/iiko"
 	"zapas/internal/inventorysync"
 	"zapas/internal/ledger"
+	"zapas/internal/testassert"
 )
 
 func TestCancelRestoresStockBehindLaterSnapshot(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
-	id := f.post(api.DocumentTypeConsumption, "5")
+	id := f.postDocument(api.DocumentTypeConsumption, "5")
 	f.simulator.Change(func(state *iiko.State) { state.Documents[2].Lines[0].Amount = decimal.NewFromInt(7) })
-	f.sync()
+	f.runSync()
 	f.expectKitchenStock("Milk", "93")
 
-	f.request(id, api.DocumentStateCancelled)
-	f.send()
+	f.requestState(id, api.DocumentStateCancelled)
+	f.sendDocuments()
 
 	f.expectKitchenStock("Milk", "100")
-	expectEqual(t, "is_running", f.getStatus().IsRunning, true)
+	testassert.ExpectEqual(t, "is_running", f.getStatus().IsRunning, true)
 }
 
 func TestReceiptIsCancelledWithoutCloudCredentials(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
 	f.saveConnection(false)
-	id := f.post(api.DocumentTypeReceipt, "5")
+	id := f.postDocument(api.DocumentTypeReceipt, "5")
 
-	f.request(id, api.DocumentStateCancelled)
-	f.send()
+	f.requestState(id, api.DocumentStateCancelled)
+	f.sendDocuments()
 
 	f.expectState(id, "cancelled idle")
 }
@@ -44,15 +45,15 @@ func TestCancelWithoutCloudCredentialsFollowsIikoAtNextSync(t *testing.T) {
 	f := createFixture(t, iiko.Options{})
 	f.saveConnection(false)
 	for _, documentType := range documentTypes[3:] {
-		id := f.post(documentType, "5")
+		id := f.postDocument(documentType, "5")
 
-		f.request(id, api.DocumentStateCancelled)
-		f.send()
-		f.sync()
+		f.requestState(id, api.DocumentStateCancelled)
+		f.sendDocuments()
+		f.runSync()
 		f.expectState(id, "posted failed cancel_in_inventory_system")
 
-		f.simulator.SetStatus(*f.load(id).ExternalID, iiko.StatusNew)
-		f.sync()
+		f.simulator.SetStatus(*f.loadDocument(id).ExternalID, iiko.StatusNew)
+		f.runSync()
 		f.expectState(id, "cancelled idle")
 		f.expectKitchenStock("Milk", "100")
 	}
@@ -62,13 +63,13 @@ func TestCancelOfStocktakeWithoutDifferencesNeedsManager(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
 	f.saveConnection(false)
-	id := f.post(api.DocumentTypeStocktake, "100")
-	f.sync()
+	id := f.postDocument(api.DocumentTypeStocktake, "100")
+	f.runSync()
 
-	f.request(id, api.DocumentStateCancelled)
-	f.send()
+	f.requestState(id, api.DocumentStateCancelled)
+	f.sendDocuments()
 	f.expectState(id, "posted unknown confirmation_required")
-	_, err := inventorysync.ConfirmOutcome(t.Context(), f.Pool, f.Manager, id, api.PostingOutcome{Version: f.load(id).Version})
+	_, err := inventorysync.ConfirmOutcome(t.Context(), f.Pool, f.Manager, id, api.PostingOutcome{Version: f.loadDocument(id).Version})
 
 	f.RequireNoError(err)
 	f.expectState(id, "cancelled idle")
@@ -78,12 +79,12 @@ func TestRefusedCancelStaysPostedWithItsText(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
 	for _, documentType := range []api.DocumentType{api.DocumentTypeReceipt, api.DocumentTypeConsumption} {
-		id := f.post(documentType, "5")
+		id := f.postDocument(documentType, "5")
 		f.simulator.PlanFaults(iiko.Fault{Kind: iiko.FaultRefusal, Path: "/unp", Text: "Документ оплачен", Count: 100})
 
-		f.request(id, api.DocumentStateCancelled)
+		f.requestState(id, api.DocumentStateCancelled)
 		for range 4 {
-			f.send()
+			f.sendDocuments()
 		}
 
 		f.expectState(id, "posted failed Документ оплачен")
@@ -93,16 +94,16 @@ func TestRefusedCancelStaysPostedWithItsText(t *testing.T) {
 func TestSyncFollowsCancellationAndRepostOfOldDocument(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
-	id := f.requestPostOf(f.buildInput(api.DocumentTypeReceipt, "Milk", "5", getPastTime(13)))
-	f.send()
-	number := *f.load(id).ExternalID
+	id := f.saveAndRequestPost(f.buildInput(api.DocumentTypeReceipt, "Milk", "5", getPastTime(13)))
+	f.sendDocuments()
+	number := *f.loadDocument(id).ExternalID
 
 	f.simulator.SetStatus(number, iiko.StatusNew)
-	f.sync()
+	f.runSync()
 	f.expectState(id, "cancelled idle")
 
 	f.simulator.SetStatus(number, iiko.StatusProcessed)
-	f.sync()
+	f.runSync()
 	f.expectState(id, "posted idle")
 	f.expectNoAdjustment()
 }
@@ -110,8 +111,8 @@ func TestSyncFollowsCancellationAndRepostOfOldDocument(t *testing.T) {
 func TestLockDateCannotPassPendingCancel(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
-	id := f.post(api.DocumentTypeConsumption, "5")
-	f.request(id, api.DocumentStateCancelled)
+	id := f.postDocument(api.DocumentTypeConsumption, "5")
+	f.requestState(id, api.DocumentStateCancelled)
 
 	err := ledger.SetLockDate(t.Context(), f.Pool, f.Manager, new(time.Now().In(f.Manager.TimeZone)))
 
@@ -121,26 +122,26 @@ func TestLockDateCannotPassPendingCancel(t *testing.T) {
 func TestCancellationInIikoOfLockedDayBecomesAdjustment(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
-	id := f.requestPostOf(f.buildInput(api.DocumentTypeReceipt, "Milk", "5", getPastTime(1)))
-	f.send()
+	id := f.saveAndRequestPost(f.buildInput(api.DocumentTypeReceipt, "Milk", "5", getPastTime(1)))
+	f.sendDocuments()
 	f.RequireNoError(ledger.SetLockDate(t.Context(), f.Pool, f.Manager, new(getPastTime(1).In(f.Manager.TimeZone))))
 
-	f.simulator.SetStatus(*f.load(id).ExternalID, iiko.StatusNew)
-	f.sync()
+	f.simulator.SetStatus(*f.loadDocument(id).ExternalID, iiko.StatusNew)
+	f.runSync()
 
 	f.expectState(id, "posted idle")
 	f.expectEqualBalances()
 }
 
-func TestStocktakeWhoseVarianceVanishedStaysPosted(t *testing.T) {
+func TestStocktakeWhoseVarianceBecameZeroStaysPosted(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
 	f.saveConnection(false)
-	id := f.post(api.DocumentTypeStocktake, "95")
-	f.sync()
+	id := f.postDocument(api.DocumentTypeStocktake, "95")
+	f.runSync()
 	f.simulator.AddDocument(iiko.TypeWriteoff, "3", time.Now().Add(-time.Hour), iiko.MilkID, 5, 0)
 
-	f.sync()
+	f.runSync()
 
 	f.expectState(id, "posted idle")
 }

@@ -11,9 +11,10 @@ import (
 	"zapas/internal/catalog"
 	"zapas/internal/inventorysync"
 	"zapas/internal/recipe"
+	"zapas/internal/testassert"
 )
 
-const describeDoughCard = `
+const selectDoughCard = `
 	SELECT string_agg(concat_ws(' ', i.name, trim_scale(gross_qty), trim_scale(net_qty)), ', ' ORDER BY position)
 	FROM recipe_lines l JOIN items i ON i.id = l.item_id`
 
@@ -36,25 +37,26 @@ func TestSyncImportsItemsPacksBarcodesAndCards(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
 
-	expectEqual(t, "items", f.queryText(`SELECT string_agg(name || ' ' || unit, ', ' ORDER BY name) FROM items`), "Dough kg, Flour kg, Milk l, Saffron kg")
-	expectEqual(t, "pack", f.items["Milk"].Packs[0].Name+" "+f.items["Milk"].Packs[0].Factor.String(), "box 12")
-	expectEqual(t, "barcodes", f.queryText(`SELECT string_agg(barcode || ' ' || trim_scale(pack_qty), ', ' ORDER BY barcode) FROM barcode_links`),
+	testassert.ExpectEqual(t, "items", f.queryText(`SELECT string_agg(name || ' ' || unit, ', ' ORDER BY name) FROM items`), "Dough kg, Flour kg, Milk l, Saffron kg")
+	testassert.ExpectEqual(t, "pack", f.items["Milk"].Packs[0].Name+" "+f.items["Milk"].Packs[0].Factor.String(), "box 12")
+	testassert.ExpectEqual(t, "barcodes", f.queryText(`SELECT string_agg(barcode || ' ' || trim_scale(pack_qty), ', ' ORDER BY barcode) FROM barcode_links`),
 		"04600990100122 1, 14600990100129 12")
-	expectEqual(t, "card", f.queryText(describeDoughCard), "Flour 0.6 0.5, Milk 0.4 0.4")
+
+	testassert.ExpectEqual(t, "card", f.queryText(selectDoughCard), "Flour 0.6 0.5, Milk 0.4 0.4")
 }
 
 func TestSyncLinksExistingRecordsInsteadOfCopyingThem(t *testing.T) {
 	t.Parallel()
-	f := connect(t, iiko.Options{})
+	f := createUnsyncedFixture(t, iiko.Options{})
 	milk := f.CreateItem("milk", api.UnitL)
 	supplier, err := catalog.CreateSupplier(t.Context(), f.Pool, f.ID, api.SupplierInput{Name: "Farm", TaxID: "0099010012"})
 	f.RequireNoError(err)
 
-	f.sync()
+	f.runSync()
 
-	expectEqual(t, "id of milk", f.items["Milk"].ID, milk.ID)
-	expectEqual(t, "supplier", f.queryText(`SELECT id FROM suppliers`), supplier.ID.String())
-	expectEqual(t, "kitchen", f.queryText(`SELECT external_id FROM stores WHERE id = $1`, f.KitchenID), iiko.KitchenID)
+	testassert.ExpectEqual(t, "id of milk", f.items["Milk"].ID, milk.ID)
+	testassert.ExpectEqual(t, "supplier", f.queryText(`SELECT id FROM suppliers`), supplier.ID.String())
+	testassert.ExpectEqual(t, "kitchen", f.queryText(`SELECT external_id FROM stores WHERE id = $1`, f.KitchenID), iiko.KitchenID)
 }
 
 func TestSyncFollowsRenamedAndDeletedRecords(t *testing.T) {
@@ -65,11 +67,11 @@ func TestSyncFollowsRenamedAndDeletedRecords(t *testing.T) {
 		state.Stores[1].Name = "Warehouse"
 	})
 
-	f.sync()
+	f.runSync()
 
-	expectEqual(t, "active items", f.queryText(`SELECT string_agg(name, ', ' ORDER BY name) FROM items WHERE NOT is_archived`), "Dough, Flour, Whole milk")
-	expectEqual(t, "card", f.queryText(describeDoughCard), "")
-	expectEqual(t, "store with a taken name", f.queryText(`SELECT name FROM stores WHERE id = $1`, f.BarID), "Warehouse ("+iiko.BarID[:4]+")")
+	testassert.ExpectEqual(t, "active items", f.queryText(`SELECT string_agg(name, ', ' ORDER BY name) FROM items WHERE NOT is_archived`), "Dough, Flour, Whole milk")
+	testassert.ExpectEqual(t, "card", f.queryText(selectDoughCard), "")
+	testassert.ExpectEqual(t, "store with a taken name", f.queryText(`SELECT name FROM stores WHERE id = $1`, f.BarID), "Warehouse ("+iiko.BarID[:4]+")")
 }
 
 func TestImportedItemIsReadOnly(t *testing.T) {
@@ -85,7 +87,7 @@ func TestNewItemAndCardAreSentOnceDespiteLostResponses(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
 	f.saveDoughCard(f.CreateItem("Rye flour", api.UnitKg))
-	expectEqual(t, "due facilities", f.queryText(inventorysync.SelectFacilitiesDueForSync), f.ID.String())
+	testassert.ExpectEqual(t, "due facilities", f.queryText(inventorysync.SelectFacilitiesDueForSync), f.ID.String())
 	f.simulator.PlanFaults(iiko.Fault{Kind: iiko.FaultLostResponse, Path: "/save", Count: 2})
 
 	for range 2 {
@@ -93,13 +95,13 @@ func TestNewItemAndCardAreSentOnceDespiteLostResponses(t *testing.T) {
 			t.Fatal("Sync error = nil, expected a lost response")
 		}
 	}
-	f.sync()
+	f.runSync()
 
 	productCount, chartCount := f.countCatalog()
-	expectEqual(t, "products", productCount, 5)
-	expectEqual(t, "charts", chartCount, 2)
-	expectEqual(t, "card", f.queryText(describeDoughCard), "Rye flour 1 1")
-	expectEqual(t, "due facilities", f.queryText(inventorysync.SelectFacilitiesDueForSync), "")
+	testassert.ExpectEqual(t, "products", productCount, 5)
+	testassert.ExpectEqual(t, "charts", chartCount, 2)
+	testassert.ExpectEqual(t, "card", f.queryText(selectDoughCard), "Rye flour 1 1")
+	testassert.ExpectEqual(t, "due facilities", f.queryText(inventorysync.SelectFacilitiesDueForSync), "")
 }
 
 func TestProposedCardIsNotSent(t *testing.T) {
@@ -111,11 +113,11 @@ func TestProposedCardIsNotSent(t *testing.T) {
 	})
 	f.RequireNoError(err)
 
-	f.sync()
+	f.runSync()
 
 	_, chartCount := f.countCatalog()
-	expectEqual(t, "charts", chartCount, 1)
-	expectEqual(t, "proposed cards", f.queryText(`SELECT count(*) FROM recipe_cards WHERE status = 'proposed'`), "1")
+	testassert.ExpectEqual(t, "charts", chartCount, 1)
+	testassert.ExpectEqual(t, "proposed cards", f.queryText(`SELECT count(*) FROM recipe_cards WHERE status = 'proposed'`), "1")
 }
 
 func TestRefusedCardIsKeptAndReportedWithoutStoppingSync(t *testing.T) {
@@ -125,10 +127,10 @@ func TestRefusedCardIsKeptAndReportedWithoutStoppingSync(t *testing.T) {
 	f.simulator.PlanFaults(iiko.Fault{Kind: iiko.FaultRefusal, Path: "assemblyCharts/save", Text: "Нет прав", Count: 1})
 	f.simulator.AddDocument(iiko.TypeWriteoff, "3", getPastTime(0), iiko.MilkID, 1, 0)
 
-	f.sync()
+	f.runSync()
 
-	expectEqual(t, "error_text", *f.getStatus().ErrorText, "Dough: Нет прав")
-	expectEqual(t, "card", f.queryText(describeDoughCard), "Flour 1 1")
+	testassert.ExpectEqual(t, "error_text", *f.getStatus().ErrorText, "Dough: Нет прав")
+	testassert.ExpectEqual(t, "card", f.queryText(selectDoughCard), "Flour 1 1")
 	f.expectKitchenStock("Milk", "99")
 }
 
@@ -143,7 +145,7 @@ func TestCyclicCardIsLeftOut(t *testing.T) {
 		})
 	})
 
-	f.sync()
+	f.runSync()
 
-	expectEqual(t, "cards", f.queryText(`SELECT count(*) FROM recipe_cards`), "1")
+	testassert.ExpectEqual(t, "cards", f.queryText(`SELECT count(*) FROM recipe_cards`), "1")
 }

@@ -14,6 +14,7 @@ import (
 	"zapas/api"
 	"zapas/dev/simulator/iiko"
 	"zapas/internal/inventorysync"
+	"zapas/internal/testassert"
 )
 
 var faultSeed = flag.Uint64("seed", 1, "the seed of the fault test")
@@ -58,13 +59,13 @@ func TestFaultsNeitherDuplicateNorLoseDocuments(t *testing.T) {
 			}
 			run.simulator.ChooseFaults(nil)
 			run.simulator.Advance(time.Hour)
-			run.sync()
+			run.runSync()
 
 			for _, id := range run.ids {
-				expectEqual(t, "posted copies of "+id.String(), run.countPosted(id), 1)
+				testassert.ExpectEqual(t, "posted copies of "+id.String(), run.countPosted(id), 1)
 			}
-			expectEqual(t, "posted documents", run.queryText(`SELECT count(*) FROM documents WHERE state = 'posted'`), strconv.Itoa(faultDocumentCount))
-			expectEqual(t, "imported documents", run.queryText(`SELECT count(*) FROM inventory_postings WHERE NOT is_snapshot`), "2")
+			testassert.ExpectEqual(t, "posted documents", run.queryText(`SELECT count(*) FROM documents WHERE state = 'posted'`), strconv.Itoa(faultDocumentCount))
+			testassert.ExpectEqual(t, "imported documents", run.queryText(`SELECT count(*) FROM inventory_postings WHERE NOT is_snapshot`), "2")
 			run.expectNoAdjustment()
 			run.expectEqualBalances()
 			t.Logf("%d faults, %d confirmations by a manager, %d repeated Posts", run.faultCount, run.confirmationCount, run.repostCount)
@@ -84,7 +85,7 @@ type faultRun struct {
 func (r *faultRun) postBatch() {
 	start := time.Now().Add(-2 * faultDocumentCount * time.Minute).Truncate(time.Minute)
 	for range faultBatchSize {
-		r.ids = append(r.ids, r.requestPostOf(r.buildRandomInput(start.Add(time.Duration(len(r.ids))*time.Minute))))
+		r.ids = append(r.ids, r.saveAndRequestPost(r.buildRandomInput(start.Add(time.Duration(len(r.ids))*time.Minute))))
 	}
 	for round := 0; r.queryText(`SELECT count(*) FROM documents WHERE state <> 'posted'`) != "0"; round++ {
 		if round == maxRoundCount {
@@ -97,7 +98,7 @@ func (r *faultRun) postBatch() {
 		case 1:
 			_ = r.service.Sync(r.T.Context(), r.ID) // It may meet a fault, and must do no harm then.
 		}
-		r.send()
+		r.sendDocuments()
 		r.simulator.Advance(30 * time.Minute)
 		r.answerAsManager()
 	}
@@ -118,13 +119,13 @@ func (r *faultRun) answerAsManager() {
 	r.RequireNoError(r.Pool.QueryRow(r.T.Context(),
 		`SELECT array(SELECT id FROM documents WHERE posting_error IS NOT NULL ORDER BY occurred_at)`).Scan(&ids))
 	for _, id := range ids {
-		if d := r.load(id); *d.PostingError == inventorysync.CodeConfirmationRequired {
+		if d := r.loadDocument(id); *d.PostingError == inventorysync.CodeConfirmationRequired {
 			r.confirmationCount++
 			_, err := inventorysync.ConfirmOutcome(r.T.Context(), r.Pool, r.Manager, id, api.PostingOutcome{IsPosted: r.countPosted(id) > 0, Version: d.Version})
 			r.RequireNoError(err)
 		} else {
 			r.repostCount++
-			r.request(id, api.DocumentStatePosted)
+			r.requestState(id, api.DocumentStatePosted)
 		}
 	}
 }

@@ -20,6 +20,7 @@ import (
 	"zapas/internal/ledger"
 	"zapas/internal/posting"
 	"zapas/internal/recipe"
+	"zapas/internal/testassert"
 	"zapas/internal/testrecords"
 )
 
@@ -37,14 +38,14 @@ type fixture struct {
 	items map[string]api.Item
 }
 
-// connect returns a facility that has not been synced yet.
-func connect(t testing.TB, options iiko.Options) *fixture {
+// createUnsyncedFixture returns a facility that has not been synced yet.
+func createUnsyncedFixture(t testing.TB, options iiko.Options) *fixture {
 	f := &fixture{Fixture: testrecords.Create(t)}
 	options.TimeZone = f.Manager.TimeZone
 	f.simulator = iiko.New(iiko.CreateSampleState(), options)
 	f.server = httptest.NewServer(f.simulator)
 	t.Cleanup(f.server.Close)
-	t.Cleanup(func() { expectEqual(t, "violations", strings.Join(f.simulator.ListViolations(), "; "), "") })
+	t.Cleanup(func() { testassert.ExpectEqual(t, "violations", strings.Join(f.simulator.ListViolations(), "; "), "") })
 	connections, err := connection.NewService(f.Pool, encryptionKey, loopbackOnly)
 	f.RequireNoError(err)
 	f.service = inventorysync.Service{Pool: f.Pool, Connections: connections}
@@ -55,23 +56,16 @@ func connect(t testing.TB, options iiko.Options) *fixture {
 // createFixture returns a synced facility whose kitchen received 100 l of milk and 100 kg of flour
 // yesterday. Its history is two weeks long, to keep syncs short.
 func createFixture(t testing.TB, options iiko.Options) *fixture {
-	f := connect(t, options)
+	f := createUnsyncedFixture(t, options)
 	f.execSQL(`UPDATE facilities SET lock_date = current_date - 16`)
 	f.simulator.AddDocument(iiko.TypeInvoice, "1", getPastTime(1), iiko.MilkID, 100, 9000)
 	f.simulator.AddDocument(iiko.TypeInvoice, "2", getPastTime(1), iiko.FlourID, 100, 5000)
-	f.sync()
+	f.runSync()
 	return f
 }
 
 func getPastTime(dayCount int) time.Time {
 	return time.Now().AddDate(0, 0, -dayCount)
-}
-
-func expectEqual[Value comparable](t testing.TB, name string, actual, expected Value) {
-	t.Helper()
-	if actual != expected {
-		t.Errorf("%s = %v, expected %v", name, actual, expected)
-	}
 }
 
 func (f *fixture) execSQL(query string, arguments ...any) {
@@ -93,7 +87,7 @@ func (f *fixture) saveConnection(hasCloud bool) {
 	f.RequireNoError(f.service.Connections.Save(f.T.Context(), f.Manager, account))
 }
 
-func (f *fixture) sync() {
+func (f *fixture) runSync() {
 	f.T.Helper()
 	f.RequireNoError(f.service.Sync(f.T.Context(), f.ID))
 	items, err := catalog.ListAllItems(f.T.Context(), f.Pool, f.ID)
@@ -110,8 +104,8 @@ func (f *fixture) getStatus() api.InventorySync {
 	return status
 }
 
-// send runs the next attempt of every request, without waiting for its time.
-func (f *fixture) send() {
+// sendDocuments runs the next attempt of every request, without waiting for its time.
+func (f *fixture) sendDocuments() {
 	f.T.Helper()
 	f.execSQL(`UPDATE inventory_documents SET next_attempt_at = now() WHERE next_attempt_at IS NOT NULL`)
 	f.RequireNoError(f.service.SendDocuments(f.T.Context(), f.ID))
@@ -141,17 +135,17 @@ func (f *fixture) buildInput(documentType api.DocumentType, itemName, qty string
 // requestPost saves a document with qty of milk, dated ten minutes ago, and leaves its Post pending.
 func (f *fixture) requestPost(documentType api.DocumentType, qty string) uuid.UUID {
 	f.T.Helper()
-	return f.requestPostOf(f.buildInput(documentType, "Milk", qty, time.Now().Add(-10*time.Minute)))
+	return f.saveAndRequestPost(f.buildInput(documentType, "Milk", qty, time.Now().Add(-10*time.Minute)))
 }
 
-func (f *fixture) requestPostOf(input api.DocumentInput) uuid.UUID {
+func (f *fixture) saveAndRequestPost(input api.DocumentInput) uuid.UUID {
 	f.T.Helper()
 	id := f.Save(input).ID
-	f.request(id, api.DocumentStatePosted)
+	f.requestState(id, api.DocumentStatePosted)
 	return id
 }
 
-func (f *fixture) request(id uuid.UUID, target api.DocumentState) {
+func (f *fixture) requestState(id uuid.UUID, target api.DocumentState) {
 	f.T.Helper()
 	change := posting.Post
 	if target == api.DocumentStateCancelled {
@@ -161,15 +155,15 @@ func (f *fixture) request(id uuid.UUID, target api.DocumentState) {
 	f.RequireNoError(err)
 }
 
-func (f *fixture) post(documentType api.DocumentType, qty string) uuid.UUID {
+func (f *fixture) postDocument(documentType api.DocumentType, qty string) uuid.UUID {
 	f.T.Helper()
 	id := f.requestPost(documentType, qty)
-	f.send()
+	f.sendDocuments()
 	f.expectState(id, "posted idle")
 	return id
 }
 
-func (f *fixture) load(id uuid.UUID) api.Document {
+func (f *fixture) loadDocument(id uuid.UUID) api.Document {
 	f.T.Helper()
 	loaded, err := document.Load(f.T.Context(), f.Pool, f.ID, id)
 	f.RequireNoError(err)
@@ -179,13 +173,13 @@ func (f *fixture) load(id uuid.UUID) api.Document {
 // expectState compares with "state posting_status posting_error".
 func (f *fixture) expectState(id uuid.UUID, expected string) {
 	f.T.Helper()
-	expectEqual(f.T, "state", f.queryText(`SELECT concat_ws(' ', state, posting_status, posting_error) FROM documents WHERE id = $1`, id), expected)
+	testassert.ExpectEqual(f.T, "state", f.queryText(`SELECT concat_ws(' ', state, posting_status, posting_error) FROM documents WHERE id = $1`, id), expected)
 }
 
 func (f *fixture) expectKitchenStock(itemName, expectedQty string) {
 	f.T.Helper()
 	actual := f.queryText(`SELECT trim_scale(qty) FROM balances WHERE store_id = $1 AND item_id = $2`, f.KitchenID, f.items[itemName].ID)
-	expectEqual(f.T, "kitchen stock of "+itemName, actual, expectedQty)
+	testassert.ExpectEqual(f.T, "kitchen stock of "+itemName, actual, expectedQty)
 }
 
 // countPosted returns how many posted documents of the simulator were sent for the document id.
@@ -209,7 +203,7 @@ func (f *fixture) countRequests(part string) int {
 // missed or counted twice would show.
 func (f *fixture) expectNoAdjustment() {
 	f.T.Helper()
-	expectEqual(f.T, "adjusted quantities", f.queryText(`SELECT array_agg(qty) FROM movements WHERE kind = 'snapshot' AND qty <> 0`), "")
+	testassert.ExpectEqual(f.T, "adjusted quantities", f.queryText(`SELECT array_agg(qty) FROM movements WHERE kind = 'snapshot' AND qty <> 0`), "")
 }
 
 // expectEqualBalances compares quantity and value with the simulator's, and checks the ledger's invariant.
@@ -228,8 +222,8 @@ func (f *fixture) expectEqualBalances() {
 		}
 		delete(expected, key)
 	}
-	expectEqual(f.T, "balances that only iiko has", len(expected), 0)
+	testassert.ExpectEqual(f.T, "balances that only iiko has", len(expected), 0)
 	differences, err := posting.Verify(f.T.Context(), f.Pool, f.ID)
 	f.RequireNoError(err)
-	expectEqual(f.T, "ledger differences", strings.Join(differences, "; "), "")
+	testassert.ExpectEqual(f.T, "ledger differences", strings.Join(differences, "; "), "")
 }

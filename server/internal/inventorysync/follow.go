@@ -23,7 +23,7 @@ func (s *session) followOwnDocuments(ctx context.Context, p period, operations [
 		operationsByNumber[operation.Number] = operation
 		numbers = append(numbers, operation.Number)
 	}
-	sentDocuments, err := listSent(ctx, s.pool, s.principal.FacilityID,
+	sentDocuments, err := listSentDocuments(ctx, s.pool, s.principal.FacilityID,
 		`d.external_id = i.number AND (i.number = ANY ($2) OR i.occurred_at >= $3 AND i.occurred_at < $4)`, numbers, p.from, p.until)
 	if err != nil {
 		return nil, err
@@ -59,7 +59,7 @@ func (s *session) followPosted(ctx context.Context, sent sentDocument, operation
 	if !sent.IsUnchanged && !isInProgress(sent.PostingStatus) {
 		return false, nil
 	}
-	err = settle(ctx, s.pool, s.principal, sent, confirmOperation)
+	err = settleRequest(ctx, s.pool, s.principal, sent, confirmOperation)
 	if database.IsUniqueViolation(err, "documents_posted_delivery") {
 		return false, nil
 	}
@@ -75,7 +75,7 @@ func (s *session) followIfCancelled(ctx context.Context, sent sentDocument) erro
 	if status, err := s.system.LookUp(ctx, reference); err != nil || status != inventory.StatusNotPosted {
 		return err
 	}
-	return settle(ctx, s.pool, s.principal, sent, func(ctx context.Context, tx pgx.Tx, operation *posting.Operation) error {
+	return settleRequest(ctx, s.pool, s.principal, sent, func(ctx context.Context, tx pgx.Tx, operation *posting.Operation) error {
 		movements, err := ledger.ListDocumentMovements(ctx, tx, s.principal.FacilityID, sent.DocumentID)
 		isLocked := slices.ContainsFunc(movements, func(m ledger.Movement) bool { return operation.Writer().CheckOpen(m.OccurredAt) != nil })
 		if err != nil || isLocked {
@@ -87,7 +87,7 @@ func (s *session) followIfCancelled(ctx context.Context, sent sentDocument) erro
 
 // followRequestedCancellations looks up each document whose Cancel failed, however old it is.
 func (s *session) followRequestedCancellations(ctx context.Context) error {
-	sentDocuments, err := listSent(ctx, s.pool, s.principal.FacilityID,
+	sentDocuments, err := listSentDocuments(ctx, s.pool, s.principal.FacilityID,
 		`d.external_id = i.number AND d.state = 'posted' AND d.posting_status = 'failed'`)
 	for _, sent := range sentDocuments {
 		if err := s.followIfCancelled(ctx, sent); err != nil {

@@ -13,11 +13,12 @@ import (
 	"zapas/api"
 	"zapas/dev/simulator/iiko"
 	"zapas/internal/problem"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
 // The simulator has one slot, and the fixture fails on overlapping requests.
-func TestFacilitiesOfOneServerTakeTurns(t *testing.T) {
+func TestFacilitiesOfOneServerSendNoConcurrentRequests(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
 	other := testdb.CreateFacility(t, f.Pool)
@@ -32,27 +33,27 @@ func TestFacilitiesOfOneServerTakeTurns(t *testing.T) {
 	replicas.Go(func() error { return f.service.Sync(t.Context(), other.ID) })
 
 	f.RequireNoError(replicas.Wait())
-	expectEqual(t, "posted copies", f.countPosted(id), 1)
-	expectEqual(t, "taken licence slots", f.simulator.CountTokens(), 0)
+	testassert.ExpectEqual(t, "posted copies", f.countPosted(id), 1)
+	testassert.ExpectEqual(t, "taken licence slots", f.simulator.CountTokens(), 0)
 }
 
-func (f *fixture) waitUntilLockWaiters(expectedCount string) {
-	const countWaiters = `SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`
-	for f.queryText(countWaiters) != expectedCount {
+func (f *fixture) waitUntilLockWaiterCount(expectedCount string) {
+	const selectWaiterCount = `SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`
+	for f.queryText(selectWaiterCount) != expectedCount {
 		time.Sleep(5 * time.Millisecond)
 	}
 }
 
-func TestPostGoesAheadOfRunningSync(t *testing.T) {
+func TestPostHasPriorityOverRunningSync(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
 	started, released := make(chan struct{}), make(chan struct{})
-	holdFirstRequest := sync.OnceFunc(func() {
+	blockFirstRequest := sync.OnceFunc(func() {
 		close(started)
 		<-released
 	})
 	f.server = httptest.NewServer(http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		holdFirstRequest()
+		blockFirstRequest()
 		f.simulator.ServeHTTP(w, r)
 	}))
 	t.Cleanup(f.server.Close)
@@ -64,33 +65,33 @@ func TestPostGoesAheadOfRunningSync(t *testing.T) {
 	replicas.Go(func() error { return f.service.Sync(t.Context(), f.ID) })
 	<-started
 	replicas.Go(func() error { return f.service.SendDocuments(t.Context(), f.ID) })
-	f.waitUntilLockWaiters("1")
+	f.waitUntilLockWaiterCount("1")
 	close(released)
 
 	f.RequireNoError(replicas.Wait())
 	beforePost, _, _ := strings.Cut(strings.Join(f.simulator.TakePaths(), " "), "/import/")
-	expectEqual(t, "reports before the Post", strings.Count(beforePost, "/reports/"), 0)
+	testassert.ExpectEqual(t, "reports before the Post", strings.Count(beforePost, "/reports/"), 0)
 }
 
 func TestTokenOfFailedLogoutIsReusedAndReleased(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
 	f.simulator.PlanFaults(iiko.Fault{Kind: iiko.FaultLostRequest, Path: "logout", Count: 1})
-	f.post(api.DocumentTypeReceipt, "5")
-	expectEqual(t, "taken licence slots", f.simulator.CountTokens(), 1)
+	f.postDocument(api.DocumentTypeReceipt, "5")
+	testassert.ExpectEqual(t, "taken licence slots", f.simulator.CountTokens(), 1)
 
-	f.post(api.DocumentTypeReceipt, "5")
+	f.postDocument(api.DocumentTypeReceipt, "5")
 
-	expectEqual(t, "taken licence slots", f.simulator.CountTokens(), 0)
+	testassert.ExpectEqual(t, "taken licence slots", f.simulator.CountTokens(), 0)
 }
 
 func TestConnectionTestNamesItsFailure(t *testing.T) {
 	t.Parallel()
-	f := connect(t, iiko.Options{})
+	f := createUnsyncedFixture(t, iiko.Options{})
 	expectCode := func(expected api.InventoryErrorCode) {
 		t.Helper()
 		_, err := f.service.TestConnection(t.Context(), f.ID)
-		expectEqual(t, "code", problem.GetCode(err), string(expected))
+		testassert.ExpectEqual(t, "code", problem.GetCode(err), string(expected))
 	}
 
 	f.simulator.TakeSlot()

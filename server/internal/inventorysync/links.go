@@ -13,8 +13,8 @@ import (
 	"zapas/internal/ledger"
 )
 
-// externalPlaces is the precision of a quantity that the system accepts.
-const externalPlaces = 9
+// externalDecimalPlaces is the precision of a quantity that the system accepts.
+const externalDecimalPlaces = 9
 
 // link ties a record to its id in the system.
 type link struct {
@@ -29,7 +29,7 @@ func (l link) importQty(qty decimal.Decimal) decimal.Decimal {
 }
 
 func (l link) exportQty(qty decimal.Decimal) decimal.Decimal {
-	return qty.DivRound(l.UnitFactor, externalPlaces)
+	return qty.DivRound(l.UnitFactor, externalDecimalPlaces)
 }
 
 type linkTable struct {

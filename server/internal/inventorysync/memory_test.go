@@ -18,6 +18,7 @@ import (
 	"zapas/internal/connection"
 	"zapas/internal/database"
 	"zapas/internal/inventorysync"
+	"zapas/internal/testassert"
 )
 
 const (
@@ -68,11 +69,11 @@ func syncOnlyFacility(databaseURL string) error {
 // then backdates a document to the first week, which makes the next sync read and replay everything.
 func BenchmarkFirstSync(b *testing.B) {
 	for range b.N {
-		f := connect(b, iiko.Options{})
+		f := createUnsyncedFixture(b, iiko.Options{})
 		f.simulator.Change(addLargeHistory)
 
 		measureSync(b, f, "first")
-		expectEqual(b, "movements", f.queryText(`SELECT count(*) FROM movements WHERE kind <> 'snapshot'`), strconv.Itoa(largeMovementCount))
+		testassert.ExpectEqual(b, "movements", f.queryText(`SELECT count(*) FROM movements WHERE kind <> 'snapshot'`), strconv.Itoa(largeMovementCount))
 		measureSync(b, f, "next")
 		f.simulator.Change(func(state *iiko.State) { state.Documents[0].Status = iiko.StatusNew })
 		measureSync(b, f, "backdated")

@@ -166,7 +166,7 @@ func classifyMovement(documentType inventory.DocumentType, isInflow bool) (kind 
 // writeStocktake adds each variance to the book, and dates the count after the other movements of its second.
 func (i *importer) writeStocktake(ctx context.Context, operation inventory.Operation) error {
 	posting := i.convertOperation(operation)
-	book, err := listBook(ctx, i.tx, i.facilityID, i.links, operation.OccurredAt)
+	book, err := listBookBalances(ctx, i.tx, i.facilityID, i.links, operation.OccurredAt)
 	if err != nil {
 		return err
 	}

@@ -44,9 +44,9 @@ type sentDocument struct {
 	SendCount, MissCount int
 }
 
-// listSent returns the facility's rows that match condition, oldest request first. condition sees
+// listSentDocuments returns the facility's rows that match condition, oldest request first. condition sees
 // inventory_documents i and documents d, and arguments from $2 on.
-func listSent(ctx context.Context, db database.Querier, facilityID uuid.UUID, condition string, arguments ...any) ([]sentDocument, error) {
+func listSentDocuments(ctx context.Context, db database.Querier, facilityID uuid.UUID, condition string, arguments ...any) ([]sentDocument, error) {
 	rows, _ := db.Query(ctx, `
 		SELECT i.number, i.document_id, d.location_id, d.type, d.state, d.posting_status, d.version,
 			coalesce(d.state <> 'draft' OR d.version = i.settled_version, false) AS is_unchanged,
@@ -64,8 +64,8 @@ func isInProgress(status api.PostingStatus) bool {
 	return status == api.PostingStatusPending || status == api.PostingStatusUnknown
 }
 
-// getTarget returns the state that a Post or Cancel of a document in state leads to.
-func getTarget(state api.DocumentState) api.DocumentState {
+// getTargetState returns the state that a Post or Cancel of a document in state leads to.
+func getTargetState(state api.DocumentState) api.DocumentState {
 	if state == api.DocumentStatePosted {
 		return api.DocumentStateCancelled
 	}
@@ -82,7 +82,7 @@ func confirmOperation(ctx context.Context, tx pgx.Tx, operation *posting.Operati
 	if err != nil {
 		return err
 	}
-	if err := withdrawSnapshots(ctx, tx, operation.Writer(), d.FacilityID, movements); err != nil {
+	if err := invalidateSnapshots(ctx, tx, operation.Writer(), d.FacilityID, movements); err != nil {
 		return err
 	}
 	return operation.Confirm(ctx)
@@ -99,12 +99,12 @@ func requestConfirmation(ctx context.Context, _ pgx.Tx, operation *posting.Opera
 	return operation.SetStatus(ctx, api.PostingStatusUnknown, new(CodeConfirmationRequired))
 }
 
-// changeSent runs change under the locks of the ledger and the document. It does nothing if someone
+// changeSentDocument runs change under the locks of the ledger and the document. It does nothing if someone
 // has changed the document's state or number, or started or ended a request, since sent was read.
-func changeSent(ctx context.Context, db database.Querier, principal auth.Principal, sent sentDocument, change outcome) error {
+func changeSentDocument(ctx context.Context, db database.Querier, principal auth.Principal, sent sentDocument, change outcome) error {
 	principal.LocationID = sent.LocationID
 	return pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
-		operation, err := posting.Begin(ctx, tx, principal, sent.DocumentID, getTarget(sent.State), api.PostingRequest{})
+		operation, err := posting.Begin(ctx, tx, principal, sent.DocumentID, getTargetState(sent.State), api.PostingRequest{})
 		if err != nil {
 			return err
 		}
@@ -116,9 +116,9 @@ func changeSent(ctx context.Context, db database.Querier, principal auth.Princip
 	})
 }
 
-// settle applies result and ends the attempts.
-func settle(ctx context.Context, db database.Querier, principal auth.Principal, sent sentDocument, result outcome) error {
-	return changeSent(ctx, db, principal, sent, func(ctx context.Context, tx pgx.Tx, operation *posting.Operation) error {
+// settleRequest applies result and ends the attempts.
+func settleRequest(ctx context.Context, db database.Querier, principal auth.Principal, sent sentDocument, result outcome) error {
+	return changeSentDocument(ctx, db, principal, sent, func(ctx context.Context, tx pgx.Tx, operation *posting.Operation) error {
 		if err := result(ctx, tx, operation); err != nil {
 			return err
 		}
@@ -149,7 +149,7 @@ func ConfirmOutcome(ctx context.Context, db database.Querier, principal auth.Pri
 	if err != nil {
 		return result, err
 	}
-	target := getTarget(seen.State)
+	target := getTargetState(seen.State)
 	err = pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
 		operation, err := posting.Begin(ctx, tx, principal, id, target, api.PostingRequest{})
 		if err != nil {

@@ -36,7 +36,7 @@ const dueCondition = `i.next_attempt_at <= now()`
 func (s Service) SendDocuments(ctx context.Context, facilityID uuid.UUID) error {
 	err := s.withSession(ctx, facilityID, priorityUser, func(session *session) error {
 		for {
-			due, err := listSent(ctx, s.Pool, facilityID, dueCondition)
+			due, err := listSentDocuments(ctx, s.Pool, facilityID, dueCondition)
 			if err != nil || len(due) == 0 {
 				return err
 			}
@@ -59,13 +59,13 @@ func (s Service) abandonDocuments(ctx context.Context, facilityID uuid.UUID) err
 	if err != nil {
 		return err
 	}
-	due, err := listSent(ctx, s.Pool, facilityID, dueCondition)
+	due, err := listSentDocuments(ctx, s.Pool, facilityID, dueCondition)
 	for _, sent := range due {
 		result := failOperation(CodeDisconnected)
 		if sent.SendCount > 0 {
 			result = requestConfirmation
 		}
-		err = errors.Join(err, settle(ctx, s.Pool, principal, sent, result))
+		err = errors.Join(err, settleRequest(ctx, s.Pool, principal, sent, result))
 	}
 	return err
 }
@@ -120,7 +120,7 @@ func (a *attempt) post(ctx context.Context) error {
 	case status == inventory.StatusPosted:
 		return a.settle(ctx, confirmOperation)
 	case inventory.IsRefusal(postError) && (lookupError == nil || a.sent.SendCount == 1):
-		return a.settle(ctx, failOperation(a.describe(postError)))
+		return a.settle(ctx, failOperation(a.formatPostingError(postError)))
 	default:
 		return a.save(ctx)
 	}
@@ -194,7 +194,7 @@ func (a *attempt) cancel(ctx context.Context) error {
 	case status == inventory.StatusNotPosted:
 		return a.settle(ctx, confirmOperation)
 	case inventory.IsRefusal(unpostError):
-		return a.settle(ctx, failOperation(a.describe(unpostError)))
+		return a.settle(ctx, failOperation(a.formatPostingError(unpostError)))
 	default:
 		return errors.Join(a.showUnknownIf(ctx, true), a.save(ctx))
 	}
@@ -212,7 +212,7 @@ func (a *attempt) send(ctx context.Context, request func() error) (requestError,
 	if errors.Is(requestError, inventory.ErrUnavailable) {
 		a.sent = previous
 	} else if requestError != nil {
-		a.sent.LastError = a.describe(requestError)
+		a.sent.LastError = a.formatPostingError(requestError)
 	}
 	return requestError, a.showUnknownIf(ctx, isOutcomeUnknown(requestError))
 }
@@ -232,13 +232,13 @@ func (a *attempt) lookUp(ctx context.Context) (inventory.Status, error) {
 // postpone gives up after cause only if no request can have been applied.
 func (a *attempt) postpone(ctx context.Context, cause error) error {
 	if a.sent.SendCount == 0 && (inventory.IsRefusal(cause) || time.Since(a.sent.RequestedAt) > maxUnsentAge) {
-		return a.settle(ctx, failOperation(a.describe(cause)))
+		return a.settle(ctx, failOperation(a.formatPostingError(cause)))
 	}
 	return a.save(ctx)
 }
 
-// describe returns err as a value of documents.posting_error.
-func (a *attempt) describe(err error) string {
+// formatPostingError returns err as a value of documents.posting_error.
+func (a *attempt) formatPostingError(err error) string {
 	if refusal, ok := errors.AsType[*inventory.Refusal](err); ok && refusal.Text != "" {
 		return a.connection.Secrets.Redact(refusal)
 	}
@@ -264,7 +264,7 @@ func (a *attempt) save(ctx context.Context) error {
 }
 
 func (a *attempt) settle(ctx context.Context, result outcome) error {
-	return settle(ctx, a.pool, a.principal, a.sent, result)
+	return settleRequest(ctx, a.pool, a.principal, a.sent, result)
 }
 
 func (a *attempt) showUnknownIf(ctx context.Context, isUnknown bool) error {
@@ -272,7 +272,7 @@ func (a *attempt) showUnknownIf(ctx context.Context, isUnknown bool) error {
 		return nil
 	}
 	a.sent.PostingStatus = api.PostingStatusUnknown
-	return changeSent(ctx, a.pool, a.principal, a.sent, func(ctx context.Context, _ pgx.Tx, operation *posting.Operation) error {
+	return changeSentDocument(ctx, a.pool, a.principal, a.sent, func(ctx context.Context, _ pgx.Tx, operation *posting.Operation) error {
 		return operation.SetStatus(ctx, api.PostingStatusUnknown, nil)
 	})
 }

@@ -15,6 +15,7 @@ import (
 	"zapas/internal/document"
 	"zapas/internal/inventorysync"
 	"zapas/internal/posting"
+	"zapas/internal/testassert"
 	"zapas/internal/testrecords"
 )
 
@@ -31,25 +32,25 @@ func TestEveryTypeIsPostedCancelledAndPostedAgain(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{Duplicates: iiko.DuplicateRejected})
 	for _, documentType := range documentTypes {
-		id := f.post(documentType, "5")
-		expectEqual(t, "posted copies of "+string(documentType), f.countPosted(id), 1)
+		id := f.postDocument(documentType, "5")
+		testassert.ExpectEqual(t, "posted copies of "+string(documentType), f.countPosted(id), 1)
 
-		f.request(id, api.DocumentStateCancelled)
+		f.requestState(id, api.DocumentStateCancelled)
 		f.expectState(id, "posted pending")
-		f.send()
+		f.sendDocuments()
 		f.expectState(id, "cancelled idle")
-		expectEqual(t, "posted copies after Cancel", f.countPosted(id), 0)
+		testassert.ExpectEqual(t, "posted copies after Cancel", f.countPosted(id), 0)
 
-		f.request(id, api.DocumentStatePosted)
-		f.send()
+		f.requestState(id, api.DocumentStatePosted)
+		f.sendDocuments()
 		f.expectState(id, "posted idle")
-		expectEqual(t, "posted copies after a repost", f.countPosted(id), 1)
+		testassert.ExpectEqual(t, "posted copies after a repost", f.countPosted(id), 1)
 	}
 
-	f.sync()
+	f.runSync()
 	f.expectNoAdjustment()
 	f.expectEqualBalances()
-	expectEqual(t, "taken licence slots", f.simulator.CountTokens(), 0)
+	testassert.ExpectEqual(t, "taken licence slots", f.simulator.CountTokens(), 0)
 }
 
 func TestPendingDocumentMovesNoStockAndCannotBeEdited(t *testing.T) {
@@ -60,7 +61,7 @@ func TestPendingDocumentMovesNoStockAndCannotBeEdited(t *testing.T) {
 
 	f.expectState(id, "draft pending")
 	f.expectKitchenStock("Milk", "100")
-	input := document.ToInput(f.load(id))
+	input := document.ToInput(f.loadDocument(id))
 	input.Comment = "edited"
 	_, err := f.TrySave(f.Manager, id, input)
 	f.ExpectError(err, document.ErrPostingInProgress)
@@ -74,7 +75,7 @@ func TestRefusalKeepsDraftWithItsText(t *testing.T) {
 			planWriteFault(f, iiko.FaultRefusal, 1)
 			id := f.requestPost(documentType, "5")
 
-			f.send()
+			f.sendDocuments()
 
 			f.expectState(id, "draft failed Период закрыт")
 		}
@@ -95,9 +96,9 @@ func TestSupplierThatIikoLacksBlocksPostUntilItIsAdded(t *testing.T) {
 	f.simulator.Change(func(state *iiko.State) {
 		state.Suppliers = append(state.Suppliers, iiko.Record{ID: uuid.NewString(), Name: "green row"})
 	})
-	f.sync()
-	f.request(id, api.DocumentStatePosted)
-	f.send()
+	f.runSync()
+	f.requestState(id, api.DocumentStatePosted)
+	f.sendDocuments()
 	f.expectState(id, "posted idle")
 }
 
@@ -116,9 +117,9 @@ func TestNewItemIsSentBeforeItsDocument(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
 	f.items["Capers"] = f.CreateItem("Capers", api.UnitKg)
-	id := f.requestPostOf(f.buildInput(api.DocumentTypeReceipt, "Capers", "2", time.Now()))
+	id := f.saveAndRequestPost(f.buildInput(api.DocumentTypeReceipt, "Capers", "2", time.Now()))
 
-	f.send()
+	f.sendDocuments()
 
 	f.expectState(id, "posted idle")
 	f.expectEqualBalances()
@@ -127,13 +128,13 @@ func TestNewItemIsSentBeforeItsDocument(t *testing.T) {
 func TestQuantityIsSentInTheProductsUnit(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
-	f.requestPostOf(f.buildInput(api.DocumentTypeReceipt, "Saffron", "0.025", time.Now()))
+	f.saveAndRequestPost(f.buildInput(api.DocumentTypeReceipt, "Saffron", "0.025", time.Now()))
 
-	f.send()
-	f.sync()
+	f.sendDocuments()
+	f.runSync()
 
 	saffron := f.simulator.ListBalances(time.Now())[iiko.StockKey{StoreID: iiko.KitchenID, ProductID: iiko.SaffronID}]
-	expectEqual(t, "grams in iiko", saffron.Amount.String(), "25")
+	testassert.ExpectEqual(t, "grams in iiko", saffron.Amount.String(), "25")
 	f.expectKitchenStock("Saffron", "0.025")
 }
 
@@ -143,10 +144,10 @@ func TestLostResponseIsSettledByLookupWithoutResending(t *testing.T) {
 	planWriteFault(f, iiko.FaultLostResponse, 1)
 	id := f.requestPost(api.DocumentTypeReceipt, "5")
 
-	f.send()
+	f.sendDocuments()
 
 	f.expectState(id, "posted idle")
-	expectEqual(t, "imports", f.countRequests("/import/"), 1)
+	testassert.ExpectEqual(t, "imports", f.countRequests("/import/"), 1)
 }
 
 func TestTimedOutPostIsUnknownAndGetsNoOverlappingRequest(t *testing.T) {
@@ -166,13 +167,13 @@ func TestTimedOutPostIsUnknownAndGetsNoOverlappingRequest(t *testing.T) {
 	id := f.requestPost(api.DocumentTypeReceipt, "5")
 	f.simulator.TakePaths()
 
-	f.send()
+	f.sendDocuments()
 	f.expectState(id, "draft unknown")
-	expectEqual(t, "requests: the login and the import", f.countRequests("/"), 2)
+	testassert.ExpectEqual(t, "requests: the login and the import", f.countRequests("/"), 2)
 
-	f.send()
+	f.sendDocuments()
 	f.expectState(id, "posted idle")
-	expectEqual(t, "taken licence slots", f.simulator.CountTokens(), 0)
+	testassert.ExpectEqual(t, "taken licence slots", f.simulator.CountTokens(), 0)
 }
 
 func TestLostReceiptIsResentOnlyAfterRepeatedMisses(t *testing.T) {
@@ -182,14 +183,14 @@ func TestLostReceiptIsResentOnlyAfterRepeatedMisses(t *testing.T) {
 	id := f.requestPost(api.DocumentTypeReceipt, "5")
 
 	for range 3 {
-		f.send()
+		f.sendDocuments()
 		f.expectState(id, "draft unknown")
 	}
-	expectEqual(t, "imports", f.countRequests("/import/"), 1)
-	f.send()
+	testassert.ExpectEqual(t, "imports", f.countRequests("/import/"), 1)
+	f.sendDocuments()
 
 	f.expectState(id, "posted idle")
-	expectEqual(t, "posted copies", f.countPosted(id), 1)
+	testassert.ExpectEqual(t, "posted copies", f.countPosted(id), 1)
 }
 
 func TestRepeatedInternalErrorEndsWithItsText(t *testing.T) {
@@ -199,7 +200,7 @@ func TestRepeatedInternalErrorEndsWithItsText(t *testing.T) {
 	id := f.requestPost(api.DocumentTypeReceipt, "5")
 
 	for range 10 {
-		f.send()
+		f.sendDocuments()
 	}
 
 	f.expectState(id, "draft failed Период закрыт")
@@ -210,11 +211,11 @@ func requestUnprovableProduction(f *fixture) api.Document {
 	planWriteFault(f, iiko.FaultLostRequest, 1)
 	id := f.requestPost(api.DocumentTypeProduction, "5")
 	for range 5 {
-		f.send()
+		f.sendDocuments()
 	}
 	f.expectState(id, "draft unknown confirmation_required")
-	expectEqual(f.T, "imports", f.countRequests("/import/"), 1)
-	return f.load(id)
+	testassert.ExpectEqual(f.T, "imports", f.countRequests("/import/"), 1)
+	return f.loadDocument(id)
 }
 
 func TestManagerSettlesUnprovableOutcome(t *testing.T) {
@@ -237,7 +238,7 @@ func TestSyncCorrectsWrongConfirmation(t *testing.T) {
 	_, err := inventorysync.ConfirmOutcome(t.Context(), f.Pool, f.Manager, waiting.ID, api.PostingOutcome{IsPosted: true, Version: waiting.Version})
 	f.RequireNoError(err)
 
-	f.sync()
+	f.runSync()
 
 	f.expectState(waiting.ID, "cancelled idle")
 	f.expectEqualBalances()
@@ -246,7 +247,7 @@ func TestSyncCorrectsWrongConfirmation(t *testing.T) {
 func TestOutcomeCannotBeConfirmedWhileLookupMaySettleIt(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
-	pending := f.load(f.requestPost(api.DocumentTypeProduction, "5"))
+	pending := f.loadDocument(f.requestPost(api.DocumentTypeProduction, "5"))
 
 	_, err := inventorysync.ConfirmOutcome(t.Context(), f.Pool, f.Manager, pending.ID, api.PostingOutcome{IsPosted: true, Version: pending.Version})
 
@@ -259,10 +260,10 @@ func TestPostWaitsForFreeSlot(t *testing.T) {
 	f.simulator.TakeSlot()
 	id := f.requestPost(api.DocumentTypeTransfer, "5")
 
-	f.send()
+	f.sendDocuments()
 	f.expectState(id, "draft pending")
 	f.simulator.Advance(time.Hour)
-	f.send()
+	f.sendDocuments()
 
 	f.expectState(id, "posted idle")
 }
@@ -274,7 +275,7 @@ func TestDraftIsReleasedWhenIikoStaysDown(t *testing.T) {
 	id := f.requestPost(api.DocumentTypeReceipt, "5")
 	f.execSQL(`UPDATE inventory_documents SET requested_at = now() - interval '3 minutes'`)
 
-	f.send()
+	f.sendDocuments()
 
 	f.expectState(id, "draft failed inventory_system_unavailable")
 }
@@ -285,7 +286,7 @@ func TestDraftIsReleasedWhenConnectionIsDeleted(t *testing.T) {
 	id := f.requestPost(api.DocumentTypeReceipt, "5")
 	f.RequireNoError(connection.Delete(t.Context(), f.Pool, f.Manager, api.ConnectionKindIiko))
 
-	f.send()
+	f.sendDocuments()
 
 	f.expectState(id, "draft failed inventory_system_disconnected")
 }
@@ -302,11 +303,11 @@ func TestStocktakeIsRolledForwardToItsLastCount(t *testing.T) {
 	// No sync has seen this sale, which follows the count of milk.
 	f.simulator.AddDocument(iiko.TypeSales, "3", now.Add(-30*time.Minute), iiko.MilkID, 4, 0)
 
-	f.request(id, api.DocumentStatePosted)
-	f.send()
+	f.requestState(id, api.DocumentStatePosted)
+	f.sendDocuments()
 
 	milk := f.simulator.ListBalances(now)[iiko.StockKey{StoreID: iiko.KitchenID, ProductID: iiko.MilkID}]
-	expectEqual(t, "milk in iiko", milk.Amount.Equal(decimal.NewFromInt(86)), true)
+	testassert.ExpectEqual(t, "milk in iiko", milk.Amount.Equal(decimal.NewFromInt(86)), true)
 	f.expectKitchenStock("Milk", "86")
 	f.expectKitchenStock("Flour", "90")
 }
@@ -315,11 +316,11 @@ func TestMovementSecondsAfterCountFollowsItInIiko(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})
 	minute := time.Now().Add(-10 * time.Minute).Truncate(time.Minute)
-	f.requestPostOf(f.buildInput(api.DocumentTypeStocktake, "Milk", "90", minute.Add(20*time.Second)))
-	f.send()
+	f.saveAndRequestPost(f.buildInput(api.DocumentTypeStocktake, "Milk", "90", minute.Add(20*time.Second)))
+	f.sendDocuments()
 
-	f.requestPostOf(f.buildInput(api.DocumentTypeConsumption, "Milk", "5", minute.Add(40*time.Second)))
-	f.send()
+	f.saveAndRequestPost(f.buildInput(api.DocumentTypeConsumption, "Milk", "5", minute.Add(40*time.Second)))
+	f.sendDocuments()
 
 	f.expectKitchenStock("Milk", "85")
 	f.expectEqualBalances()

@@ -28,8 +28,8 @@ type snapshot struct {
 
 type stock struct{ qty, value decimal.Decimal }
 
-// listBook returns the ledger's balances in the linked stores, including the movements of the instant at.
-func listBook(ctx context.Context, db database.Querier, facilityID uuid.UUID, links *links, at time.Time) (map[ledger.Key]stock, error) {
+// listBookBalances returns the ledger's balances in the linked stores, including the movements of the instant at.
+func listBookBalances(ctx context.Context, db database.Querier, facilityID uuid.UUID, links *links, at time.Time) (map[ledger.Key]stock, error) {
 	storeIDs := slices.AppendSeq([]uuid.UUID{}, maps.Keys(links.stores.byID))
 	balances, err := ledger.ListBalances(ctx, db, facilityID, ledger.BalanceFilter{StoreIDs: storeIDs, At: &at})
 	book := make(map[ledger.Key]stock, len(balances))
@@ -62,7 +62,7 @@ func (i *importer) writeSnapshot(ctx context.Context, taken snapshot) error {
 	if i.writer.CheckOpen(taken.occurredAt) != nil {
 		return nil
 	}
-	book, err := listBook(ctx, i.tx, i.facilityID, i.links, taken.occurredAt.Add(-ledgerTimeStep))
+	book, err := listBookBalances(ctx, i.tx, i.facilityID, i.links, taken.occurredAt.Add(-ledgerTimeStep))
 	if err != nil {
 		return err
 	}
@@ -90,7 +90,7 @@ func (s *session) hasChangedBefore(ctx context.Context, midnight time.Time) (boo
 	if err != nil {
 		return false, err
 	}
-	book, err := listBook(ctx, s.pool, facilityID, links, midnight.Add(-ledgerTimeStep))
+	book, err := listBookBalances(ctx, s.pool, facilityID, links, midnight.Add(-ledgerTimeStep))
 	if err != nil {
 		return false, err
 	}
@@ -102,9 +102,9 @@ func (s *session) hasChangedBefore(ctx context.Context, midnight time.Time) (boo
 	return false, nil
 }
 
-// withdrawSnapshots removes the entries that were taken without movements and would hide them, and
+// invalidateSnapshots removes the entries that were taken without movements and would hide them, and
 // requests a sync to take them again. The opening balances stay until that sync replaces them.
-func withdrawSnapshots(ctx context.Context, tx pgx.Tx, writer *ledger.Writer, facilityID uuid.UUID, movements []ledger.Movement) error {
+func invalidateSnapshots(ctx context.Context, tx pgx.Tx, writer *ledger.Writer, facilityID uuid.UUID, movements []ledger.Movement) error {
 	isMoved := map[ledger.Key]bool{}
 	for _, movement := range movements {
 		isMoved[movement.Key] = true

@@ -11,6 +11,7 @@ import (
 	simulator "zapas/dev/simulator/diadoc"
 	"zapas/internal/connector/diadoc"
 	"zapas/internal/edi"
+	"zapas/internal/testassert"
 )
 
 type fixture struct {
@@ -64,9 +65,7 @@ func TestClientRenewsAnExpiredTokenWithTheRotatedRefreshToken(t *testing.T) {
 	for range 3 {
 		f.operator.ExpireAccessTokens()
 
-		if err := f.client.CheckConnection(t.Context()); err != nil {
-			t.Fatal(err)
-		}
+		testassert.RequireNoError(t, f.client.CheckConnection(t.Context()))
 	}
 }
 
@@ -74,9 +73,7 @@ func TestClientRepeatsAThrottledRequest(t *testing.T) {
 	f := createFixture(t, nil)
 	f.box.SetFaults(simulator.Faults{ThrottleEvery: 2})
 	for range 2 {
-		if err := f.client.CheckConnection(t.Context()); err != nil {
-			t.Fatal(err)
-		}
+		testassert.RequireNoError(t, f.client.CheckConnection(t.Context()))
 	}
 }
 

@@ -109,14 +109,14 @@ func (c *Client) addInvoiceDetails(ctx context.Context, operations []inventory.O
 	}
 	for index := range operations {
 		if operation := &operations[index]; operation.Type == inventory.TypeReceipt {
-			invoicesByID[operation.ID].describe(operation)
+			invoicesByID[operation.ID].addDetailsTo(operation)
 		}
 	}
 	return nil
 }
 
-// describe prices each movement of receipt at the invoice's average price of its product.
-func (invoice storedDocument) describe(receipt *inventory.Operation) {
+// addDetailsTo prices each movement of receipt at the invoice's average price of its product.
+func (invoice storedDocument) addDetailsTo(receipt *inventory.Operation) {
 	receipt.SupplierID = string(invoice.Supplier)
 	quantities, sums := map[string]decimal.Decimal{}, map[string]decimal.Decimal{}
 	for _, line := range invoice.Lines {

@@ -11,6 +11,7 @@ import (
 	"github.com/google/uuid"
 
 	"zapas/internal/connector/signer"
+	"zapas/internal/testassert"
 )
 
 var openSSLProgram = signer.Program{Path: "testdata/openssl-signer.sh"}
@@ -26,9 +27,7 @@ func runOpenSSL(t *testing.T, arguments ...string) (string, error) {
 func writeFile(t *testing.T, content string) string {
 	t.Helper()
 	path := filepath.Join(t.TempDir(), "file")
-	if err := os.WriteFile(path, []byte(content), 0o700); err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, os.WriteFile(path, []byte(content), 0o700))
 	return path
 }
 
@@ -38,9 +37,7 @@ func createCertificate(t *testing.T, format signer.Format) (signer.Request, stri
 	request := signer.Request{FacilityID: uuid.New(), CertificateID: "director", Format: format, Content: []byte("<Файл/>\r\n")}
 	t.Setenv("HOME", t.TempDir())
 	keyPath := filepath.Join(os.Getenv("HOME"), request.FacilityID.String(), request.CertificateID)
-	if err := os.Mkdir(filepath.Dir(keyPath), 0o700); err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, os.Mkdir(filepath.Dir(keyPath), 0o700))
 	output, err := runOpenSSL(t, "req", "-x509", "-newkey", "gost2012_256", "-pkeyopt", "paramset:A", "-nodes",
 		"-subj", "/CN=Test Signer", "-keyout", keyPath+".key", "-out", keyPath+".pem")
 	if err != nil {
@@ -52,9 +49,7 @@ func createCertificate(t *testing.T, format signer.Format) (signer.Request, stri
 func signAndVerify(t *testing.T, request signer.Request, certificatePath string, arguments ...string) (string, error) {
 	t.Helper()
 	signature, err := openSSLProgram.Sign(t.Context(), request)
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 	return runOpenSSL(t, append([]string{"cms", "-verify", "-binary", "-inform", "DER", "-purpose", "any",
 		"-in", writeFile(t, string(signature)), "-CAfile", certificatePath}, arguments...)...)
 }

@@ -9,6 +9,7 @@ import (
 
 	taxsimulator "zapas/dev/simulator/taxservice"
 	"zapas/internal/connector/taxservice"
+	"zapas/internal/testassert"
 )
 
 var query = taxservice.Query{
@@ -32,9 +33,7 @@ func fetchItem(t *testing.T, itemJSON string) taxservice.Receipt {
 		}}
 	}
 	receipt, err := fetchReceipt(t, simulator)
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 	return receipt
 }
 

@@ -8,11 +8,11 @@ import (
 	"hash/crc32"
 	"testing"
 
-	"github.com/google/go-cmp/cmp"
 	"golang.org/x/text/encoding/charmap"
 
 	"zapas/internal/edi/edixml"
 	"zapas/internal/problem"
+	"zapas/internal/testassert"
 )
 
 // createArchive stores content under each name, and declares declaredSize as its expanded size.
@@ -25,16 +25,12 @@ func createArchive(t testing.TB, content string, declaredSize int, names ...stri
 			Name: name, CompressedSize64: uint64(len(content)), UncompressedSize64: uint64(declaredSize),
 			CRC32: crc32.ChecksumIEEE([]byte(content)),
 		})
-		if err != nil {
-			t.Fatal(err)
-		}
+		testassert.RequireNoError(t, err)
 		if _, err := entry.Write([]byte(content)); err != nil {
 			t.Fatal(err)
 		}
 	}
-	if err := writer.Close(); err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, writer.Close())
 	return archive.Bytes()
 }
 
@@ -46,9 +42,8 @@ func TestExtractFilesReturnsOnlyXMLFilesByBaseName(t *testing.T) {
 
 	content := []byte("<a/>")
 	expected := []edixml.File{{Name: "a.XML", Content: content}, {Name: "b.xml", Content: content}, {Name: "УПД.xml", Content: content}}
-	if difference := cmp.Diff(expected, actual); err != nil || difference != "" {
-		t.Errorf("error = %v, files differ (-expected +actual):\n%s", err, difference)
-	}
+	testassert.RequireNoError(t, err)
+	testassert.ExpectEqual(t, "files", actual, expected)
 }
 
 func TestExtractFilesNamesTheCauseOfARefusal(t *testing.T) {

@@ -10,7 +10,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/go-cmp/cmp"
 	"github.com/shopspring/decimal"
 	"golang.org/x/text/encoding"
 	"golang.org/x/text/encoding/charmap"
@@ -20,6 +19,7 @@ import (
 	"zapas/dev/simulator/supplierxml"
 	"zapas/internal/edi/edixml"
 	"zapas/internal/problem"
+	"zapas/internal/testassert"
 )
 
 var fixtureNames = []string{"transfer_503", "transfer_501", "correction_501", "waybill_501"}
@@ -27,27 +27,21 @@ var fixtureNames = []string{"transfer_503", "transfer_501", "correction_501", "w
 func readFixture(t testing.TB, name string) string {
 	t.Helper()
 	content, err := os.ReadFile(filepath.Join("testdata", name))
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 	return string(content)
 }
 
 func parseText(t *testing.T, text string) api.EdiContent {
 	t.Helper()
 	document, err := edixml.Parse([]byte(text))
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 	return document
 }
 
 func encodeText(t *testing.T, target encoding.Encoding, text string) string {
 	t.Helper()
 	encoded, err := target.NewEncoder().String(text)
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 	return encoded
 }
 
@@ -55,15 +49,11 @@ func TestParseReadsEveryFormat(t *testing.T) {
 	for _, name := range fixtureNames {
 		t.Run(name, func(t *testing.T) {
 			var expected api.EdiContent
-			if err := json.Unmarshal([]byte(readFixture(t, name+".json")), &expected); err != nil {
-				t.Fatal(err)
-			}
+			testassert.RequireNoError(t, json.Unmarshal([]byte(readFixture(t, name+".json")), &expected))
 
 			actual := parseText(t, readFixture(t, name+".xml"))
 
-			if difference := cmp.Diff(expected, actual); difference != "" {
-				t.Errorf("content differs (-expected +actual):\n%s", difference)
-			}
+			testassert.ExpectEqual(t, "content", actual, expected)
 		})
 	}
 }
@@ -81,9 +71,7 @@ func TestParseIgnoresEncodingAndLineEndings(t *testing.T) {
 	}
 	for name, text := range copies {
 		t.Run(name, func(t *testing.T) {
-			if difference := cmp.Diff(parseText(t, original), parseText(t, text)); difference != "" {
-				t.Errorf("content differs (-original +copy):\n%s", difference)
-			}
+			testassert.ExpectEqual(t, "content", parseText(t, text), parseText(t, original))
 		})
 	}
 }
