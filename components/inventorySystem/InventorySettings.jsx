@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useSuppliers } from "../../hooks/useCatalog";
 import { useInventorySettings } from "../../hooks/useInventorySystem";
-import { getErrorMessage } from "../../src/i18n";
+import { describeConnectionFailure } from "../connections/connectionFailure";
 import { Group, QueryState, Row, SectionLabel, SelectField, Skeleton } from "../ui";
 
 /** The administrator's choices among iiko's records. Each is saved when it is made. */
@@ -69,14 +69,14 @@ function SettingsFields({ settings, choices, saving }) {
 function UnpostRow({ choices: { can_unpost, unpost_error_code } }) {
 	const { t } = useTranslation("inventorySystem");
 	const key = can_unpost ? "settings.unpostAll" : "settings.unpostReceipts";
-	const cause = unpost_error_code && getErrorMessage({ code: unpost_error_code });
+	const failure = unpost_error_code && { code: unpost_error_code, params: { is_cloud: true } };
 	return (
 		<Group>
 			<Row
 				icon={can_unpost ? "checkmark-circle-outline" : "alert-circle-outline"}
 				tone={can_unpost ? "success" : "accent"}
 				title={t(`${key}.title`)}
-				subtitle={cause ? t("settings.cloudError", { cause }) : t(`${key}.hint`)}
+				subtitle={failure ? describeConnectionFailure(failure) : t(`${key}.hint`)}
 			/>
 		</Group>
 	);

@@ -20,7 +20,9 @@ export default function InventorySyncBanner({ onPress }) {
 			})
 		: t("sync.progress", { percent: progress_percent });
 	if (error_code) {
-		const cause = error_text || getErrorMessage({ code: error_code });
+		const cause = error_text
+			? `${t("answer", { text: error_text })}\n${t("sync.refusedHint")}`
+			: getErrorMessage({ code: error_code });
 		return (
 			<Banner
 				tone="error"

@@ -4,7 +4,9 @@ import { useTranslation } from "react-i18next";
 import { useInventorySync, useOutcomeConfirmation } from "../../hooks/useInventorySystem";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 import { Banner, Button, Group, Row, Sheet, Text } from "../ui";
-import { describePostingError, getPostingStage, POSTING_STAGES } from "./postingStatus";
+import { describePostingStage, getPostingStage, POSTING_STAGES } from "./postingStatus";
+
+const SYNC_RESOLVED_STAGES = ["cancelInSystem", "unpostedInSystem"];
 
 /** Says how far iiko is with the Post or Cancel of `document`, and offers the user's next step. */
 export default function PostingStatusNotice({ document }) {
@@ -15,31 +17,24 @@ export default function PostingStatusNotice({ document }) {
 	if (stage === "confirmationRequired") {
 		return <ConfirmationNotice document={document} bannerProps={bannerProps} />;
 	}
-	if (stage === "cancelInSystem") {
-		return <CancelInSystemNotice document={document} bannerProps={bannerProps} />;
-	}
-	const message = document.posting_error
-		? describePostingError(document.posting_error)
-		: t(`stages.${stage}.message`);
-	return <Banner {...bannerProps} message={message} />;
+	return (
+		<>
+			<Banner {...bannerProps} message={describePostingStage(stage, document)} />
+			{SYNC_RESOLVED_STAGES.includes(stage) && <SyncButton />}
+		</>
+	);
 }
 
-function CancelInSystemNotice({ document, bannerProps }) {
+function SyncButton() {
 	const { t } = useTranslation("inventorySystem");
 	const { query, request } = useInventorySync();
 	return (
-		<>
-			<Banner
-				{...bannerProps}
-				message={t("stages.cancelInSystem.message", { number: document.external_id })}
-			/>
-			<Button
-				label={t("sync.now")}
-				variant="tonal"
-				isLoading={request.isPending || query.data?.is_running}
-				onPress={() => request.mutate()}
-			/>
-		</>
+		<Button
+			label={t("sync.now")}
+			variant="tonal"
+			isLoading={request.isPending || query.data?.is_running}
+			onPress={() => request.mutate()}
+		/>
 	);
 }
 

@@ -3533,6 +3533,7 @@ components:
         - is_configured
         - fields
         - last_error
+        - last_failure
         - last_used_at
       properties:
         kind:
@@ -3544,8 +3545,13 @@ components:
           items:
             $ref: "#/components/schemas/ConnectionField"
         last_error:
+          description: The technical text of the last call's failure, without secrets.
+            `last_failure` names its cause, and is null if the text was stored
+            without one.
           type: string
           nullable: true
+        last_failure:
+          $ref: "#/components/schemas/JobError"
         last_used_at:
           description: The last call since the connection was saved.
           type: string
@@ -3574,6 +3580,8 @@ components:
           type: string
           nullable: true
         error_params:
+          description: "`is_cloud` is true if iiko's server works and only the iikoCloud
+            key failed."
           type: object
           additionalProperties: true
     DocumentType:

@@ -12,18 +12,18 @@ import ActionDialog from "../../administration/ActionDialog";
 import ConnectionRow, { CONNECTION_STYLES } from "../../administration/ConnectionRow";
 import { ADMIN_ROUTES } from "../../administration/routeNames";
 import RecordPlaceholder from "../../catalog/RecordPlaceholder";
+import { describeConnectionFailure } from "../../connections/connectionFailure";
+import LastErrorCard from "../../connections/LastErrorCard";
 import {
 	ActionBar,
 	Banner,
 	Button,
-	Card,
 	DetailRow,
 	EmptyState,
 	Group,
 	Row,
 	Screen,
 	StaleDataNotice,
-	Text,
 } from "../../ui";
 
 export default function ConnectionScreen({ route, navigation }) {
@@ -67,8 +67,6 @@ function ConfiguredConnection({ connection, query, onEdit }) {
 	const removal = useAdministrativeAction(["connections"], () =>
 		deleteConnection({ path: { kind } }),
 	);
-	const { error_code: code, error_params: params } = test.data ?? {};
-	const failure = test.error ?? (code && { code, params });
 
 	function editConnection() {
 		test.reset();
@@ -77,8 +75,8 @@ function ConfiguredConnection({ connection, query, onEdit }) {
 
 	const footer = (
 		<ActionBar>
-			{failure && <Banner tone="error" message={getErrorMessage(failure)} />}
-			{test.isSuccess && !failure && <Banner tone="success" message={t("connections.passed")} />}
+			{test.error && <Banner tone="error" message={getErrorMessage(test.error)} />}
+			{test.data && <TestResultBanner result={test.data} connection={connection} />}
 			<Button
 				label={t("connections.test")}
 				isLoading={test.isPending}
@@ -97,16 +95,7 @@ function ConfiguredConnection({ connection, query, onEdit }) {
 				/>
 				<DetailRow label={t("connections.lastUsed")} value={formatDateTime(last_used_at)} />
 			</Group>
-			{last_error && (
-				<Card tone="error">
-					<Text variant="bodyStrong" color="error">
-						{t("connections.lastError")}
-					</Text>
-					<Text variant="caption" color="secondary" selectable>
-						{last_error}
-					</Text>
-				</Card>
-			)}
+			{last_error && <LastErrorCard connection={connection} />}
 			<Group>
 				{kind === "iiko" && canOpenRoute(ROUTES.inventorySystem) && (
 					<Row
@@ -144,4 +133,15 @@ function ConfiguredConnection({ connection, query, onEdit }) {
 			)}
 		</Screen>
 	);
+}
+
+/** A failure that LastErrorCard already words is not repeated. */
+function TestResultBanner({ result: { error_code: code, error_params: params }, connection }) {
+	const { t } = useTranslation("administration");
+	if (!code) return <Banner tone="success" message={t("connections.passed")} />;
+	const message =
+		code === connection.last_failure?.code
+			? t("connectionFailures:testFailed")
+			: describeConnectionFailure({ code, params });
+	return <Banner tone="error" message={message} />;
 }

@@ -89,12 +89,18 @@ components:
           type: string
     Connection:
       type: object
-      required: [kind, is_configured, fields, last_error, last_used_at]
+      required: [kind, is_configured, fields, last_error, last_failure, last_used_at]
       properties:
         kind: { $ref: "#/components/schemas/ConnectionKind" }
         is_configured: { type: boolean }
         fields: { type: array, items: { $ref: "#/components/schemas/ConnectionField" } }
-        last_error: { type: string, nullable: true }
+        last_error:
+          description: >-
+            The technical text of the last call's failure, without secrets. `last_failure` names its
+            cause, and is null if the text was stored without one.
+          type: string
+          nullable: true
+        last_failure: { $ref: "#/components/schemas/JobError" }
         last_used_at:
           description: The last call since the connection was saved.
           type: string
@@ -111,4 +117,7 @@ components:
       required: [error_code]
       properties:
         error_code: { description: Null after a successful test., type: string, nullable: true }
-        error_params: { type: object, additionalProperties: true }
+        error_params:
+          description: "`is_cloud` is true if iiko's server works and only the iikoCloud key failed."
+          type: object
+          additionalProperties: true

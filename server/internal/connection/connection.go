@@ -88,18 +88,17 @@ func (s *Service) Save(ctx context.Context, actor auth.Principal, connection Con
 	if connection.URL, err = s.ParseURL("url", connection.URL); err != nil {
 		return err
 	}
-	secrets, err := json.Marshal(map[string]string(connection.Secrets))
+	encryptedSecrets, err := s.encryptSecrets(actor.FacilityID, connection)
 	if err != nil {
-		return fmt.Errorf("encode secrets: %w", err)
+		return err
 	}
-	encryptedSecrets := s.cipher.Seal(nil, nil, secrets, formatAssociatedData(actor.FacilityID, connection.Kind))
 
 	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
 		_, err := tx.Exec(ctx, `
 			INSERT INTO connections (facility_id, kind, url, settings, secrets)
 			VALUES ($1, $2, $3, coalesce($4::jsonb, '{}'), $5)
 			ON CONFLICT (facility_id, kind) DO UPDATE SET url = excluded.url, settings = excluded.settings,
-				secrets = excluded.secrets, last_error = NULL, last_used_at = NULL, updated_at = now()`,
+				secrets = excluded.secrets, last_error = NULL, last_failure = NULL, last_used_at = NULL, updated_at = now()`,
 			actor.FacilityID, connection.Kind, connection.URL, connection.Settings, encryptedSecrets)
 		if err != nil {
 			return fmt.Errorf("save %s connection: %w", connection.Kind, err)
@@ -108,12 +107,26 @@ func (s *Service) Save(ctx context.Context, actor auth.Principal, connection Con
 	})
 }
 
-// Load returns the connection with its secrets, or ErrNotConfigured.
+func (s *Service) encryptSecrets(facilityID uuid.UUID, connection Connection) ([]byte, error) {
+	secrets, err := json.Marshal(map[string]string(connection.Secrets))
+	if err != nil {
+		return nil, fmt.Errorf("encode secrets: %w", err)
+	}
+	return s.cipher.Seal(nil, nil, secrets, formatAssociatedData(facilityID, connection.Kind)), nil
+}
+
+const selectConnection = `SELECT url, settings, secrets FROM connections WHERE facility_id = $1 AND kind = $2`
+
+// Load returns the connection with its secrets, or ErrNotConfigured. With ErrUndecryptable it returns
+// the connection without them, so that the failure can be recorded.
 func (s *Service) Load(ctx context.Context, facilityID uuid.UUID, kind api.ConnectionKind) (Connection, error) {
+	return s.scanConnection(s.pool.QueryRow(ctx, selectConnection, facilityID, kind), facilityID, kind)
+}
+
+func (s *Service) scanConnection(row pgx.Row, facilityID uuid.UUID, kind api.ConnectionKind) (Connection, error) {
 	connection := Connection{Kind: kind}
 	var encryptedSecrets []byte
-	err := s.pool.QueryRow(ctx, `SELECT url, settings, secrets FROM connections WHERE facility_id = $1 AND kind = $2`,
-		facilityID, kind).Scan(&connection.URL, &connection.Settings, &encryptedSecrets)
+	err := row.Scan(&connection.URL, &connection.Settings, &encryptedSecrets)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return Connection{}, ErrNotConfigured.With("kind", kind)
 	}
@@ -122,7 +135,7 @@ func (s *Service) Load(ctx context.Context, facilityID uuid.UUID, kind api.Conne
 	}
 	secrets, err := s.cipher.Open(nil, nil, encryptedSecrets, formatAssociatedData(facilityID, kind))
 	if err != nil {
-		return Connection{}, ErrUndecryptable.With("kind", kind)
+		return connection, ErrUndecryptable.With("kind", kind)
 	}
 	if err := json.Unmarshal(secrets, &connection.Secrets); err != nil {
 		return Connection{}, fmt.Errorf("decode secrets of the %s connection: %w", kind, err)
@@ -152,24 +165,6 @@ func IsConfigured(ctx context.Context, db database.Querier, facilityID uuid.UUID
 		return false, fmt.Errorf("find %s connection: %w", kind, err)
 	}
 	return exists, nil
-}
-
-// RecordResult stores callError as the connection's last error, without secrets. A nil callError
-// clears it.
-func (s *Service) RecordResult(ctx context.Context, facilityID uuid.UUID, connection Connection, callError error) error {
-	var lastError *string
-	if callError != nil {
-		lastError = new(connection.Secrets.Redact(callError))
-	}
-	// The call may have failed because ctx ended.
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), requestTimeout)
-	defer cancel()
-	_, err := s.pool.Exec(ctx, `UPDATE connections SET last_error = $3, last_used_at = now() WHERE facility_id = $1 AND kind = $2`,
-		facilityID, connection.Kind, lastError)
-	if err != nil {
-		return fmt.Errorf("record result of the %s connection: %w", connection.Kind, err)
-	}
-	return nil
 }
 
 // formatAssociatedData ties a ciphertext to its row, so that it cannot be copied to another.

@@ -10,6 +10,8 @@ import (
 	"strings"
 	"testing"
 
+	"golang.org/x/sync/errgroup"
+
 	"zapas/api"
 	"zapas/internal/connection"
 	"zapas/internal/database"
@@ -57,7 +59,7 @@ func TestAnotherFacilityIsNotConfigured(t *testing.T) {
 func TestDatabaseHoldsNoSecretInPlainText(t *testing.T) {
 	service, db, facility := saveSample(t)
 	callError := fmt.Errorf(`Get "https://iiko.example.com/auth?pass=5baa61e4": %s is refused`, password)
-	testassert.RequireNoError(t, service.RecordResult(t.Context(), facility.ID, sample, callError))
+	testassert.RequireNoError(t, service.RecordResult(t.Context(), facility.ID, sample, callError, ""))
 
 	var stored string
 	err := db.QueryRow(t.Context(), `
@@ -130,4 +132,34 @@ func TestClientRefusesRedirectToUnlistedOrigin(t *testing.T) {
 	if !errors.Is(err, connection.ErrHostNotAllowed) {
 		t.Errorf("Get error = %v, expected %v", err, connection.ErrHostNotAllowed)
 	}
+}
+
+func TestRefusedHostIsRecordedWithItsNameInsteadOfTheCallersCode(t *testing.T) {
+	service, db, facility := saveSample(t)
+	callError := fmt.Errorf("service is unavailable: %w", connection.ErrHostNotAllowed.With("host", "iiko.example.com"))
+
+	testassert.RequireNoError(t, service.RecordResult(t.Context(), facility.ID, sample, callError, "inventory_system_unavailable"))
+
+	statuses, err := connection.ListStatuses(t.Context(), db, facility.ID)
+	testassert.RequireNoError(t, err)
+	expected := &api.JobError{Code: "host_not_allowed", Params: map[string]any{"host": "iiko.example.com"}}
+	testassert.ExpectEqual(t, "last failure", statuses[sample.Kind].LastFailure, expected)
+}
+
+func TestConcurrentRotationsEachGetThePreviousValue(t *testing.T) {
+	service, _, facility := saveSample(t)
+
+	var rotations errgroup.Group
+	for range 8 {
+		rotations.Go(func() error {
+			return service.RotateSecret(t.Context(), facility.ID, sample.Kind, "token", func(stored connection.Connection) (string, error) {
+				return stored.Secrets["token"] + "+", nil
+			})
+		})
+	}
+
+	testassert.RequireNoError(t, rotations.Wait())
+	actual, err := service.Load(t.Context(), facility.ID, sample.Kind)
+	testassert.RequireNoError(t, err)
+	testassert.ExpectEqual(t, "secrets", actual.Secrets, connection.Secrets{"password": password, "token": "++++++++"})
 }

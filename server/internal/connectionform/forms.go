@@ -28,7 +28,8 @@ type field struct {
 type form struct {
 	kind   api.ConnectionKind
 	fields []field
-	// check signs in with the stored connection and records the result on it.
+	// check signs in with the stored connection and records the result on it. A failure of the
+	// outside system is a *problem.Error.
 	check func(ctx context.Context, s Service, facilityID uuid.UUID) error
 }
 
@@ -51,7 +52,9 @@ var forms = []form{
 			{name: inventorysync.SecretCloudClientSecret, fieldType: typeSecret, isOptional: true},
 			{name: inventorysync.SettingCloudURL, fieldType: typeURL, isOptional: true},
 		},
-		check: checkInventorySystem,
+		check: func(ctx context.Context, s Service, facilityID uuid.UUID) error {
+			return inventorysync.Service{Pool: s.Pool, Connections: s.Connections}.CheckConnection(ctx, facilityID)
+		},
 	},
 	{
 		kind: api.ConnectionKindEdi,
@@ -94,14 +97,6 @@ var forms = []form{
 			return fiscal.CheckConnection(ctx, s.Connections, facilityID)
 		},
 	},
-}
-
-func checkInventorySystem(ctx context.Context, s Service, facilityID uuid.UUID) error {
-	result, err := inventorysync.Service{Pool: s.Pool, Connections: s.Connections}.TestConnection(ctx, facilityID)
-	if err == nil && result.UnpostErrorCode != nil {
-		return problem.Conflict(string(*result.UnpostErrorCode), "the cloud API did not accept its credentials")
-	}
-	return err
 }
 
 func findForm(kind api.ConnectionKind) (form, error) {

@@ -1,7 +1,6 @@
 package connectionform
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"maps"
@@ -44,7 +43,9 @@ func (s Service) List(ctx context.Context, facilityID uuid.UUID) ([]api.Connecti
 
 func (f form) describe(statuses map[api.ConnectionKind]connection.Status) api.Connection {
 	status, isConfigured := statuses[f.kind]
-	description := api.Connection{Kind: f.kind, IsConfigured: isConfigured, LastError: status.LastError, LastUsedAt: status.LastUsedAt}
+	description := api.Connection{
+		Kind: f.kind, IsConfigured: isConfigured, LastError: status.LastError, LastFailure: status.LastFailure, LastUsedAt: status.LastUsedAt,
+	}
 	for _, field := range f.fields {
 		value := field.defaultValue
 		if isConfigured {
@@ -152,20 +153,18 @@ func (s Service) Test(ctx context.Context, facilityID uuid.UUID, kind api.Connec
 
 	ctx, cancel := context.WithTimeout(ctx, testTimeout)
 	defer cancel()
-	if err := form.check(ctx, s, facilityID); err != nil {
-		return describeFailure(err), nil
+	checkError := form.check(ctx, s, facilityID)
+	if checkError == nil {
+		return api.ConnectionTest{}, nil
 	}
-	return api.ConnectionTest{}, nil
-}
-
-func describeFailure(err error) api.ConnectionTest {
-	refusal, isRefusal := errors.AsType[*problem.Error](err)
-	if !isRefusal {
-		return api.ConnectionTest{ErrorCode: new(cmp.Or(edi.GetErrorCode(err), "connection_failed"))}
+	// The timeout can also end the wait for iiko's lock, before any call.
+	if problem.GetCode(checkError) == "" && ctx.Err() == nil {
+		return api.ConnectionTest{}, checkError
 	}
-	result := api.ConnectionTest{ErrorCode: &refusal.Code}
-	if len(refusal.Params) > 0 {
-		result.ErrorParams = &refusal.Params
+	failure := connection.DescribeFailure(checkError, "")
+	result := api.ConnectionTest{ErrorCode: &failure.Code}
+	if len(failure.Params) > 0 {
+		result.ErrorParams = &failure.Params
 	}
-	return result
+	return result, nil
 }

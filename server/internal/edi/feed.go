@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -14,6 +15,7 @@ import (
 	"zapas/internal/auth"
 	"zapas/internal/connection"
 	"zapas/internal/connector/diadoc"
+	"zapas/internal/connector/httpretry"
 	"zapas/internal/edi/edixml"
 	"zapas/internal/problem"
 )
@@ -21,28 +23,29 @@ import (
 // SyncInbox reads the operator's event feed from the facility's stored cursor to its end. A failure
 // of the operator is stored with the feed, and the next call resumes at the page that failed.
 func (s *Service) SyncInbox(ctx context.Context, facilityID uuid.UUID) error {
-	source, err := s.loadOperator(ctx, facilityID)
-	if errors.Is(err, connection.ErrNotConfigured) {
+	source, feedError := s.loadOperator(ctx, facilityID)
+	if errors.Is(feedError, connection.ErrNotConfigured) {
 		return nil
 	}
-	if err != nil {
-		return err
+	if feedError == nil {
+		feedError = s.readFeed(ctx, facilityID, source)
 	}
-	feedError := s.readFeed(ctx, facilityID, source)
-	errorCode := GetErrorCode(feedError)
+	errorCode := getErrorCode(feedError)
 	if feedError != nil && errorCode == "" {
 		return feedError
 	}
 
 	result, err := s.pool.Exec(ctx, `
-		UPDATE edi_feeds SET sync_error = nullif($2, '') WHERE facility_id = $1 AND coalesce(sync_error, '') <> $2`, facilityID, errorCode)
+		INSERT INTO edi_feeds AS feed (facility_id, sync_error) VALUES ($1, nullif($2, ''))
+		ON CONFLICT (facility_id) DO UPDATE SET sync_error = excluded.sync_error
+		WHERE feed.sync_error IS DISTINCT FROM excluded.sync_error`, facilityID, errorCode)
 	if err != nil {
 		return fmt.Errorf("store result of the feed: %w", err)
 	}
 	if result.RowsAffected() > 0 {
 		err = notifyChange(ctx, s.pool, facilityID)
 	}
-	return errors.Join(err, s.connections.RecordResult(ctx, facilityID, source.account, feedError))
+	return errors.Join(err, s.recordResult(ctx, facilityID, source.account, feedError))
 }
 
 func (s *Service) readFeed(ctx context.Context, facilityID uuid.UUID, source operator) error {
@@ -91,9 +94,8 @@ func (s *Service) applyEvent(ctx context.Context, system auth.Principal, source 
 		return fmt.Errorf("list documents of message %s: %w", event.GetMessageID(), err)
 	}
 
-	// A refusal concerns one document, such as a deleted one, and must not stop the feed.
 	for key, id := range knownIDs {
-		if err := s.refreshDocument(ctx, system, source, id, key); err != nil && !errors.Is(err, diadoc.ErrRefused) {
+		if err := s.refreshDocument(ctx, system, source, id, key); err != nil && !isDocumentFailure(err) {
 			return err
 		}
 	}
@@ -101,11 +103,21 @@ func (s *Service) applyEvent(ctx context.Context, system auth.Principal, source 
 		if _, isKnown := knownIDs[key]; isKnown {
 			continue
 		}
-		if err := s.fetchDocument(ctx, system, source, key); err != nil && !errors.Is(err, diadoc.ErrRefused) {
+		if err := s.fetchDocument(ctx, system, source, key); isDocumentFailure(err) {
+			slog.WarnContext(ctx, "electronic document was skipped",
+				"facility_id", system.FacilityID, "message_id", key.MessageID, "error", source.account.Secrets.Redact(err))
+		} else if err != nil {
 			return err
 		}
 	}
 	return nil
+}
+
+// isDocumentFailure reports whether err is permanent and concerns one document, such as a deleted or
+// an oversized one. It must not stop the feed.
+func isDocumentFailure(err error) bool {
+	return errors.Is(err, diadoc.ErrRefused) || errors.Is(err, httpretry.ErrResponseTooLarge) ||
+		errors.Is(err, attachment.ErrEmpty) || errors.Is(err, attachment.ErrTooLarge)
 }
 
 func (s *Service) fetchDocument(ctx context.Context, system auth.Principal, source operator, key diadoc.DocumentKey) error {
@@ -121,9 +133,6 @@ func (s *Service) fetchDocument(ctx context.Context, system auth.Principal, sour
 		incoming.content, incoming.readError = describeUnreadable(record, time.Now().In(system.TimeZone)), new(problem.GetCode(err))
 	}
 	_, _, err = storeArrival(ctx, s.pool, s.attachments, system, incoming)
-	if errors.Is(err, attachment.ErrEmpty) || errors.Is(err, attachment.ErrTooLarge) {
-		return fmt.Errorf("%w: %w", diadoc.ErrRefused, err)
-	}
 	return err
 }
 

@@ -114,6 +114,30 @@ func TestUnreadableFileIsListedAndDoesNotStopTheFeed(t *testing.T) {
 	testassert.ExpectEqual(t, "answer refusal", unreadable.AnswerRefusal, &edi.ErrUnreadable.Code)
 }
 
+func TestOversizedFileDoesNotStopTheFeed(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	f.box.Deliver(make([]byte, 33<<20))
+	f.box.Deliver(createTransfer("2").Encode())
+
+	f.syncInbox()
+
+	testassert.ExpectEqual(t, "document count", len(f.listDocuments(edi.Filter{})), 1)
+}
+
+func TestUndecryptableSecretsAreShownInTheInbox(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	_, err := f.Pool.Exec(t.Context(), `UPDATE connections SET secrets = ''`)
+	f.RequireNoError(err)
+
+	f.syncInbox()
+
+	inbox, err := edi.GetInbox(t.Context(), f.Pool, f.ID)
+	f.RequireNoError(err)
+	testassert.ExpectEqual(t, "sync error", inbox.SyncError, new("connection_undecryptable"))
+}
+
 func TestFeedFailureIsShownInTheInbox(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)

@@ -51,12 +51,9 @@ func scheduleCheck(ctx context.Context, db database.Querier, facilityID, id uuid
 // CheckMarkCodes looks up the codes of the facility's documents whose check is due. A code that
 // gets no answer keeps its state and the time of its last check.
 func (s *Service) CheckMarkCodes(ctx context.Context, facilityID uuid.UUID) error {
-	account, err := s.connections.Load(ctx, facilityID, api.ConnectionKindMarking)
-	if errors.Is(err, connection.ErrNotConfigured) {
+	account, loadError := s.connections.Load(ctx, facilityID, api.ConnectionKindMarking)
+	if errors.Is(loadError, connection.ErrNotConfigured) {
 		return nil
-	}
-	if err != nil {
-		return err
 	}
 	client := s.markingClients.getOrCreate(facilityID, account, s.newMarkingClient)
 	for {
@@ -75,15 +72,18 @@ func (s *Service) CheckMarkCodes(ctx context.Context, facilityID uuid.UUID) erro
 			return fmt.Errorf("find due check: %w", err)
 		}
 
-		infos, checkError := client.GetCodeInfos(ctx, codes)
-		errorCode := GetErrorCode(checkError)
+		infos, checkError := []trueapi.CodeInfo(nil), loadError
+		if loadError == nil {
+			infos, checkError = client.GetCodeInfos(ctx, codes)
+		}
+		errorCode := getErrorCode(checkError)
 		if checkError != nil && errorCode == "" {
 			return checkError
 		}
 		if err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error { return storeCheck(ctx, tx, facilityID, id, infos, errorCode) }); err != nil {
 			return err
 		}
-		if err := s.connections.RecordResult(ctx, facilityID, account, checkError); err != nil {
+		if err := s.recordResult(ctx, facilityID, account, checkError); err != nil {
 			return err
 		}
 	}

@@ -69,11 +69,7 @@ func List(ctx context.Context, db database.Querier, facilityID uuid.UUID, filter
 		return api.EdiDocumentList{}, problem.InvalidField("cursor", "format")
 	}
 	pageSize := getPageSize(limit)
-	summaries, err := querySummaries(ctx, db, `
-		AND coalesce(d.kind = @kind, true) AND coalesce(d.signature = @signature, true) AND coalesce(d.has_marked = @has_marked, true)
-		AND (@signature IS DISTINCT FROM 'awaiting' OR NOT (d.is_revoked OR summary.is_superseded))
-		AND (@cursor::uuid IS NULL OR (d.date, d.received_at, d.id) < (
-			SELECT date, received_at, id FROM edi_documents WHERE facility_id = @facility_id AND id = @cursor))
+	summaries, err := querySummaries(ctx, db, formatListConditions(filter, cursor != nil)+`
 		ORDER BY d.date DESC, d.received_at DESC, d.id DESC LIMIT @limit`,
 		pgx.NamedArgs{
 			"facility_id": facilityID, "kind": filter.Kind, "signature": filter.Signature, "has_marked": filter.HasMarked,
@@ -83,6 +79,27 @@ func List(ctx context.Context, db database.Querier, facilityID uuid.UUID, filter
 		return api.EdiDocumentList{Items: summaries}, err
 	}
 	return api.EdiDocumentList{Items: summaries[:pageSize], NextCursor: new(summaries[pageSize-1].ID.String())}, nil
+}
+
+// formatListConditions omits an unset filter, because an optional condition cannot use an index.
+func formatListConditions(filter Filter, hasCursor bool) (conditions string) {
+	if filter.Kind != nil {
+		conditions += ` AND d.kind = @kind`
+	}
+	if filter.HasMarked != nil {
+		conditions += ` AND d.has_marked = @has_marked`
+	}
+	if filter.Signature != nil {
+		conditions += ` AND d.signature = @signature`
+		if *filter.Signature == api.EdiSignatureAwaiting {
+			conditions += ` AND NOT d.is_revoked AND NOT summary.is_superseded`
+		}
+	}
+	if hasCursor {
+		conditions += ` AND (d.date, d.received_at, d.id) < (
+			SELECT date, received_at, id FROM edi_documents WHERE facility_id = @facility_id AND id = @cursor)`
+	}
+	return conditions
 }
 
 // Get returns the document id with its content, links and last answer.

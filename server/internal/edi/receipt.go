@@ -138,7 +138,6 @@ func findDelivery(ctx context.Context, tx pgx.Tx, facilityID uuid.UUID, summary 
 	return supplier.ID, receiptID, nil
 }
 
-// buildReceipt chooses the store of the supplier's latest receipt, or else the location's first store.
 func buildReceipt(ctx context.Context, tx pgx.Tx, principal auth.Principal, summary api.EdiDocumentSummary, supplierID uuid.UUID) (api.DocumentInput, error) {
 	input := api.DocumentInput{
 		Type:          api.DocumentTypeReceipt,
@@ -151,16 +150,12 @@ func buildReceipt(ctx context.Context, tx pgx.Tx, principal auth.Principal, summ
 		AttachmentIds: []uuid.UUID{summary.AttachmentID},
 	}
 	var lines []api.EdiLine
-	err := tx.QueryRow(ctx, `
-		SELECT content->'lines', coalesce(
-			(SELECT store_to_id FROM documents
-				WHERE facility_id = $1 AND location_id = $3 AND supplier_id = $4 AND type = 'receipt' AND state = 'posted'
-				ORDER BY occurred_at DESC LIMIT 1),
-			(SELECT id FROM stores WHERE facility_id = $1 AND location_id = $3 ORDER BY created_at LIMIT 1))
-		FROM edi_documents WHERE facility_id = $1 AND id = $2`,
-		principal.FacilityID, summary.ID, principal.LocationID, supplierID).Scan(&lines, &input.StoreToID)
+	err := tx.QueryRow(ctx, `SELECT content->'lines' FROM edi_documents WHERE facility_id = $1 AND id = $2`, principal.FacilityID, summary.ID).Scan(&lines)
 	if err != nil {
 		return input, fmt.Errorf("read lines of electronic document %s: %w", summary.ID, err)
+	}
+	if input.StoreToID, err = document.FindDefaultStore(ctx, tx, principal, &supplierID); err != nil {
+		return input, err
 	}
 	for _, line := range lines {
 		input.Lines = append(input.Lines, api.DocumentLine{

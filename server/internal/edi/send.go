@@ -104,9 +104,9 @@ func (s *Service) processAnswer(ctx context.Context, system auth.Principal, due 
 	if err == nil && !due.IsSent {
 		err = s.sendAnswer(ctx, system, source, due)
 	}
-	if errorCode := GetErrorCode(err); errorCode != "" {
+	if errorCode := getErrorCode(err); errorCode != "" {
 		if !errors.Is(err, connection.ErrNotConfigured) {
-			if err := s.connections.RecordResult(ctx, system.FacilityID, source.account, err); err != nil {
+			if err := s.recordResult(ctx, system.FacilityID, source.account, err); err != nil {
 				return err
 			}
 		}
@@ -118,7 +118,7 @@ func (s *Service) processAnswer(ctx context.Context, system auth.Principal, due 
 		return err
 	}
 
-	if err := s.refreshDocument(ctx, system, source, due.DocumentID, due.getDocumentKey()); err != nil && GetErrorCode(err) == "" {
+	if err := s.refreshDocument(ctx, system, source, due.DocumentID, due.getDocumentKey()); err != nil && getErrorCode(err) == "" {
 		return err
 	}
 	age := time.Since(due.RequestedAt)

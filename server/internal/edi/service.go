@@ -2,9 +2,7 @@ package edi
 
 import (
 	"context"
-	"errors"
 	"fmt"
-	"sync"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -53,18 +51,26 @@ func NewService(pool *pgxpool.Pool, attachments *attachment.Service, connections
 }
 
 // CheckConnection signs in with the facility's stored connection of kind, "edi" or "marking", and
-// records the result on it. GetErrorCode classifies the error.
+// records the result on it. A failure of the service is a *problem.Error.
 func (s *Service) CheckConnection(ctx context.Context, facilityID uuid.UUID, kind api.ConnectionKind) error {
 	account, err := s.connections.Load(ctx, facilityID, kind)
 	if err != nil {
 		return err
 	}
+	var callError error
 	if kind == api.ConnectionKindMarking {
-		err = s.newMarkingClient(facilityID, account).CheckConnection(ctx)
+		callError = s.newMarkingClient(facilityID, account).CheckConnection(ctx)
 	} else {
-		err = s.newOperatorClient(facilityID, account).CheckConnection(ctx)
+		callError = s.newOperatorClient(facilityID, account).CheckConnection(ctx)
 	}
-	return errors.Join(err, s.connections.RecordResult(ctx, facilityID, account, err))
+	if err := s.recordResult(ctx, facilityID, account, callError); err != nil || callError == nil {
+		return err
+	}
+	return connection.DescribeFailure(callError, getErrorCode(callError))
+}
+
+func (s *Service) recordResult(ctx context.Context, facilityID uuid.UUID, account connection.Connection, callError error) error {
+	return s.connections.RecordResult(ctx, facilityID, account, callError, getErrorCode(callError))
 }
 
 // operator is a facility's account at its EDI operator.
@@ -76,7 +82,7 @@ type operator struct {
 func (s *Service) loadOperator(ctx context.Context, facilityID uuid.UUID) (operator, error) {
 	account, err := s.connections.Load(ctx, facilityID, api.ConnectionKindEdi)
 	if err != nil {
-		return operator{}, err
+		return operator{account: account}, err
 	}
 	return operator{client: s.operatorClients.getOrCreate(facilityID, account, s.newOperatorClient), account: account}, nil
 }
@@ -89,16 +95,13 @@ func (s *Service) newOperatorClient(facilityID uuid.UUID, account connection.Con
 		ClientID:     account.Settings[SettingClientID],
 		ClientSecret: account.Secrets[SecretClientSecret],
 		RotateRefreshToken: func(ctx context.Context, exchange func(string) (string, error)) error {
-			// Another process may have rotated the token since account was loaded.
-			current, err := s.connections.Load(ctx, facilityID, account.Kind)
-			if err != nil {
-				return err
-			}
-			refreshToken, err := exchange(current.Secrets[SecretRefreshToken])
-			if err != nil {
-				return err
-			}
-			return s.connections.ReplaceSecret(context.WithoutCancel(ctx), facilityID, current, SecretRefreshToken, refreshToken)
+			return s.connections.RotateSecret(ctx, facilityID, account.Kind, SecretRefreshToken, func(stored connection.Connection) (string, error) {
+				// A token goes only to the address that it was entered for.
+				if stored.Settings[SettingIdentityURL] != account.Settings[SettingIdentityURL] {
+					return "", fmt.Errorf("%w: %s changed during the call", httpretry.ErrUnavailable, SettingIdentityURL)
+				}
+				return exchange(stored.Secrets[SecretRefreshToken])
+			})
 		},
 	})
 }
@@ -113,65 +116,4 @@ func (s *Service) newMarkingClient(facilityID uuid.UUID, account connection.Conn
 			})
 		},
 	})
-}
-
-// clientCache keeps one client per facility until its connection changes.
-type clientCache[Client any] struct {
-	mutex   sync.Mutex
-	entries map[uuid.UUID]cachedClient[Client]
-}
-
-type cachedClient[Client any] struct {
-	configuration string
-	client        Client
-}
-
-func (c *clientCache[Client]) getOrCreate(facilityID uuid.UUID, account connection.Connection, create func(uuid.UUID, connection.Connection) Client) Client {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	if c.entries == nil {
-		c.entries = map[uuid.UUID]cachedClient[Client]{}
-	}
-	configuration := fmt.Sprint(account.URL, account.Settings, account.Secrets[SecretClientSecret])
-	if c.entries[facilityID].configuration != configuration {
-		c.entries[facilityID] = cachedClient[Client]{configuration: configuration, client: create(facilityID, account)}
-	}
-	return c.entries[facilityID].client
-}
-
-// codeUnavailable is the code of a failure whose outcome is unknown.
-const codeUnavailable = "edi_service_unavailable"
-
-// errorCodes is ordered, because a refused address is also an unavailable service.
-var errorCodes = []struct {
-	cause error
-	code  string
-}{
-	{connection.ErrNotConfigured, ErrNotConnected.Code},
-	{connection.ErrHostNotAllowed, connection.ErrHostNotAllowed.Code},
-	{httpretry.ErrUnavailable, codeUnavailable},
-	{signer.ErrNotConfigured, "edi_signer_not_configured"},
-	{signer.ErrCertificateNotFound, "edi_certificate_not_found"},
-	{signer.ErrCertificateExpired, "edi_certificate_expired"},
-	{signer.ErrFailed, "edi_signer_failed"},
-	{diadoc.ErrUnauthorized, "edi_credentials_refused"},
-	{diadoc.ErrSubscriptionExpired, "edi_subscription_expired"},
-	{diadoc.ErrBoxForbidden, "edi_box_forbidden"},
-	{diadoc.ErrUnsupportedTitle, "edi_format_not_signable"},
-	{diadoc.ErrConflict, "edi_request_refused"},
-	{diadoc.ErrRefused, "edi_request_refused"},
-	{trueapi.ErrUnauthorized, "edi_credentials_refused"},
-	{trueapi.ErrForbidden, "edi_marking_forbidden"},
-	{trueapi.ErrRefused, "edi_request_refused"},
-}
-
-// GetErrorCode returns the code under which the app words a failure of an outside system or of the
-// signing program, or "" for any other error.
-func GetErrorCode(err error) string {
-	for _, entry := range errorCodes {
-		if errors.Is(err, entry.cause) {
-			return entry.code
-		}
-	}
-	return ""
 }

@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
-	"net/http"
 	"time"
 
 	"github.com/google/uuid"
@@ -64,7 +63,7 @@ func classifyFailure(err error) fetchFailure {
 			return failure
 		}
 	}
-	return fetchFailure{cause: taxservice.ErrUnavailable, code: "tax_service_unavailable", isTransient: true}
+	return fetchFailure{code: "tax_service_unavailable", isTransient: true}
 }
 
 // Fetcher calls the tax service with each facility's own account.
@@ -89,10 +88,11 @@ func CheckConnection(ctx context.Context, connections *connection.Service, facil
 		return err
 	}
 	callError := Fetcher{Connections: connections}.newClient(facilityID, account).Authenticate(ctx)
-	if err := connections.RecordResult(ctx, facilityID, account, callError); err != nil || callError == nil {
+	code := classifyFailure(callError).code
+	if err := connections.RecordResult(ctx, facilityID, account, callError, code); err != nil || callError == nil {
 		return err
 	}
-	return problem.New(http.StatusBadGateway, classifyFailure(callError).code, account.Secrets.Redact(callError))
+	return connection.DescribeFailure(callError, code)
 }
 
 func (f Fetcher) newClient(facilityID uuid.UUID, account connection.Connection) *taxservice.Client {
@@ -104,7 +104,9 @@ func (f Fetcher) newClient(facilityID uuid.UUID, account connection.Connection) 
 // FetchDue fetches the facility's due receipts one at a time, which keeps to the service's rate limit.
 func (f Fetcher) FetchDue(ctx context.Context, facilityID uuid.UUID) error {
 	account, loadError := f.Connections.Load(ctx, facilityID, api.ConnectionKindTaxService)
-	if loadError != nil && !errors.Is(loadError, connection.ErrNotConfigured) {
+	if errors.Is(loadError, connection.ErrNotConfigured) {
+		loadError = ErrNotConnected
+	} else if loadError != nil && !errors.Is(loadError, connection.ErrUndecryptable) {
 		return loadError
 	}
 	client := f.newClient(facilityID, account)
@@ -119,7 +121,7 @@ func (f Fetcher) FetchDue(ctx context.Context, facilityID uuid.UUID) error {
 		case err != nil:
 			return fmt.Errorf("find due cash receipt: %w", err)
 		case loadError != nil:
-			err = updateReceipt(ctx, f.Pool, facilityID, due.ID, `fetch_at = NULL, error = $3`, problem.ToJobError(ErrNotConnected))
+			err = updateReceipt(ctx, f.Pool, facilityID, due.ID, `fetch_at = NULL, error = $3`, problem.ToJobError(loadError))
 		default:
 			err = f.fetchReceipt(ctx, facilityID, account, client, due)
 		}
@@ -136,16 +138,15 @@ func (f Fetcher) fetchReceipt(ctx context.Context, facilityID uuid.UUID, account
 	}
 	receipt, callError := client.FetchReceipt(ctx, taxservice.Query(payload))
 	if callError == nil {
-		err = f.saveReceipt(ctx, facilityID, due, receipt)
-	} else {
-		slog.InfoContext(ctx, "cash receipt was not fetched", "id", due.ID, "error", account.Secrets.Redact(callError))
-		failure := classifyFailure(callError)
-		err = f.saveFailure(ctx, facilityID, due, failure)
-		if failure.isAnswer {
-			callError = nil
-		}
+		return errors.Join(f.saveReceipt(ctx, facilityID, due, receipt), f.Connections.RecordResult(ctx, facilityID, account, nil, ""))
 	}
-	return errors.Join(err, f.Connections.RecordResult(ctx, facilityID, account, callError))
+	slog.InfoContext(ctx, "cash receipt was not fetched", "id", due.ID, "error", account.Secrets.Redact(callError))
+	err = f.saveFailure(ctx, facilityID, due, callError)
+	failure := classifyFailure(callError)
+	if failure.isAnswer {
+		callError = nil
+	}
+	return errors.Join(err, f.Connections.RecordResult(ctx, facilityID, account, callError, failure.code))
 }
 
 func (f Fetcher) saveReceipt(ctx context.Context, facilityID uuid.UUID, due dueReceipt, receipt taxservice.Receipt) error {
@@ -161,8 +162,9 @@ func (f Fetcher) saveReceipt(ctx context.Context, facilityID uuid.UUID, due dueR
 		status, failure, isPurchase, receipt.SellerName, receipt.SellerTaxID, receipt.Lines)
 }
 
-func (f Fetcher) saveFailure(ctx context.Context, facilityID uuid.UUID, due dueReceipt, failure fetchFailure) error {
-	if errors.Is(failure.cause, taxservice.ErrNotStored) && time.Since(due.IssuedAt) > maxTillDelay {
+func (f Fetcher) saveFailure(ctx context.Context, facilityID uuid.UUID, due dueReceipt, callError error) error {
+	failure := classifyFailure(callError)
+	if errors.Is(callError, taxservice.ErrNotStored) && time.Since(due.IssuedAt) > maxTillDelay {
 		failure = fetchFailure{code: "cash_receipt_expired"}
 	}
 	status, retryAt := api.CashReceiptStatusFailed, (*time.Time)(nil)
@@ -172,5 +174,5 @@ func (f Fetcher) saveFailure(ctx context.Context, facilityID uuid.UUID, due dueR
 	// A receipt that was confirmed or removed during the call has no fetch_at and gets no new one.
 	return updateReceipt(ctx, f.Pool, facilityID, due.ID,
 		`status = $3, error = $4, is_final = $5, attempt_count = attempt_count + 1, fetch_at = CASE WHEN fetch_at IS NOT NULL THEN $6::timestamptz END`,
-		status, api.JobError{Code: failure.code}, failure.isFinal, retryAt)
+		status, problem.ToJobError(connection.DescribeFailure(callError, failure.code)), failure.isFinal, retryAt)
 }

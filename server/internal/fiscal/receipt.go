@@ -106,12 +106,16 @@ func insertReceipt(ctx context.Context, tx pgx.Tx, principal auth.Principal, id 
 	return nil
 }
 
-// List returns a page of the receipts that have no document yet, or a draft.
+// List returns a page of the receipts that have no document yet, or a draft. It selects their ids
+// first, so that it reads none of the confirmed history.
 func List(ctx context.Context, db database.Querier, principal auth.Principal, request page.Request) (api.CashReceiptList, error) {
 	afterTime, afterID := request.GetBounds()
 	rows, _ := db.Query(ctx, `SELECT `+receiptColumns+fromReceipts+` AND NOT r.is_removed
 		AND (r.status <> 'duplicate' OR r.created_at > now() - interval '1 day')
-		AND NOT EXISTS (SELECT FROM documents d WHERE d.id = r.document_id AND d.state <> 'draft')
+		AND r.id = ANY (ARRAY(
+			SELECT id FROM cash_receipts WHERE location_id = $2 AND document_id IS NULL AND NOT is_removed
+			UNION ALL
+			SELECT c.id FROM documents d JOIN cash_receipts c ON c.document_id = d.id WHERE d.location_id = $2 AND d.state = 'draft'))
 		AND ($3::timestamptz IS NULL OR (r.created_at, r.id) < ($3, $4))
 		ORDER BY r.created_at DESC, r.id DESC LIMIT $5`,
 		principal.FacilityID, principal.LocationID, afterTime, afterID, request.Size+1)

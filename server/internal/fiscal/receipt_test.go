@@ -12,6 +12,7 @@ import (
 	"zapas/internal/document"
 	"zapas/internal/fiscal"
 	"zapas/internal/problem"
+	"zapas/internal/testassert"
 )
 
 func TestFetchedReceiptBecomesCashPurchase(t *testing.T) {
@@ -130,6 +131,27 @@ func TestRetryFetchesOnceConnected(t *testing.T) {
 	f.RequireNoError(fiscal.Retry(t.Context(), f.Pool, f.Merchandiser, receipt.ID))
 
 	f.expectStatus(f.fetchReceipts(), api.CashReceiptStatusFetched, "")
+}
+
+func TestUndecryptableSecretsEndTheFetchWithTheirCause(t *testing.T) {
+	f := createFixture(t)
+	_, err := f.Pool.Exec(t.Context(), `UPDATE connections SET secrets = ''`)
+	f.RequireNoError(err)
+
+	receipt := f.addAndFetchReceipt(buildPayload(validSign))
+
+	f.expectStatus(receipt, api.CashReceiptStatusFound, "connection_undecryptable")
+}
+
+func TestPostedPurchaseLeavesTheList(t *testing.T) {
+	f := createFixture(t)
+	f.confirmReceipt(f.addAndFetchReceipt(buildPayload(validSign)).ID)
+	testassert.ExpectEqual(t, "receipt count with a draft", len(f.listReceipts()), 1)
+
+	_, err := f.Pool.Exec(t.Context(), `UPDATE documents SET state = 'posted'`)
+
+	f.RequireNoError(err)
+	testassert.ExpectEqual(t, "receipt count", len(f.listReceipts()), 0)
 }
 
 func TestInvalidSignIsNeverRequestedAgain(t *testing.T) {

@@ -6,6 +6,7 @@ import (
 	"maps"
 	"net/http"
 	"net/http/httptest"
+	"slices"
 	"strings"
 	"testing"
 
@@ -115,6 +116,36 @@ func TestFailedTestIsListedAsLastErrorWithoutSecrets(t *testing.T) {
 			t.Errorf("the list contains %s: %s", name, response.body)
 		}
 	}
+}
+
+// findConnection returns the listed connection of kind.
+func (c *testClient) findConnection(kind api.ConnectionKind) api.Connection {
+	listed := decodeResponse[api.ConnectionList](c.send("GET", "/connections", nil)).Items
+	return listed[slices.IndexFunc(listed, func(candidate api.Connection) bool { return candidate.Kind == kind })]
+}
+
+func TestFailedTestIsListedWithItsCode(t *testing.T) {
+	t.Parallel()
+	s := newTestServer(t)
+	client, account := s.signIn(s.facility.Manager), s.connectTaxService()
+	account.Secrets[fiscal.SecretMasterToken] = "mistyped token"
+	client.saveConnection(account).expectStatus(http.StatusOK)
+
+	client.expectTestResult(account.Kind, "tax_service_credentials_refused")
+
+	testassert.ExpectEqual(t, "last_failure", client.findConnection(account.Kind).LastFailure, &api.JobError{Code: "tax_service_credentials_refused"})
+}
+
+func TestLastErrorWithoutCodeIsListedAsText(t *testing.T) {
+	t.Parallel()
+	s := newTestServer(t)
+	account := s.connectTaxService()
+	s.execSQL(`UPDATE connections SET last_error = 'connection refused' WHERE facility_id = $1`, s.facility.ID)
+
+	listed := s.signIn(s.facility.Manager).findConnection(account.Kind)
+
+	testassert.ExpectEqual(t, "last_error", listed.LastError, new("connection refused"))
+	testassert.ExpectEqual(t, "last_failure", listed.LastFailure, nil)
 }
 
 func TestOmittedSecretIsKeptForTheSameAddress(t *testing.T) {

@@ -28,7 +28,7 @@ func (s *Server) RequestInventorySync(ctx context.Context, _ api.RequestInventor
 }
 
 func (s *Server) TestInventorySystem(ctx context.Context, _ api.TestInventorySystemRequestObject) (api.TestInventorySystemResponseObject, error) {
-	result, err := s.getInventoryService().TestConnection(ctx, getPrincipal(ctx).FacilityID)
+	result, err := s.getInventoryService().ListChoices(ctx, getPrincipal(ctx).FacilityID)
 	return api.TestInventorySystem200JSONResponse(result), err
 }
 

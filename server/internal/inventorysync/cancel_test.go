@@ -4,6 +4,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
 	"zapas/api"
@@ -119,17 +120,63 @@ func TestLockDateCannotPassPendingCancel(t *testing.T) {
 	f.ExpectError(err, ledger.ErrPostingInLockedPeriod)
 }
 
-func TestCancellationInIikoOfLockedDayBecomesAdjustment(t *testing.T) {
-	t.Parallel()
-	f := createFixture(t, iiko.Options{})
+// unpostOnLockedDay returns a receipt of yesterday that iiko un-posted after the day was locked.
+func (f *fixture) unpostOnLockedDay() uuid.UUID {
 	id := f.saveAndRequestPost(f.buildInput(api.DocumentTypeReceipt, "Milk", "5", getPastTime(1)))
 	f.sendDocuments()
-	f.RequireNoError(ledger.SetLockDate(t.Context(), f.Pool, f.Manager, new(getPastTime(1).In(f.Manager.TimeZone))))
-
+	f.RequireNoError(ledger.SetLockDate(f.T.Context(), f.Pool, f.Manager, new(getPastTime(1).In(f.Manager.TimeZone))))
 	f.simulator.SetStatus(*f.loadDocument(id).ExternalID, iiko.StatusNew)
+	f.runSync()
+	return id
+}
+
+func TestCancellationInIikoOfLockedDayIsFlaggedOnceAndAdjusted(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t, iiko.Options{})
+	id := f.unpostOnLockedDay()
+	flaggedVersion := f.loadDocument(id).Version
+
+	f.runSync()
+
+	f.expectState(id, "posted failed unposted_in_locked_period")
+	testassert.ExpectEqual(t, "version", f.loadDocument(id).Version, flaggedVersion)
+	f.expectEqualBalances()
+}
+
+func TestUnlockingTheDayCancelsFlaggedDocument(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t, iiko.Options{})
+	id := f.unpostOnLockedDay()
+	f.RequireNoError(ledger.SetLockDate(t.Context(), f.Pool, f.Manager, nil))
+
+	f.runSync()
+
+	f.expectState(id, "cancelled idle")
+	f.expectNoAdjustment()
+}
+
+func TestRepostInIikoClearsTheFlag(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t, iiko.Options{})
+	id := f.unpostOnLockedDay()
+	f.simulator.SetStatus(*f.loadDocument(id).ExternalID, iiko.StatusProcessed)
+
 	f.runSync()
 
 	f.expectState(id, "posted idle")
+	f.expectNoAdjustment()
+}
+
+func TestStocktakeUnpostedInIikoWithoutCloudCredentialsIsFlagged(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t, iiko.Options{})
+	f.saveConnection(false)
+	id := f.postDocument(api.DocumentTypeStocktake, "95")
+	f.simulator.SetStatus(*f.loadDocument(id).ExternalID, iiko.StatusNew)
+
+	f.runSync()
+
+	f.expectState(id, "posted failed variance_missing_in_inventory_system")
 	f.expectEqualBalances()
 }
 

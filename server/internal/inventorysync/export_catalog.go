@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -40,7 +41,7 @@ func (s *session) syncCatalog(ctx context.Context) (refusals, error) {
 // add records err under the item's name if it is a refusal, and otherwise returns it.
 func (r refusals) add(itemID uuid.UUID, itemName string, err error) error {
 	if refusal, ok := errors.AsType[*inventory.Refusal](err); ok {
-		r[itemID] = &inventory.Refusal{Text: itemName + ": " + refusal.Text}
+		r[itemID] = &inventory.Refusal{Text: strings.TrimSuffix(itemName+": "+refusal.Text, ": ")}
 		return nil
 	}
 	return err

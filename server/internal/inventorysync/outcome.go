@@ -24,6 +24,9 @@ const (
 	CodeCancelInSystem         = "cancel_in_inventory_system"
 	CodeWriteoffAccountMissing = "writeoff_account_missing"
 	CodeDisconnected           = "inventory_system_disconnected"
+	// A sync sets these on a posted document that the system no longer agrees with, and clears them.
+	CodeUnpostedInLockedPeriod = "unposted_in_locked_period"
+	CodeVarianceMissing        = "variance_missing_in_inventory_system"
 )
 
 // sentDocument is a row of inventory_documents with the state of its document.
@@ -33,6 +36,7 @@ type sentDocument struct {
 	Type                   api.DocumentType
 	State                  api.DocumentState
 	PostingStatus          api.PostingStatus
+	PostingError           string
 	Version                int
 	// IsUnchanged means that the document's lines are still those that were sent.
 	IsUnchanged bool
@@ -49,6 +53,7 @@ type sentDocument struct {
 func listSentDocuments(ctx context.Context, db database.Querier, facilityID uuid.UUID, condition string, arguments ...any) ([]sentDocument, error) {
 	rows, _ := db.Query(ctx, `
 		SELECT i.number, i.document_id, d.location_id, d.type, d.state, d.posting_status, d.version,
+			coalesce(d.posting_error, '') AS posting_error,
 			coalesce(d.state <> 'draft' OR d.version = i.settled_version, false) AS is_unchanged,
 			i.occurred_at, i.draft_id, i.last_error, i.has_movements, i.requested_at, i.send_count, i.miss_count
 		FROM inventory_documents i JOIN documents d ON d.id = i.document_id
@@ -93,6 +98,10 @@ func failOperation(postingError string) outcome {
 	return func(ctx context.Context, _ pgx.Tx, operation *posting.Operation) error {
 		return operation.SetStatus(ctx, api.PostingStatusFailed, &postingError)
 	}
+}
+
+func clearError(ctx context.Context, _ pgx.Tx, operation *posting.Operation) error {
+	return operation.SetStatus(ctx, api.PostingStatusIdle, nil)
 }
 
 func requestConfirmation(ctx context.Context, _ pgx.Tx, operation *posting.Operation) error {

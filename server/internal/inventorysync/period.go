@@ -61,11 +61,15 @@ func (s *session) importPeriod(ctx context.Context, p period, now time.Time) err
 	if closing.balances, err = s.system.ListBalances(ctx, systemTime); err != nil {
 		return err
 	}
-	if operations, err = s.followOwnDocuments(ctx, p, operations); err != nil {
+	operations, unprovable, err := s.followOwnDocuments(ctx, p, operations)
+	if err != nil {
 		return err
 	}
 	operations = slices.DeleteFunc(operations, func(o inventory.Operation) bool { return o.OccurredAt.After(systemTime) })
 	if err := s.writePeriod(ctx, p, opening, operations, closing); err != nil {
+		return err
+	}
+	if err := s.flagMissingVariances(ctx, unprovable); err != nil {
 		return err
 	}
 	return s.importSales(ctx, p)

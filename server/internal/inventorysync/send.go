@@ -47,21 +47,26 @@ func (s Service) SendDocuments(ctx context.Context, facilityID uuid.UUID) error 
 			}
 		}
 	})
-	if errors.Is(err, connection.ErrNotConfigured) {
-		return s.abandonDocuments(ctx, facilityID)
+	switch {
+	case errors.Is(err, connection.ErrNotConfigured):
+		return s.abandonDocuments(ctx, facilityID, CodeDisconnected)
+	case errors.Is(err, connection.ErrUndecryptable):
+		return s.abandonDocuments(ctx, facilityID, string(getErrorCode(err)))
+	default:
+		return err
 	}
-	return err
 }
 
-// abandonDocuments ends the requests of a facility whose connection was deleted.
-func (s Service) abandonDocuments(ctx context.Context, facilityID uuid.UUID) error {
+// abandonDocuments ends the requests of a facility that has no usable connection. Those that were
+// never sent fail with postingError.
+func (s Service) abandonDocuments(ctx context.Context, facilityID uuid.UUID, postingError string) error {
 	principal, err := auth.LoadSystemPrincipal(ctx, s.Pool, facilityID, uuid.Nil)
 	if err != nil {
 		return err
 	}
 	due, err := listSentDocuments(ctx, s.Pool, facilityID, dueCondition)
 	for _, sent := range due {
-		result := failOperation(CodeDisconnected)
+		result := failOperation(postingError)
 		if sent.SendCount > 0 {
 			result = requestConfirmation
 		}
@@ -132,7 +137,7 @@ func (a *attempt) resolvePost(ctx context.Context) error {
 	if err := a.showUnknownIf(ctx, true); err != nil {
 		return err
 	}
-	status, err := a.lookUp(ctx)
+	status, err := a.lookUpDocument(ctx, a.sent)
 	if err != nil {
 		return a.postpone(ctx, err)
 	}
@@ -157,7 +162,7 @@ func (a *attempt) resolvePost(ctx context.Context) error {
 
 // cancel trusts only a lookup, so that nothing is shown as cancelled while the system has it posted.
 func (a *attempt) cancel(ctx context.Context) error {
-	status, err := a.lookUp(ctx)
+	status, err := a.lookUpDocument(ctx, a.sent)
 	switch {
 	case err != nil:
 		return a.postpone(ctx, err)
@@ -221,12 +226,12 @@ func isOutcomeUnknown(err error) bool {
 	return err != nil && !inventory.IsRefusal(err) && !errors.Is(err, inventory.ErrUnavailable) && !errors.Is(err, inventory.ErrCannotUnpost)
 }
 
-func (a *attempt) lookUp(ctx context.Context) (inventory.Status, error) {
-	reference, err := a.buildReference(ctx, a.sent)
+func (s *session) lookUpDocument(ctx context.Context, sent sentDocument) (inventory.Status, error) {
+	reference, err := s.buildReference(ctx, sent)
 	if err != nil {
 		return inventory.StatusUnprovable, err
 	}
-	return a.system.LookUp(ctx, reference)
+	return s.system.LookUp(ctx, reference)
 }
 
 // postpone gives up after cause only if no request can have been applied.

@@ -291,6 +291,17 @@ func TestDraftIsReleasedWhenConnectionIsDeleted(t *testing.T) {
 	f.expectState(id, "draft failed inventory_system_disconnected")
 }
 
+func TestDraftIsReleasedWhenSecretsAreUndecryptable(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t, iiko.Options{})
+	id := f.requestPost(api.DocumentTypeReceipt, "5")
+	f.execSQL(`UPDATE connections SET secrets = ''`)
+
+	f.sendDocuments()
+
+	f.expectState(id, "draft failed inventory_system_login_refused")
+}
+
 func TestStocktakeIsRolledForwardToItsLastCount(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, iiko.Options{})

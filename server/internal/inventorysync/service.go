@@ -156,7 +156,7 @@ func getErrorCode(err error) api.InventoryErrorCode {
 	switch {
 	case errors.Is(err, inventory.ErrNoLicence):
 		return api.InventoryErrorCodeInventorySystemNoLicence
-	case errors.Is(err, inventory.ErrLoginRefused):
+	case errors.Is(err, inventory.ErrLoginRefused), errors.Is(err, connection.ErrUndecryptable):
 		return api.InventoryErrorCodeInventorySystemLoginRefused
 	case errors.Is(err, inventory.ErrUnavailable):
 		return api.InventoryErrorCodeInventorySystemUnavailable

@@ -10,9 +10,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/connection"
-	"zapas/internal/connector/inventory"
 	"zapas/internal/database"
-	"zapas/internal/problem"
 )
 
 // GetStatus returns connection.ErrNotConfigured for a standalone facility.
@@ -39,35 +37,4 @@ func RequestSync(ctx context.Context, db database.Querier, facilityID uuid.UUID)
 		return api.InventorySync{}, fmt.Errorf("request sync of facility %s: %w", facilityID, err)
 	}
 	return GetStatus(ctx, db, facilityID)
-}
-
-// TestConnection logs in with the saved connection, reads three short lists and logs out. It records
-// the result on the connection, and returns a failure as a problem with an api.InventoryErrorCode.
-func (s Service) TestConnection(ctx context.Context, facilityID uuid.UUID) (result api.InventorySystemTest, err error) {
-	err = s.withSession(ctx, facilityID, priorityUser, func(session *session) error {
-		structure, callError := session.system.ReadStructure(ctx)
-		if err := s.Connections.RecordResult(ctx, facilityID, session.connection, callError); err != nil {
-			return err
-		}
-		if callError != nil {
-			return problem.Conflict(string(getErrorCode(callError)), "the inventory control system did not accept the connection").
-				With("text", session.connection.Secrets.Redact(callError))
-		}
-		result.Departments, result.Accounts = convertRecords(structure.Departments), convertRecords(structure.ExpenseAccounts)
-		unpostError := session.system.CheckUnpost(ctx)
-		result.CanUnpost = unpostError == nil
-		if unpostError != nil && !errors.Is(unpostError, inventory.ErrCannotUnpost) {
-			result.UnpostErrorCode = new(getErrorCode(unpostError))
-		}
-		return nil
-	})
-	return result, err
-}
-
-func convertRecords(records []inventory.Record) []api.InventoryRecord {
-	converted := make([]api.InventoryRecord, len(records))
-	for index, record := range records {
-		converted[index] = api.InventoryRecord{ID: record.ID, Name: record.Name}
-	}
-	return converted
 }

@@ -85,7 +85,7 @@ func (s Service) runSync(ctx context.Context, facilityID uuid.UUID) (refused ref
 		if refused, err = session.syncCatalog(ctx); err != nil {
 			return err
 		}
-		return session.followRequestedCancellations(ctx)
+		return session.followFailedDocuments(ctx)
 	})
 	for hasMoved := true; hasMoved && err == nil; {
 		err = runStep(func(session *session) (err error) {
@@ -173,8 +173,8 @@ func (s Service) finishSync(ctx context.Context, facilityID uuid.UUID, account c
 	if shownError != nil {
 		code = new(getErrorCode(shownError))
 	}
-	if inventory.IsRefusal(shownError) {
-		text = new(account.Secrets.Redact(shownError))
+	if refusal, isRefusal := errors.AsType[*inventory.Refusal](shownError); isRefusal && refusal.Text != "" {
+		text = new(account.Secrets.Redact(refusal))
 	}
 
 	batch := &pgx.Batch{}
@@ -191,7 +191,7 @@ func (s Service) finishSync(ctx context.Context, facilityID uuid.UUID, account c
 	if err := s.Pool.SendBatch(ctx, batch).Close(); err != nil {
 		return fmt.Errorf("finish sync of facility %s: %w", facilityID, err)
 	}
-	return errors.Join(syncError, s.Connections.RecordResult(ctx, facilityID, account, shownError), notifyChange(ctx, s.Pool, facilityID))
+	return errors.Join(syncError, s.recordResult(ctx, facilityID, account, shownError), notifyChange(ctx, s.Pool, facilityID))
 }
 
 func notifyChange(ctx context.Context, db database.Querier, facilityID uuid.UUID) error {

@@ -408,7 +408,11 @@ export type Connection = {
     kind: ConnectionKind;
     is_configured: boolean;
     fields: Array<ConnectionField>;
+    /**
+     * The technical text of the last call's failure, without secrets. `last_failure` names its cause, and is null if the text was stored without one.
+     */
     last_error: string | null;
+    last_failure: JobError;
     /**
      * The last call since the connection was saved.
      */
@@ -423,6 +427,9 @@ export type ConnectionTest = {
      * Null after a successful test.
      */
     error_code: string | null;
+    /**
+     * `is_cloud` is true if iiko's server works and only the iikoCloud key failed.
+     */
     error_params?: {
         [key: string]: unknown;
     };

@@ -530,53 +530,6 @@ export declare const zConnectionField: z.ZodObject<{
     is_required: z.ZodBoolean;
     value: z.ZodString;
 }, z.core.$strip>;
-export declare const zConnection: z.ZodObject<{
-    kind: z.ZodEnum<{
-        edi: "edi";
-        iiko: "iiko";
-        marking: "marking";
-        tax_service: "tax_service";
-    }>;
-    is_configured: z.ZodBoolean;
-    fields: z.ZodArray<z.ZodObject<{
-        name: z.ZodString;
-        type: z.ZodEnum<{
-            url: "url";
-            text: "text";
-            secret: "secret";
-            flag: "flag";
-        }>;
-        is_required: z.ZodBoolean;
-        value: z.ZodString;
-    }, z.core.$strip>>;
-    last_error: z.ZodNullable<z.ZodString>;
-    last_used_at: z.ZodNullable<z.ZodISODateTime>;
-}, z.core.$strip>;
-export declare const zConnectionList: z.ZodObject<{
-    items: z.ZodArray<z.ZodObject<{
-        kind: z.ZodEnum<{
-            edi: "edi";
-            iiko: "iiko";
-            marking: "marking";
-            tax_service: "tax_service";
-        }>;
-        is_configured: z.ZodBoolean;
-        fields: z.ZodArray<z.ZodObject<{
-            name: z.ZodString;
-            type: z.ZodEnum<{
-                url: "url";
-                text: "text";
-                secret: "secret";
-                flag: "flag";
-            }>;
-            is_required: z.ZodBoolean;
-            value: z.ZodString;
-        }, z.core.$strip>>;
-        last_error: z.ZodNullable<z.ZodString>;
-        last_used_at: z.ZodNullable<z.ZodISODateTime>;
-    }, z.core.$strip>>;
-    next_cursor: z.ZodNullable<z.ZodString>;
-}, z.core.$strip>;
 export declare const zConnectionTest: z.ZodObject<{
     error_code: z.ZodNullable<z.ZodString>;
     error_params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
@@ -2395,6 +2348,61 @@ export declare const zCashReceiptFileList: z.ZodObject<{
         done_page_count: z.ZodInt;
         page_count: z.ZodInt;
         created_at: z.ZodISODateTime;
+    }, z.core.$strip>>;
+    next_cursor: z.ZodNullable<z.ZodString>;
+}, z.core.$strip>;
+export declare const zConnection: z.ZodObject<{
+    kind: z.ZodEnum<{
+        edi: "edi";
+        iiko: "iiko";
+        marking: "marking";
+        tax_service: "tax_service";
+    }>;
+    is_configured: z.ZodBoolean;
+    fields: z.ZodArray<z.ZodObject<{
+        name: z.ZodString;
+        type: z.ZodEnum<{
+            url: "url";
+            text: "text";
+            secret: "secret";
+            flag: "flag";
+        }>;
+        is_required: z.ZodBoolean;
+        value: z.ZodString;
+    }, z.core.$strip>>;
+    last_error: z.ZodNullable<z.ZodString>;
+    last_failure: z.ZodNullable<z.ZodObject<{
+        code: z.ZodString;
+        params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+    }, z.core.$strip>>;
+    last_used_at: z.ZodNullable<z.ZodISODateTime>;
+}, z.core.$strip>;
+export declare const zConnectionList: z.ZodObject<{
+    items: z.ZodArray<z.ZodObject<{
+        kind: z.ZodEnum<{
+            edi: "edi";
+            iiko: "iiko";
+            marking: "marking";
+            tax_service: "tax_service";
+        }>;
+        is_configured: z.ZodBoolean;
+        fields: z.ZodArray<z.ZodObject<{
+            name: z.ZodString;
+            type: z.ZodEnum<{
+                url: "url";
+                text: "text";
+                secret: "secret";
+                flag: "flag";
+            }>;
+            is_required: z.ZodBoolean;
+            value: z.ZodString;
+        }, z.core.$strip>>;
+        last_error: z.ZodNullable<z.ZodString>;
+        last_failure: z.ZodNullable<z.ZodObject<{
+            code: z.ZodString;
+            params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+        }, z.core.$strip>>;
+        last_used_at: z.ZodNullable<z.ZodISODateTime>;
     }, z.core.$strip>>;
     next_cursor: z.ZodNullable<z.ZodString>;
 }, z.core.$strip>;
@@ -4445,6 +4453,10 @@ export declare const zListConnectionsResponse: z.ZodObject<{
             value: z.ZodString;
         }, z.core.$strip>>;
         last_error: z.ZodNullable<z.ZodString>;
+        last_failure: z.ZodNullable<z.ZodObject<{
+            code: z.ZodString;
+            params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+        }, z.core.$strip>>;
         last_used_at: z.ZodNullable<z.ZodISODateTime>;
     }, z.core.$strip>>;
     next_cursor: z.ZodNullable<z.ZodString>;
@@ -4495,6 +4507,10 @@ export declare const zSaveConnectionResponse: z.ZodObject<{
         value: z.ZodString;
     }, z.core.$strip>>;
     last_error: z.ZodNullable<z.ZodString>;
+    last_failure: z.ZodNullable<z.ZodObject<{
+        code: z.ZodString;
+        params: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>>;
+    }, z.core.$strip>>;
     last_used_at: z.ZodNullable<z.ZodISODateTime>;
 }, z.core.$strip>;
 export declare const zTestConnectionPath: z.ZodObject<{

@@ -6,6 +6,7 @@ import barcodes from "./barcodes.json";
 import cashReceipts from "./cashReceipts.json";
 import catalog from "./catalog.json";
 import common from "./common.json";
+import connectionFailures from "./connectionFailures.json";
 import documents from "./documents.json";
 import edi from "./edi.json";
 import home from "./home.json";
@@ -24,6 +25,7 @@ export default {
 	cashReceipts,
 	catalog,
 	common,
+	connectionFailures,
 	documents,
 	edi,
 	home,

@@ -25,6 +25,9 @@ const (
 // ErrUnavailable means that no attempt got a final response. The request may or may not have taken effect.
 var ErrUnavailable = errors.New("service is unavailable")
 
+// ErrResponseTooLarge is final, because another attempt would get the same response.
+var ErrResponseTooLarge = fmt.Errorf("response exceeds %d bytes", maxResponseBytes)
+
 // Request must be safe to repeat.
 type Request struct {
 	Method string
@@ -57,6 +60,9 @@ func (s *Sender) Send(ctx context.Context, request Request) (Response, error) {
 		response, retryAfter, err := s.sendOnce(ctx, request)
 		if err == nil {
 			return response, nil
+		}
+		if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+			return Response{}, ErrResponseTooLarge
 		}
 		if attemptCount == maxAttemptCount || retryAfter > maxRetryAfter {
 			return Response{}, fmt.Errorf("%w after %d attempts: %w", ErrUnavailable, attemptCount, err)

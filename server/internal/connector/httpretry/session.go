@@ -11,7 +11,7 @@ import (
 // renewalMargin keeps a token from expiring between the check and the request.
 const renewalMargin = time.Minute
 
-// Token is a bearer token with its lifetime.
+// Token is a bearer token with its lifetime. Value must not be empty.
 type Token struct {
 	Value    string
 	Lifetime time.Duration

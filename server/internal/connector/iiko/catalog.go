@@ -19,6 +19,9 @@ var productTypesByRole = map[inventory.ProductRole]string{
 	inventory.RoleGoods: "GOODS", inventory.RolePreparation: "PREPARED", inventory.RoleDish: "DISH",
 }
 
+// unitNames are for the text of a refusal, which is in the server's language.
+var unitNames = map[string]string{"kg": "кг", "l": "л", "pcs": "шт"}
+
 // importedProductTypes can be in stock or on a bill. OUTER, for one, is a supplier's name for a product.
 var importedProductTypes = []string{"GOODS", "PREPARED", "DISH", "MODIFIER"}
 
@@ -118,16 +121,16 @@ func (c *Client) listProducts(ctx context.Context) ([]inventory.Product, error) 
 	if err != nil {
 		return nil, err
 	}
-	unitNames := map[guid]string{}
+	namesByUnitID := map[guid]string{}
 	for _, unit := range units {
-		unitNames[unit.ID] = unit.Name
+		namesByUnitID[unit.ID] = unit.Name
 	}
 	var rows []product
 	err = c.get(ctx, formatJSON, "v2/entities/products/list", url.Values{"includeDeleted": {"true"}}, &rows)
 	var products []inventory.Product
 	for _, row := range rows {
 		if slices.Contains(importedProductTypes, row.Type) {
-			products = append(products, row.convert(unitNames[row.MainUnit]))
+			products = append(products, row.convert(namesByUnitID[row.MainUnit]))
 		}
 	}
 	return products, err
@@ -161,7 +164,7 @@ func (c *Client) CreateProduct(ctx context.Context, added inventory.NewProduct) 
 		return exists && !unit.Deleted && string(measure.Unit) == added.Unit && measure.Factor.Equal(decimal.NewFromInt(1))
 	})
 	if index < 0 {
-		return "", newRefusal(fmt.Sprintf("iiko has no unit %q", added.Unit))
+		return "", newRefusal(fmt.Sprintf("Нет единицы измерения «%s»", unitNames[added.Unit]))
 	}
 	return c.saveEntity(ctx, "v2/entities/products/save",
 		map[string]any{"name": added.Name, "type": productTypesByRole[added.Role], "mainUnit": units[index].ID})

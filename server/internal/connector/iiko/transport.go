@@ -2,7 +2,6 @@ package iiko
 
 import (
 	"bytes"
-	"cmp"
 	"context"
 	"encoding/json"
 	"encoding/xml"
@@ -115,7 +114,7 @@ func checkStatus(response *http.Response, body []byte) error {
 	case status == http.StatusForbidden && isLicenceError(text):
 		return fmt.Errorf("%w: %s", inventory.ErrNoLicence, text)
 	case status == http.StatusBadRequest, status == http.StatusForbidden, status == http.StatusNotFound, status == http.StatusConflict:
-		return &inventory.Refusal{Text: cmp.Or(text, response.Status)}
+		return fmt.Errorf("HTTP %d: %w", status, &inventory.Refusal{Text: text})
 	default:
 		return &inventory.Fault{Status: status, Text: text}
 	}

@@ -3,6 +3,7 @@
 package inventory
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -48,10 +49,11 @@ var (
 	ErrCannotUnpost = errors.New("document type cannot be un-posted through this connection")
 )
 
-// Refusal is the system's definite answer. Text is in its language and meant for the user.
+// Refusal is the system's definite answer. Text is in its language and meant for the user; it is
+// empty if the system gave no reason.
 type Refusal struct{ Text string }
 
-func (r *Refusal) Error() string { return r.Text }
+func (r *Refusal) Error() string { return cmp.Or(r.Text, "request refused without a reason") }
 
 // Fault is an internal error of the system, so the outcome is unknown. Some are about the data, and say so in Text.
 type Fault struct {

@@ -70,6 +70,7 @@ func TestFetchReceiptHandlesFaults(t *testing.T) {
 		{Element: "RateLimitingFault"}:                  taxservice.ErrUnavailable,
 		{Text: "Доступ для переданного IP запрещен"}:    taxservice.ErrAddressRefused,
 		{Text: "Исчерпан общий дневной лимит запросов"}: taxservice.ErrQuotaExhausted,
+		{Text: "Invalid descriptor"}:                    taxservice.ErrUnavailable,
 		{Text: "Произошел timeout ожидания ответа"}:     taxservice.ErrUnavailable,
 	} {
 		simulator := taxsimulator.New()

@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"io"
 	"net/http"
+	"regexp"
 	"strings"
 )
 
@@ -27,6 +28,9 @@ const (
 )
 
 const maxResponseSize = 8 << 20
+
+// addressFaultPattern matches a whole word, so that "description" in another fault does not.
+var addressFaultPattern = regexp.MustCompile(`\bip\b`)
 
 // Faults that the client handles by repeating a step.
 var (
@@ -71,7 +75,7 @@ func (f soapFault) toError() error {
 		return fmt.Errorf("%w: RateLimitingFault", ErrUnavailable)
 	case strings.Contains(text, "лимит") || strings.Contains(text, "квот"):
 		return fmt.Errorf("%w: %.300s", ErrQuotaExhausted, f.Text)
-	case strings.Contains(text, "ip"):
+	case addressFaultPattern.MatchString(text):
 		return fmt.Errorf("%w: %.300s", ErrAddressRefused, f.Text)
 	default:
 		return fmt.Errorf("%w: %.300s", ErrUnavailable, f.Text)

@@ -150,8 +150,14 @@ func (c *Client) signIn(ctx context.Context) (httpretry.Token, error) {
 		Token     string `json:"token"`
 		UUIDToken string `json:"uuidToken"`
 	}
-	err = c.sendAuthRequest(ctx, c.buildRequest(http.MethodPost, "/auth/simpleSignIn", answer), &grant)
-	return httpretry.Token{Value: cmp.Or(grant.Token, grant.UUIDToken), Lifetime: tokenLifetime}, err
+	if err := c.sendAuthRequest(ctx, c.buildRequest(http.MethodPost, "/auth/simpleSignIn", answer), &grant); err != nil {
+		return httpretry.Token{}, err
+	}
+	token := cmp.Or(grant.Token, grant.UUIDToken)
+	if token == "" {
+		return httpretry.Token{}, fmt.Errorf("sign-in response has neither token nor uuidToken: %w", ErrUnauthorized)
+	}
+	return httpretry.Token{Value: token, Lifetime: tokenLifetime}, nil
 }
 
 func (c *Client) sendAuthRequest(ctx context.Context, request httpretry.Request, result any) error {

@@ -3,6 +3,8 @@ package trueapi_test
 import (
 	"context"
 	"errors"
+	"fmt"
+	"net/http"
 	"net/http/httptest"
 	"slices"
 	"testing"
@@ -79,6 +81,18 @@ func TestGetCodeInfosReturnsTheOtherAnswersWhenOneCodeTimesOut(t *testing.T) {
 
 func TestCheckConnectionFailsWithAnUntrustedCertificate(t *testing.T) {
 	client, _ := createClient(t, signing.UntrustedCertificateID)
+
+	if err := client.CheckConnection(t.Context()); !errors.Is(err, trueapi.ErrUnauthorized) {
+		t.Errorf("CheckConnection error = %v, expected %v", err, trueapi.ErrUnauthorized)
+	}
+}
+
+func TestSignInWithoutTokenIsRefused(t *testing.T) {
+	server := httptest.NewServer(http.HandlerFunc(func(w http.ResponseWriter, _ *http.Request) { fmt.Fprint(w, "{}") }))
+	defer server.Close()
+	client := trueapi.NewClient(server.Client(), trueapi.Config{
+		APIURL: server.URL, SignChallenge: func(context.Context, []byte) ([]byte, error) { return []byte("signature"), nil },
+	})
 
 	if err := client.CheckConnection(t.Context()); !errors.Is(err, trueapi.ErrUnauthorized) {
 		t.Errorf("CheckConnection error = %v, expected %v", err, trueapi.ErrUnauthorized)
