@@ -87,8 +87,16 @@ func (c *Cluster) startApplication(ctx context.Context) (err error) {
 	}
 	c.URL = "http://" + net.JoinHostPort(loopback, c.settings["PORT"])
 	c.API = c.newProcess("api", func() *exec.Cmd { return c.NewCommand("serve") }, c.checkHealth)
-	c.Worker = c.newProcess("worker", func() *exec.Cmd { return c.NewCommand("worker") }, func(context.Context) error { return nil })
+	c.Worker = c.newProcess("worker", c.newWorkerCommand, func(context.Context) error { return nil })
 	return errors.Join(c.Worker.Start(ctx), c.API.Start(ctx))
+}
+
+// newWorkerCommand gives a worker of low priority its own session, as systemd and Docker do. Ctrl-C
+// does not reach such a worker, so the caller must handle the signal and call Close.
+func (c *Cluster) newWorkerCommand() *exec.Cmd {
+	command := c.NewCommand("worker")
+	command.SysProcAttr = &syscall.SysProcAttr{Setsid: c.settings["WORKER_LOW_PRIORITY"] != "false"}
+	return command
 }
 
 func (c *Cluster) newProcess(name string, newCommand func() *exec.Cmd, checkReady func(context.Context) error) *Process {

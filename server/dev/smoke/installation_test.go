@@ -35,7 +35,8 @@ func install(t *testing.T) installation {
 	i := installation{mailbox: &mailsink.Sink{Logger: slog.New(slog.DiscardHandler)}}
 	smtpURL, err := i.mailbox.Start(t.Context())
 	testassert.RequireNoError(t, err)
-	i.Cluster = startFromClone(t, map[string]string{"SMTP_URL": smtpURL, "MAIL_FROM": "zapas@example.com"})
+	// A worker of low priority would get no CPU time while other tests keep the host busy.
+	i.Cluster = startFromClone(t, map[string]string{"SMTP_URL": smtpURL, "MAIL_FROM": "zapas@example.com", "WORKER_LOW_PRIORITY": "false"})
 
 	i.credentials = api.Credentials{Email: "owner@example.com", Password: rand.Text(), DeviceID: uuid.NewString()}
 	command := i.NewCommand("create-facility", "-name", "Harbour", "-timezone", "Europe/Moscow", "-email", i.credentials.Email)

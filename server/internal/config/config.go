@@ -43,6 +43,8 @@ type Config struct {
 	AllowedOrigins []string `env:"ALLOWED_ORIGINS"`
 	// SignerProgram is the path of the signing program, or empty if the server signs nothing. See signer.Program.
 	SignerProgram string `env:"SIGNER_PROGRAM"`
+	// HasLowWorkerPriority makes a worker give the CPU to every other program on its host.
+	HasLowWorkerPriority bool `env:"WORKER_LOW_PRIORITY" envDefault:"true"`
 
 	Host string `env:"HOST" envDefault:"127.0.0.1"`
 	Port string `env:"PORT" envDefault:"8080"`
