@@ -38,15 +38,15 @@ var LightDamage = Damage{LongSide: 1800, Rotation: 2, PerspectiveY: 0.04, Shadow
 // GenerateDamage returns the random damage of a hurried photo.
 func GenerateDamage(seed uint64) Damage {
 	random := rand.New(rand.NewPCG(seed, 3))
-	spread := func(limit float64) float64 { return (2*random.Float64() - 1) * limit }
+	drawSymmetric := func(limit float64) float64 { return (2*random.Float64() - 1) * limit }
 	longSide := pickItem(random, []int{2200, 3000, 3000})
 	return Damage{
 		LongSide: longSide, Seed: seed,
-		Rotation:     pickItem(random, []float64{0, 0, 90, 180, 270}) + spread(7),
-		PerspectiveX: spread(0.12), PerspectiveY: spread(0.16),
+		Rotation:     pickItem(random, []float64{0, 0, 90, 180, 270}) + drawSymmetric(7),
+		PerspectiveX: drawSymmetric(0.12), PerspectiveY: drawSymmetric(0.16),
 		Shadow: 0.5 * random.Float64(),
 		Blur:   (0.5 + 0.9*random.Float64()) * float64(longSide) / 3000, Noise: 2 + 4*random.Float64(),
-		Crease:   float64(random.IntN(2)) * spread(0.035),
+		Crease:   float64(random.IntN(2)) * drawSymmetric(0.035),
 		HasStamp: random.IntN(2) == 0,
 	}
 }
@@ -86,11 +86,11 @@ func CreateThreeLinePhoto(ctx context.Context) ([]byte, error) {
 // scene is a page on a desk. Page coordinates are pixels from the page's center.
 type scene struct {
 	Damage
-	page                       *image.Gray
-	random                     *rand.Rand
-	width, height              float64
-	creaseX, stampX, stampY    float64
-	shadowX, shadowY, shadowAt float64
+	page                           *image.Gray
+	random                         *rand.Rand
+	width, height                  float64
+	creaseX, stampX, stampY        float64
+	shadowX, shadowY, shadowOffset float64
 }
 
 func newScene(page *image.Gray, damage Damage, random *rand.Rand) *scene {
@@ -98,7 +98,7 @@ func newScene(page *image.Gray, damage Damage, random *rand.Rand) *scene {
 	s.creaseX = (random.Float64() - 0.5) * 0.4 * s.width
 	s.stampX, s.stampY = (0.1+0.3*random.Float64())*s.width, (0.4*random.Float64()-0.3)*s.height
 	s.shadowY, s.shadowX = math.Sincos(2 * math.Pi * random.Float64())
-	s.shadowAt = (random.Float64() - 0.5) * 0.5 * s.width
+	s.shadowOffset = (random.Float64() - 0.5) * 0.5 * s.width
 	return s
 }
 
@@ -131,7 +131,7 @@ func (s *scene) render() image.Image {
 }
 
 func (s *scene) getLight(x, y float64) float64 {
-	distance := (x*s.shadowX + y*s.shadowY - s.shadowAt) / (0.02 * s.width)
+	distance := (x*s.shadowX + y*s.shadowY - s.shadowOffset) / (0.02 * s.width)
 	light := (1 - s.Shadow*(0.5+0.5*distance/(1+math.Abs(distance)))) * (0.95 - 0.1*x/s.width)
 	if offset := (x - s.creaseX) / (0.002 * s.width); s.Crease != 0 {
 		light *= 1 - 0.18/(1+offset*offset)

@@ -64,11 +64,11 @@ func (s *sheet) drawTableHeader() {
 	style := textStyle{s.text.size - 1, s.columns[0].number == ""}
 	groupHeight, height := lineSpacing*style.size+2*s.padding, 0.0
 	for _, current := range s.columns {
-		needed := s.measureCell(current.title, current.width, style)
+		titleHeight := s.measureCell(current.title, current.width, style)
 		if current.group != "" {
-			needed += groupHeight
+			titleHeight += groupHeight
 		}
-		height = max(height, needed)
+		height = max(height, titleHeight)
 	}
 	x, groupWidth := pageMargin, 0.0
 	for index, current := range s.columns {

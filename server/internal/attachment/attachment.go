@@ -6,6 +6,7 @@ import (
 	"crypto/sha256"
 	"errors"
 	"fmt"
+	"io"
 	"net/http"
 	"strings"
 
@@ -17,17 +18,18 @@ import (
 	"zapas/internal/auth"
 	"zapas/internal/database"
 	"zapas/internal/problem"
+	"zapas/internal/recognition"
 	"zapas/internal/storage"
 )
 
 // MaxSize is the largest file in bytes.
-const MaxSize = 25 << 20
+const MaxSize = recognition.MaxFileSize
 
 const columns = `id, section, file_name, content_type, size, created_at`
 
 // Errors of Save.
 var (
-	ErrTooLarge = problem.TooLarge("file_too_large", "the file is larger than 25 MB", MaxSize)
+	ErrTooLarge = recognition.ErrFileTooLarge
 	ErrEmpty    = problem.Invalid("file_empty", "the file is empty")
 	ErrIDTaken  = problem.Conflict("attachment_id_taken", "another file has this id")
 )
@@ -66,16 +68,17 @@ func (s *Service) Save(ctx context.Context, owner auth.Principal, upload Upload)
 
 	checksum := sha256.Sum256(upload.Content)
 	contentType, _, _ := strings.Cut(http.DetectContentType(upload.Content), ";")
+	dimensions := measureUpload(ctx, upload)
 	rows, _ := s.pool.Query(ctx, `
 		INSERT INTO attachments AS a
-			(id, facility_id, location_id, employee_id, section, file_name, content_type, size, sha256)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+			(id, facility_id, location_id, employee_id, section, file_name, content_type, size, sha256, page_count, max_pixel_count)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
 		ON CONFLICT (id) DO UPDATE SET file_name = a.file_name
 			WHERE (a.facility_id, a.employee_id, a.sha256)
 				IS NOT DISTINCT FROM (excluded.facility_id, excluded.employee_id, excluded.sha256)
 		RETURNING `+columns,
 		upload.ID, owner.FacilityID, database.ToNullableID(owner.LocationID), database.ToNullableID(owner.EmployeeID),
-		upload.Section, upload.FileName, contentType, len(upload.Content), checksum[:])
+		upload.Section, upload.FileName, contentType, len(upload.Content), checksum[:], dimensions.PageCount, dimensions.MaxPixelCount)
 	attachment, err := pgx.CollectExactlyOneRow(rows, pgx.RowToStructByName[api.Attachment])
 	if errors.Is(err, pgx.ErrNoRows) {
 		return api.Attachment{}, ErrIDTaken
@@ -127,6 +130,15 @@ func (s *Service) Read(ctx context.Context, reader auth.Principal, id uuid.UUID)
 		return api.Attachment{}, nil, err
 	}
 	content, err := s.bucket.Get(ctx, formatObjectKey(reader.FacilityID, id))
+	return attachment, content, err
+}
+
+// Open is Read for a caller that streams the bytes. The caller closes content.
+func (s *Service) Open(ctx context.Context, reader auth.Principal, id uuid.UUID) (attachment api.Attachment, content io.ReadCloser, err error) {
+	if attachment, err = Get(ctx, s.pool, reader, id); err != nil {
+		return api.Attachment{}, nil, err
+	}
+	content, err = s.bucket.Open(ctx, formatObjectKey(reader.FacilityID, id))
 	return attachment, content, err
 }
 

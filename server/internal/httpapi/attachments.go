@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"bytes"
 	"context"
 	"mime"
 	"slices"
@@ -30,7 +29,7 @@ func (s *Server) GetAttachment(ctx context.Context, request api.GetAttachmentReq
 }
 
 func (s *Server) DownloadAttachment(ctx context.Context, request api.DownloadAttachmentRequestObject) (api.DownloadAttachmentResponseObject, error) {
-	file, content, err := s.attachments.Read(ctx, getPrincipal(ctx), request.ID)
+	file, content, err := s.attachments.Open(ctx, getPrincipal(ctx), request.ID)
 	if err != nil {
 		return nil, err
 	}
@@ -38,9 +37,9 @@ func (s *Server) DownloadAttachment(ctx context.Context, request api.DownloadAtt
 		file.ContentType = "application/octet-stream"
 	}
 	return api.DownloadAttachment200AsteriskResponse{
-		Body:          bytes.NewReader(content),
+		Body:          content,
 		ContentType:   file.ContentType,
-		ContentLength: int64(len(content)),
+		ContentLength: int64(file.Size),
 		Headers: api.DownloadAttachment200ResponseHeaders{
 			ContentDisposition: mime.FormatMediaType("attachment", map[string]string{"filename": file.FileName}),
 		},

@@ -29,6 +29,7 @@ const (
 	requestTimeout = time.Minute
 	// TransferTimeout bounds a request with its upload or download on a slow network.
 	TransferTimeout = 5 * time.Minute
+	downloadPattern = "GET " + basePath + "/attachments/{id}"
 )
 
 // Dependencies is what the handlers use.
@@ -86,7 +87,7 @@ func NewHandler(dependencies Dependencies) (http.Handler, error) {
 		api.StrictHTTPServerOptions{RequestErrorHandlerFunc: writeDecodingError, ResponseErrorHandlerFunc: writeError})
 	api.HandlerWithOptions(strictHandler, api.StdHTTPServerOptions{
 		BaseURL:          basePath,
-		BaseRouter:       guardedMux{ServeMux: mux, server: s, operations: operations},
+		BaseRouter:       guardedMux{ServeMux: mux, server: s, operations: operations, uploads: newUploadLimiter()},
 		ErrorHandlerFunc: writeDecodingError,
 	})
 	return s.logRequests(mux), nil
@@ -98,13 +99,17 @@ type guardedMux struct {
 	*http.ServeMux
 	server     *Server
 	operations map[string]operation
+	uploads    *uploadLimiter
 }
 
 func (m guardedMux) HandleFunc(pattern string, handler func(http.ResponseWriter, *http.Request)) {
 	operation := m.operations[pattern]
 	timeout := requestTimeout
-	if operation.acceptsFile {
+	if operation.acceptsFile || pattern == downloadPattern {
 		timeout = TransferTimeout
+	}
+	if operation.acceptsFile {
+		handler = m.uploads.wrapHandler(handler)
 	}
 	m.ServeMux.HandleFunc(pattern, func(w http.ResponseWriter, r *http.Request) {
 		ctx, cancel := context.WithTimeout(r.Context(), timeout)

@@ -12,7 +12,7 @@ import (
 // AnswerAttachments reads the files of a message to the assistant and completes its answer.
 var AnswerAttachments = register(Kind{
 	name:         "answer_attachments",
-	queue:        queueRecognition,
+	queue:        queueAssistant,
 	timeout:      10 * time.Minute,
 	pendingQuery: assistant.PendingAnswersQuery,
 	run: func(ctx context.Context, resources Resources, id uuid.UUID) error {

@@ -27,6 +27,8 @@ const (
 	queueInteractive = "interactive"
 	// queueRecognition is for CPU-bound work on images.
 	queueRecognition = "recognition"
+	// queueAssistant is for the same work on the files of a message, which must not wait for a backlog of scans.
+	queueAssistant = "assistant"
 	// queueBatch is for synchronisation, findings and maintenance.
 	queueBatch = "batch"
 )

@@ -47,12 +47,12 @@ var FetchCashReceipts = register(Kind{
 	},
 })
 
-// DeletePhotoBillCrops frees the images that only a bill's review needs.
+// DeletePhotoBillCrops closes the finished bills, which frees the images that only their review needs.
 var DeletePhotoBillCrops = registerPeriodic(periodicKind{
 	name:    "delete_photo_bill_crops",
 	timeout: 5 * time.Minute,
 	run: func(ctx context.Context, resources Resources, facilityID uuid.UUID) error {
-		return photobill.DeleteUnusedCrops(ctx, resources.Pool, facilityID)
+		return photobill.CloseFinishedBills(ctx, resources.Pool, facilityID)
 	},
 })
 

@@ -39,7 +39,7 @@ func (q *Queue) runWorker(ctx context.Context, resources Resources, kinds []*Kin
 	var shutdowns sync.WaitGroup
 	defer shutdowns.Wait()
 	defer cancel()
-	concurrencyByQueue := map[string]int{queueInteractive: 8, queueRecognition: max(1, runtime.GOMAXPROCS(0)/2), queueBatch: 2}
+	concurrencyByQueue := map[string]int{queueInteractive: 8, queueRecognition: max(1, runtime.GOMAXPROCS(0)/2), queueAssistant: 2, queueBatch: 2}
 	for queue, concurrency := range concurrencyByQueue {
 		server := asynq.NewServer(q.redis, asynq.Config{
 			Queues:                   map[string]int{queue: 1},
@@ -94,7 +94,8 @@ func (q *Queue) handleTask(ctx context.Context, resources Resources, kind *Kind,
 }
 
 func (q *Queue) runWithPriority(ctx context.Context, resources Resources, kind *Kind, id uuid.UUID) error {
-	if kind.queue != queueRecognition || !q.IsRecognitionIdle {
+	isRecognition := kind.queue == queueRecognition || kind.queue == queueAssistant
+	if !isRecognition || !q.IsRecognitionIdle {
 		return runExclusively(ctx, resources, kind, id)
 	}
 	// The priority lasts as long as the goroutine.

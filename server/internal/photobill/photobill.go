@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -54,11 +55,15 @@ func newKey(principal auth.Principal, id uuid.UUID) scan.Key {
 // Save creates the bill id or replaces its pages, and queues it for recognition.
 func Save(ctx context.Context, db database.Querier, principal auth.Principal, id uuid.UUID, attachmentIDs []uuid.UUID) (api.PhotoBill, error) {
 	err := pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
+		previous, err := loadBill(ctx, tx, principal, id)
+		if err != nil && !errors.Is(err, problem.ErrNotFound) {
+			return err
+		}
 		if err := scan.Submit(ctx, tx, principal, newKey(principal, id), attachmentIDs); err != nil {
 			return err
 		}
 		bill, err := loadBill(ctx, tx, principal, id)
-		if err == nil && bill.IsSaved && bill.Status == api.RecognitionStatusQueued {
+		if err == nil && bill.IsSaved && !slices.Equal(previous.AttachmentIds, attachmentIDs) {
 			return ErrSaved
 		}
 		return err
@@ -100,7 +105,7 @@ func LinkToDuplicate(ctx context.Context, db database.Querier, principal auth.Pr
 func List(ctx context.Context, db database.Querier, principal auth.Principal, request page.Request) (api.PhotoBillList, error) {
 	afterTime, afterID := request.GetBounds()
 	rows, _ := db.Query(ctx, `SELECT `+summaryColumns+fromBills+`
-		AND NOT s.is_removed AND NOT `+isDiscarded+` AND coalesce(d.state = 'draft', true)
+		AND NOT s.is_closed AND NOT `+isDiscarded+` AND coalesce(d.state = 'draft', true)
 		AND ($3::timestamptz IS NULL OR (s.created_at, s.id) < ($3, $4))
 		ORDER BY s.created_at DESC, s.id DESC LIMIT $5`,
 		principal.FacilityID, principal.LocationID, afterTime, afterID, request.Size+1)
@@ -158,15 +163,19 @@ func GetCrop(ctx context.Context, db database.Querier, principal auth.Principal,
 	return jpeg, nil
 }
 
-// DeleteUnusedCrops deletes the crops of the facility's bills that are discarded or were posted.
-// The original photos stay attached to the documents.
-func DeleteUnusedCrops(ctx context.Context, db database.Querier, facilityID uuid.UUID) error {
+// CloseFinishedBills takes the facility's bills that are discarded or were posted out of the index
+// that List reads, and deletes their crops. The original photos stay attached to the documents.
+func CloseFinishedBills(ctx context.Context, db database.Querier, facilityID uuid.UUID) error {
 	_, err := db.Exec(ctx, `
-		DELETE FROM photo_bill_crops c USING scans s
-		WHERE c.facility_id = $1 AND s.id = c.scan_id
-			AND (`+isDiscarded+` OR EXISTS (SELECT FROM documents d WHERE d.id = s.id AND d.state <> 'draft'))`, facilityID)
+		WITH closed AS (
+			UPDATE scans s SET is_closed = true
+			WHERE s.facility_id = $1 AND s.section = 'photo_bill' AND NOT s.is_closed
+				AND (`+isDiscarded+` OR (SELECT state <> 'draft' FROM documents d WHERE (d.facility_id, d.id) = (s.facility_id, s.id)))
+			RETURNING id
+		)
+		DELETE FROM photo_bill_crops WHERE scan_id = ANY (ARRAY(SELECT id FROM closed))`, facilityID)
 	if err != nil {
-		return fmt.Errorf("delete unused crops: %w", err)
+		return fmt.Errorf("close finished photo bills of facility %s: %w", facilityID, err)
 	}
 	return nil
 }

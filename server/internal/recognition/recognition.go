@@ -6,7 +6,10 @@ package recognition
 
 import (
 	"context"
+	"runtime"
 	"slices"
+
+	"golang.org/x/sync/semaphore"
 
 	"zapas/internal/recognition/waybill"
 )
@@ -27,20 +30,35 @@ func forEachPage(ctx context.Context, files [][]byte, onProgress ProgressFunc, r
 	if err != nil {
 		return convertProgramError(err)
 	}
-	for index := 0; ; index++ {
-		if onProgress != nil {
-			onProgress(index, len(sources))
-		}
-		if index == len(sources) {
-			return nil
-		}
-		if err := ctx.Err(); err != nil {
-			return err
-		}
-		if err := read(index+1, sources[index]); err != nil {
+	if onProgress == nil {
+		onProgress = func(int, int) {}
+	}
+	onProgress(0, len(sources))
+	for index, page := range sources {
+		if err := withMemoryLimit(ctx, page, func() error { return read(index+1, page) }); err != nil {
 			return convertProgramError(err)
 		}
+		onProgress(index+1, len(sources))
 	}
+	return nil
+}
+
+// largePageSlot admits one large page at a time in the process, because it can take 500 MB.
+var largePageSlot = semaphore.NewWeighted(1)
+
+func withMemoryLimit(ctx context.Context, page source, read func() error) error {
+	if page.isLarge {
+		if err := largePageSlot.Acquire(ctx, 1); err != nil {
+			return err
+		}
+		defer largePageSlot.Release(1)
+		// The next large page should reuse this one's memory.
+		defer runtime.GC()
+	}
+	if err := ctx.Err(); err != nil {
+		return err
+	}
+	return read()
 }
 
 // RecognizeWaybill reads one document from files, which hold its pages in order.

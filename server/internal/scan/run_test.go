@@ -3,7 +3,6 @@ package scan_test
 import (
 	"context"
 	"errors"
-	"slices"
 	"testing"
 
 	"github.com/google/uuid"
@@ -14,6 +13,7 @@ import (
 	"zapas/internal/auth"
 	"zapas/internal/scan"
 	"zapas/internal/storage"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 	"zapas/internal/testrecords"
 	"zapas/internal/teststorage"
@@ -43,10 +43,20 @@ func newFixture(t *testing.T) *fixture {
 	return f
 }
 
-func (f *fixture) submit(principal auth.Principal, section api.Section, id uuid.UUID, content string) {
-	file, err := f.runner.Attachments.Save(f.T.Context(), principal, attachment.Upload{ID: uuid.New(), Section: section, Content: []byte(content)})
-	f.RequireNoError(err)
-	f.RequireNoError(scan.Submit(f.T.Context(), f.Pool, principal, scan.NewKey(principal, section, id), []uuid.UUID{file.ID}))
+func (f *fixture) submit(principal auth.Principal, section api.Section, id uuid.UUID, contents ...string) {
+	var attachmentIDs []uuid.UUID
+	for _, content := range contents {
+		file, err := f.runner.Attachments.Save(f.T.Context(), principal, attachment.Upload{ID: uuid.New(), Section: section, Content: []byte(content)})
+		f.RequireNoError(err)
+		attachmentIDs = append(attachmentIDs, file.ID)
+	}
+	f.RequireNoError(scan.Submit(f.T.Context(), f.Pool, principal, scan.NewKey(principal, section, id), attachmentIDs))
+}
+
+// readFailureCodes returns the error code of each failed scan.
+func (f *fixture) readFailureCodes() (codes []string) {
+	f.RequireNoError(f.Pool.QueryRow(f.T.Context(), `SELECT array_agg(error->>'code') FROM scans WHERE status = 'failed'`).Scan(&codes))
+	return codes
 }
 
 // runAll serves the facilities as one worker does, and returns the number of runs that failed.
@@ -65,9 +75,7 @@ func (f *fixture) runAll() (failureCount int) {
 
 func (f *fixture) expectSavedFiles(expected ...string) {
 	f.T.Helper()
-	if !slices.Equal(f.savedFiles, expected) {
-		f.T.Errorf("saved files = %v, expected %v", f.savedFiles, expected)
-	}
+	testassert.ExpectEqual(f.T, "saved files", f.savedFiles, expected)
 }
 
 func TestBacklogDelaysAnotherFacilityByOneScan(t *testing.T) {
@@ -114,11 +122,8 @@ func TestScanFailsAfterThreeServerFailures(t *testing.T) {
 
 	failureCount := f.runAll()
 
-	var code string
-	f.RequireNoError(f.Pool.QueryRow(t.Context(), `SELECT error->>'code' FROM scans WHERE status = 'failed'`).Scan(&code))
-	if failureCount != 3 || code != scan.ErrFailed.Code {
-		t.Errorf("failureCount = %d, code = %s, expected 3 and %s", failureCount, code, scan.ErrFailed.Code)
-	}
+	testassert.ExpectEqual(t, "failureCount", failureCount, 3)
+	testassert.ExpectEqual(t, "codes", f.readFailureCodes(), []string{scan.ErrFailed.Code})
 }
 
 func TestOutageOfFileStoreUsesNoAttempt(t *testing.T) {

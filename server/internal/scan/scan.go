@@ -24,7 +24,7 @@ const maxTotalSize = 100 << 20
 // ErrTooLarge refuses files that are each within the upload limit.
 var ErrTooLarge = problem.TooLarge("scan_too_large", "the files together are larger than 100 MB", maxTotalSize)
 
-const resetProgress = `status = 'queued', error = NULL, result = NULL, done_page_count = 0, page_count = 0, attempt_count = 0`
+const resetProgress = `status = 'queued', error = NULL, result = NULL, done_page_count = 0, page_count = 0, attempt_count = 0, is_closed = false`
 
 // resources holds the live resource of each section that has scans.
 var resources = map[api.Section]string{api.SectionPhotoBill: "photo-bills", api.SectionCashReceipts: "cash-receipt-files"}
@@ -43,7 +43,7 @@ func NewKey(principal auth.Principal, section api.Section, id uuid.UUID) Key {
 }
 
 // Submit queues the attachments for recognition. Other attachments than before restart the scan;
-// the same ones change nothing.
+// the same ones change nothing. A scan past a limit of recognition fails at once.
 func Submit(ctx context.Context, db database.Querier, principal auth.Principal, key Key, attachmentIDs []uuid.UUID) error {
 	totalSize := 0
 	for _, id := range attachmentIDs {
@@ -65,12 +65,31 @@ func Submit(ctx context.Context, db database.Querier, principal auth.Principal, 
 	if err != nil {
 		return fmt.Errorf("insert scan %s: %w", key.ID, err)
 	}
-	return update(ctx, db, key, `attachment_ids = $5, `+resetProgress, `attachment_ids <> $5`, attachmentIDs)
+	if err := update(ctx, db, key, `attachment_ids = $5, `+resetProgress, `attachment_ids <> $5`, attachmentIDs); err != nil {
+		return err
+	}
+	return failIfPastLimit(ctx, db, key)
 }
 
 // Retry queues a failed scan again, and leaves any other as it is.
 func Retry(ctx context.Context, db database.Querier, key Key) error {
-	return update(ctx, db, key, resetProgress, `status = 'failed'`)
+	if err := update(ctx, db, key, resetProgress, `status = 'failed'`); err != nil {
+		return err
+	}
+	return failIfPastLimit(ctx, db, key)
+}
+
+// failIfPastLimit stores the refusal that a worker would reach only after the scans ahead in the queue.
+func failIfPastLimit(ctx context.Context, db database.Querier, key Key) error {
+	var attachmentIDs []uuid.UUID
+	if err := db.QueryRow(ctx, `SELECT attachment_ids FROM scans WHERE id = $1`, key.ID).Scan(&attachmentIDs); err != nil {
+		return fmt.Errorf("read attachments of scan %s: %w", key.ID, err)
+	}
+	err := attachment.CheckRecognitionLimits(ctx, db, key.FacilityID, attachmentIDs)
+	if refusal := problem.ToJobError(err); refusal != nil {
+		return update(ctx, db, key, `status = 'failed', error = $5`, `attachment_ids = $6`, refusal, attachmentIDs)
+	}
+	return err
 }
 
 // Remove takes a scan off its list and out of the queue.

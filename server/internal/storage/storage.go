@@ -54,14 +54,23 @@ func (b *Bucket) Put(ctx context.Context, key string, content []byte) error {
 	return nil
 }
 
-// Get returns the content of the object at key.
-func (b *Bucket) Get(ctx context.Context, key string) ([]byte, error) {
+// Open returns the content of the object at key as a stream, which the caller closes.
+func (b *Bucket) Open(ctx context.Context, key string) (io.ReadCloser, error) {
 	object, err := b.client.GetObject(ctx, &s3.GetObjectInput{Bucket: &b.name, Key: &key})
 	if err != nil {
 		return nil, fmt.Errorf("get object %s: %w", key, markOutage(err))
 	}
-	defer object.Body.Close()
-	content, err := io.ReadAll(object.Body)
+	return object.Body, nil
+}
+
+// Get returns the content of the object at key.
+func (b *Bucket) Get(ctx context.Context, key string) ([]byte, error) {
+	stream, err := b.Open(ctx, key)
+	if err != nil {
+		return nil, err
+	}
+	defer stream.Close()
+	content, err := io.ReadAll(stream)
 	if err != nil {
 		return nil, fmt.Errorf("read object %s: %w", key, markOutage(err))
 	}

@@ -96,7 +96,7 @@ func timePlainTesseract(ctx context.Context, files [][]byte) (float64, error) {
 }
 
 func (s *score) addHeader(expected expectedDocument, actual recognition.Waybill) {
-	format := func(value *decimal.Decimal) string {
+	formatMoney := func(value *decimal.Decimal) string {
 		if value == nil {
 			return ""
 		}
@@ -104,8 +104,8 @@ func (s *score) addHeader(expected expectedDocument, actual recognition.Waybill)
 	}
 	for _, field := range [][3]string{
 		{"tax ID", expected.SupplierTaxID, actual.SupplierTaxID}, {"number", expected.Number, actual.Number},
-		{"date", expected.Date, actual.Date}, {"total", format(expected.Total), format(actual.Total)},
-		{"VAT", format(expected.VAT), format(actual.VAT)},
+		{"date", expected.Date, actual.Date}, {"total", formatMoney(expected.Total), formatMoney(actual.Total)},
+		{"VAT", formatMoney(expected.VAT), formatMoney(actual.VAT)},
 	} {
 		if field[1] == "" {
 			continue

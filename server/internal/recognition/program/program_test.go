@@ -3,6 +3,7 @@ package program
 import (
 	"context"
 	"errors"
+	"runtime"
 	"testing"
 	"time"
 	"unicode/utf8"
@@ -26,6 +27,18 @@ func TestRunReportsCancellationAsSuch(t *testing.T) {
 
 	if !errors.Is(err, context.Canceled) {
 		t.Errorf("run error = %v, expected %v", err, context.Canceled)
+	}
+}
+
+func TestRunLimitsMemoryOfProgram(t *testing.T) {
+	if runtime.GOOS != "linux" {
+		t.Skip("other systems do not count mapped memory towards the limit")
+	}
+
+	_, err := run(t.Context(), time.Minute, Program{"dd", "coreutils"}, []byte("input"), "bs=1500M")
+
+	if _, isExit := errors.AsType[*ExitError](err); !isExit {
+		t.Errorf("run error = %v, expected dd to fail to allocate its buffer", err)
 	}
 }
 

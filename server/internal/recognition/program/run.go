@@ -37,6 +37,9 @@ const (
 	ocrTimeout     = 2 * time.Minute
 	defaultTimeout = 45 * time.Second
 	maxOutputSize  = 64 << 20
+	// limitMemoryScript runs its arguments with at most 1 GB of heap, because Go cannot set a resource
+	// limit between fork and exec. The call fails only where the limit is already lower.
+	limitMemoryScript = `ulimit -d 1048576 2>/dev/null; exec "$0" "$@"`
 )
 
 // ErrTimeout reports a program that was killed for running too long.
@@ -92,22 +95,24 @@ func (buffer *limitedBuffer) Write(data []byte) (int, error) {
 
 // run returns the standard output of program, also when it exits with an error.
 func run(ctx context.Context, timeout time.Duration, program Program, input []byte, args ...string) ([]byte, error) {
+	path, err := exec.LookPath(program.Name)
+	if err != nil {
+		return nil, &MissingError{program}
+	}
 	runCtx, cancel := context.WithTimeout(ctx, timeout)
 	defer cancel()
 
 	var stdout, stderr limitedBuffer
-	command := exec.CommandContext(runCtx, program.Name, args...)
+	command := exec.CommandContext(runCtx, "/bin/sh", append([]string{"-c", limitMemoryScript, path}, args...)...)
 	// OpenMP threads give Tesseract no speedup and stall it when several instances share cores.
 	command.Env = append(os.Environ(), "OMP_THREAD_LIMIT=1")
 	command.Stdin, command.Stdout, command.Stderr = bytes.NewReader(input), &stdout, &stderr
 	command.WaitDelay = time.Second
 
-	err := command.Run()
+	err = command.Run()
 	switch {
 	case err == nil:
 		return stdout.content.Bytes(), nil
-	case errors.Is(err, exec.ErrNotFound):
-		return nil, &MissingError{program}
 	case ctx.Err() != nil:
 		return nil, fmt.Errorf("run %s: %w", program.Name, ctx.Err())
 	case runCtx.Err() != nil:
