@@ -9,8 +9,8 @@ import (
 )
 
 func init() {
-	commands["recognize-waybill"] = command{"print the waybill in FILE... (its pages) as JSON", runRecognizeWaybill}
-	commands["scan-receipts"] = command{"print the fiscal QR codes in FILE... as JSON", runScanReceipts}
+	commands["recognize-waybill"] = command{summary: "Print the waybill in FILE... (its pages) as JSON", run: runRecognizeWaybill}
+	commands["scan-receipts"] = command{summary: "Print the fiscal QR codes in FILE... as JSON", run: runScanReceipts}
 }
 
 func runRecognizeWaybill(ctx context.Context, paths []string) error {

@@ -128,6 +128,11 @@ func (c *Cluster) NewCommand(arguments ...string) *exec.Cmd {
 	return command
 }
 
+// GetSetting returns the value of an environment variable of the binary.
+func (c *Cluster) GetSetting(name string) string {
+	return c.settings[name]
+}
+
 // RunCommand runs a subcommand of the binary and returns its output.
 func (c *Cluster) RunCommand(arguments ...string) (string, error) {
 	return runToCompletion(c.NewCommand(arguments...))

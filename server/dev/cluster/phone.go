@@ -41,6 +41,11 @@ func (c *Cluster) CreateFacility(ctx context.Context) (demo.Facility, error) {
 		map[api.Role]demo.Login{api.RoleManager: {Email: uuid.NewString() + "@example.com", Password: uuid.NewString()}})
 }
 
+// NewPhone returns a client of the API at c.URL. token may be empty.
+func (c *Cluster) NewPhone(token string) *Phone {
+	return &Phone{Token: token, baseURL: c.URL + "/v1", client: &http.Client{Transport: &http.Transport{}, Timeout: requestTimeout}}
+}
+
 // SignIn binds a new device of employee and starts a session on it.
 func (c *Cluster) SignIn(ctx context.Context, employee auth.Principal) (*Phone, error) {
 	employee.InstallationID = uuid.NewString()

@@ -4,7 +4,6 @@ import (
 	"context"
 	"maps"
 	"net"
-	"net/http"
 	"os/exec"
 )
 
@@ -36,14 +35,4 @@ func (c *Cluster) StartReplica(ctx context.Context, settings map[string]string) 
 
 	process := view.newProcess("replica-"+port, func() *exec.Cmd { return view.NewCommand("serve") }, view.checkHealth)
 	return Replica{Process: process, Cluster: &view, MetricsURL: "http://" + view.settings["METRICS_ADDRESS"]}, process.Start(ctx)
-}
-
-// NewPhone returns a client of the API at c.URL. token may be empty.
-func (c *Cluster) NewPhone(token string) *Phone {
-	return &Phone{Token: token, baseURL: c.URL + "/v1", client: &http.Client{Transport: &http.Transport{}, Timeout: requestTimeout}}
-}
-
-// GetSetting returns the value of an environment variable of the binary.
-func (c *Cluster) GetSetting(name string) string {
-	return c.settings[name]
 }

@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"net/mail"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -41,6 +40,10 @@ type NewEmployee struct {
 
 // CreateEmployee adds an employee to the actor's facility.
 func CreateEmployee(ctx context.Context, db database.Querier, actor auth.Principal, input NewEmployee) (employee api.Employee, err error) {
+	name, err := parseName(input.Name)
+	if err != nil {
+		return api.Employee{}, err
+	}
 	email, err := parseEmail(input.Email)
 	if err != nil {
 		return api.Employee{}, err
@@ -56,7 +59,7 @@ func CreateEmployee(ctx context.Context, db database.Querier, actor auth.Princip
 		rows, _ := tx.Query(ctx, `
 			INSERT INTO employees (facility_id, name, email, password_hash, role, sections, is_admin)
 			VALUES ($1, $2, $3, nullif($4, ''), $5, $6, $7) RETURNING `+employeeColumns,
-			actor.FacilityID, strings.TrimSpace(input.Name), email, input.PasswordHash, input.Role, input.Sections, input.IsAdmin)
+			actor.FacilityID, name, email, input.PasswordHash, input.Role, input.Sections, input.IsAdmin)
 		employee, err = pgx.CollectExactlyOneRow(rows, pgx.RowToStructByName[api.Employee])
 		if database.IsUniqueViolation(err, "employees_email_key") {
 			return ErrEmailTaken

@@ -12,6 +12,7 @@ import (
 
 	"zapas/internal/application"
 	"zapas/internal/config"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
@@ -19,13 +20,10 @@ func TestShutdownFinishesRequestInProgress(t *testing.T) {
 	settings := config.Config{RedisURL: "redis://" + miniredis.RunT(t).Addr()}
 	settings.DatabaseURL = testdb.Create(t).Config().ConnString()
 	dependencies, err := application.Open(t.Context(), settings, slog.New(slog.DiscardHandler))
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 	defer dependencies.Close()
-	if dependencies.Listener, err = net.Listen("tcp", "127.0.0.1:0"); err != nil {
-		t.Fatal(err)
-	}
+	dependencies.Listener, err = net.Listen("tcp", "127.0.0.1:0")
+	testassert.RequireNoError(t, err)
 	ctx, startShutdown := context.WithCancel(t.Context())
 	defer startShutdown()
 	dependencies.Middleware = func(next http.Handler) http.Handler {
@@ -40,9 +38,7 @@ func TestShutdownFinishesRequestInProgress(t *testing.T) {
 	server.Go(func() error { return application.Run(ctx, dependencies) })
 
 	response, err := http.Get("http://" + dependencies.Listener.Addr().String() + "/v1/me")
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 	defer response.Body.Close()
 
 	if err := server.Wait(); err != nil || response.StatusCode != http.StatusUnauthorized {

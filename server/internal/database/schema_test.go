@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"zapas/internal/database"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
@@ -19,9 +20,7 @@ func TestCheckSchemaRefusesOnlyMissingMigrations(t *testing.T) {
 		`DROP TABLE schema_migrations`:                                     database.ErrSchemaOutdated,
 	} {
 		tx, err := pool.Begin(t.Context())
-		if err != nil {
-			t.Fatal(err)
-		}
+		testassert.RequireNoError(t, err)
 		_, setupError := tx.Exec(t.Context(), statement)
 
 		actual := database.CheckSchema(t.Context(), tx)

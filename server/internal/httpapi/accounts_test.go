@@ -6,7 +6,6 @@ import (
 	"sync"
 	"testing"
 
-	"github.com/google/go-cmp/cmp"
 	"golang.org/x/crypto/bcrypt"
 
 	"zapas/api"
@@ -79,9 +78,7 @@ func TestSignInAndBindingGiveTheRoleSectionsAndLocation(t *testing.T) {
 		t.Errorf("location = %v, then %v; expected none, then %s", session.Profile.Location, profile.Location, s.facility.LocationID)
 	}
 	expected := []api.Section{"edi", "warehouse_documents", "assistant", "analytics"}
-	if difference := cmp.Diff(expected, profile.Employee.Sections); difference != "" {
-		t.Errorf("sections (-expected +actual):\n%s", difference)
-	}
+	testassert.ExpectEqual(t, "sections", profile.Employee.Sections, expected)
 }
 
 func TestSignInIgnoresCaseAndSpacesOfEmail(t *testing.T) {
@@ -134,9 +131,7 @@ func TestFifthWrongAccessCodeLocksForFifteenMinutes(t *testing.T) {
 	params := client.send("POST", "/devices", wrongBinding).expectProblem(http.StatusTooManyRequests, "device_locked")
 	actual = append(actual, params["retry_after_seconds"])
 
-	if difference := cmp.Diff([]any{4.0, 3.0, 2.0, 1.0, 900.0}, actual); difference != "" {
-		t.Errorf("attempts left, then lock seconds (-expected +actual):\n%s", difference)
-	}
+	testassert.ExpectEqual(t, "attempts left, then lock seconds", actual, []any{4.0, 3.0, 2.0, 1.0, 900.0})
 }
 
 func TestLockSurvivesReinstallingAndChangingEmployee(t *testing.T) {
@@ -193,9 +188,7 @@ func TestConcurrentGuessesDoNotExceedTheLimit(t *testing.T) {
 	for _, status := range statuses {
 		actual[status]++
 	}
-	if difference := cmp.Diff(map[int]int{422: 4, 429: 6}, actual); difference != "" {
-		t.Errorf("responses by status (-expected +actual):\n%s", difference)
-	}
+	testassert.ExpectEqual(t, "responses by status", actual, map[int]int{422: 4, 429: 6})
 }
 
 func TestUnusableAccessCodeIsRefused(t *testing.T) {
@@ -261,9 +254,7 @@ func TestDeviceSeesOnlyTheStoresOfItsLocation(t *testing.T) {
 		actual = append(actual, store.Name)
 	}
 
-	if difference := cmp.Diff([]string{"Kitchen", "Bar", "Warehouse", "Cellar"}, actual); difference != "" {
-		t.Errorf("stores (-expected +actual):\n%s", difference)
-	}
+	testassert.ExpectEqual(t, "stores", actual, []string{"Kitchen", "Bar", "Warehouse", "Cellar"})
 }
 
 func TestStoreNameIsUniqueInItsLocation(t *testing.T) {

@@ -6,7 +6,6 @@ import (
 	"sync"
 	"testing"
 
-	"github.com/google/go-cmp/cmp"
 	"github.com/google/uuid"
 
 	"zapas/api"
@@ -97,9 +96,7 @@ func TestNewEmployeeHasTheSectionsOfTheRole(t *testing.T) {
 		ID: actual.ID, Name: "Anna", Email: "anna@example.com", Role: api.RoleAccountant,
 		Sections: auth.GetDefaultSections(api.RoleAccountant), IsActive: true,
 	}
-	if difference := cmp.Diff(expected, actual); difference != "" {
-		t.Errorf("employee (-expected +actual):\n%s", difference)
-	}
+	testassert.ExpectEqual(t, "employee", actual, expected)
 }
 
 func TestInvalidEmployeeIsRefused(t *testing.T) {
@@ -114,6 +111,7 @@ func TestInvalidEmployeeIsRefused(t *testing.T) {
 	}{
 		{"email", s.createCredentials(s.facility.Manager).Email, http.StatusConflict, "email_taken"},
 		{"email", "Anna <anna@example.com>", http.StatusUnprocessableEntity, "validation_failed"},
+		{"name", "\u00a0", http.StatusUnprocessableEntity, "validation_failed"},
 		{"sections", []string{"edi", "edi"}, http.StatusUnprocessableEntity, "validation_failed"},
 		{"is_admin", true, http.StatusUnprocessableEntity, "administrator_not_manager"},
 	} {

@@ -7,6 +7,7 @@ import (
 	"github.com/google/go-cmp/cmp"
 
 	"zapas/api"
+	"zapas/internal/testassert"
 )
 
 var facilityInput = api.FacilityInput{
@@ -48,9 +49,7 @@ func TestFacilitySettingsReachEveryProfile(t *testing.T) {
 
 	facility := decodeResponse[api.Profile](s.signIn(s.facility.Merchandiser).send("GET", "/me", nil)).Facility
 	actual := api.FacilityInput{Name: facility.Name, OpensAt: facility.OpensAt, ClosesAt: facility.ClosesAt, WeightBarcodeLayout: facility.WeightBarcodeLayout}
-	if difference := cmp.Diff(facilityInput, actual); difference != "" {
-		t.Errorf("settings (-expected +actual):\n%s", difference)
-	}
+	testassert.ExpectEqual(t, "settings", actual, facilityInput)
 }
 
 func TestTakenLocationOrStoreNameIsRefused(t *testing.T) {
