@@ -14,8 +14,8 @@ const BYTES_PER_KB = 1024;
 
 const isPhoto = (attachment) => PHOTO_TYPES.includes(attachment?.content_type);
 
-// The name of an electronic document has about 100 characters.
-const shortenFileName = (name) => name.replace(/^(.{24}).{4,}(.{12})$/u, "$1…$2");
+// The name of an electronic document is a technical id of about 100 characters.
+const isElectronicDocument = ({ file_name }) => /^(ON|DP)_.*\.xml$/i.test(file_name);
 
 /** The original photos and files. A photo opens in a viewer; another file in the share sheet. */
 export default function DocumentAttachments({ attachmentIds }) {
@@ -34,6 +34,11 @@ export default function DocumentAttachments({ attachmentIds }) {
 		else exporting.mutate(attachment);
 	});
 
+	function formatTitle(attachment, index) {
+		if (!attachment) return t("detail.attachment", { number: index + 1 });
+		return isElectronicDocument(attachment) ? t("originals.xml") : attachment.file_name;
+	}
+
 	function describeFile({ created_at, size }) {
 		const kilobytes = Math.ceil(size / BYTES_PER_KB);
 		return `${formatDateTime(created_at)} · ${t("originals.size", { kilobytes })}`;
@@ -49,11 +54,8 @@ export default function DocumentAttachments({ attachmentIds }) {
 				key={id}
 				icon={isPhoto(attachment) ? "image-outline" : "document-attach-outline"}
 				tone="neutral"
-				title={
-					attachment
-						? shortenFileName(attachment.file_name)
-						: t("detail.attachment", { number: index + 1 })
-				}
+				title={formatTitle(attachment, index)}
+				titleLineCount={2}
 				subtitle={attachment && describeFile(attachment)}
 				trailing={
 					isExporting ? <Spinner /> : <Icon name={actionIcon} size={18} color="secondary" />

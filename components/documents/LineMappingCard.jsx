@@ -109,6 +109,7 @@ function FactorQuestion({ line, item, onAnswer }) {
 	const { formatUnit, formatQuantity } = useFormat();
 	const [text, setText] = useState("");
 	const [error, setError] = useState(null);
+	const label = t("line.factor", { unit: formatUnit(line.unit) });
 
 	function submitFactor() {
 		const result = parsePositiveField("factor", text);
@@ -118,9 +119,12 @@ function FactorQuestion({ line, item, onAnswer }) {
 
 	return (
 		<View style={[styles.inset, styles.question]}>
+			<Text variant="captionStrong" color="secondary">
+				{label}
+			</Text>
 			<Inline align="flex-start">
 				<DecimalField
-					label={t("line.factor", { unit: formatUnit(line.unit) })}
+					aria-label={label}
 					suffix={formatUnit(item.unit)}
 					value={text}
 					error={error}
@@ -128,12 +132,7 @@ function FactorQuestion({ line, item, onAnswer }) {
 					onSubmitEditing={submitFactor}
 					style={styles.field}
 				/>
-				<Button
-					label={t("actions.save")}
-					variant="tonal"
-					onPress={submitFactor}
-					style={styles.saveButton}
-				/>
+				<Button label={t("actions.save")} variant="tonal" onPress={submitFactor} />
 			</Inline>
 			<ChipGroup>
 				{item.packs.map(({ name, factor }) => (
@@ -160,5 +159,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
 	row: { paddingVertical: 6 },
 	question: { gap: SPACING.xs },
 	field: { flex: 1 },
-	saveButton: { marginTop: 23 },
 }));

@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 
 import { getErrorMessage } from "../../src/i18n";
 import { useFormat } from "../../src/i18n/useFormat";
+import { Button, ConfirmDialog, Group, Pill, Row, Sheet, Text } from "../ui";
 import DuplicateDialog from "./DuplicateDialog";
-import { Button, ConfirmDialog, Group, Row, Sheet, Text } from "../ui";
 
 const RETRYABLE_CODES = ["posting_outcome_unknown", "posting_not_applied"];
 
@@ -25,11 +25,15 @@ function NegativeStockDialog({ posting, params }) {
 					key={deficit.store_id + deficit.item_id}
 					title={deficit.item_name}
 					subtitle={`${deficit.store_name} · ${formatDateTime(deficit.occurred_at)}`}
-					value={t("negativeStock.deficit", {
-						qty: formatQuantity(deficit.deficit_qty, deficit.unit),
-					})}
-					valueColor="error"
-				/>
+				>
+					<Pill
+						tone="error"
+						icon="alert-circle"
+						label={t("negativeStock.deficit", {
+							qty: formatQuantity(deficit.deficit_qty, deficit.unit),
+						})}
+					/>
+				</Row>
 			))}
 		</Group>
 	);

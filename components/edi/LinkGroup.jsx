@@ -59,7 +59,7 @@ export default function LinkGroup({ document: { summary, links, suggested_links 
 
 	return (
 		<>
-			<Group title={t(`forms.${target.form}`)}>
+			<Group title={t(`links.title.${target.form}`)}>
 				{links.map((other) => renderLink(other, true))}
 				{links.length === 0 && suggested_links.map((other) => renderLink(other, false))}
 				<Row

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../src/i18n/useFormat";
 import { Pill, Row, Text } from "../ui";
+import { formatCheckTime } from "./formatEdiDocument";
 
 const UNINTRODUCED_STATUSES = ["EMITTED", "APPLIED", "APPLIED_NOT_PAID"];
 
@@ -29,14 +30,14 @@ function describeState(markCode, t) {
 /** One MarkCode of the document whose content has `lines`. */
 export default function MarkCodeRow({ markCode, lines }) {
 	const { t } = useTranslation("edi");
-	const { formatDateTime, formatQuantity } = useFormat();
+	const format = useFormat();
 	const title = lines[markCode.line_index].raw_text;
 	if (markCode.kind === "volume") {
 		return (
 			<Row
 				title={title}
 				subtitle={markCode.gtin && `GTIN ${markCode.gtin}`}
-				value={formatQuantity(markCode.qty, "pcs")}
+				value={format.formatQuantity(markCode.qty, "pcs")}
 			>
 				<Pill icon="layers" label={t("marking.volume")} />
 			</Row>
@@ -45,7 +46,7 @@ export default function MarkCodeRow({ markCode, lines }) {
 	const notes = [
 		markCode.withdraw_reason &&
 			t(`withdrawReasons.${markCode.withdraw_reason}`, { defaultValue: "" }),
-		markCode.checked_at && t("marking.checkedAt", { time: formatDateTime(markCode.checked_at) }),
+		markCode.checked_at && formatCheckTime(markCode.checked_at, t, format),
 	];
 	return (
 		<Row title={title} subtitle={markCode.code}>

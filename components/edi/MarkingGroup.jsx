@@ -9,6 +9,7 @@ import { getErrorMessage } from "../../src/i18n";
 import { useFormat } from "../../src/i18n/useFormat";
 import { MARK_CODES_ROUTE } from "../../utils/edi";
 import { Group, IconButton, Row, Spinner } from "../ui";
+import { formatCheckTime } from "./formatEdiDocument";
 import MarkCodeRow from "./MarkCodeRow";
 import PackageScanSheet from "./PackageScanSheet";
 
@@ -18,7 +19,7 @@ const PREVIEW_CODE_COUNT = 3;
 export default function MarkingGroup({ document }) {
 	const { t } = useTranslation("edi");
 	const navigation = useNavigation();
-	const { formatDateTime } = useFormat();
+	const format = useFormat();
 	const { summary, content } = document;
 	const { inbox } = useEdiInbox();
 	const { records: markCodes } = useMarkCodes(summary.id);
@@ -35,7 +36,7 @@ export default function MarkingGroup({ document }) {
 			return t("marking.checkFailed", { cause: getErrorMessage({ code: summary.check_error }) });
 		}
 		return summary.checked_at
-			? t("marking.checkedAt", { time: formatDateTime(summary.checked_at) })
+			? formatCheckTime(summary.checked_at, t, format)
 			: t("marking.notChecked");
 	}
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { Button, Group, GroupedList, Row, Sheet } from "../ui";
+import { Button, Group, GroupedList, Row, Sheet, Text } from "../ui";
 
 const MAX_UNVIRTUALISED_ROW_COUNT = 8;
 const OUTCOME_ICONS = {
@@ -12,7 +12,7 @@ const OUTCOME_ICONS = {
 
 /**
  * The outcome of each row of a bulk action or an import, failures first. It is open while mounted.
- * `results` is `[{ title, message, tone, onPress? }]`.
+ * `results` is `[{ title, subtitle?, message, tone, onPress? }]`.
  */
 export default function ResultSheet({ title, results, onClose }) {
 	const { t } = useTranslation("edi");
@@ -31,10 +31,14 @@ export default function ResultSheet({ title, results, onClose }) {
 				icon={OUTCOME_ICONS[item.tone]}
 				tone={item.tone}
 				title={item.title}
-				subtitle={item.message}
+				subtitle={item.subtitle}
 				hasChevron={Boolean(item.onPress)}
 				onPress={item.onPress && openResult}
-			/>
+			>
+				<Text variant="caption" color={item.tone === "error" ? "error" : "secondary"}>
+					{item.message}
+				</Text>
+			</Row>
 		);
 	}
 

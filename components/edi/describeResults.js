@@ -1,6 +1,6 @@
 import { ROUTES } from "../../constants/routes";
 import { getErrorMessage } from "../../src/i18n";
-import { formatEdiSupplier } from "./formatEdiDocument";
+import { formatEdiSupplier, formatEdiTitle } from "./formatEdiDocument";
 
 const IMPORT_TONES = {
 	imported: "success",
@@ -14,7 +14,8 @@ export function describeBulkResults({ results, action, t, navigation }) {
 	return {
 		title: t(`results.${action}.title`),
 		results: results.map(({ document, receipt_id, problem }) => ({
-			title: `${formatEdiSupplier(document, t)} · ${t("pills.number", { number: document.number })}`,
+			title: formatEdiTitle(document, t),
+			subtitle: formatEdiSupplier(document, t),
 			message: problem ? getErrorMessage(problem) : t(`results.${action}.done`),
 			tone: problem ? "error" : receipt_id ? "success" : "info",
 			onPress: () =>

@@ -19,3 +19,9 @@ export function formatEdiTotal(document, format) {
 	const code = document.currency_code;
 	return code === ROUBLE_CODE ? total : `${total} ${CURRENCIES[code] ?? `(${code})`}`;
 }
+
+/** Returns, for example, "Checked today, 08:38". */
+export function formatCheckTime(checkedAt, t, format) {
+	const time = format.formatDateTime(checkedAt);
+	return t("marking.checkedAt", { time: time[0].toLowerCase() + time.slice(1) });
+}

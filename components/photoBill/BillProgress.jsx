@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import {
 	ActionBar,
@@ -44,7 +45,7 @@ export default function BillProgress({ bill, pageActions, onDiscard, children })
 				<Stack>
 					<Inline gap="md">
 						<IconTile icon={isWaiting ? "cloud-offline-outline" : "scan-outline"} tone="info" />
-						<Text variant="subheading" aria-live="polite" style={{ flex: 1 }}>
+						<Text variant="subheading" aria-live="polite" style={styles.label}>
 							{label}
 						</Text>
 					</Inline>
@@ -56,3 +57,5 @@ export default function BillProgress({ bill, pageActions, onDiscard, children })
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create({ label: { flex: 1 } });

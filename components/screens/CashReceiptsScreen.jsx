@@ -42,14 +42,26 @@ import {
 const BARCODE_TYPES = ["qr"];
 const MAX_CONFIRMED_COUNT = 200;
 
-function groupRows(files, receipts, t) {
+/** While `isScanning` the receipts come first, so that a scanned one appears under the viewfinder. */
+function groupRows({ files, receipts, isScanning }, t) {
 	const unconfirmed = receipts.filter(({ document_id }) => !document_id);
-	return [
-		{ title: t("list.files"), data: files },
-		{ title: t("list.attention"), tone: "accent", data: unconfirmed.filter(hasFailed) },
-		{ title: t("list.receipts"), data: unconfirmed.filter((receipt) => !hasFailed(receipt)) },
-		{ title: t("list.drafts"), data: receipts.filter(({ document_id }) => document_id) },
-	];
+	const filesSection = { title: t("list.files"), data: files };
+	const failures = {
+		title: t("list.attention"),
+		tone: "accent",
+		data: unconfirmed.filter(hasFailed),
+	};
+	const others = {
+		title: t("list.receipts"),
+		data: unconfirmed.filter((receipt) => !hasFailed(receipt)),
+	};
+	const drafts = {
+		title: t("list.drafts"),
+		data: receipts.filter(({ document_id }) => document_id),
+	};
+	return isScanning
+		? [others, failures, filesSection, drafts]
+		: [filesSection, failures, others, drafts];
 }
 
 export default function CashReceiptsScreen({ navigation }) {
@@ -194,11 +206,11 @@ export default function CashReceiptsScreen({ navigation }) {
 			{sources.isCameraDenied && !isScanning && <CameraDeniedBanner />}
 			<ListNotice query={query} />
 			<GroupedList
-				sections={groupRows(files, receipts, t)}
+				sections={groupRows({ files, receipts, isScanning }, t)}
 				renderItem={renderRow}
 				onRefresh={refresh}
 				ListHeaderComponent={
-					readyReceipts.some(isUnconnected) ? (
+					!isScanning && readyReceipts.some(isUnconnected) ? (
 						<Banner message={t("errors.tax_service_not_connected")} />
 					) : undefined
 				}
@@ -206,12 +218,14 @@ export default function CashReceiptsScreen({ navigation }) {
 					query.isPending ? (
 						<Skeleton rowCount={3} />
 					) : (
-						<EmptyState
-							icon="qr-code-outline"
-							tone="success"
-							title={t("list.emptyTitle")}
-							message={t("list.emptyMessage")}
-						/>
+						!isScanning && (
+							<EmptyState
+								icon="qr-code-outline"
+								tone="success"
+								title={t("list.emptyTitle")}
+								message={t("list.emptyMessage")}
+							/>
+						)
 					)
 				}
 			/>

@@ -64,15 +64,13 @@ export default function SyncScreen({ navigation }) {
 	];
 
 	function renderEntry({ item: entry }) {
-		const route =
-			entry.refused && isEditConflict(entry.refused)
-				? [ROUTES.syncConflict, { id: entry.id }]
-				: entry.route;
+		const isConflict = entry.refused && isEditConflict(entry.refused);
+		const route = isConflict ? [ROUTES.syncConflict, { id: entry.id }] : entry.route;
 		return (
 			<SyncEntry
 				entry={entry}
 				onOpen={route && (() => navigation.push(...route))}
-				onRetry={() => sending.mutate(entry.refused.id)}
+				onRetry={isConflict ? undefined : () => sending.mutate(entry.refused.id)}
 				onDiscard={() => setDiscardedEntry(entry)}
 			/>
 		);
@@ -141,13 +139,15 @@ function SyncEntry({ entry, onOpen, onRetry, onDiscard }) {
 				<FieldError message={getErrorMessage(entry.refused.last_error)} />
 				<Inline isWrapping>
 					{onOpen && <Button label={t("fix")} variant="tonal" isCompact isWide onPress={onOpen} />}
-					<Button
-						label={t("actions.retry")}
-						variant="secondary"
-						isCompact
-						isWide
-						onPress={onRetry}
-					/>
+					{onRetry && (
+						<Button
+							label={t("actions.retry")}
+							variant="secondary"
+							isCompact
+							isWide
+							onPress={onRetry}
+						/>
+					)}
 					<Button label={t("discard")} variant="danger" isCompact isWide onPress={onDiscard} />
 				</Inline>
 			</Stack>

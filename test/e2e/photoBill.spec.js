@@ -1,6 +1,6 @@
 import { chooseFiles, expect, setOffline, test } from "./support";
 import { getExactButton } from "./support/locators";
-import { BLANK_PHOTO, fetchWaybillPhoto } from "./support/paper";
+import { BLANK_PHOTO, createOversizedPhoto, fetchWaybillPhoto } from "./support/paper";
 
 const RECOGNITION = { timeout: 60_000 };
 test.describe.configure({ timeout: 120_000 });
@@ -77,6 +77,24 @@ test("an unreadable photo says how to retake it and offers manual entry", async 
 	await expect
 		.poll(async () => (await api.get("/documents")).items)
 		.toMatchObject([{ type: "receipt", attachment_ids: [expect.any(String)] }]);
+});
+
+test("an image above the limit is refused from the outbox, and another file replaces it", async ({
+	facility,
+	openPhone,
+}) => {
+	const page = await openPhone(facility.merchandiser, "/photo-bills");
+	await expect(page.getByText("Photograph a paper waybill")).toBeVisible();
+	await setOffline(page, true);
+	await chooseFiles(getExactButton(page, "Gallery"), createOversizedPhoto());
+	await expect(getExactButton(page, "Review later")).toBeVisible();
+	await setOffline(page, false);
+	await expect(page.getByText(/larger than 60 megapixels/)).toBeVisible(RECOGNITION);
+
+	await getExactButton(page, "Choose another file").click();
+	await chooseFiles(getExactButton(page, "Gallery"), await fetchWaybillPhoto());
+
+	await expect(page.getByText("Review bill")).toBeVisible(RECOGNITION);
 });
 
 test("a discarded bill leaves the list", async ({ facility, api, openPhone }) => {

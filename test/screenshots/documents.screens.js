@@ -1,9 +1,7 @@
-import { saveDraft } from "../e2e/support/documents";
-import { connectApi, expect, setOffline, test } from "./support";
+import { getDay, postDocument, saveDraft } from "../e2e/support/documents";
+import { connectApi, expect, getTopButton, setOffline, test } from "./support";
 
-function getButton(page, name) {
-	return page.getByRole("button", { name }).last();
-}
+test.use({ facilityOptions: async ({ locale }, use) => use({ language: locale }) });
 
 /** Returns three kilogram items that the demo kitchen has in stock, and a supplier. */
 async function loadRecords(demo) {
@@ -19,22 +17,26 @@ async function loadRecords(demo) {
 test("list, detail, stock and lock date", async ({ demo, openPhone, capture, t }) => {
 	const posted = t("documents:documentStates.posted");
 	const page = await openPhone(demo.manager, "/documents");
-	await expect(getButton(page, posted)).toBeVisible();
+	await expect(getTopButton(page, posted)).toBeVisible();
 	await capture(page, "list");
-	await getButton(page, t("documents:list.new")).click();
+	await getTopButton(page, t("documents:list.new")).click();
 	await capture(page, "new");
+	await getTopButton(page, t("actions.close")).click();
+	await page.getByRole("searchbox").fill("Юдзу");
+	await expect(page.getByText(t("documents:list.noMatches"))).toBeVisible();
+	await capture(page, "no-matches");
 
 	await page.goto("/documents?type=receipt&state=posted");
 	await page.getByRole("button", { name: posted }).nth(1).click();
-	await expect(getButton(page, t("documents:commands.repeat"))).toBeVisible();
+	await expect(getTopButton(page, t("documents:commands.repeat"))).toBeVisible();
 	await capture(page, "detail");
 
 	await page.goto("/stock");
-	await expect(getButton(page, "₽")).toBeVisible();
+	await expect(getTopButton(page, "₽")).toBeVisible();
 	await capture(page, "stock");
 
 	await page.goto("/lock-date");
-	await getButton(page, t("documents:lockDate.lastMonth")).click();
+	await getTopButton(page, t("documents:lockDate.lastMonth")).click();
 	await capture(page, "lock-date");
 });
 
@@ -68,12 +70,31 @@ test("a receipt with lines to match", async ({ demo, openPhone, capture, t }) =>
 	await expect(page.getByText(t("documents:mapping.question"))).toBeVisible();
 	await capture(page, "mapping");
 
-	await getButton(page, items[2].name).click();
+	await getTopButton(page, items[2].name).click();
 	await capture(page, "line");
+	await page.getByLabel(t("documents:line.amount")).fill("121932582.59");
+	await capture(page, "line-large-amount");
+	await page.getByLabel(t("documents:shortage.accepted")).fill("30");
+	await getTopButton(page, t("actions.save")).click();
+	await page.getByLabel(t("documents:shortage.reason")).scrollIntoViewIfNeeded();
+	await capture(page, "line-invalid");
+	await getTopButton(page, t("actions.close")).click();
+	await capture(page, "line-discard");
 
 	await page.goto("/drafts?type=receipt");
 	await expect(page.getByText(t("documents:editor.emptyTitle"))).toBeVisible();
 	await capture(page, "receipt-empty");
+	await getTopButton(page, t("documents:header.more")).click();
+	await getTopButton(page, t("documents:header.movedAt")).click();
+	await capture(page, "movement-time");
+	await getTopButton(page, t("actions.close")).click();
+	await getTopButton(page, t("documents:header.supplier_id")).click();
+	await capture(page, "supplier-picker");
+	await getTopButton(page, t("documents:picker.newSupplier")).click();
+	await page.getByLabel(t("documents:picker.name")).fill(supplier.name);
+	await page.getByLabel(t("documents:picker.taxId")).fill("1234567890");
+	await getTopButton(page, t("documents:picker.createSupplier")).click();
+	await capture(page, "new-supplier");
 });
 
 test("transfer and production", async ({ demo, openPhone, capture, t }) => {
@@ -89,23 +110,27 @@ test("transfer and production", async ({ demo, openPhone, capture, t }) => {
 		lines,
 	});
 	const page = await openPhone(demo.manager, `/drafts/${id}`);
-	await expect(getButton(page, items[0].name)).toBeVisible();
+	await expect(getTopButton(page, items[0].name)).toBeVisible();
 	await capture(page, "transfer");
-	await getButton(page, t("documents:commands.post")).click();
+	await getTopButton(page, t("documents:commands.post")).click();
 	await expect(page.getByText(t("documents:negativeStock.title"))).toBeVisible();
 	await capture(page, "negative-stock");
-	await getButton(page, t("documents:posting.back")).click();
-	await getButton(page, t("documents:editor.addItem")).click();
+	await getTopButton(page, t("documents:posting.back")).click();
+	await getTopButton(page, t("documents:editor.addItem")).click();
 	await capture(page, "item-picker");
+	await page.getByRole("searchbox").fill("Юдзу");
+	await capture(page, "item-picker-empty");
+	await getTopButton(page, "Юдзу").click();
+	await capture(page, "new-item");
 	await page.goto(`/drafts?type=consumption&storeId=${demo.stores.kitchen}&itemId=${items[2].id}`);
 	await expect(page.getByLabel(t("documents:line.qty"))).toBeFocused();
 	await capture(page, "new-line");
 
 	const [recipe] = (await api.get("/recipes")).items;
 	await page.goto("/drafts?type=production");
-	await getButton(page, t("documents:header.recipe_id")).click();
+	await getTopButton(page, t("documents:header.recipe_id")).click();
 	await page.getByRole("searchbox").fill(recipe.dish_name);
-	await getButton(page, recipe.dish_name).click();
+	await getTopButton(page, recipe.dish_name).click();
 	await page.getByLabel(t("documents:header.portions")).fill("10");
 	await expect(page.getByText(t("documents:editor.saved"))).toBeVisible();
 	await capture(page, "production");
@@ -120,20 +145,93 @@ test("sync and an edit conflict", async ({ demo, openPhone, capture, t }) => {
 		lines,
 	});
 	const page = await openPhone(demo.manager, `/drafts/${draft.id}`);
-	await getButton(page, items[0].name).click();
+	await getTopButton(page, items[0].name).click();
 	await setOffline(page, true);
 	await page.getByLabel(t("documents:line.qty")).fill("0.4");
-	await getButton(page, t("actions.save")).click();
+	await getTopButton(page, t("actions.save")).click();
 	await capture(page, "editor-offline");
 	await page.goto("/sync");
-	await expect(getButton(page, t("sync:sendNow"))).toBeVisible();
+	await expect(getTopButton(page, t("sync:sendNow"))).toBeVisible();
 	await capture(page, "sync-waiting");
 
 	await api.put(`/documents/${draft.id}`, { ...draft, reason: "spoilage" });
 	await setOffline(page, false);
-	await expect(getButton(page, t("sync:fix"))).toBeVisible();
+	await expect(getTopButton(page, t("sync:fix"))).toBeVisible();
 	await capture(page, "sync-refused");
-	await getButton(page, t("sync:fix")).click();
-	await expect(getButton(page, t("sync:conflict.keepMine"))).toBeVisible();
+	await getTopButton(page, t("sync:fix")).click();
+	await expect(getTopButton(page, t("sync:conflict.keepMine"))).toBeVisible();
 	await capture(page, "conflict");
+	await getTopButton(page, t("sync:conflict.keepTheirs")).click();
+	await capture(page, "conflict-discard");
+});
+
+/** Returns the fields of a receipt without a supplier, for a facility that has no records. */
+async function describeReceipt(api, facility, t) {
+	const item = await api.post("/items", { name: t("documents:line.item"), unit: "kg" });
+	const lines = [{ item_id: item.id, qty: "5", price: "423" }];
+	return { type: "receipt", number: "58", store_to_id: facility.stores.kitchen, lines };
+}
+
+test("cancelling", async ({ facility, api, openPhone, capture, t }) => {
+	const { id } = await postDocument(api, await describeReceipt(api, facility, t));
+	const page = await openPhone(facility.manager, `/documents/${id}`);
+	await getTopButton(page, t("actions.more")).click();
+	await capture(page, "menu");
+	await getTopButton(page, t("actions.close")).click();
+	await getTopButton(page, t("documents:commands.cancel")).click();
+	await capture(page, "cancel");
+	await getTopButton(page, t("documents:commands.cancelConfirm")).click();
+	await expect(getTopButton(page, t("documents:commands.repost"))).toBeVisible();
+	await page.getByText(t("documents:history.created")).scrollIntoViewIfNeeded();
+	await capture(page, "cancelled");
+});
+
+test("a Post that stops", async ({ facility, api, openPhone, capture, t }) => {
+	const receipt = await describeReceipt(api, facility, t);
+	const { id } = await saveDraft(api, { ...receipt, printed_total: "2500" });
+	const page = await openPhone(facility.merchandiser, `/drafts/${id}`);
+	await getTopButton(page, t("documents:commands.post")).click();
+	await capture(page, "missing-field");
+
+	const consumption = { type: "consumption", store_from_id: facility.stores.kitchen };
+	const draft = await saveDraft(api, { ...consumption, lines: receipt.lines });
+	await page.goto(`/drafts/${draft.id}`);
+	await getTopButton(page, t("documents:commands.post")).click();
+	await expect(page.getByText(t("documents:negativeStock.needsManager"))).toBeVisible();
+	await capture(page, "needs-manager");
+
+	const problems = {
+		"count-order": {
+			code: "count_order_required",
+			params: { counted_at: new Date().toISOString(), item_names: [t("documents:line.item")] },
+		},
+		"period-locked": { code: "period_locked", params: { lock_date: getDay(0) } },
+	};
+	for (const [name, json] of Object.entries(problems)) {
+		await getTopButton(page, t("actions.close")).click();
+		await page.route("**/post", (route) => route.fulfill({ status: 409, json }));
+		await getTopButton(page, t("documents:commands.post")).click();
+		await expect(page.getByRole("dialog")).toBeVisible();
+		await capture(page, name);
+	}
+});
+
+test("an unavailable document", async ({ facility, openPhone, capture, t }) => {
+	const path = `/documents/${crypto.randomUUID()}`;
+	const page = await openPhone(facility.manager, path);
+	await expect(page.getByText(t("documents:detail.deletedTitle"))).toBeVisible();
+	await capture(page, "deleted");
+
+	await page.route(`**/v1${path}`, () => {});
+	await page.reload();
+	await expect(
+		page.getByRole("heading", { name: t("documents:detail.title"), exact: true }),
+	).toBeVisible();
+	await capture(page, "loading");
+
+	await page.unroute(`**/v1${path}`);
+	await setOffline(page, true);
+	await page.reload();
+	await expect(page.getByText(t("states.offlineMessage"))).toBeVisible();
+	await capture(page, "offline");
 });

@@ -1,9 +1,15 @@
+import { scan } from "../e2e/support/devices";
+import { saveDraft } from "../e2e/support/documents";
 import { createTransferFile } from "../e2e/support/edi";
-import { chooseFiles, connectApi, createFacility, expect, setOffline, test } from "./support";
-
-function getButton(page, name) {
-	return page.getByRole("button", { name });
-}
+import {
+	chooseFiles,
+	connectApi,
+	createFacility,
+	expect,
+	getButton,
+	setOffline,
+	test,
+} from "./support";
 
 async function openInbox(openPhone, locale, role = "accountant") {
 	const facility = await createFacility({
@@ -68,8 +74,7 @@ test("documents and their codes", async ({ locale, openPhone, capture, t }) => {
 	await capture(page, "codes");
 
 	await getButton(page, t("edi:scan.title")).click();
-	await page.getByLabel("Simulated camera").fill("4600990100689");
-	await page.keyboard.press("Enter");
+	await scan(page, "4600990100689");
 	await expect(page.getByText(t("edi:scan.counted.title"))).toBeVisible();
 	await capture(page, "scan");
 
@@ -95,4 +100,40 @@ test("without an operator", async ({ facility, openPhone, capture, t }) => {
 	await chooseFiles(getButton(page, t("edi:import.action")), [file, photo]);
 	await expect(page.getByText(t("edi:errors.edi_not_xml"))).toBeVisible();
 	await capture(page, "import");
+
+	await page.goto("/edi?signature=signed");
+	await expect(page.getByText(t("edi:inbox.noMatches"))).toBeVisible();
+	await capture(page, "no-matches");
+
+	await page.route("**/v1/edi-documents?*", (route) =>
+		route.fulfill({ status: 500, json: { code: "internal_error" } }),
+	);
+	await page.goto("/edi?signature=rejected");
+	await expect(page.getByText(t("states.errorTitle"))).toBeVisible();
+	await capture(page, "failed");
+});
+
+test("long names and a delivery that is already received", async ({
+	facility,
+	api,
+	openPhone,
+	capture,
+	t,
+}) => {
+	const number = "0000-00012345/2";
+	const name = "Масло оливковое нерафинированное первого холодного отжима высококачественное";
+	const file = createTransferFile({
+		number,
+		lines: [{ name, qty: 12345, amount: "121932582.59", vat: "21987842.76" }],
+	});
+	const supplier = await api.post("/suppliers", { name: "Поставка", tax_id: "7700000016" });
+	await saveDraft(api, { type: "receipt", number, date: "2025-08-14", supplier_id: supplier.id });
+	const page = await openPhone(facility.merchandiser, "/edi");
+	await chooseFiles(getButton(page, t("edi:import.action")), file);
+	await expect(page.getByText(name)).toBeVisible();
+	await capture(page, "long");
+
+	await getButton(page, t("edi:createReceipt")).click();
+	await expect(page.getByText(t("edi:duplicate.title"))).toBeVisible();
+	await capture(page, "duplicate");
 });

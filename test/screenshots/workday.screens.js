@@ -6,6 +6,7 @@ import {
 	connectApi,
 	createFacility,
 	expect,
+	getTopButton,
 	setOffline,
 } from "./support";
 
@@ -25,8 +26,7 @@ const test = base.extend({
 	startJob: async ({ restaurant, openPhone, t }, use) => {
 		await use(async (role) => {
 			const page = await openPhone(restaurant[role]);
-			const getButton = (name) =>
-				page.getByRole("button", { name: name.includes(":") ? t(name) : name }).last();
+			const getButton = (name) => getTopButton(page, name.includes(":") ? t(name) : name);
 			const job = {
 				page,
 				getButton,
