@@ -3,6 +3,7 @@ package database
 import (
 	"encoding/binary"
 	"errors"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -30,8 +31,11 @@ func registerWithArray(typeMap *pgtype.Map, name string, oid, arrayOID uint32, c
 type uuidCodec struct{ pgtype.UUIDCodec }
 
 func (c uuidCodec) PlanEncode(typeMap *pgtype.Map, oid uint32, format int16, value any) pgtype.EncodePlan {
-	if _, ok := value.(uuid.UUID); ok && format == pgtype.BinaryFormatCode {
-		return uuidPlan{}
+	switch value.(type) {
+	case uuid.UUID, *uuid.UUID:
+		if format == pgtype.BinaryFormatCode {
+			return uuidPlan{}
+		}
 	}
 	return c.UUIDCodec.PlanEncode(typeMap, oid, format, value)
 }
@@ -45,7 +49,11 @@ func (c uuidCodec) PlanScan(typeMap *pgtype.Map, oid uint32, format int16, targe
 
 type uuidPlan struct{}
 
+// Encode never receives a nil pointer, which pgx encodes as NULL itself.
 func (uuidPlan) Encode(value any, buffer []byte) ([]byte, error) {
+	if id, isPointer := value.(*uuid.UUID); isPointer {
+		return append(buffer, id[:]...), nil
+	}
 	id := value.(uuid.UUID)
 	return append(buffer, id[:]...), nil
 }
@@ -63,10 +71,37 @@ func (uuidPlan) Scan(source []byte, target any) error {
 type numericCodec struct{ pgxdecimal.NumericCodec }
 
 func (c numericCodec) PlanScan(typeMap *pgtype.Map, oid uint32, format int16, target any) pgtype.ScanPlan {
-	if _, ok := target.(*decimal.Decimal); ok && format == pgtype.BinaryFormatCode {
-		return decimalScanPlan{general: c.NumericCodec.PlanScan(typeMap, oid, format, &pgxdecimal.Decimal{})}
+	if format == pgtype.BinaryFormatCode {
+		plan := decimalScanPlan{general: c.NumericCodec.PlanScan(typeMap, oid, format, &pgxdecimal.Decimal{})}
+		switch target.(type) {
+		case *decimal.Decimal:
+			return plan
+		case *decimal.NullDecimal:
+			return nullDecimalScanPlan{plan}
+		}
 	}
 	return c.NumericCodec.PlanScan(typeMap, oid, format, target)
+}
+
+func (c numericCodec) PlanEncode(typeMap *pgtype.Map, oid uint32, format int16, value any) pgtype.EncodePlan {
+	switch value.(type) {
+	case decimal.Decimal, *decimal.Decimal, decimal.NullDecimal:
+		if format == pgtype.BinaryFormatCode {
+			return decimalEncodePlan{general: c.NumericCodec.PlanEncode(typeMap, oid, format, pgxdecimal.Decimal{})}
+		}
+	}
+	return c.NumericCodec.PlanEncode(typeMap, oid, format, value)
+}
+
+type nullDecimalScanPlan struct{ decimalScanPlan }
+
+func (p nullDecimalScanPlan) Scan(source []byte, target any) error {
+	result := target.(*decimal.NullDecimal)
+	*result = decimal.NullDecimal{Valid: source != nil}
+	if source == nil {
+		return nil
+	}
+	return p.decimalScanPlan.Scan(source, &result.Decimal)
 }
 
 // decimalScanPlan reads a value that fits an int64 without big.Int arithmetic, and passes any
@@ -80,6 +115,8 @@ const (
 	numericPositive   = 0x0000
 	numericNegative   = 0x4000
 	maxInt64Digits    = 4
+	// maxEncodedDigits decimal digits still fit an int64 after three more align them to base 10000.
+	maxEncodedDigits = 15
 )
 
 func (p decimalScanPlan) Scan(source []byte, target any) error {
@@ -114,4 +151,46 @@ func (p decimalScanPlan) Scan(source []byte, target any) error {
 	}
 	*result = decimal.New(coefficient, int32(exponent))
 	return nil
+}
+
+// decimalEncodePlan is the counterpart of decimalScanPlan.
+type decimalEncodePlan struct{ general pgtype.EncodePlan }
+
+func (p decimalEncodePlan) Encode(value any, buffer []byte) ([]byte, error) {
+	var number decimal.Decimal
+	switch value := value.(type) {
+	case decimal.Decimal:
+		number = value
+	case *decimal.Decimal:
+		number = *value
+	case decimal.NullDecimal:
+		if !value.Valid {
+			return nil, nil
+		}
+		number = value.Decimal
+	}
+	scale := -int(number.Exponent())
+	if number.NumDigits() > maxEncodedDigits || scale < 0 || scale > maxEncodedDigits {
+		return p.general.Encode(pgxdecimal.Decimal(number), buffer)
+	}
+
+	coefficient, sign := number.CoefficientInt64(), numericPositive
+	if coefficient < 0 {
+		coefficient, sign = -coefficient, numericNegative
+	}
+	alignedScale := scale
+	for ; alignedScale%4 != 0; alignedScale++ {
+		coefficient *= 10
+	}
+	digits := make([]int, 0, maxInt64Digits+1)
+	for ; coefficient > 0; coefficient /= 10000 {
+		digits = append(digits, int(coefficient%10000))
+	}
+	for _, field := range []int{len(digits), len(digits) - 1 - alignedScale/4, sign, scale} {
+		buffer = binary.BigEndian.AppendUint16(buffer, uint16(field))
+	}
+	for _, digit := range slices.Backward(digits) {
+		buffer = binary.BigEndian.AppendUint16(buffer, uint16(digit))
+	}
+	return buffer, nil
 }
