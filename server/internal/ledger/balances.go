@@ -20,6 +20,8 @@ type BalanceFilter struct {
 	ItemID     *uuid.UUID
 	// At counts only the movements up to and including this instant.
 	At *time.Time
+	// IsNegative keeps only balances below zero. ListTurnovers ignores it.
+	IsNegative bool
 	// After and Limit select a page in the order of store id and item id.
 	After Key
 	Limit int
@@ -59,6 +61,9 @@ func (filter BalanceFilter) buildBalanceQuery(facilityID uuid.UUID) (string, pgx
 			FROM (` + source + `) b, LATERAL (
 				SELECT balance_qty, balance_value, last_cost FROM movements WHERE balance_id = b.id AND occurred_at <= @at
 				ORDER BY ` + reverseLedgerOrder + ` LIMIT 1) m`
+	}
+	if filter.IsNegative {
+		source = `SELECT * FROM (` + source + `) b WHERE qty < 0`
 	}
 	arguments["limit"] = filter.Limit
 	return `

@@ -36,3 +36,19 @@ func bookOutcome(previous booking, result outcome) booking {
 	}
 	return next
 }
+
+// computeDeferral returns what a replay adds to a booked figure, which is zero unless the movement is locked.
+func computeDeferral(replayed, booked decimal.Decimal) decimal.Decimal {
+	if replayed.Equal(booked) {
+		return decimal.Zero
+	}
+	return replayed.Sub(booked)
+}
+
+// addDeferral is the inverse of computeDeferral.
+func addDeferral(booked decimal.Decimal, deferral decimal.NullDecimal) decimal.Decimal {
+	if !deferral.Valid {
+		return booked
+	}
+	return booked.Add(deferral.Decimal)
+}

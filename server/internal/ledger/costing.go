@@ -14,6 +14,11 @@ type balance struct {
 	lastCost decimal.NullDecimal
 }
 
+func (b balance) equal(other balance) bool {
+	return b.value.Equal(other.value) && b.qty.Equal(other.qty) &&
+		b.lastCost.Valid == other.lastCost.Valid && b.lastCost.Decimal.Equal(other.lastCost.Decimal)
+}
+
 // outcome is the effect of one movement, regardless of the lock date.
 type outcome struct {
 	qty   decimal.Decimal
@@ -26,10 +31,7 @@ type outcome struct {
 }
 
 func (o outcome) equal(other outcome) bool {
-	return o.qty.Equal(other.qty) && o.value.Equal(other.value) &&
-		o.balance.qty.Equal(other.balance.qty) && o.balance.value.Equal(other.balance.value) &&
-		o.balance.lastCost.Valid == other.balance.lastCost.Valid &&
-		o.balance.lastCost.Decimal.Equal(other.balance.lastCost.Decimal) &&
+	return o.balance.equal(other.balance) && o.qty.Equal(other.qty) && o.value.Equal(other.value) &&
 		o.usesFallback == other.usesFallback && o.hasNoCost == other.hasNoCost
 }
 

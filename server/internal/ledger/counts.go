@@ -48,14 +48,14 @@ func ComputeVariances(ctx context.Context, querier database.Querier, facilityID,
 	if err != nil {
 		return nil, err
 	}
-	var unpricedItemIDs []uuid.UUID
+	unpricedItems := startTimes[uuid.UUID]{}
 	for index, book := range books {
 		if !book.before.lastCost.Valid {
-			unpricedItemIDs = append(unpricedItemIDs, counts[index].ItemID)
+			unpricedItems.include(counts[index].ItemID, counts[index].CountedAt)
 		}
 	}
 	prices := priceHistory{}
-	if err := prices.load(ctx, querier, facilityID, unpricedItemIDs); err != nil {
+	if err := prices.load(ctx, querier, facilityID, unpricedItems); err != nil {
 		return nil, err
 	}
 

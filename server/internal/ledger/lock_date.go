@@ -102,17 +102,17 @@ func (w *Writer) queueLockDateRead(batch *pgx.Batch) {
 
 // rebookOpenedDays replays the balances that have a deferred difference on an open day.
 func (w *Writer) rebookOpenedDays(ctx context.Context) error {
-	starts := startTimes{}
+	starts := startTimes[int64]{}
 	rows, _ := w.tx.Query(ctx, `
 		SELECT DISTINCT balance_id, $2::timestamptz FROM movements
 		WHERE facility_id = $1 AND occurred_at >= $2
 			AND (kind = 'revaluation' OR deferred_value <> 0 OR deferred_balance_value <> 0)`, w.facilityID, w.lockedUntil)
-	if err := starts.includeRows(rows); err != nil {
+	if err := collectStartTimes(rows, starts); err != nil {
 		return fmt.Errorf("find deferred differences: %w", err)
 	}
 	r := newReplay()
 	if err := w.replayFrom(ctx, r, starts); err != nil {
 		return err
 	}
-	return w.save(ctx, r)
+	return w.saveReplay(ctx, r)
 }

@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/shopspring/decimal"
 )
 
@@ -108,18 +109,25 @@ func (p position) withLineIndex(lineIndex int) position {
 // entry is a Movement with its rank and its derived figures.
 type entry struct {
 	Movement
-	position   position
+	position position
+	// documentID is set only while isNew.
 	documentID *uuid.UUID
 	// balanceID and targetBalanceID are the ids of Key and of the Key at TargetIndex.
 	balanceID       int64
 	targetBalanceID *int64
 
-	// stored is the zero value while isNew.
+	// rowID and stored are zero values while isNew. rowID stays valid as long as the ledger is locked.
+	rowID   pgtype.TID
 	stored  figures
 	current figures
 
+	// balanceBefore and next refer to the neighbours in the timeline that are not removed.
+	balanceBefore *balance
+	next          *entry
+
 	isNew     bool
 	isRemoved bool
+	isQueued  bool
 }
 
 // figures are the derived columns of a movement.

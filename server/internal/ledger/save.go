@@ -1,6 +1,7 @@
 package ledger
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"maps"
@@ -9,18 +10,22 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/shopspring/decimal"
 
 	"zapas/internal/live"
 )
 
-// save writes what the replay changed, in one round trip.
-func (w *Writer) save(ctx context.Context, r *replay) error {
+// updateChunkSize keeps the rows of one statement in the CPU cache while their columns are encoded.
+const updateChunkSize = 256
+
+// saveReplay writes what the replay changed, in one round trip.
+func (w *Writer) saveReplay(ctx context.Context, r *replay) error {
 	timelines := slices.Collect(maps.Values(r.timelines))
 	batch := &pgx.Batch{}
-	var changed []*entry
+	var inserted, updated []*entry
 	for _, t := range timelines {
-		t.book(w.lockedUntil)
+		t.bookEntries(w.lockedUntil)
 		for _, e := range t.entries {
 			switch {
 			case e.isRemoved:
@@ -29,15 +34,20 @@ func (w *Writer) save(ctx context.Context, r *replay) error {
 					batch.Queue(`DELETE FROM movements WHERE facility_id = $1 AND balance_id = $2 AND occurred_at = $3 AND kind = 'revaluation'`,
 						w.facilityID, e.balanceID, e.OccurredAt)
 				}
-			case e.isNew || !e.current.equal(e.stored):
-				changed = append(changed, e)
+			case e.isNew:
+				inserted = append(inserted, e)
+			case !e.current.equal(e.stored):
+				updated = append(updated, e)
 			}
 		}
 	}
-	// Inserting in ledger order keeps the table clustered by time for period scans.
-	slices.SortFunc(changed, compareEntries)
 
-	w.queueMovements(batch, changed)
+	// In physical order each page is visited once.
+	slices.SortFunc(updated, func(a, b *entry) int { return cmp.Compare(a.rowID.BlockNumber, b.rowID.BlockNumber) })
+	for chunk := range slices.Chunk(updated, updateChunkSize) {
+		queueUpdates(batch, chunk)
+	}
+	w.queueInserts(batch, inserted)
 	w.queueBalances(batch, timelines)
 	batch.Queue(`
 		INSERT INTO ledgers (facility_id, revision) VALUES ($1, 1)
@@ -45,50 +55,17 @@ func (w *Writer) save(ctx context.Context, r *replay) error {
 	// A cost can flow to another location, so the event goes to the whole facility.
 	live.Queue(batch, live.Event{Resource: "stock", FacilityID: w.facilityID})
 	if err := w.tx.SendBatch(ctx, batch).Close(); err != nil {
-		return fmt.Errorf("save %d movements: %w", len(changed), err)
+		return fmt.Errorf("insert %d and update %d movements: %w", len(inserted), len(updated), err)
 	}
 	return nil
 }
 
-// queueMovements inserts the new entries and updates the figures of the others.
-// Unlike an UPDATE joined to arrays, an upsert has one plan whatever the table's statistics.
-func (w *Writer) queueMovements(batch *pgx.Batch, entries []*entry) {
-	batch.Queue(`
-		INSERT INTO movements (facility_id, balance_id, occurred_at, posting_order, line_index,
-			store_id, item_id, document_id, supplier_id, kind, reason, purchase_amount,
-			stated_qty, stated_value, target_balance_id, target_line_index, is_estimated,
-			qty, value, cost_correction, balance_qty, balance_value, total_in_qty,
-			total_in_value, last_cost, deferred_value, deferred_balance_value, uses_fallback, has_no_cost)
-		SELECT $1, * FROM unnest($2::bigint[], $3::timestamptz[], $4::bigint[], $5::integer[],
-			$6::uuid[], $7::uuid[], $8::uuid[], $9::uuid[], $10::text[], $11::text[], $12::numeric[],
-			$13::numeric[], $14::numeric[], $15::bigint[], $16::integer[], $17::boolean[],
-			$18::numeric[], $19::numeric[], $20::numeric[], $21::numeric[], $22::numeric[], $23::numeric[],
-			$24::numeric[], $25::numeric[], $26::numeric[], $27::numeric[], $28::boolean[], $29::boolean[])
-		ON CONFLICT (balance_id, occurred_at, posting_order, line_index) DO UPDATE SET
-			qty = excluded.qty, value = excluded.value, cost_correction = excluded.cost_correction,
-			balance_qty = excluded.balance_qty, balance_value = excluded.balance_value,
-			total_in_qty = excluded.total_in_qty, total_in_value = excluded.total_in_value, last_cost = excluded.last_cost,
-			deferred_value = excluded.deferred_value, deferred_balance_value = excluded.deferred_balance_value,
-			uses_fallback = excluded.uses_fallback, has_no_cost = excluded.has_no_cost`,
-		w.facilityID,
-		mapSlice(entries, func(e *entry) int64 { return e.balanceID }),
-		mapSlice(entries, func(e *entry) time.Time { return e.OccurredAt }),
-		mapSlice(entries, func(e *entry) int64 { return e.position.postingOrder }),
-		mapSlice(entries, func(e *entry) int { return e.position.lineIndex }),
+// figureColumns are the derived columns of movements, in the order of getFigureArrays.
+const figureColumns = `qty, value, cost_correction, balance_qty, balance_value, total_in_qty, total_in_value,
+	last_cost, deferred_value, deferred_balance_value, uses_fallback, has_no_cost`
 
-		mapSlice(entries, func(e *entry) uuid.UUID { return e.StoreID }),
-		mapSlice(entries, func(e *entry) uuid.UUID { return e.ItemID }),
-		mapSlice(entries, func(e *entry) *uuid.UUID { return e.documentID }),
-		mapSlice(entries, func(e *entry) *uuid.UUID { return e.SupplierID }),
-		mapSlice(entries, func(e *entry) string { return string(e.Kind) }),
-		mapSlice(entries, func(e *entry) *string { return e.Reason }),
-		mapSlice(entries, func(e *entry) decimal.NullDecimal { return e.PurchaseAmount }),
-		mapSlice(entries, func(e *entry) decimal.Decimal { return e.Qty }),
-		mapSlice(entries, func(e *entry) decimal.NullDecimal { return e.Value }),
-		mapSlice(entries, func(e *entry) *int64 { return e.targetBalanceID }),
-		mapSlice(entries, func(e *entry) *int { return e.TargetIndex }),
-		mapSlice(entries, func(e *entry) bool { return e.IsEstimated }),
-
+func getFigureArrays(entries []*entry) []any {
+	return []any{
 		mapSlice(entries, func(e *entry) decimal.Decimal { return e.current.outcome.qty }),
 		mapSlice(entries, func(e *entry) decimal.Decimal { return e.current.booking.value }),
 		mapSlice(entries, func(e *entry) decimal.Decimal { return e.current.booking.costCorrection }),
@@ -97,13 +74,67 @@ func (w *Writer) queueMovements(batch *pgx.Batch, entries []*entry) {
 		mapSlice(entries, func(e *entry) decimal.Decimal { return e.current.booking.totalInQty }),
 		mapSlice(entries, func(e *entry) decimal.Decimal { return e.current.booking.totalInValue }),
 		mapSlice(entries, func(e *entry) decimal.NullDecimal { return e.current.outcome.balance.lastCost }),
-		mapSlice(entries, func(e *entry) decimal.Decimal { return e.current.outcome.value.Sub(e.current.booking.value) }),
 		mapSlice(entries, func(e *entry) decimal.Decimal {
-			return e.current.outcome.balance.value.Sub(e.current.booking.balanceValue)
+			return computeDeferral(e.current.outcome.value, e.current.booking.value)
+		}),
+		mapSlice(entries, func(e *entry) decimal.Decimal {
+			return computeDeferral(e.current.outcome.balance.value, e.current.booking.balanceValue)
 		}),
 		mapSlice(entries, func(e *entry) bool { return e.current.outcome.usesFallback }),
 		mapSlice(entries, func(e *entry) bool { return e.current.outcome.hasNoCost }),
-	)
+	}
+}
+
+// queueUpdates addresses stored entries by ctid, so it searches no index.
+func queueUpdates(batch *pgx.Batch, entries []*entry) {
+	// A planner that knew the length of the arrays would prefer to scan the whole table, so a subquery hides it.
+	batch.Queue(`
+		UPDATE movements m SET (`+figureColumns+`) = (u.qty, u.value, u.cost_correction, u.balance_qty, u.balance_value,
+			u.total_in_qty, u.total_in_value, u.last_cost, u.deferred_value, u.deferred_balance_value, u.uses_fallback, u.has_no_cost)
+		FROM (
+			SELECT unnest((SELECT $1::numeric[])), unnest((SELECT $2::numeric[])), unnest((SELECT $3::numeric[])), unnest((SELECT $4::numeric[])),
+				unnest((SELECT $5::numeric[])), unnest((SELECT $6::numeric[])), unnest((SELECT $7::numeric[])), unnest((SELECT $8::numeric[])),
+				unnest((SELECT $9::numeric[])), unnest((SELECT $10::numeric[])), unnest((SELECT $11::boolean[])), unnest((SELECT $12::boolean[])),
+				unnest((SELECT $13::tid[]))
+		) AS u (`+figureColumns+`, row_id)
+		WHERE m.ctid = u.row_id`,
+		append(getFigureArrays(entries), mapSlice(entries, func(e *entry) pgtype.TID { return e.rowID }))...)
+}
+
+// queueInserts writes new entries in ledger order, which keeps the table clustered by time for period scans.
+func (w *Writer) queueInserts(batch *pgx.Batch, entries []*entry) {
+	if len(entries) == 0 {
+		return
+	}
+	slices.SortFunc(entries, compareEntries)
+	batch.Queue(`
+		INSERT INTO movements (`+figureColumns+`,
+			balance_id, occurred_at, posting_order, line_index, store_id, item_id, document_id, supplier_id, kind, reason,
+			purchase_amount, stated_qty, stated_value, target_balance_id, target_line_index, is_estimated, facility_id)
+		SELECT *, $29 FROM unnest(
+			$1::numeric[], $2::numeric[], $3::numeric[], $4::numeric[], $5::numeric[], $6::numeric[], $7::numeric[],
+			$8::numeric[], $9::numeric[], $10::numeric[], $11::boolean[], $12::boolean[],
+			$13::bigint[], $14::timestamptz[], $15::bigint[], $16::integer[], $17::uuid[], $18::uuid[], $19::uuid[], $20::uuid[], $21::text[], $22::text[],
+			$23::numeric[], $24::numeric[], $25::numeric[], $26::bigint[], $27::integer[], $28::boolean[])`,
+		append(getFigureArrays(entries),
+			mapSlice(entries, func(e *entry) int64 { return e.balanceID }),
+			mapSlice(entries, func(e *entry) time.Time { return e.OccurredAt }),
+			mapSlice(entries, func(e *entry) int64 { return e.position.postingOrder }),
+			mapSlice(entries, func(e *entry) int { return e.position.lineIndex }),
+			mapSlice(entries, func(e *entry) uuid.UUID { return e.StoreID }),
+			mapSlice(entries, func(e *entry) uuid.UUID { return e.ItemID }),
+			mapSlice(entries, func(e *entry) *uuid.UUID { return e.documentID }),
+			mapSlice(entries, func(e *entry) *uuid.UUID { return e.SupplierID }),
+			mapSlice(entries, func(e *entry) string { return string(e.Kind) }),
+			mapSlice(entries, func(e *entry) *string { return e.Reason }),
+			mapSlice(entries, func(e *entry) decimal.NullDecimal { return e.PurchaseAmount }),
+			mapSlice(entries, func(e *entry) decimal.Decimal { return e.Qty }),
+			mapSlice(entries, func(e *entry) decimal.NullDecimal { return e.Value }),
+			mapSlice(entries, func(e *entry) *int64 { return e.targetBalanceID }),
+			mapSlice(entries, func(e *entry) *int { return e.TargetIndex }),
+			mapSlice(entries, func(e *entry) bool { return e.IsEstimated }),
+			w.facilityID,
+		)...)
 }
 
 func (w *Writer) queueBalances(batch *pgx.Batch, timelines []*timeline) {

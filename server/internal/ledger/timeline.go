@@ -3,8 +3,6 @@ package ledger
 import (
 	"slices"
 	"time"
-
-	"github.com/shopspring/decimal"
 )
 
 // timeline is the history of one balance from loadedFrom on.
@@ -17,7 +15,7 @@ type timeline struct {
 	opening figures
 	// entries are in ledger order and include removed movements.
 	entries []*entry
-	// closing is the balance after the entries replayed so far.
+	// closing is the balance after all entries; bookEntries sets it.
 	closing balance
 }
 
@@ -25,9 +23,37 @@ func compareEntries(a, b *entry) int {
 	return a.position.compare(b.position)
 }
 
-// book sets the booking of every entry from its outcome. Entries before
+// linkEntries sorts the entries and connects each to its neighbours.
+func (t *timeline) linkEntries() {
+	slices.SortFunc(t.entries, compareEntries)
+	var previous *entry
+	for _, e := range t.entries {
+		if e.isRemoved {
+			continue
+		}
+		e.balanceBefore = &t.opening.outcome.balance
+		if previous != nil {
+			previous.next, e.balanceBefore = e, &previous.current.outcome.balance
+		}
+		previous = e
+	}
+}
+
+// findEntry returns the entry at target that is not removed, or nil.
+func (t *timeline) findEntry(target position) *entry {
+	index, _ := slices.BinarySearchFunc(t.entries, target, func(e *entry, target position) int { return e.position.compare(target) })
+	// A repost has a removed and a new entry at one position.
+	for ; index < len(t.entries) && t.entries[index].position == target; index++ {
+		if !t.entries[index].isRemoved {
+			return t.entries[index]
+		}
+	}
+	return nil
+}
+
+// bookEntries sets the booking of every entry from its outcome. Entries before
 // lockedUntil keep theirs, and a revaluation at lockedUntil takes the difference.
-func (t *timeline) book(lockedUntil time.Time) {
+func (t *timeline) bookEntries(lockedUntil time.Time) {
 	if !lockedUntil.IsZero() && !t.loadedFrom.After(lockedUntil) {
 		t.ensureRevaluation(lockedUntil)
 	}
@@ -47,6 +73,7 @@ func (t *timeline) book(lockedUntil time.Time) {
 		}
 		previous = e.current
 	}
+	t.closing = previous.outcome.balance
 }
 
 func (t *timeline) ensureRevaluation(occurredAt time.Time) {
@@ -60,38 +87,4 @@ func (t *timeline) ensureRevaluation(occurredAt time.Time) {
 	if index, exists := slices.BinarySearchFunc(t.entries, revaluation, compareEntries); !exists {
 		t.entries = slices.Insert(t.entries, index, revaluation)
 	}
-}
-
-// Deficit is a negative balance that an operation creates or deepens.
-type Deficit struct {
-	Key
-	// Qty is the largest shortfall, as a positive number.
-	Qty decimal.Decimal
-	// OccurredAt is when the shortfall first appears.
-	OccurredAt time.Time
-}
-
-// findDeficit compares the replayed quantities with the stored ones after each posting.
-func (t *timeline) findDeficit() (Deficit, bool) {
-	deficit := Deficit{Key: t.key}
-	storedQty := t.opening.outcome.balance.qty
-	currentQty := storedQty
-	for index, e := range t.entries {
-		if !e.isNew {
-			storedQty = e.stored.outcome.balance.qty
-		}
-		if !e.isRemoved {
-			currentQty = e.current.outcome.balance.qty
-		}
-		postingContinues := index+1 < len(t.entries) &&
-			t.entries[index+1].position.withLineIndex(0) == e.position.withLineIndex(0)
-		if postingContinues || !currentQty.IsNegative() || !currentQty.LessThan(storedQty) {
-			continue
-		}
-		if deficit.Qty.IsZero() {
-			deficit.OccurredAt = e.OccurredAt
-		}
-		deficit.Qty = decimal.Max(deficit.Qty, currentQty.Neg())
-	}
-	return deficit, deficit.Qty.IsPositive()
 }

@@ -31,7 +31,6 @@ func Verify(ctx context.Context, querier database.Querier, facilityID uuid.UUID)
 	rows, _ = querier.Query(ctx, `SELECT store_id, item_id, qty, value, last_cost FROM balances WHERE facility_id = $1`, facilityID)
 	_, err = pgx.ForEachRow(rows, []any{&key.StoreID, &key.ItemID, &stored.qty, &stored.value, &stored.lastCost}, func() error {
 		v.checkBalance(key, stored)
-		stored = balance{}
 		return nil
 	})
 	if err != nil {
@@ -59,7 +58,11 @@ func newVerifier(ctx context.Context, querier database.Querier, facilityID uuid.
 		prices: priceHistory{}, latest: map[Key]figures{},
 		carriedValues: map[position]decimal.Decimal{}, hasFailed: map[Key]bool{},
 	}
-	return v, v.prices.load(ctx, querier, facilityID, itemIDs)
+	starts := startTimes[uuid.UUID]{}
+	for _, itemID := range itemIDs {
+		starts.include(itemID, time.Time{})
+	}
+	return v, v.prices.load(ctx, querier, facilityID, starts)
 }
 
 func (v *verifier) checkEntry(e *entry) {
@@ -76,27 +79,27 @@ func (v *verifier) checkEntry(e *entry) {
 
 	actual, booked := e.stored.outcome, e.stored.booking
 	if !actual.equal(expected) {
-		v.report(e.Key, "movement at %s has qty %s, value %s and balance %s worth %s; a replay gives %s, %s and %s worth %s",
+		v.reportDifference(e.Key, "movement at %s has qty %s, value %s and balance %s worth %s; a replay gives %s, %s and %s worth %s",
 			e.OccurredAt.Format(time.RFC3339), actual.qty, actual.value, actual.balance.qty, actual.balance.value,
 			expected.qty, expected.value, expected.balance.qty, expected.balance.value)
 	}
 	// A locked booking may differ from the outcome, but must continue the previous booking.
 	if !booked.equal(bookOutcome(previous.booking, outcome{qty: actual.qty, value: booked.value, balance: balance{value: booked.balanceValue}})) {
-		v.report(e.Key, "running totals at %s do not continue the previous movement", e.OccurredAt.Format(time.RFC3339))
+		v.reportDifference(e.Key, "running totals at %s do not continue the previous movement", e.OccurredAt.Format(time.RFC3339))
 	}
 }
 
 func (v *verifier) checkBalance(key Key, stored balance) {
 	latest := v.latest[key]
 	expected := latest.outcome.balance
-	if !(outcome{balance: stored}).equal(outcome{balance: expected}) || !latest.booking.balanceValue.Equal(stored.value) {
-		v.report(key, "balance is %s worth %s; a replay gives %s worth %s, and the movements sum to %s",
+	if !stored.equal(expected) || !latest.booking.balanceValue.Equal(stored.value) {
+		v.reportDifference(key, "balance is %s worth %s; a replay gives %s worth %s, and the movements sum to %s",
 			stored.qty, stored.value, expected.qty, expected.value, latest.booking.balanceValue)
 	}
 }
 
-// report keeps only the first difference of key, since the later ones follow from it.
-func (v *verifier) report(key Key, format string, arguments ...any) {
+// reportDifference keeps only the first difference of key, since the later ones follow from it.
+func (v *verifier) reportDifference(key Key, format string, arguments ...any) {
 	if !v.hasFailed[key] {
 		v.hasFailed[key] = true
 		v.messages = append(v.messages, fmt.Sprintf("store %s, item %s: ", key.StoreID, key.ItemID)+fmt.Sprintf(format, arguments...))

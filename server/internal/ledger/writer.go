@@ -4,8 +4,6 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"maps"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -59,13 +57,35 @@ func (w *Writer) CheckOpen(occurredAt time.Time) error {
 // distinct, and revalues what depends on them. It writes negative balances too
 // and returns them; the caller refuses them by rolling back, as after any error.
 func (w *Writer) Apply(ctx context.Context, postings ...Posting) ([]Deficit, error) {
+	r, err := w.replayPostings(ctx, postings)
+	if err != nil {
+		return nil, err
+	}
+	return r.findDeficits(), w.saveReplay(ctx, r)
+}
+
+// Preview returns the result of Apply and leaves the ledger unchanged.
+func (w *Writer) Preview(ctx context.Context, postings ...Posting) ([]Deficit, error) {
+	savepoint, err := w.tx.Begin(ctx)
+	if err != nil {
+		return nil, fmt.Errorf("create savepoint: %w", err)
+	}
+	r, err := w.replayPostings(ctx, postings)
+	if err := cmp.Or(err, savepoint.Rollback(ctx)); err != nil {
+		return nil, err
+	}
+	return r.findDeficits(), nil
+}
+
+// replayPostings deletes the stored movements of postings, and computes the rest of the change in memory.
+func (w *Writer) replayPostings(ctx context.Context, postings []Posting) (*replay, error) {
 	changed, err := w.prepareEntries(ctx, postings)
 	if err != nil {
 		return nil, err
 	}
 
 	r := newReplay()
-	starts := startTimes{}
+	starts := startTimes[int64]{}
 	for _, e := range changed {
 		if err := w.CheckOpen(e.OccurredAt); err != nil {
 			return nil, err
@@ -76,34 +96,11 @@ func (w *Writer) Apply(ctx context.Context, postings ...Posting) ([]Deficit, err
 	if err := w.includeFallbackUsers(ctx, changed, starts); err != nil {
 		return nil, err
 	}
-	if err := w.replayFrom(ctx, r, starts); err != nil {
-		return nil, err
-	}
-
-	var deficits []Deficit
-	for _, t := range r.timelines {
-		if deficit, exists := t.findDeficit(); exists {
-			deficits = append(deficits, deficit)
-		}
-	}
-	slices.SortFunc(deficits, func(a, b Deficit) int {
-		return cmp.Or(a.OccurredAt.Compare(b.OccurredAt), b.Qty.Cmp(a.Qty))
-	})
-	return deficits, w.save(ctx, r)
-}
-
-// Preview returns the result of Apply and leaves the ledger unchanged.
-func (w *Writer) Preview(ctx context.Context, postings ...Posting) ([]Deficit, error) {
-	savepoint, err := w.tx.Begin(ctx)
-	if err != nil {
-		return nil, fmt.Errorf("create savepoint: %w", err)
-	}
-	deficits, err := w.Apply(ctx, postings...)
-	return deficits, cmp.Or(err, savepoint.Rollback(ctx))
+	return r, w.replayFrom(ctx, r, starts)
 }
 
 // replayFrom loads and replays starts, then whatever the changed costs reach.
-func (w *Writer) replayFrom(ctx context.Context, r *replay, starts startTimes) error {
+func (w *Writer) replayFrom(ctx context.Context, r *replay, starts startTimes[int64]) error {
 	missing := missingData{timelines: starts}
 	for !missing.isEmpty() {
 		if len(missing.timelines) > 0 {
@@ -111,13 +108,11 @@ func (w *Writer) replayFrom(ctx context.Context, r *replay, starts startTimes) e
 				return err
 			}
 		}
-		if len(missing.priceItemIDs) > 0 {
-			if err := r.prices.load(ctx, w.tx, w.facilityID, slices.Collect(maps.Keys(missing.priceItemIDs))); err != nil {
-				return err
-			}
-			r.addUnsavedPrices(missing.priceItemIDs)
+		if err := r.prices.load(ctx, w.tx, w.facilityID, missing.prices); err != nil {
+			return err
 		}
-		missing = r.run()
+		r.addUnsavedPrices(missing.prices)
+		missing = r.runQueue()
 	}
 	return nil
 }
@@ -125,7 +120,7 @@ func (w *Writer) replayFrom(ctx context.Context, r *replay, starts startTimes) e
 // includeFallbackUsers adds to starts the balances whose fallback cost the
 // receipts in changed can alter: those after such a receipt, and those before
 // it unless an earlier receipt exists.
-func (w *Writer) includeFallbackUsers(ctx context.Context, changed []*entry, starts startTimes) error {
+func (w *Writer) includeFallbackUsers(ctx context.Context, changed []*entry, starts startTimes[int64]) error {
 	var itemIDs []uuid.UUID
 	var times []time.Time
 	for _, e := range changed {
@@ -150,14 +145,14 @@ func (w *Writer) includeFallbackUsers(ctx context.Context, changed []*entry, sta
 					AND r.occurred_at < changed.occurred_at AND r.qty > 0
 				ORDER BY r.occurred_at DESC LIMIT 1), '-infinity')
 			GROUP BY balance_id) f`, w.facilityID, itemIDs, times)
-	if err := starts.includeRows(rows); err != nil {
+	if err := collectStartTimes(rows, starts); err != nil {
 		return fmt.Errorf("find movements with a fallback cost: %w", err)
 	}
 	return nil
 }
 
-// includeRows includes rows of a balance id and a time.
-func (times startTimes) includeRows(rows pgx.Rows) error {
+// collectStartTimes includes rows of a balance id and a time in times.
+func collectStartTimes(rows pgx.Rows, times startTimes[int64]) error {
 	var balanceID int64
 	var occurredAt time.Time
 	_, err := pgx.ForEachRow(rows, []any{&balanceID, &occurredAt}, func() error {
