@@ -5,18 +5,19 @@ import { getErrorMessage } from "../../src/i18n";
 import { useFormat } from "../../src/i18n/useFormat";
 import { Banner, ProgressBar, Stack } from "../ui";
 
+const lowerCaseFirstLetter = (text) => text[0].toLowerCase() + text.slice(1);
+
 /** The first sync's progress, the last sync and its error. It is absent in a standalone facility. */
 export default function InventorySyncBanner({ onPress }) {
 	const { t } = useTranslation("inventorySystem");
-	const { formatRelativeDay, formatTime } = useFormat();
+	const { formatDateTime } = useFormat();
 	const sync = useInventorySync().query.data;
 	if (!sync) return null;
 
 	const { synced_at, progress_percent, error_code, error_text } = sync;
 	const position = synced_at
-		? t("sync.last", {
-				day: formatRelativeDay(synced_at).toLowerCase(),
-				time: formatTime(synced_at),
+		? t(error_code ? "sync.lastSuccess" : "sync.last", {
+				time: lowerCaseFirstLetter(formatDateTime(synced_at)),
 			})
 		: t("sync.progress", { percent: progress_percent });
 	if (error_code) {

@@ -2,7 +2,7 @@ import { connectApi, createFacility, expect, test } from "./support";
 import {
 	CONNECTED_FACILITY,
 	controlIiko,
-	postExactStocktake,
+	postStocktake,
 	saveMilkConsumption,
 	waitUntilDocumentMatches,
 } from "./support/iiko";
@@ -79,7 +79,8 @@ test("without a cloud key a document is cancelled in iiko, or on a manager's wor
 	await getExactButton(page, "Sync now").click();
 	await expect(getExactButton(page, "Post again")).toBeVisible();
 
-	await page.goto(`/documents/${await postExactStocktake(api, facility)}`);
+	const stocktake = await postStocktake(api, facility);
+	await page.goto(`/documents/${stocktake.id}`);
 	await cancelDocument(page);
 	await getExactButton(page, "Confirm the result").click();
 	await page.getByRole("button", { name: /It is not posted/ }).click();

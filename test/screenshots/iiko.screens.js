@@ -1,7 +1,7 @@
 import {
 	CONNECTED_FACILITY,
 	controlIiko,
-	postExactStocktake,
+	postStocktake,
 	saveMilkConsumption,
 	waitUntilDocumentMatches,
 } from "../e2e/support/iiko";
@@ -26,6 +26,21 @@ test("sync", async ({ facility, openPhone, capture, t }) => {
 	await expect(page.getByText(t("inventorySystem:sync.failed"))).toBeVisible();
 	await capture(page, "home-error");
 
+	await page.getByText(t("inventorySystem:sync.failed")).click();
+	await expect(page.getByRole("button", { name: t("actions.retry") })).toBeVisible();
+	await capture(page, "settings-error");
+
+	const text = "Недостаточно прав для изменения номенклатуры";
+	await controlIiko(facility, { faults: [{ kind: "refusal", path: "/save", text, count: 100 }] });
+	const api = connectApi(facility.manager);
+	await api.post("/items", { name: "Каперсы в солевом рассоле", unit: "kg" });
+	await api.post("/inventory-system/sync");
+	await page.goto("/iiko");
+	await expect(page.getByRole("alert").getByText(text)).toBeVisible();
+	await expect(page.getByText(t("inventorySystem:settings.unpostAll.title"))).toBeAttached();
+	await capture(page, "sync-refused");
+
+	await page.goto("/");
 	// A real first sync of this facility ends too soon to be photographed.
 	await page.route("**/inventory-system/sync", async (route) => {
 		const response = await route.fetch();
@@ -69,7 +84,7 @@ test("cancelling", async ({ locale, openPhone, capture, t }) => {
 	await expect(page.getByRole("button", { name: t("inventorySystem:sync.now") })).toBeVisible();
 	await capture(page, "cancel-in-iiko");
 
-	const stocktakeId = await postExactStocktake(api, facility);
+	const { id: stocktakeId } = await postStocktake(api, facility);
 	await api.post(`/documents/${stocktakeId}/cancel`, {});
 	await page.goto(`/stocktakes/${stocktakeId}/review`);
 	const confirmButton = page.getByRole("button", { name: t("inventorySystem:confirmation.open") });
@@ -77,6 +92,63 @@ test("cancelling", async ({ locale, openPhone, capture, t }) => {
 	await capture(page, "confirmation-required");
 	await confirmButton.click();
 	await capture(page, "confirmation");
+});
+
+test("a stocktake that was un-posted in iiko", async ({ locale, openPhone, capture, t }) => {
+	const facility = await createFacility({
+		...CONNECTED_FACILITY,
+		language: locale,
+		lacks_cloud_key: true,
+	});
+	const api = connectApi(facility.manager);
+	const { id, external_id } = await postStocktake(api, facility, { surplus: 1 });
+	await controlIiko(facility, { unpost_number: external_id });
+	await api.post("/inventory-system/sync");
+	const page = await openPhone(facility.manager, `/stocktakes/${id}/review`);
+	await expect(page.getByText(t("inventorySystem:stages.varianceMissing.label"))).toBeVisible();
+	await capture(page, "variance-missing");
+});
+
+test("a document of a locked day that was un-posted in iiko", async ({
+	facility,
+	openPhone,
+	capture,
+	t,
+}) => {
+	const api = connectApi(facility.manager);
+	const { id, date } = await saveMilkConsumption(api, facility);
+	const { external_id } = await api.post(`/documents/${id}/post`, {});
+	await waitUntilDocumentMatches(api, id, { state: "posted" });
+	await api.put("/lock-date", { lock_date: date });
+	await controlIiko(facility, { unpost_number: external_id });
+	await api.post("/inventory-system/sync");
+	const page = await openPhone(facility.manager, `/documents/${id}`);
+	await expect(page.getByRole("button", { name: t("inventorySystem:sync.now") })).toBeVisible();
+	await capture(page, "unposted-on-locked-day");
+});
+
+test("connection", async ({ facility, openPhone, capture, t }) => {
+	const api = connectApi(facility.manager);
+	const { items } = await api.get("/connections");
+	const { fields } = items.find(({ kind }) => kind === "iiko");
+	const values = Object.fromEntries(fields.map(({ name, value }) => [name, value]));
+	const page = await openPhone(facility.manager, "/connections/iiko");
+	const pressButton = (key) => page.getByRole("button", { name: t(key) }).click();
+
+	await api.put("/connections/iiko", { values: { ...values, cloud_api_key: "mistyped" } });
+	await pressButton("administration:connections.test");
+	await expect(page.getByText(t("connectionFailures:cloud.refused"))).toBeVisible();
+	await capture(page, "connection-cloud-refused");
+
+	await api.put("/connections/iiko", { values: { ...values, password: "mistyped" } });
+	await pressButton("administration:connections.test");
+	await expect(page.getByText(t("connectionFailures:testFailed"))).toBeVisible();
+	await capture(page, "connection-login-refused");
+	await pressButton("connectionFailures:details");
+	await capture(page, "connection-details");
+
+	await pressButton("administration:connections.edit");
+	await capture(page, "connection-editor");
 });
 
 test("records that iiko owns", async ({ facility, openPhone, capture, t }) => {

@@ -97,6 +97,13 @@ function ConfiguredConnection({ connection, query, onEdit }) {
 			</Group>
 			{last_error && <LastErrorCard connection={connection} />}
 			<Group>
+				<Row
+					icon="create-outline"
+					tone="info"
+					title={t("connections.edit")}
+					hasChevron
+					onPress={editConnection}
+				/>
 				{kind === "iiko" && canOpenRoute(ROUTES.inventorySystem) && (
 					<Row
 						icon="git-network-outline"
@@ -105,13 +112,6 @@ function ConfiguredConnection({ connection, query, onEdit }) {
 						onPress={() => navigation.navigate(ROUTES.inventorySystem)}
 					/>
 				)}
-				<Row
-					icon="create-outline"
-					tone="info"
-					title={t("connections.edit")}
-					hasChevron
-					onPress={editConnection}
-				/>
 				<Row
 					icon="unlink-outline"
 					tone="error"

@@ -120,10 +120,11 @@ func TestLockDateCannotPassPendingCancel(t *testing.T) {
 	f.ExpectError(err, ledger.ErrPostingInLockedPeriod)
 }
 
-// unpostOnLockedDay returns a receipt of yesterday that iiko un-posted after the day was locked.
+// unpostOnLockedDay returns a receipt of two weeks ago that iiko un-posted after yesterday was locked.
 func (f *fixture) unpostOnLockedDay() uuid.UUID {
-	id := f.saveAndRequestPost(f.buildInput(api.DocumentTypeReceipt, "Milk", "5", getPastTime(1)))
+	id := f.saveAndRequestPost(f.buildInput(api.DocumentTypeReceipt, "Milk", "5", getPastTime(14)))
 	f.sendDocuments()
+	f.runSync()
 	f.RequireNoError(ledger.SetLockDate(f.T.Context(), f.Pool, f.Manager, new(getPastTime(1).In(f.Manager.TimeZone))))
 	f.simulator.SetStatus(*f.loadDocument(id).ExternalID, iiko.StatusNew)
 	f.runSync()
@@ -141,6 +142,20 @@ func TestCancellationInIikoOfLockedDayIsFlaggedOnceAndAdjusted(t *testing.T) {
 	f.expectState(id, "posted failed unposted_in_locked_period")
 	testassert.ExpectEqual(t, "version", f.loadDocument(id).Version, flaggedVersion)
 	f.expectEqualBalances()
+}
+
+func TestLockedDaysAreSearchedOncePerChange(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t, iiko.Options{})
+	f.unpostOnLockedDay()
+	f.simulator.TakePaths()
+
+	f.runSync()
+
+	// The last 48 hours lie in one or two periods, and the search would read three more.
+	if reportCount := f.countRequests("storeOperations"); reportCount > 2 {
+		t.Errorf("movement reports = %d, expected at most 2", reportCount)
+	}
 }
 
 func TestUnlockingTheDayCancelsFlaggedDocument(t *testing.T) {

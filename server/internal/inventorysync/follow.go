@@ -19,13 +19,11 @@ import (
 // state in the system no lookup can prove.
 func (s *session) followOwnDocuments(ctx context.Context, p period, operations []inventory.Operation) (foreign []inventory.Operation, unprovable []sentDocument, err error) {
 	operationsByNumber := map[string]inventory.Operation{}
-	numbers := []string{}
 	for _, operation := range operations {
 		operationsByNumber[operation.Number] = operation
-		numbers = append(numbers, operation.Number)
 	}
 	sentDocuments, err := listSentDocuments(ctx, s.pool, s.principal.FacilityID,
-		`d.external_id = i.number AND (i.number = ANY ($2) OR i.occurred_at >= $3 AND i.occurred_at < $4)`, numbers, p.from, p.until)
+		`d.external_id = i.number AND (i.number = ANY ($2) OR i.occurred_at >= $3 AND i.occurred_at < $4)`, listNumbers(operations), p.from, p.until)
 	if err != nil {
 		return nil, nil, err
 	}
@@ -45,6 +43,14 @@ func (s *session) followOwnDocuments(ctx context.Context, p period, operations [
 		}
 	}
 	return slices.DeleteFunc(operations, func(operation inventory.Operation) bool { return isOwn[operation.Number] }), unprovable, nil
+}
+
+func listNumbers(operations []inventory.Operation) []string {
+	numbers := make([]string, len(operations))
+	for index, operation := range operations {
+		numbers[index] = operation.Number
+	}
+	return numbers
 }
 
 // followPosted returns false if sent can no longer stand for operation: it was edited, or another copy

@@ -77,29 +77,35 @@ func (i *importer) writeSnapshot(ctx context.Context, taken snapshot) error {
 
 // hasChangedBefore reports whether a quantity differs at the end of the open day before midnight.
 func (s *session) hasChangedBefore(ctx context.Context, midnight time.Time) (bool, error) {
-	facilityID := s.principal.FacilityID
-	lockDate, err := ledger.GetLockDate(ctx, s.pool, facilityID)
+	lockDate, err := ledger.GetLockDate(ctx, s.pool, s.principal.FacilityID)
 	if err != nil || lockDate != nil && lockDate.Format(time.DateOnly) >= midnight.AddDate(0, 0, -1).Format(time.DateOnly) {
 		return false, err
 	}
+	differences, err := s.listQtyDifferences(ctx, midnight)
+	return len(differences) > 0, err
+}
+
+// listQtyDifferences returns the system's quantities less the ledger's just before midnight, without zeros.
+func (s *session) listQtyDifferences(ctx context.Context, midnight time.Time) (map[ledger.Key]decimal.Decimal, error) {
 	balances, err := s.system.ListBalances(ctx, midnight.Add(-time.Second))
 	if err != nil {
-		return false, err
+		return nil, err
 	}
 	links, err := s.getLinks(ctx)
 	if err != nil {
-		return false, err
+		return nil, err
 	}
-	book, err := listBookBalances(ctx, s.pool, facilityID, links, midnight.Add(-ledgerTimeStep))
+	book, err := listBookBalances(ctx, s.pool, s.principal.FacilityID, links, midnight.Add(-ledgerTimeStep))
 	if err != nil {
-		return false, err
+		return nil, err
 	}
+	differences := map[ledger.Key]decimal.Decimal{}
 	for key, external := range listDifferences(book, balances, links) {
 		if !external.qty.Equal(book[key].qty) {
-			return true, nil
+			differences[key] = external.qty.Sub(book[key].qty)
 		}
 	}
-	return false, nil
+	return differences, nil
 }
 
 // invalidateSnapshots removes the entries that were taken without movements and would hide them, and

@@ -81,12 +81,23 @@ func (s Service) runSync(ctx context.Context, facilityID uuid.UUID) (refused ref
 	runStep := func(step func(*session) error) error {
 		return s.withSession(ctx, facilityID, priorityBackground, step)
 	}
+	var search lockedDaySearch
 	err = runStep(func(session *session) (err error) {
 		if refused, err = session.syncCatalog(ctx); err != nil {
 			return err
 		}
-		return session.followFailedDocuments(ctx)
+		if err := session.followFailedDocuments(ctx); err != nil {
+			return err
+		}
+		search, err = session.startLockedDaySearch(ctx)
+		return err
 	})
+	for !search.until.IsZero() && err == nil {
+		err = runStep(func(session *session) (err error) {
+			search, err = session.searchLockedPeriod(ctx, search)
+			return err
+		})
+	}
 	for hasMoved := true; hasMoved && err == nil; {
 		err = runStep(func(session *session) (err error) {
 			hasMoved, err = session.rewindIfChanged(ctx)
@@ -104,12 +115,13 @@ func (s Service) runSync(ctx context.Context, facilityID uuid.UUID) (refused ref
 
 // position is where the next import starts.
 type position struct {
-	historyStart, resumeAt time.Time
+	historyStart, resumeAt    time.Time
+	lockedDifferencesChecksum []byte
 }
 
 func (s *session) loadPosition(ctx context.Context) (p position, err error) {
-	err = s.pool.QueryRow(ctx, `SELECT history_start, resume_at FROM inventory_syncs WHERE facility_id = $1`,
-		s.principal.FacilityID).Scan(&p.historyStart, &p.resumeAt)
+	err = s.pool.QueryRow(ctx, `SELECT history_start, resume_at, locked_differences_checksum FROM inventory_syncs WHERE facility_id = $1`,
+		s.principal.FacilityID).Scan(&p.historyStart, &p.resumeAt, &p.lockedDifferencesChecksum)
 	if err != nil {
 		return p, fmt.Errorf("read sync position: %w", err)
 	}

@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import Big from "big.js";
 import { saveDraft } from "./documents";
 
 export const CONNECTED_FACILITY = { has_inventory_connection: true, steps: ["iiko"] };
@@ -23,16 +24,16 @@ export async function waitUntilDocumentMatches(api, id, fields) {
 	await expect.poll(() => api.get(`/documents/${id}`), { timeout: 20_000 }).toMatchObject(fields);
 }
 
-/** Posts a stocktake that finds no difference, and so leaves no trace in iiko's reports. */
-export async function postExactStocktake(api, facility) {
+/** Posts a stocktake of one item. Without a `surplus` it leaves no trace in iiko's reports. */
+export async function postStocktake(api, facility, { surplus = 0 } = {}) {
 	const { items } = await api.get(`/stock?store_id=${facility.stores.warehouse}`);
-	const lines = [{ item_id: items[0].item_id, qty: items[0].qty }];
+	const lines = [{ item_id: items[0].item_id, qty: Big(items[0].qty).plus(surplus).toFixed() }];
 	const { id } = await saveDraft(api, {
 		type: "stocktake",
 		store_to_id: facility.stores.warehouse,
 		lines,
 	});
-	await api.post(`/documents/${id}/post`, {});
+	const { external_id } = await api.post(`/documents/${id}/post`, {});
 	await waitUntilDocumentMatches(api, id, { state: "posted" });
-	return id;
+	return { id, external_id };
 }
