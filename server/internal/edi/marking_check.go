@@ -94,7 +94,8 @@ func (s *Service) CheckMarkCodes(ctx context.Context, facilityID uuid.UUID) erro
 func storeCheck(ctx context.Context, tx pgx.Tx, facilityID, id uuid.UUID, infos []trueapi.CodeInfo, errorCode string) error {
 	var isWithdrawalExpected bool
 	err := tx.QueryRow(ctx, `
-		UPDATE edi_documents SET check_error = nullif($3, ''), check_due_at = CASE WHEN $4 THEN now() + interval '10 minutes' END
+		UPDATE edi_documents SET check_error = nullif($3, ''),
+			check_due_at = CASE WHEN $4 THEN now() + interval '10 minutes' WHEN recheck_at > now() THEN recheck_at END
 		WHERE facility_id = $1 AND id = $2
 		RETURNING signature = 'signed' OR signature = 'external' AND (content->'is_withdrawing_codes')::boolean`,
 		facilityID, id, errorCode, errorCode == codeUnavailable).Scan(&isWithdrawalExpected)

@@ -75,6 +75,19 @@ func TestOnlyAWithdrawalBeforeSigningIsAWarning(t *testing.T) {
 	testassert.ExpectEqual(t, "withdrawn and early counts", []int{summary.WithdrawnCount, summary.EarlyWithdrawnCount}, []int{2, 1})
 }
 
+func TestCheckRightAfterSigningKeepsTheLaterCheck(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	id, _ := f.receiveDocument(createTransfer("1", supplierxml.CreateUnitCodes(milkGTIN, "5", 1)...))
+	f.signDocuments(id)
+
+	f.checkCodes(id)
+
+	var isScheduled bool
+	f.RequireNoError(f.Pool.QueryRow(t.Context(), `SELECT coalesce(check_due_at > now(), false) FROM edi_documents`).Scan(&isScheduled))
+	testassert.ExpectEqual(t, "is a later check scheduled", isScheduled, true)
+}
+
 func TestVolumeEntryShowsItsGTINAndCountAndIsNotLookedUp(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)

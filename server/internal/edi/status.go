@@ -3,6 +3,7 @@ package edi
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -14,6 +15,9 @@ import (
 )
 
 const codeInvalidSignature = "edi_signature_invalid"
+
+// recheckDelay lets the operator forward a signed document to the marking system, and that system apply it.
+const recheckDelay = 15 * time.Minute
 
 var signaturesByStatus = map[string]api.EdiSignature{
 	diadoc.StatusSigned:                  api.EdiSignatureSigned,
@@ -77,7 +81,7 @@ func queueVerdict(batch *pgx.Batch, system auth.Principal, summary api.EdiDocume
 	}
 	audit.Queue(batch, system, "edi_document.signature_changed", summary.ID, audit.Details{"signature": signature})
 	if signature == api.EdiSignatureSigned && summary.CodeCount > 0 {
-		// The operator forwards a signed document to the marking system, which then needs time to apply it.
-		batch.Queue(`UPDATE edi_documents SET check_due_at = coalesce(check_due_at, now() + interval '15 minutes') WHERE id = $1`, summary.ID)
+		batch.Queue(`
+			UPDATE edi_documents SET recheck_at = now() + $2, check_due_at = least(check_due_at, now() + $2) WHERE id = $1`, summary.ID, recheckDelay)
 	}
 }

@@ -76,6 +76,12 @@ func Parse(content []byte) (api.EdiContent, error) {
 	if !slices.Contains(supportedVersions, file.Version) {
 		return api.EdiContent{}, ErrUnsupportedVersion.With("version", shortenText(file.Version))
 	}
+	reader.lineNumber = 0
+	reader.checkKeyLength("НомерДок", document.Number)
+	for _, reference := range document.References {
+		reader.checkKeyLength("НомерДок", reference.Number)
+		reader.checkKeyLength("ИдДок", reference.FileID)
+	}
 	if reader.err != nil {
 		return api.EdiContent{}, reader.err
 	}

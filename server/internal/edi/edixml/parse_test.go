@@ -109,6 +109,7 @@ func TestParseNamesTheCauseOfARefusal(t *testing.T) {
 		"no number":         {replace(`НомерДок="СФ-4480"`, ""), edixml.ErrInvalidValue},
 		"impossible date":   {replace("11.01.2027", "31.02.2027"), edixml.ErrInvalidValue},
 		"huge exponent":     {replace(`КолТов="2"`, `КолТов="1e999999999"`), edixml.ErrInvalidValue},
+		"long reference":    {replace("Т-77", strings.Repeat("7", 3000)), edixml.ErrInvalidValue},
 		"too many lines":    {replace("<ТаблСчФакт>", "<ТаблСчФакт>"+strings.Repeat("<СведТов/>", edixml.MaxLineCount)), edixml.ErrTooManyLines},
 		"too large":         {original + strings.Repeat(" ", edixml.MaxFileBytes), edixml.ErrFileTooLarge},
 	}

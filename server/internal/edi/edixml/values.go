@@ -18,6 +18,8 @@ const (
 	dateLayout = "02.01.2006"
 	// maxTextLength is the schemas' limit for a document number.
 	maxTextLength = 1000
+	// maxKeyBytes holds maxTextLength Cyrillic letters.
+	maxKeyBytes = 2 * maxTextLength
 )
 
 var (
@@ -47,6 +49,13 @@ func (r *valueReader) readRequiredText(field, text string) string {
 		r.recordError(field, text)
 	}
 	return text
+}
+
+// checkKeyLength refuses a value that is too long for a database index.
+func (r *valueReader) checkKeyLength(field, text string) {
+	if len(text) > maxKeyBytes {
+		r.recordError(field, text)
+	}
 }
 
 func (r *valueReader) readDate(field, text string) openapitypes.Date {
