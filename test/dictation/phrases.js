@@ -20,9 +20,13 @@ export function readPhrases(path) {
 	return phrases;
 }
 
+export function parsePhrase({ text, language, documentType }) {
+	return parseDictation(text, { items: CATALOGS[language], language, documentType });
+}
+
 /** Parses a phrase and returns its lines in the notation of the files. */
-export function summarizePhrase({ text, language, documentType }) {
-	return parseDictation(text, { items: CATALOGS[language], language, documentType })
+export function summarizePhrase(phrase) {
+	return parsePhrase(phrase)
 		.map(({ item_id, qty, amount }) =>
 			[item_id ?? "?", qty ?? "-", amount].filter(Boolean).join(" "),
 		)

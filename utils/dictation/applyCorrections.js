@@ -9,14 +9,6 @@ const isNumberSuffix = (token) => NUMBER_SUFFIX_TYPES.has(token?.type);
 const isPause = (token) => token?.type === "separator";
 const toZero = (token) => ({ ...token, type: "number", value: Big(0) });
 
-function findLastIndex(tokens, predicate) {
-	let position = tokens.length - 1;
-	while (position >= 0 && !predicate(tokens[position], position)) {
-		position--;
-	}
-	return position;
-}
-
 /** Returns how many tokens at the start of `tokens` satisfy `predicate`. */
 function countLeading(tokens, predicate) {
 	const position = tokens.findIndex((token) => !predicate(token));
@@ -86,7 +78,7 @@ function removeNegations(tokens) {
 
 /** «Сахара нет» and "no sugar" state a quantity of zero. */
 function isAbsence(spoken, pending, { isAfterPause, isBeforePause }, index) {
-	const nameStart = findLastIndex(spoken, (token) => !isWord(token)) + 1;
+	const nameStart = spoken.findLastIndex((token) => !isWord(token)) + 1;
 	const words = spoken.slice(nameStart).map(({ text }) => text);
 	if (words.length === 0) {
 		const isNameOnly = isWord(pending[0]) && !isNumber(pending[countLeading(pending, isWord)]);
@@ -119,8 +111,8 @@ function retract(spoken, pending) {
 	if (isWord(next)) {
 		return retractName(spoken, pending);
 	}
-	const position = findLastIndex(spoken, ({ type }) => type === next?.type);
-	if (position <= findLastIndex(spoken, isWord)) {
+	const position = spoken.findLastIndex(({ type }) => type === next?.type);
+	if (position <= spoken.findLastIndex(isWord)) {
 		return false;
 	}
 	spoken.length = position;
@@ -157,11 +149,10 @@ function retractNumber(spoken, pending) {
 }
 
 function findReplacedNumber(spoken, number, measure, following) {
-	const lastPosition = findLastIndex(spoken, isNumber);
-	const lineStart = findLastIndex(spoken.slice(0, Math.max(lastPosition, 0)), isWord);
+	const lastPosition = spoken.findLastIndex(isNumber);
+	const lineStart = spoken.slice(0, Math.max(lastPosition, 0)).findLastIndex(isWord);
 	const findNumber = (predicate) =>
-		findLastIndex(
-			spoken,
+		spoken.findLastIndex(
 			(token, position) =>
 				position > lineStart && isNumber(token) && predicate(token, spoken[position + 1]),
 		);
@@ -181,11 +172,11 @@ function findReplacedNumber(spoken, number, measure, following) {
 }
 
 function retractName(spoken, pending) {
-	const nameEnd = findLastIndex(spoken, isWord) + 1;
+	const nameEnd = spoken.findLastIndex(isWord) + 1;
 	if (nameEnd === 0) {
 		return false;
 	}
-	const nameStart = findLastIndex(spoken.slice(0, nameEnd), (token) => !isWord(token)) + 1;
+	const nameStart = spoken.slice(0, nameEnd).findLastIndex((token) => !isWord(token)) + 1;
 	const name = pending.splice(0, countLeading(pending, isWord));
 	const hasNewQuantity = isNumber(pending.find((token) => !isPause(token)));
 	spoken.splice(nameStart, (hasNewQuantity ? spoken.length : nameEnd) - nameStart, ...name);

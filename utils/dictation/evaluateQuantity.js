@@ -1,6 +1,6 @@
 import Big from "big.js";
 import { LEXICON } from "./lexicon.js";
-import { isContinuousUnit } from "./parseQuantity.js";
+import { isContinuousUnit } from "./tokenTypes.js";
 
 /**
  * Converts parsed terms to the stock unit of `entry` (null if the item is unknown).

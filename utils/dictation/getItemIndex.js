@@ -19,6 +19,7 @@ function buildItemIndex(items) {
 	const keysByWord = new Map();
 	const index = {
 		entriesByKey: new Map(),
+		entriesByNumber: new Map(),
 		/** "key key" for adjacent words of a name of which one is reserved; "key" for a lone one. */
 		reservedPhrases: new Set(),
 		getKeys(word) {
@@ -42,21 +43,12 @@ function addItem(index, item) {
 	const numbers = tokens.flatMap((token, position) =>
 		token.type === "number" ? [{ value: token.value, measure: tokens[position + 1] }] : [],
 	);
-	const keys = new Set(words.flatMap((word) => word.keys));
-	const entry = {
-		item,
-		words,
-		keys,
-		numbers,
-		numberKeys: numbers.map(({ value }) => String(value)),
-	};
+	const wordKeys = new Set(words.flatMap((word) => word.keys));
+	const numberKeys = new Set(numbers.map(({ value }) => String(value)));
+	const entry = { item, words, numbers, keys: new Set([...wordKeys, ...numberKeys]) };
 
-	for (const key of keys) {
-		if (!index.entriesByKey.has(key)) {
-			index.entriesByKey.set(key, []);
-		}
-		index.entriesByKey.get(key).push(entry);
-	}
+	wordKeys.forEach((key) => addEntry(index.entriesByKey, key, entry));
+	numberKeys.forEach((key) => addEntry(index.entriesByNumber, key, entry));
 	words.forEach((word, position) => {
 		const next = words[position + 1];
 		if (next && (word.isReserved || next.isReserved)) {
@@ -65,4 +57,11 @@ function addItem(index, item) {
 			index.reservedPhrases.add(word.keys.at(-1));
 		}
 	});
+}
+
+function addEntry(entriesByKey, key, entry) {
+	if (!entriesByKey.has(key)) {
+		entriesByKey.set(key, []);
+	}
+	entriesByKey.get(key).push(entry);
 }

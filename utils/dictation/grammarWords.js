@@ -3,33 +3,16 @@ import { ENGLISH_FILLERS, RUSSIAN_FILLERS } from "./fillerWords.js";
 /** Splits a comma-separated list of words and phrases. */
 export const splitList = (list) => list.split(",").map((entry) => entry.trim());
 
-const combineLists = (left, right) =>
-	splitList(left).flatMap((first) => splitList(right).map((second) => `${first} ${second}`));
-
-/** Where goods lie or were bought. A location joins two counts of one item, as "and" does. */
-const LOCATIONS = [
-	...combineLists(
-		"в, на, с, из",
-		`полке, полки, верхней полке, нижней полке, холодильнике, холодильника, морозилке, морозилки,
-		морозильнике, морозильной камере, камере, складе, склада, кухне, кухни, баре, бара, стеллаже,
-		витрине, подсобке, кладовке, кладовой, цеху, зале, столе, рынке, рынка, базе, магазине, магазина`,
-	),
-	...combineLists(
-		"in the, on the, at the, from the, behind the, under the",
-		`fridge, freezer, shelf, top shelf, bottom shelf, walk in, cooler, chiller, cellar, pantry, kitchen,
-		bar, back, counter, line, rack, store, dry store, storeroom, warehouse, market, shop, supermarket`,
-	),
-];
-
 /**
  * The words that structure a dictated line, by token type. Russian and English use different
  * scripts, so one table serves both. Number and unit words are in the shared vocabulary file.
  */
 export const GRAMMAR_WORDS = {
-	plus: "+, плюс, прибавить, plus, add",
-	minus: "−, минус, без, отнять, за вычетом, minus, less, take away, subtract",
+	plus: "+, плюс, прибавить, прибавь, прибавим, прибавляем, плюсуем, плюсом, plus, add",
+	minus: `−, минус, без, отнять, отними, отнимаем, вычесть, вычти, вычитаем, убери, за вычетом, за минусом,
+		minus, less, take away, take off, subtract`,
 	times:
-		"×, *, x, х, умножить на, умножить, помножить на, раза по, раз по, times, multiplied by, by, lots of",
+		"×, *, x, х, умножить на, умножаем на, умножь на, умножить, помножить на, раза по, раз по, times, multiplied by, by, lots of",
 	of: "of",
 	// A unit price in a direct note, otherwise a multiplication.
 	at: "@, по, at",
@@ -43,13 +26,15 @@ export const GRAMMAR_WORDS = {
 		paid, spent, cost us, cost me, came to, вышло, вышли, вышел, вышла, выходит, обошлось, обошлись,
 		обошелся, обошлась, заплатил, заплатила, заплатили, отдал, отдала, отдали, к оплате, charged,
 		по чеку, по накладной, receipt says, bill was, потратил, потратила, потратили, стоил, стоила, стоило, стоили,
-		for the lot, for everything, за все, за всю партию`,
+		for the lot, for everything, за все, за всю партию, за все про все, встал в, встала в, встало в, встали в,
+		оплатил, оплатила, оплатили, оплачено, насчитали, в чеке, общей стоимостью, set us back, set me back`,
 	per: "per, /",
 	each: "each, apiece, каждый, каждая, каждое, каждую, каждой",
 	percent: "%, процент, процента, процентов, percent, per cent",
 	and: `&, и, еще, также, and, another, more, also, out back, upstairs, downstairs, сверху, снизу,
-		наверху, внизу, ${LOCATIONS.join()}`,
+		наверху, внизу, сзади, рядом`,
 	separator: `дальше, далее, потом, затем, теперь, следующий, следующее, следующая, следующая позиция,
+		следующим пунктом, следующий пункт, следующий товар, следом, после этого,
 		next, then, now, next item, next one, after that`,
 	correction: `нет, ой, точнее, вернее, то есть, стоп, ошибся, ошиблась, ошибка, исправь, поправка,
 		извини, извините, прости, простите, пардон, не так, отставить, отмена, no, nope, oops, sorry, i mean, i meant,
@@ -60,7 +45,9 @@ export const GRAMMAR_WORDS = {
 	none: `нету, закончился, закончилась, закончилось, закончились, кончился, кончилась, кончилось,
 		кончились, не осталось, пусто, отсутствует, отсутствуют, none, nothing, out of stock, out of,
 		empty, all gone, ran out, run out, ran out of, run out of, finished, no more, больше нет,
-		don't have, haven't got, do not have, aren't any, isn't any, sold out, used up, по нулям, ничего нет`,
+		don't have, haven't got, do not have, aren't any, isn't any, sold out, used up, по нулям, ничего нет,
+		все вышли, весь вышел, вся вышла, все вышло, весь ушел, вся ушла, все ушло, все ушли, ни одного, ни одной,
+		ни штуки, ни грамма, ни капли, под ноль, в ноль, не нашел, не нашла, не нашли, не вижу, нет в наличии`,
 	filler: `${RUSSIAN_FILLERS}, ${ENGLISH_FILLERS}`,
 };
 
@@ -69,7 +56,7 @@ export const COUNT_ADJECTIVES = new Set(
 	splitList(
 		`full, whole, unopened, sealed, open, opened, extra, single, new, broken, cracked, spoiled, bad,
 		целый, целая, целое, полный, полная, полное, полных, полные, закрытый, закрытая, закрытых, закрытые,
-		открытый, открытая, открытых, открытые, запечатанных, початая, вскрытая, битых, битые, разбитых,
+		открытый, открытая, открытых, открытые, запечатанных, початая, початый, начатая, начатый, вскрытая, вскрытый, битых, битые, разбитых,
 		испорченных, гнилых`,
 	),
 );
@@ -96,6 +83,13 @@ export const ORDINAL_VALUES = new Map(
 		сороков: "40",
 	}),
 );
+
+/** Words that give the volume in the name of a bottle: «вода полторашка». */
+export const VOLUME_PATTERNS = [
+	[/^полторашк|^полторашек$/, "1.5"],
+	[/^поллитров/, "0.5"],
+	[/^пятилитровк/, "5"],
+];
 
 /** What recognisers write for a number word when a phrase gives them little context. */
 export const NUMBER_HOMOPHONES = new Map([

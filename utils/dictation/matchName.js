@@ -17,14 +17,25 @@ const DERIVED_PRODUCT_KEYS = new Set(
 	).flatMap(getWordKeys),
 );
 
-/** Returns the index entries whose names contain every one of `words`, in any form and order. */
-export function findCandidates(index, words) {
-	const keyLists = words.map((word) => getKnownKeys(index, word));
-	const [rarest = []] = keyLists
-		.map((keys) => keys.map((key) => index.entriesByKey.get(key)))
+/**
+ * Returns the index entries whose names contain every one of `words`, in any form and order, and
+ * every one of `numbers`.
+ */
+export function findCandidates(index, words, numbers = []) {
+	if (words.length === 0) {
+		return [];
+	}
+	const keyLists = [
+		...words.map((word) => getKnownKeys(index, word)),
+		...numbers.map((number) => [String(number)]),
+	];
+	const [rarest] = keyLists
+		.map((keys) =>
+			keys.map((key) => index.entriesByKey.get(key) ?? index.entriesByNumber.get(key) ?? []),
+		)
 		.sort((left, right) => (left[0]?.length ?? 0) - (right[0]?.length ?? 0));
 	const entries = rarest.length === 1 ? rarest[0] : [...new Set(rarest.flat())];
-	return words.length === 1
+	return keyLists.length === 1
 		? entries
 		: entries.filter((entry) => keyLists.every((keys) => keys.some((key) => entry.keys.has(key))));
 }
@@ -44,32 +55,21 @@ function getKnownKeys(index, word) {
 	);
 }
 
-/** Returns the `candidates` whose names contain every one of `numbers`. */
-export function filterByNumbers(candidates, numbers) {
-	return numbers
-		.map(String)
-		.reduce(
-			(entries, key) => entries.filter(({ numberKeys }) => numberKeys.includes(key)),
-			candidates,
-		);
-}
-
 /**
- * Returns the one entry that `words` and `numbers` name, or null. A name spoken in full wins over
+ * Returns the one of `matches` that `words` and `numbers` name, or null. A name spoken in full wins over
  * longer names that contain it ("tomatoes" over "cherry tomatoes"), but unspoken numbers leave the
  * choice open ("cream" with "Cream" and "Cream 33%" is "Cream"; with 20% and 33% it is neither).
  */
-export function chooseEntry(index, candidates, words, numbers) {
+export function chooseEntry(index, matches, words, numbers) {
 	const spokenKeys = new Set(words.flatMap((word) => getKnownKeys(index, word)));
 	const isSpoken = ({ keys }) => keys.some((key) => spokenKeys.has(key));
 
-	const matches = filterByNumbers(candidates, numbers);
 	if (matches.length === 1) {
 		const unspokenWords = matches[0].words.filter((word) => !isSpoken(word));
 		return isSafePartialName(matches[0], unspokenWords, words) ? matches[0] : null;
 	}
 	const criteria = [
-		(entry) => entry.words.every(isSpoken),
+		(entry) => entry.words.length <= words.length && entry.words.every(isSpoken),
 		(entry) => entry.numbers.length === numbers.length,
 		(entry) => entry.words.every(({ text }) => words.includes(text)),
 	];
@@ -110,7 +110,7 @@ export function suggestItems(index, words, numbers, unit) {
 			id: entry.item.id,
 			score:
 				similarity +
-				0.2 * numberKeys.filter((key) => entry.numberKeys.includes(key)).length +
+				0.2 * numberKeys.filter((key) => entry.keys.has(key)).length +
 				(entry.item.unit === unit ? 0.1 : 0) -
 				0.02 * entry.words.length,
 		}))

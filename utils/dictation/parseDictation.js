@@ -4,7 +4,7 @@ import { MONEY_PLACES, PRICE_PLACES, QUANTITY_PLACES, roundDecimal } from "../am
 import { findPackCount } from "./evaluateQuantity.js";
 import { getItemIndex } from "./getItemIndex.js";
 import { UNDO_COMMANDS } from "./grammarWords.js";
-import { chooseEntry, filterByNumbers, findCandidates, suggestItems } from "./matchName.js";
+import { chooseEntry, findCandidates, suggestItems } from "./matchName.js";
 import { prepareTokens } from "./prepareTokens.js";
 import { readFigures } from "./readFigures.js";
 import { splitLines } from "./splitLines.js";
@@ -48,7 +48,11 @@ export function parseDictation(text, options) {
 /** Returns `line` with the item that the user chose, its figures converted to that item's unit. */
 export function assignItem(line, item, options) {
 	const { lines, context } = readPhrase(line.raw_text, options);
-	const entry = [...getItemIndex([item]).entriesByKey.values()][0]?.[0] ?? { item, numbers: [] };
+	const entry = [...getItemIndex([item]).entriesByKey.values()][0]?.[0] ?? {
+		item,
+		numbers: [],
+		keys: new Set(),
+	};
 	const figureTokens = lines.flatMap((each) => each.figureTokens);
 	const tokens = lines.flatMap((each) => each.tokens);
 	const words = lines.flatMap((each) => each.words);
@@ -98,15 +102,12 @@ function createNameLookup(index) {
 	const cache = new Map();
 	const getCached = (key, compute) => (cache.has(key) ? cache : cache.set(key, compute())).get(key);
 	const names = {
-		findCandidates: (words) => getCached(words.join(), () => findCandidates(index, words)),
-		hasNumbers: (words, numbers) =>
-			getCached(
-				`${words}?${numbers}`,
-				() => filterByNumbers(names.findCandidates(words), numbers).length > 0,
-			),
+		findCandidates: (words, numbers = []) =>
+			getCached(`${words}?${numbers}`, () => findCandidates(index, words, numbers)),
+		hasNumbers: (words, numbers) => names.findCandidates(words, numbers).length > 0,
 		chooseEntry: (words, numbers) =>
 			getCached(`${words}|${numbers}`, () =>
-				chooseEntry(index, names.findCandidates(words), words, numbers),
+				chooseEntry(index, names.findCandidates(words, numbers), words, numbers),
 			),
 	};
 	return names;

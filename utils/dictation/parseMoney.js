@@ -1,8 +1,10 @@
+import { LEXICON } from "./lexicon.js";
 import { joinDigitGroups } from "./parseQuantity.js";
 import { isMeasure, isNumber } from "./tokenTypes.js";
 
 const PRICE_MARKERS = new Set(["at", "price"]);
 const TOTAL_MARKERS = new Set(["total", "on"]);
+const COUNTING_SCALE = /^(десяток|дюжину|dozen)$/;
 
 const isKopecks = (token) => token?.type === "money" && token.factor !== "1";
 
@@ -109,6 +111,14 @@ function readBasis(tokens, position) {
 		isMeasure(third)
 	) {
 		return { per: { count: second.value, measure: third }, next: position + 3 };
+	}
+	// «За десяток» and "per dozen".
+	if (
+		["per", "total"].includes(first?.type) &&
+		isNumber(second) &&
+		COUNTING_SCALE.test(second.text)
+	) {
+		return { per: { count: second.value, measure: LEXICON.get("piece") }, next: position + 2 };
 	}
 	const isAfterCurrency = tokens[position - 1].type === "money";
 	return isAfterCurrency && isMeasure(first)

@@ -1,12 +1,10 @@
 import Big from "big.js";
-import { isMeasure, isNumber, PRODUCT_TYPES } from "./tokenTypes.js";
+import { isContinuousUnit, isMeasure, isNumber, PRODUCT_TYPES } from "./tokenTypes.js";
 
 const SIGNS = { plus: 1, and: 1, minus: -1 };
 
 const isSmallUnit = (measure) => measure?.type === "unit" && Number(measure.factor) < 1;
 const createSmallUnit = (unit) => ({ type: "unit", unit, factor: "0.001" });
-/** Kilograms, litres and their parts, as opposed to pieces and packs. */
-export const isContinuousUnit = (measure) => measure?.type === "unit" && measure.unit !== "pcs";
 
 /**
  * Parses tokens as a sum of products and returns its terms, `{ sign, factors: [{ value, measure }] }`,
@@ -27,13 +25,23 @@ export function parseQuantity(tokens, stockUnit) {
 		}
 		const isCompoundPart = sign === null && terms.length > 0;
 		const factors = isCompoundPart ? readCompoundPart(terms.at(-1), term, stockUnit) : term.factors;
-		if (!factors) {
+		if (!factors || (isCompoundPart && isSizeOfUnnamedPack(terms, term))) {
 			return null;
 		}
 		terms.push({ sign: sign ?? 1, factors, isCompoundPart });
 		position = term.next;
 	}
 	return terms.length > 0 ? terms.map(inheritSmallUnit) : null;
+}
+
+/** In «пять пачек и одна, двести грамм» the bare number counts a pack, not kilograms. */
+function isSizeOfUnnamedPack(terms, term) {
+	const getMeasure = ({ factors }) => factors[0].measure;
+	return (
+		Boolean(getMeasure(term)) &&
+		!getMeasure(terms.at(-1)) &&
+		terms.some((other) => getMeasure(other)?.type === "pack")
+	);
 }
 
 function readProduct(tokens, start, stockUnit) {
@@ -193,17 +201,26 @@ function readCompoundPart(previous, { factors }, stockUnit) {
 	return isGrams ? [{ value: part.value, measure: createSmallUnit(unit) }] : null;
 }
 
-/** In "200 plus 300 grams" both terms are grams; in "2 plus 300 grams" the first is not. */
+/**
+ * In "200 plus 300 grams" both terms are grams; in "2 plus 300 grams" the first is not.
+ * Hundreds after a few kilograms are grams too: «два кило и триста».
+ */
 function inheritSmallUnit(term, position, terms) {
 	const last = term.factors.at(-1);
 	if (last.measure || term.factors.length > 1) {
 		return term;
 	}
 	const getMeasure = (other) => other.factors.at(-1).measure;
-	const before = terms.slice(0, position).map(getMeasure).filter(Boolean).at(-1);
+	const before = terms.slice(0, position).findLast(getMeasure)?.factors.at(-1);
+	const isRemainder =
+		isContinuousUnit(before?.measure) &&
+		before.value.lt(20) &&
+		last.value.gte(100) &&
+		last.value.lt(1000);
 	const after = terms.slice(position + 1).find(getMeasure);
 	const measure =
-		(isSmallUnit(before) && last.value.gte(10) && before) ||
+		(isSmallUnit(before?.measure) && last.value.gte(10) && before.measure) ||
+		(isRemainder && createSmallUnit(before.measure.unit)) ||
 		(after &&
 			!after.isCompoundPart &&
 			isSmallUnit(getMeasure(after)) &&

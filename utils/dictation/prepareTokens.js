@@ -3,10 +3,9 @@ import { applyCorrections } from "./applyCorrections.js";
 import { RESERVED_NAME_TYPES } from "./getItemIndex.js";
 import { COUNT_ADJECTIVES } from "./grammarWords.js";
 import { LEXICON } from "./lexicon.js";
-import { isContinuousUnit } from "./parseQuantity.js";
 import { readNumbers } from "./readNumbers.js";
 import { tokenize } from "./tokenize.js";
-import { isMeasure, isNumber } from "./tokenTypes.js";
+import { isContinuousUnit, isMeasure, isNumber } from "./tokenTypes.js";
 
 const UNREAD_NUMBER_TYPES = new Set(["point", "denominator"]);
 
@@ -70,6 +69,9 @@ function resolveToken(token, previous, next, index) {
 				["number", "unit", "pack"].includes(previous?.type) && next?.type !== "word";
 			return COUNT_ADJECTIVES.has(token.text) && (isBeforeMeasure || endsFigure) ? null : token;
 		}
+		case "each":
+			// «Каждый по сто» says "each" twice.
+			return next?.type === "at" ? null : token;
 		case "of":
 			return isNumber(next) ? token : null;
 		case "none":

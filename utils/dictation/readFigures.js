@@ -1,7 +1,9 @@
 import Big from "big.js";
 import { evaluateQuantity, getMeasureSize } from "./evaluateQuantity.js";
+import { DOUBTFUL_FIGURES, isDoubtfulReading } from "./doubtfulReadings.js";
 import { parseMoney } from "./parseMoney.js";
 import { parseQuantity } from "./parseQuantity.js";
+import { isContinuousUnit, isMeasure } from "./tokenTypes.js";
 
 /** A price and a total that are both spoken may differ by this much, since people round. */
 const TOTAL_TOLERANCE = 1;
@@ -14,11 +16,13 @@ export function readFigures(tokens, entry, hasMoney) {
 	if (tokens.length === 0) {
 		return { problem: "missing_quantity" };
 	}
-	const figures = hasMoney
-		? (readWithMoney(tokens, entry) ?? readQuantity(tokens, entry))
-		: readQuantity(dropOuterMarkers(tokens), entry);
-	if (figures) {
-		return figures;
+	const reading =
+		(hasMoney && readWithMoney(tokens.map(markPrice), entry)) ||
+		readWithoutMoney(hasMoney ? tokens : dropOuterMarkers(tokens), entry);
+	if (reading) {
+		const { figures, ...parts } = reading;
+		const isDoubtful = isDoubtfulReading(figures, { ...parts, entry, hasMoney });
+		return isDoubtful ? DOUBTFUL_FIGURES : figures;
 	}
 	const money = hasMoney && parseMoney(tokens);
 	return money
@@ -26,10 +30,24 @@ export function readFigures(tokens, entry, hasMoney) {
 		: { problem: "unclear_quantity" };
 }
 
+/** «6 л × 310» multiplies by a price. */
+function markPrice(token, position, tokens) {
+	const isPrice =
+		token.type === "times" &&
+		isContinuousUnit(tokens[position - 1]) &&
+		!isMeasure(tokens[position + 2]);
+	return isPrice ? { ...token, type: "at" } : token;
+}
+
 /** Without money, "five litres total", «итого пять» and "is at five" only stress the quantity. */
 function dropOuterMarkers(tokens) {
 	const start = ["total", "at"].includes(tokens[0].type) ? 1 : 0;
 	return tokens.slice(start, tokens.at(-1).type === "total" ? -1 : tokens.length);
+}
+
+function readWithoutMoney(quantityTokens, entry) {
+	const figures = readQuantity(quantityTokens, entry);
+	return figures && { figures, quantityTokens };
 }
 
 function readQuantity(tokens, entry) {
@@ -62,12 +80,12 @@ function readWithMoney(tokens, entry) {
 		const pricedAmount = money.price && figures.quantity && calculateAmount(money, figures, entry);
 		if (money.price && money.total) {
 			if (pricedAmount?.minus(money.total).abs().lte(TOTAL_TOLERANCE)) {
-				return { ...figures, amount: money.total };
+				return { figures: { ...figures, amount: money.total }, quantityTokens, moneyTokens };
 			}
 			continue;
 		}
 		const isPriceUnconverted = money.price && !pricedAmount;
-		return {
+		const pricedFigures = {
 			...figures,
 			amount: money.total ?? pricedAmount,
 			price:
@@ -76,6 +94,7 @@ function readWithMoney(tokens, entry) {
 					: null,
 			problem: isPriceUnconverted ? "unknown_conversion" : figures.problem,
 		};
+		return { figures: pricedFigures, quantityTokens, moneyTokens };
 	}
 	return null;
 }

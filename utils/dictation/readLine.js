@@ -1,3 +1,4 @@
+import { DOUBTFUL_FIGURES, hidesNameNumber } from "./doubtfulReadings.js";
 import { readFigures } from "./readFigures.js";
 import { isMeasure, isNumber, isWord } from "./tokenTypes.js";
 
@@ -37,6 +38,8 @@ export function readLine(tokens, { names, hasMoney }) {
 	const numbers = [...percentages, ...insideNumbers, ...name.numbers];
 	const entry = names.chooseEntry(words, numbers);
 	const figureTokens = trimConnectors([...name.before, ...name.after]);
+	const isDoubtful =
+		numbers.length === 0 && name.before.length === 0 && hidesNameNumber(figureTokens, entry);
 	return {
 		tokens,
 		words,
@@ -44,7 +47,7 @@ export function readLine(tokens, { names, hasMoney }) {
 		entry,
 		figureTokens,
 		isQuantityFirst: name.before.length > 0,
-		...readFigures(figureTokens, entry, hasMoney),
+		...(isDoubtful ? DOUBTFUL_FIGURES : readFigures(figureTokens, entry, hasMoney)),
 	};
 }
 

@@ -3,6 +3,8 @@ import { NUMBER_HOMOPHONES } from "./grammarWords.js";
 import { FRACTION_JOINERS } from "./lexicon.js";
 import { isMeasure } from "./tokenTypes.js";
 
+const SINGULAR_THOUSANDS = new Set(["тысяча", "тысячу", "тыща", "тыщу", "косарь"]);
+
 // Each reader takes the tokens and a start index, and returns `{ value, next }` or null.
 
 /** Replaces every run of digits and number words with one token of type "number". */
@@ -63,7 +65,11 @@ function readNumber(tokens, index) {
 	// "Two thousand | one hundred | fifteen": each part is smaller than the preceding scale.
 	for (;;) {
 		const scale = tokens[group.next];
-		if (scale?.type !== "scale" || Number(scale.value) >= limit) {
+		if (
+			scale?.type !== "scale" ||
+			Number(scale.value) >= limit ||
+			startsNextNumber(tokens, group)
+		) {
 			return { value: total.plus(group.value), next: group.next };
 		}
 		const next = group.next + 1;
@@ -80,6 +86,11 @@ function readNumber(tokens, index) {
 			return { value: total, next };
 		}
 	}
+}
+
+/** The singular «тысяча» agrees only with «одна», so «триста тысяча сто» is 300 and 1100. */
+function startsNextNumber(tokens, group) {
+	return SINGULAR_THOUSANDS.has(tokens[group.next].text) && !group.value.mod(10).eq(1);
 }
 
 /** Reads a number below a scale word, with its decimals or fraction. A bare scale word counts once. */

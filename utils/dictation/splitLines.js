@@ -7,6 +7,8 @@ const COSTS = {
 	quantityFirst: 0.4,
 	innerPause: 0.5,
 	missingAmount: 0.3,
+	// Below the cost of a further line, so that no division into lines hides a doubt.
+	doubtfulReading: 0.9,
 	unknownItem: 3,
 	unknownConversion: 3,
 	// Above unknownItem, so that "lemon sugar" is one unknown name, not lemons and sugar.
@@ -96,7 +98,10 @@ function getLineCost(line, { hasMoney }) {
 		[!line.entry, line.words.length === 0 ? COSTS.missingName : COSTS.unknownItem],
 		[line.problem === "unknown_conversion", COSTS.unknownConversion],
 		[line.problem === "missing_quantity", COSTS.missingQuantity],
-		[line.problem === "unclear_quantity", COSTS.unclearQuantity],
+		[
+			line.problem === "unclear_quantity",
+			line.isDoubtful ? COSTS.doubtfulReading : COSTS.unclearQuantity,
+		],
 	];
 	return penalties.reduce(
 		(cost, [applies, penalty]) => (applies ? cost + penalty : cost),

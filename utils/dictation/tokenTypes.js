@@ -5,3 +5,5 @@ export const isWord = (token) => token?.type === "word";
 export const isNumber = (token) => token?.type === "number";
 /** A unit such as "kilos", or a pack such as "boxes". */
 export const isMeasure = (token) => token?.type === "unit" || token?.type === "pack";
+/** Kilograms, litres and their parts, as opposed to pieces and packs. */
+export const isContinuousUnit = (token) => token?.type === "unit" && token.unit !== "pcs";

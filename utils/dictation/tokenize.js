@@ -1,10 +1,15 @@
 import Big from "big.js";
-import { isRussianVerb } from "./fillerWords.js";
-import { ORDINAL_VALUES } from "./grammarWords.js";
+import { hasFillerForm } from "./fillerWords.js";
+import { ORDINAL_VALUES, VOLUME_PATTERNS } from "./grammarWords.js";
 import { LEXICON, MAX_PHRASE_WORD_COUNT, PHRASE_STARTS } from "./lexicon.js";
+import { LOCATION_PATTERN } from "./locations.js";
 
-const LEXEME_PATTERN =
-	/по-[а-я]+ски|(?<=\d)-(?:ы?е|ых|ь?и|[ыо]?й|а?я)(?![а-я])|\d+\/\d+|(?<!\S)\.\d+|\d+(?:[.,]\d+|[\u00a0\u202f]\d{3}(?!\d))*|[a-zà-öø-ÿа-я]+(?:'[a-z]+)?|[½¼¾]|[-–—−+×*@&%₽/.,;:!?\n]/g;
+const WORD_OR_SIGN_PATTERN =
+	/по-[а-я]+ски|(?<=\d)-(?:ы?е|ых|ь?и|[ыо]?й|а?я)(?![а-я])|\d+\/\d+|(?<!\S)\.\d+|\d+(?:[.,]\d+|[\u00a0\u202f]\d{3}(?!\d))*|[a-zà-öø-ÿа-я]+(?:'[a-z]+)?|[½¼¾]|[-–—−+×*@&%₽/.,;:!?\n]/;
+const LEXEME_PATTERN = new RegExp(
+	`(${LOCATION_PATTERN.source})|${WORD_OR_SIGN_PATTERN.source}`,
+	"g",
+);
 const FRACTION_SIGNS = { "½": "1/2", "¼": "1/4", "¾": "3/4" };
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
 const PUNCTUATION = /^[.,;:!?\n]$/;
@@ -17,11 +22,17 @@ const DASH = /^[-–—]$/;
  * `language` decides only whether "1,250" is 1250 (en) or 1.25 (ru).
  */
 export function tokenize(text, language) {
-	const normalized = text.normalize().toLowerCase().replace(/ё/g, "е").replace(/’/g, "'");
+	const normalized = text
+		.normalize()
+		.toLowerCase()
+		.replace(/ё/g, "е")
+		.replace(/’/g, "'")
+		.replace(/по (?=[а-я]+ски(?![а-я]))/g, "по-");
 	const lexemes = [...normalized.matchAll(LEXEME_PATTERN)].map((match) => ({
 		text: match[0],
 		start: match.index,
 		end: match.index + match[0].length,
+		isLocation: match[1] !== undefined,
 	}));
 
 	const tokens = [];
@@ -29,7 +40,9 @@ export function tokenize(text, language) {
 		const phraseLength = getPhraseLength(lexemes, index);
 		const lexeme = joinLexemes(lexemes.slice(index, index + phraseLength));
 		index += phraseLength - 1;
-		tokens.push(...classifyLexeme(lexeme, tokens.at(-1), lexemes[index + 1], language));
+		for (const meaning of classifyLexeme(lexeme, tokens.at(-1), lexemes[index + 1], language)) {
+			tokens.push({ text: lexeme.text, start: lexeme.start, end: lexeme.end, ...meaning });
+		}
 	}
 	return tokens;
 }
@@ -53,32 +66,34 @@ function getPhraseLength(lexemes, index) {
 	return length;
 }
 
-function classifyLexeme(lexeme, previous, next, language) {
-	const { text } = lexeme;
+/** Returns the meanings of a lexeme: none, one, or several for a word such as «полкило». */
+function classifyLexeme({ text, isLocation }, previous, next, language) {
+	if (isLocation) {
+		return [{ type: "and" }];
+	}
 	if (/^(\.?\d|[½¼¾])/.test(text)) {
-		return [{ ...lexeme, ...parseDigits(FRACTION_SIGNS[text] ?? text, language) }];
+		return [parseDigits(FRACTION_SIGNS[text] ?? text, language)];
 	}
 	if (DASH.test(text)) {
 		const isSubtraction = ["digits", "unit"].includes(previous?.type) && /^\d/.test(next?.text);
-		return isSubtraction ? [{ ...lexeme, type: "minus" }] : [];
+		return isSubtraction ? [{ type: "minus" }] : [];
 	}
 	if (PUNCTUATION.test(text)) {
 		const isAbbreviation =
 			text === "." && ["unit", "pack", "money", "scale"].includes(previous?.type);
-		return isAbbreviation ? [] : [{ ...lexeme, type: "separator" }];
+		return isAbbreviation ? [] : [{ type: "separator" }];
 	}
 	// The case ending of «33-х процентные» and the adjective ending of «33%-ные».
 	if (previous?.type === "digits" && /^(х|ти)$/.test(text) && next?.text.startsWith("процент")) {
 		return [];
 	}
-
 	if (previous?.type === "percent" && /^н?(ы[ейх]|о[ей]|ого|ая)$/.test(text)) {
 		return [];
 	}
-	const meanings =
+	return (
 		readOrdinal(text, previous) ??
-		(LEXICON.has(text) ? [LEXICON.get(text)] : readUnlistedWord(text));
-	return meanings.map((meaning) => ({ ...lexeme, ...meaning }));
+		(LEXICON.has(text) ? [LEXICON.get(text)] : readUnlistedWord(text))
+	);
 }
 
 /** `groupedValue` is the reading of "2.115" with a thousands separator, for money and grams. */
@@ -117,11 +132,15 @@ function readOrdinal(text, previous) {
 		: null;
 }
 
-/** Splits «полкило» and «пятилитровая»; any other word but a verb is a possible item name. */
+/** Splits «полкило» and «пятилитровая»; any other word but a verb or an adverb is a possible item name. */
 function readUnlistedWord(text) {
 	const halved = text.startsWith("пол") && LEXICON.get(text.slice(3));
 	if (halved && ["unit", "pack", "scale"].includes(halved.type)) {
 		return [LEXICON.get("пол"), halved];
+	}
+	const [, volume] = VOLUME_PATTERNS.find(([pattern]) => pattern.test(text)) ?? [];
+	if (volume) {
+		return [{ type: "cardinal", value: volume }, { type: "percent" }];
 	}
 	const [, tens, ones, measure] = text.match(MEASURE_ADJECTIVE) ?? [];
 	if (measure) {
@@ -130,5 +149,5 @@ function readUnlistedWord(text) {
 			return [...cardinals, LEXICON.get(measure)];
 		}
 	}
-	return [{ type: isRussianVerb(text) ? "filler" : "word" }];
+	return [{ type: hasFillerForm(text) ? "filler" : "word" }];
 }
