@@ -12,13 +12,16 @@ import (
 
 	"zapas/api"
 	"zapas/internal/assistant/planner"
+	"zapas/internal/attachment"
 	"zapas/internal/auth"
+	"zapas/internal/database"
 	"zapas/internal/document"
 	"zapas/internal/importer"
 	"zapas/internal/photobill"
 	"zapas/internal/problem"
 	"zapas/internal/recognition"
 	"zapas/internal/spreadsheet"
+	"zapas/internal/storage"
 )
 
 // PendingAnswersQuery selects the answers that wait for AnswerAttachments.
@@ -39,6 +42,16 @@ type pendingAnswer struct {
 	AttachmentIDs []uuid.UUID
 }
 
+// deferAnswer returns the pending answer to a message with the files ids, or refuses files that are too large to read.
+func (t *tools) deferAnswer(ctx context.Context, plan planner.Plan, ids []uuid.UUID) (answer, error) {
+	err := attachment.CheckRecognitionLimits(ctx, t.db, t.principal.FacilityID, ids)
+	if problem.GetCode(err) != "" {
+		t.plan, t.wording = plan, wordings[plan.Language]
+		return t.explainFileFailure(err), nil
+	}
+	return answer{plan: plan, isPending: true}, err
+}
+
 // AnswerAttachments completes the pending answer id. What the files say only fills the lines of a
 // plan: their text never reaches the planner as a message.
 func (s *Service) AnswerAttachments(ctx context.Context, id uuid.UUID) error {
@@ -56,10 +69,11 @@ func (s *Service) AnswerAttachments(ctx context.Context, id uuid.UUID) error {
 	if err == nil {
 		err = s.completeAnswer(ctx, principal, pending)
 	}
-	if err == nil || errors.Is(ctx.Err(), context.Canceled) {
+	// After an outage or a shutdown the answer stays pending, and the job runs again.
+	if err == nil || errors.Is(ctx.Err(), context.Canceled) || errors.Is(err, storage.ErrUnavailable) || database.IsUnavailable(err) {
 		return err
 	}
-	// The user waits for an answer, so a failure is stored as one and is not tried again.
+	// The user waits for an answer, so any other failure is stored as one and is not tried again.
 	failure := (&tools{wording: wordings[pending.Plan.Language], plan: pending.Plan}).explainFileFailure(err)
 	_, saveErr := s.pool.Exec(context.WithoutCancel(ctx), `UPDATE assistant_messages SET is_pending = false, text = $2, plan = '{}' WHERE id = $1`, id, failure.text)
 	if problem.GetCode(err) != "" {

@@ -121,11 +121,14 @@ func (s *Service) answerQuestion(ctx context.Context, tx pgx.Tx, principal auth.
 		previous.Language = planner.Language(*input.Language)
 	}
 
-	result := answer{plan: planner.Parse(input.Text, t.index, t.now, previous), isPending: hasAttachments}
-	if !hasAttachments {
-		if result, err = t.run(ctx, result.plan); err != nil {
-			return err
-		}
+	var result answer
+	if plan := planner.Parse(input.Text, t.index, t.now, previous); hasAttachments {
+		result, err = t.deferAnswer(ctx, plan, input.AttachmentIds)
+	} else {
+		result, err = t.run(ctx, plan)
+	}
+	if err != nil {
+		return err
 	}
 	return saveAnswer(ctx, tx, principal, *input.ID, result)
 }

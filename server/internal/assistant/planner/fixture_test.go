@@ -14,6 +14,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/calendar"
+	"zapas/internal/testassert"
 )
 
 // testNow is a Wednesday.
@@ -29,13 +30,9 @@ type fixture struct {
 func readDemoTable(t testing.TB, fileName string) []map[string]string {
 	t.Helper()
 	content, err := os.ReadFile("../../../dev/demo/restaurant/" + fileName)
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 	records, err := csv.NewReader(strings.NewReader(string(content))).ReadAll()
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 	var rows []map[string]string
 	for _, record := range records[1:] {
 		row := map[string]string{}
