@@ -10,7 +10,7 @@ import (
 )
 
 // AnswerAttachments reads the files of a message to the assistant and completes its answer.
-var AnswerAttachments = register(Kind{
+var AnswerAttachments = registerKind(Kind{
 	name:         "answer_attachments",
 	queue:        queueAssistant,
 	timeout:      10 * time.Minute,

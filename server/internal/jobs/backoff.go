@@ -63,7 +63,7 @@ func (k *Kind) runRecovering(ctx context.Context, resources Resources, id uuid.U
 	return k.run(ctx, resources, id)
 }
 
-// listDue returns the pending rows that are not waiting after a failure, and forgets the old
+// listDue returns the pending rows that are not waiting after a failure, and deletes the old
 // failures of rows that are no longer pending.
 func (k *Kind) listDue(ctx context.Context, pool *pgxpool.Pool) ([]uuid.UUID, error) {
 	pendingIDs, err := k.listPending(ctx, pool)
@@ -73,7 +73,7 @@ func (k *Kind) listDue(ctx context.Context, pool *pgxpool.Pool) ([]uuid.UUID, er
 	metrics.PendingJobs.WithLabelValues(k.name).Set(float64(len(pendingIDs)))
 
 	rows, _ := pool.Query(ctx, `
-		WITH forgotten AS (DELETE FROM job_failures WHERE job_name = $1 AND retry_at < now() - interval '1 day')
+		WITH expired AS (DELETE FROM job_failures WHERE job_name = $1 AND retry_at < now() - interval '1 day')
 		SELECT id FROM job_failures WHERE job_name = $1 AND retry_at > now()`, k.name)
 	delayedIDs, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
 	if err != nil {

@@ -4,11 +4,11 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"slices"
 	"testing"
 
 	"github.com/google/uuid"
 
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
@@ -34,9 +34,7 @@ func TestRetryDelayDoublesUpToItsLimit(t *testing.T) {
 		actualSeconds = append(actualSeconds, seconds)
 	}
 
-	if expected := []int{10, 20, 40, 80, 160, 320, 640, 900, 900}; !slices.Equal(actualSeconds, expected) {
-		t.Errorf("delays in seconds = %v, expected %v", actualSeconds, expected)
-	}
+	testassert.ExpectEqual(t, "delays in seconds", actualSeconds, []int{10, 20, 40, 80, 160, 320, 640, 900, 900})
 }
 
 func TestSweepSkipsOnlyTheJobsWhoseLastRunFailed(t *testing.T) {
@@ -54,7 +52,6 @@ func TestSweepSkipsOnlyTheJobsWhoseLastRunFailed(t *testing.T) {
 
 	actual, err := failing.listDue(t.Context(), resources.Pool)
 
-	if expected := []uuid.UUID{recoveredID, newID}; errors.Join(runError, err) != nil || !slices.Equal(actual, expected) {
-		t.Errorf("error = %v, due ids = %v; expected %v", errors.Join(runError, err), actual, expected)
-	}
+	testassert.RequireNoError(t, errors.Join(runError, err))
+	testassert.ExpectEqual(t, "due ids", actual, []uuid.UUID{recoveredID, newID})
 }

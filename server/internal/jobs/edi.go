@@ -22,7 +22,7 @@ var SyncEdiInbox = registerPeriodic(periodicKind{
 
 // SendEdiAnswers sends a facility's requested signatures and rejections. Its id is the facility's,
 // so that a bulk action takes one worker.
-var SendEdiAnswers = register(Kind{
+var SendEdiAnswers = registerKind(Kind{
 	name:         "send_edi_answers",
 	queue:        queueInteractive,
 	timeout:      10 * time.Minute,
@@ -33,7 +33,7 @@ var SendEdiAnswers = register(Kind{
 })
 
 // CheckMarkCodes looks up the marking codes of a facility's documents. Its id is the facility's.
-var CheckMarkCodes = register(Kind{
+var CheckMarkCodes = registerKind(Kind{
 	name:         "check_mark_codes",
 	queue:        queueInteractive,
 	timeout:      10 * time.Minute,

@@ -10,7 +10,7 @@ import (
 )
 
 // RefreshFindings follows every change to a facility's ledger. Its id is a facility id.
-var RefreshFindings = register(Kind{
+var RefreshFindings = registerKind(Kind{
 	name:         "refresh_findings",
 	queue:        queueBatch,
 	timeout:      5 * time.Minute,

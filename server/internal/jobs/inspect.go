@@ -2,6 +2,7 @@ package jobs
 
 import (
 	"context"
+	"errors"
 	"slices"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -17,4 +18,19 @@ func (k *Kind) String() string { return k.name }
 func (k *Kind) HasPending(ctx context.Context, pool *pgxpool.Pool) (bool, error) {
 	ids, err := k.listPending(ctx, pool)
 	return len(ids) > 0, err
+}
+
+// RunPending runs the kind's pending rows one by one, without Redis and without the worker's lock.
+func (k *Kind) RunPending(ctx context.Context, resources Resources) (err error) {
+	// RunScans locks each facility that it serves.
+	if resources.lockPool, err = openLockPool(ctx, resources.Pool); err != nil {
+		return err
+	}
+	defer resources.lockPool.Close()
+
+	ids, err := k.listPending(ctx, resources.Pool)
+	for _, id := range ids {
+		err = errors.Join(err, k.run(ctx, resources, id))
+	}
+	return err
 }

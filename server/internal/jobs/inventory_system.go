@@ -10,7 +10,7 @@ import (
 )
 
 // SendInventoryDocuments sends a facility's pending Posts and Cancels. Its id is the facility's.
-var SendInventoryDocuments = register(Kind{
+var SendInventoryDocuments = registerKind(Kind{
 	name:         "send_inventory_documents",
 	queue:        queueInteractive,
 	timeout:      10 * time.Minute,
@@ -28,7 +28,7 @@ var SendInventoryDocuments = register(Kind{
 })
 
 // SyncInventorySystem imports a facility's records. It keeps its own schedule, which backs off after a failure.
-var SyncInventorySystem = register(Kind{
+var SyncInventorySystem = registerKind(Kind{
 	name:         "sync_inventory_system",
 	queue:        queueBatch,
 	timeout:      30 * time.Minute,

@@ -1,12 +1,11 @@
 // Package jobs runs slow work in the background. A pending row in PostgreSQL is the record of the
 // work; an asynq task only carries its id, so losing Redis loses nothing.
 //
-// Each kind of job has its own file, which declares it with register or registerPeriodic.
+// Each feature has a file that declares its kinds of job with registerKind or registerPeriodic.
 package jobs
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -43,6 +42,9 @@ type Resources struct {
 	EDI         *edi.Service
 	// Queue starts follow-up jobs. If it is nil, they wait for the sweep.
 	Queue *Queue
+
+	// lockPool is set by RunWorker and RunPending.
+	lockPool *pgxpool.Pool
 }
 
 // Kind describes one kind of job.
@@ -61,7 +63,7 @@ type Kind struct {
 // kinds is complete once the package is initialised.
 var kinds []*Kind
 
-func register(kind Kind) *Kind {
+func registerKind(kind Kind) *Kind {
 	kinds = append(kinds, &kind)
 	return &kind
 }
@@ -73,13 +75,4 @@ func (k *Kind) listPending(ctx context.Context, pool *pgxpool.Pool) ([]uuid.UUID
 		return nil, fmt.Errorf("list pending %s jobs: %w", k.name, err)
 	}
 	return ids, nil
-}
-
-// RunPending runs the kind's pending rows one by one, without Redis and without the worker's lock.
-func (k *Kind) RunPending(ctx context.Context, resources Resources) error {
-	ids, err := k.listPending(ctx, resources.Pool)
-	for _, id := range ids {
-		err = errors.Join(err, k.run(ctx, resources, id))
-	}
-	return err
 }

@@ -30,7 +30,7 @@ func registerPeriodic(periodic periodicKind) *Kind {
 		periodStart = fmt.Sprintf(
 			`date_trunc('day', now() - interval '%[1]d hours', f.timezone) + interval '%[1]d hours'`, nightlyHour)
 	}
-	return register(Kind{
+	return registerKind(Kind{
 		name:    periodic.name,
 		queue:   queueBatch,
 		timeout: periodic.timeout,

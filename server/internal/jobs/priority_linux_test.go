@@ -8,11 +8,11 @@ import (
 	"testing"
 	"time"
 
+	"github.com/alicebob/miniredis/v2"
 	"github.com/google/uuid"
 	"golang.org/x/sys/unix"
 
 	"zapas/internal/testassert"
-	"zapas/internal/testdb"
 )
 
 // readSubprocessPolicy returns the scheduling policy that a subprocess of the caller inherits.
@@ -28,7 +28,7 @@ func TestOnlyRecognitionRunsAtIdlePriority(t *testing.T) {
 	t.Parallel()
 	processPolicy, err := readSubprocessPolicy()
 	testassert.RequireNoError(t, err)
-	queue, resources := createQueue(t), Resources{Pool: testdb.Create(t)}
+	queue, resources := createQueue(t, miniredis.RunT(t)), createResources(t)
 	queue.IsRecognitionIdle = true
 	actual := map[string]int{}
 

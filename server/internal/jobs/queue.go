@@ -35,6 +35,7 @@ func NewQueue(redisURL string, logger *slog.Logger) (*Queue, error) {
 		// The parser's error quotes the URL, which can hold a password.
 		return nil, errors.New("REDIS_URL must have the form redis://[:password@]host:port[/database]")
 	}
+	setRedisLogger(logger)
 	return &Queue{redis: redis, client: asynq.NewClient(redis), logger: logger}, nil
 }
 

@@ -20,7 +20,7 @@ const maxScanLoopDuration = time.Minute
 // RunScans recognises photo bills and files of cash receipts. A task only wakes a worker, which
 // then serves the facilities in turn and one scan of each at a time. A facility with a long
 // backlog therefore delays another by one scan at most.
-var RunScans = register(Kind{
+var RunScans = registerKind(Kind{
 	name:         "run_scans",
 	queue:        queueRecognition,
 	timeout:      maxScanLoopDuration + scan.Timeout + time.Minute,
@@ -36,7 +36,7 @@ var RunScans = register(Kind{
 })
 
 // FetchCashReceipts asks the tax service for a facility's due receipts. Its id is the facility's.
-var FetchCashReceipts = register(Kind{
+var FetchCashReceipts = registerKind(Kind{
 	name:         "fetch_cash_receipts",
 	queue:        queueInteractive,
 	timeout:      10 * time.Minute,
@@ -67,12 +67,12 @@ func NewScanRunner(resources Resources) scan.Runner {
 // runNextScan runs one scan of the first waiting facility that no other worker is serving.
 func runNextScan(ctx context.Context, resources Resources) (hasRun bool, err error) {
 	runner := NewScanRunner(resources)
-	turn := &Kind{name: "facility_scan", run: func(ctx context.Context, _ Resources, facilityID uuid.UUID) error {
+	facilityKind := &Kind{name: "facility_scan", run: func(ctx context.Context, _ Resources, facilityID uuid.UUID) error {
 		return runner.RunNext(ctx, facilityID)
 	}}
 	facilityIDs, err := runner.ListWaitingFacilities(ctx)
 	for _, facilityID := range facilityIDs {
-		if err := runExclusively(ctx, resources, turn, facilityID); !errors.Is(err, errBusy) {
+		if err := runExclusively(ctx, resources, facilityKind, facilityID); !errors.Is(err, errBusy) {
 			if resources.Queue != nil {
 				resources.Queue.Enqueue(ctx, FetchCashReceipts, facilityID)
 			}

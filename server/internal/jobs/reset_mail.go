@@ -10,7 +10,7 @@ import (
 )
 
 // SendResetMail answers one request for a password code.
-var SendResetMail = register(Kind{
+var SendResetMail = registerKind(Kind{
 	name:         "send_reset_mail",
 	queue:        queueInteractive,
 	timeout:      time.Minute,

@@ -18,7 +18,7 @@ type taskKey struct{ kindName, payload string }
 // sweep enqueues every due row that has no waiting task. A started task does not count, because
 // its worker may have crashed; asynq's unique tasks would then block the row until their timeout.
 func (q *Queue) sweep(ctx context.Context, resources Resources, kinds []*Kind) error {
-	// A client registers each queue once, and Redis forgets them when it is flushed.
+	// A client registers each queue once, and Redis loses them when it is flushed.
 	client, inspector := asynq.NewClient(q.redis), asynq.NewInspector(q.redis)
 	defer client.Close()
 	defer inspector.Close()

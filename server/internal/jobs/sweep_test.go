@@ -2,21 +2,19 @@ package jobs
 
 import (
 	"context"
-	"log/slog"
 	"testing"
 
 	"github.com/alicebob/miniredis/v2"
 	"github.com/google/uuid"
 	"github.com/hibiken/asynq"
 
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
 func expectWaitingTasksAfterSweep(t *testing.T, queue *Queue, resources Resources, kind *Kind, expected int) {
 	t.Helper()
-	if err := queue.sweep(t.Context(), resources, []*Kind{kind}); err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, queue.sweep(t.Context(), resources, []*Kind{kind}))
 	inspector := asynq.NewInspector(queue.redis)
 	defer inspector.Close()
 	if tasks, err := inspector.ListPendingTasks(kind.queue); err != nil || len(tasks) != expected {
@@ -26,19 +24,26 @@ func expectWaitingTasksAfterSweep(t *testing.T, queue *Queue, resources Resource
 
 func TestSweepKeepsOneWaitingTaskPerRow(t *testing.T) {
 	t.Parallel()
+	resources, queue := Resources{Pool: testdb.Create(t)}, createQueue(t, miniredis.RunT(t))
+	testdb.CreateFacility(t, resources.Pool)
+	kind, _ := newBlockingKind(t, queueBatch, `SELECT id FROM facilities`)
+	expectWaitingTasksAfterSweep(t, queue, resources, kind, 1)
+
+	expectWaitingTasksAfterSweep(t, queue, resources, kind, 1)
+}
+
+func TestSweepRestoresTasksAfterRedisIsFlushed(t *testing.T) {
+	t.Parallel()
 	resources, redis := Resources{Pool: testdb.Create(t)}, miniredis.RunT(t)
 	testdb.CreateFacility(t, resources.Pool)
 	kind, _ := newBlockingKind(t, queueBatch, `SELECT id FROM facilities`)
-	queue, err := NewQueue("redis://"+redis.Addr(), slog.New(slog.DiscardHandler))
-	if err != nil {
-		t.Fatal(err)
-	}
+	queue := createQueue(t, redis)
+	expectWaitingTasksAfterSweep(t, queue, resources, kind, 1)
 
-	for range 2 {
-		expectWaitingTasksAfterSweep(t, queue, resources, kind, 1)
-		expectWaitingTasksAfterSweep(t, queue, resources, kind, 1)
-		redis.FlushAll()
-	}
+	redis.FlushAll()
+
+	expectWaitingTasksAfterSweep(t, queue, resources, kind, 1)
+	expectWaitingTasksAfterSweep(t, queue, resources, kind, 1)
 }
 
 func TestSweepEnqueuesRowWhoseTaskWasStarted(t *testing.T) {

@@ -10,7 +10,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/hibiken/asynq"
-	"github.com/jackc/pgx/v5"
 )
 
 const (
@@ -19,15 +18,18 @@ const (
 	pollInterval = 200 * time.Millisecond
 )
 
-var errBusy = errors.New("another worker is running the job")
-
 // RunWorker executes jobs and sweeps for pending rows until ctx ends. Any number of processes may
 // run it on one database.
 func (q *Queue) RunWorker(ctx context.Context, resources Resources) error {
 	return q.runWorker(ctx, resources, kinds)
 }
 
-func (q *Queue) runWorker(ctx context.Context, resources Resources, kinds []*Kind) error {
+func (q *Queue) runWorker(ctx context.Context, resources Resources, kinds []*Kind) (err error) {
+	if resources.lockPool, err = openLockPool(ctx, resources.Pool); err != nil {
+		return err
+	}
+	defer resources.lockPool.Close()
+
 	handlers := asynq.NewServeMux()
 	for _, kind := range kinds {
 		handlers.HandleFunc(kind.name, func(ctx context.Context, task *asynq.Task) error {
@@ -107,35 +109,4 @@ func (q *Queue) runWithPriority(ctx context.Context, resources Resources, kind *
 		result <- runExclusively(ctx, resources, kind, id)
 	}()
 	return <-result
-}
-
-// runExclusively holds an advisory lock on a connection outside the pool, so that a long job takes
-// no pool connection and a crashed worker releases its locks.
-func runExclusively(ctx context.Context, resources Resources, kind *Kind, id uuid.UUID) error {
-	lockConnection, err := pgx.ConnectConfig(ctx, resources.Pool.Config().ConnConfig)
-	if err != nil {
-		return fmt.Errorf("open lock connection: %w", err)
-	}
-	defer lockConnection.Close(context.WithoutCancel(ctx))
-
-	var isLocked bool
-	err = lockConnection.QueryRow(ctx, `SELECT pg_try_advisory_lock(hashtextextended($1, 0))`, kind.name+":"+id.String()).Scan(&isLocked)
-	if err != nil {
-		return fmt.Errorf("lock job: %w", err)
-	}
-	if !isLocked {
-		return errBusy
-	}
-
-	// A restart of PostgreSQL releases the lock, so the job must stop before another worker starts it.
-	ctx, cancel := context.WithCancelCause(ctx)
-	var watcher sync.WaitGroup
-	defer watcher.Wait()
-	defer cancel(nil)
-	watcher.Go(func() {
-		// Nothing notifies this connection: the call returns only when the connection or ctx ends.
-		_, err := lockConnection.WaitForNotification(ctx)
-		cancel(err)
-	})
-	return kind.runWithBackoff(ctx, resources, id)
 }

@@ -5,7 +5,6 @@ import (
 	"errors"
 	"log/slog"
 	"runtime"
-	"slices"
 	"sync"
 	"testing"
 	"time"
@@ -19,14 +18,14 @@ import (
 
 const noPendingRows = `SELECT id FROM facilities WHERE false`
 
-func createQueue(t *testing.T) *Queue {
-	queue, err := NewQueue("redis://"+miniredis.RunT(t).Addr(), slog.New(slog.DiscardHandler))
+func createQueue(t *testing.T, redis *miniredis.Miniredis) *Queue {
+	queue, err := NewQueue("redis://"+redis.Addr(), slog.New(slog.DiscardHandler))
 	testassert.RequireNoError(t, err)
 	return queue
 }
 
 func startWorker(t *testing.T, resources Resources, kinds ...*Kind) *Queue {
-	queue := createQueue(t)
+	queue := createQueue(t, miniredis.RunT(t))
 	var worker sync.WaitGroup
 	worker.Go(func() {
 		if err := errors.Join(queue.runWorker(t.Context(), resources, kinds), queue.Close()); err != nil {
@@ -92,7 +91,7 @@ func TestRecognitionBacklogDoesNotDelayOtherQueues(t *testing.T) {
 
 func TestOneRowNeverRunsTwiceAtOnce(t *testing.T) {
 	t.Parallel()
-	resources := Resources{Pool: testdb.Create(t)}
+	resources := createResources(t)
 	kind, started := newBlockingKind(t, queueInteractive, noPendingRows)
 	id := uuid.New()
 	startWorker(t, resources, kind).Enqueue(t.Context(), kind, id)
@@ -120,14 +119,11 @@ func TestNightlyJobIsDueOncePerDay(t *testing.T) {
 
 	runPending()
 	runPending()
-	if _, err := pool.Exec(t.Context(), `UPDATE scheduled_runs SET finished_at = finished_at - interval '1 day'`); err != nil {
-		t.Fatal(err)
-	}
+	_, err := pool.Exec(t.Context(), `UPDATE scheduled_runs SET finished_at = finished_at - interval '1 day'`)
+	testassert.RequireNoError(t, err)
 	runPending()
 
-	if expected := []int{1, 0, 1}; !slices.Equal(actual, expected) {
-		t.Errorf("due facilities = %v, expected %v", actual, expected)
-	}
+	testassert.ExpectEqual(t, "due facility counts", actual, []int{1, 0, 1})
 }
 
 func TestEveryPendingQueryIsValid(t *testing.T) {
