@@ -3,7 +3,6 @@ package reliability
 import (
 	"context"
 	"fmt"
-	"math/rand/v2"
 	"net/http"
 	"net/http/httptest"
 	"slices"
@@ -17,7 +16,6 @@ import (
 
 	"zapas/api"
 	"zapas/dev/cluster"
-	"zapas/dev/demo"
 	"zapas/dev/simulator/iiko"
 	"zapas/internal/inventorysync"
 	"zapas/internal/testassert"
@@ -25,21 +23,16 @@ import (
 
 // connectedWorkload posts receipts in a facility whose Posts the worker sends to the iiko simulator.
 type connectedWorkload struct {
-	writer
-	facility  demo.Facility
+	*client
 	simulator *iiko.Simulator
 	milkID    uuid.UUID
 }
 
 func createConnectedWorkload(t *testing.T, c *cluster.Cluster, counters *requestCounters, seed uint64) *connectedWorkload {
-	ctx := t.Context()
-	facility, err := c.CreateFacility(ctx)
-	testassert.RequireNoError(t, err)
-	phone, err := c.SignIn(ctx, facility.Manager)
-	testassert.RequireNoError(t, err)
+	ctx, facility := t.Context(), createFacility(t, c)
 	w := &connectedWorkload{
-		writer:   writer{phone: phone, random: rand.New(rand.NewPCG(seed, 0)), counters: counters},
-		facility: facility, simulator: iiko.New(iiko.CreateSampleState(), iiko.Options{TimeZone: facility.Manager.TimeZone}),
+		client:    createClient(t, c, facility, counters, seed),
+		simulator: iiko.New(iiko.CreateSampleState(), iiko.Options{TimeZone: facility.Manager.TimeZone}),
 	}
 	server := httptest.NewServer(w.simulator)
 	t.Cleanup(server.Close)
@@ -47,15 +40,15 @@ func createConnectedWorkload(t *testing.T, c *cluster.Cluster, counters *request
 	account.Settings[inventorysync.SettingDefaultSupplierID] = iiko.FarmID
 	testassert.RequireNoError(t, c.Services.Connections.Save(ctx, facility.Manager, account))
 	testassert.RequireNoError(t, inventorysync.Service{Pool: c.Services.Pool, Connections: c.Services.Connections}.Sync(ctx, facility.ID))
-	items := readResource[struct{ Items []api.Item }](t, phone, "/items").Items
+	items := readResource[struct{ Items []api.Item }](t, w.phone, "/items").Items
 	w.milkID = items[slices.IndexFunc(items, func(item api.Item) bool { return item.Name == "Milk" })].ID
 	return w
 }
 
-func (w *connectedWorkload) run(ctx context.Context, done <-chan struct{}) (err error) {
-	for err == nil && w.pause(done) {
+func (w *connectedWorkload) runWrites(ctx context.Context, done <-chan struct{}) (err error) {
+	for err == nil && w.waitForNextWrite(done, maxWritePause) {
 		now := time.Now().In(w.facility.Manager.TimeZone)
-		line := api.DocumentLine{ID: uuid.New(), Kind: api.LineKindGoods, ItemID: &w.milkID, Qty: w.drawQty(), Price: new(decimal.NewFromInt(90))}
+		line := api.DocumentLine{ID: uuid.New(), Kind: api.LineKindGoods, ItemID: &w.milkID, Qty: w.generateQty(), Price: new(decimal.NewFromInt(90))}
 		err = w.saveAndPost(ctx, api.DocumentInput{
 			Type: api.DocumentTypeReceipt, Date: openapi.Date{Time: now}, OccurredAt: &now,
 			StoreToID: &w.facility.KitchenID, Lines: []api.DocumentLine{line},

@@ -34,9 +34,10 @@ const (
 	minWritesBetweenFaults = 40
 )
 
-// workload writes to one facility until done is closed, and then checks the result.
+// workload writes to one facility until done is closed, and then checks the result. Its seed selects
+// one of the random sequences of seedFlag.
 type workload interface {
-	run(ctx context.Context, done <-chan struct{}) error
+	runWrites(ctx context.Context, done <-chan struct{}) error
 	checkJobsFinished(ctx context.Context) error
 	expectAcknowledgedWrites(t *testing.T)
 }
@@ -70,16 +71,17 @@ func TestFaultsLoseAndRepeatNoWrite(t *testing.T) {
 	counters := &requestCounters{}
 	var workloads []workload
 	for index := range uint64(facilityCount) {
-		workloads = append(workloads, createStandaloneWorkload(t, c, taxService.URL, counters, *seedFlag*facilityCount+index))
+		workloads = append(workloads, createStandaloneWorkload(t, c, taxService.URL, counters, 1+index))
 	}
+	workloads = append(workloads, createSigningWorkload(t, c, counters, 100), createAssistantWorkload(t, c, counters, 101))
 	if *iikoFlag {
-		workloads = append(workloads, createConnectedWorkload(t, c, counters, *seedFlag))
+		workloads = append(workloads, createConnectedWorkload(t, c, counters, 102))
 	}
 
 	group, ctx := errgroup.WithContext(t.Context())
 	faultsDone := make(chan struct{})
 	for _, w := range workloads {
-		group.Go(func() error { return w.run(ctx, faultsDone) })
+		group.Go(func() error { return w.runWrites(ctx, faultsDone) })
 	}
 	group.Go(func() error {
 		defer close(faultsDone)

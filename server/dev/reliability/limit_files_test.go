@@ -75,8 +75,7 @@ func createBlankPNG(t *testing.T, width, height int) []byte {
 }
 
 func createReceiptsPDF(t *testing.T, pageCount int) []byte {
-	const receiptsPerPage = 8
-	pdf, err := paper.RenderReceiptsPDF(slices.Repeat([]string{"1"}, pageCount*receiptsPerPage))
+	pdf, err := paper.RenderReceiptsPDF(slices.Repeat([]string{"1"}, pageCount*paper.ReceiptsPerPage))
 	testassert.RequireNoError(t, err)
 	return pdf
 }

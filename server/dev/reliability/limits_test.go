@@ -2,11 +2,12 @@ package reliability
 
 import (
 	"errors"
-	"fmt"
+	"flag"
 	"net/http"
 	"runtime"
 	"slices"
 	"strings"
+	"sync"
 	"syscall"
 	"testing"
 
@@ -23,7 +24,7 @@ const maxRefusalMemory = 300e6
 // maxPartSize keeps a workbook just under the limit on its expanded size.
 const maxPartSize = 127 * megabyte
 
-type object = map[string]any
+var concurrencyFlag = flag.Int("concurrency", 2, "number of copies of each request past a limit that are sent at once")
 
 type requestLimitCase struct {
 	name, method, path string
@@ -40,7 +41,7 @@ func listRequestLimitCases(storeID uuid.UUID) []requestLimitCase {
 		return object{"type": "receipt", "date": "2026-01-01", "lines": slices.Repeat([]object{line}, lineCount)}
 	}
 	return []requestLimitCase{
-		{"upload of 25 MB and a byte", put, "/attachments/" + uuid.NewString() + "?section=photo_bill&file_name=bill", func(*testing.T) any {
+		{"upload of 25 MB and a byte", put, formatUploadPath(uuid.New(), api.SectionPhotoBill), func(*testing.T) any {
 			return make([]byte, 25*megabyte+1)
 		}, "file_too_large"},
 		{"JSON of over 4 MB", put, documentPath, func(*testing.T) any {
@@ -105,27 +106,35 @@ func listRequestLimitCases(storeID uuid.UUID) []requestLimitCase {
 	}
 }
 
+// The subtests share one cluster, because building and starting it takes most of the time.
 func TestInputPastALimitIsRefusedWithinMemoryCap(t *testing.T) {
 	if runtime.GOOS != "linux" {
 		t.Skip("the peak memory of a process is read from /proc")
 	}
 	t.Parallel()
 	c := startCluster(t)
-	facility, err := c.CreateFacility(t.Context())
-	testassert.RequireNoError(t, err)
+	facility := createFacility(t, c)
 	phone, err := c.SignIn(t.Context(), facility.Manager)
 	testassert.RequireNoError(t, err)
+	// Without a worker, a refusal cannot have waited in a queue.
+	testassert.RequireNoError(t, c.Worker.Stop(syscall.SIGKILL))
 
 	for _, test := range listRequestLimitCases(facility.KitchenID) {
 		t.Run(test.name, func(t *testing.T) {
 			body := test.createBody(t)
 			restartProcess(t, c.API)
 
-			err := phone.Send(t.Context(), test.method, test.path, body, nil)
-
-			if refusal, ok := errors.AsType[*cluster.StatusError](err); !ok || refusal.Code != test.expectedCode {
-				t.Errorf("error = %v, expected code %s", err, test.expectedCode)
+			var requests sync.WaitGroup
+			for range *concurrencyFlag {
+				requests.Go(func() {
+					err := phone.Send(t.Context(), test.method, test.path, body, nil)
+					if refusal, ok := errors.AsType[*cluster.StatusError](err); !ok || refusal.Code != test.expectedCode {
+						t.Errorf("error = %v, expected code %s", err, test.expectedCode)
+					}
+				})
 			}
+			requests.Wait()
+
 			expectMemoryWithinCap(t, c.API)
 		})
 	}
@@ -139,14 +148,14 @@ func TestInputPastALimitIsRefusedWithinMemoryCap(t *testing.T) {
 		{"PDF with an image of 400 megapixels", "image_too_large", createImagePDF(t, 20_000, 20_000)},
 	} {
 		t.Run(test.name, func(t *testing.T) {
-			restartProcess(t, c.Worker)
+			restartProcess(t, c.API)
 
-			bill := recognizeBill(t, phone, test.content)
+			bill := submitBill(t, phone, test.content)
 
 			if bill.Error == nil || bill.Error.Code != test.expectedCode {
 				t.Errorf("error = %v, expected code %s", bill.Error, test.expectedCode)
 			}
-			expectMemoryWithinCap(t, c.Worker)
+			expectMemoryWithinCap(t, c.API)
 		})
 	}
 }
@@ -167,15 +176,9 @@ func expectMemoryWithinCap(t *testing.T, process *cluster.Process) {
 	}
 }
 
-func recognizeBill(t *testing.T, phone *cluster.Phone, content []byte) (bill api.PhotoBill) {
+func submitBill(t *testing.T, phone *cluster.Phone, content []byte) (bill api.PhotoBill) {
 	id := uuid.New()
-	testassert.RequireNoError(t, phone.Send(t.Context(), http.MethodPut, fmt.Sprintf("/attachments/%s?section=photo_bill&file_name=bill", id), content, nil))
-	testassert.RequireNoError(t, phone.Send(t.Context(), http.MethodPut, "/photo-bills/"+id.String(), api.PhotoBillInput{AttachmentIds: []uuid.UUID{id}}, nil))
-	testassert.RequireNoError(t, waitUntilNoError(t.Context(), func() error {
-		if bill = readResource[api.PhotoBill](t, phone, "/photo-bills/"+id.String()); bill.Error == nil && bill.Result == nil {
-			return fmt.Errorf("photo bill %s is %s", id, bill.Status)
-		}
-		return nil
-	}))
+	testassert.RequireNoError(t, phone.Send(t.Context(), http.MethodPut, formatUploadPath(id, api.SectionPhotoBill), content, nil))
+	testassert.RequireNoError(t, phone.Send(t.Context(), http.MethodPut, "/photo-bills/"+id.String(), api.PhotoBillInput{AttachmentIds: []uuid.UUID{id}}, &bill))
 	return bill
 }

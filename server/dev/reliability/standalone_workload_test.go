@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"math/rand/v2"
 	"net/http"
 	"slices"
 	"testing"
@@ -43,33 +42,27 @@ type standaloneWorkload struct {
 }
 
 func createStandaloneWorkload(t *testing.T, c *cluster.Cluster, taxServiceURL string, counters *requestCounters, seed uint64) *standaloneWorkload {
-	ctx := t.Context()
-	facility, err := c.CreateFacility(ctx)
-	testassert.RequireNoError(t, err)
+	ctx, facility := t.Context(), createFacility(t, c)
 	testassert.RequireNoError(t, c.Services.Connections.Save(ctx, facility.Manager, taxservice.DescribeConnection(taxServiceURL)))
 	w := &standaloneWorkload{pool: c.Services.Pool, facility: facility, stocktakeID: uuid.New()}
-	w.reader, err = c.SignIn(ctx, facility.Manager)
-	testassert.RequireNoError(t, err)
+	for index := range uint64(phonesPerFacility) {
+		phoneClient := createClient(t, c, facility, counters, seed*phonesPerFacility+index)
+		w.writers = append(w.writers, &writer{client: phoneClient, workload: w, billFiles: map[uuid.UUID][]byte{}})
+	}
+	w.reader = w.writers[0].phone
 	for index := range itemCount {
 		var item api.Item
 		testassert.RequireNoError(t, w.reader.Send(ctx, http.MethodPost, "/items", api.ItemInput{Name: fmt.Sprint("Item ", index), Unit: api.UnitKg}, &item))
 		w.itemIDs = append(w.itemIDs, item.ID)
 	}
 	testassert.RequireNoError(t, w.reader.Send(ctx, http.MethodPost, "/stocktakes", api.StocktakeInput{ID: w.stocktakeID, StoreID: facility.BarID}, nil))
-	for index := range uint64(phonesPerFacility) {
-		phone, err := c.SignIn(ctx, facility.Manager)
-		testassert.RequireNoError(t, err)
-		w.writers = append(w.writers, &writer{
-			workload: w, phone: phone, random: rand.New(rand.NewPCG(seed, index)), counters: counters, billFiles: map[uuid.UUID][]byte{},
-		})
-	}
 	return w
 }
 
-func (w *standaloneWorkload) run(ctx context.Context, done <-chan struct{}) error {
+func (w *standaloneWorkload) runWrites(ctx context.Context, done <-chan struct{}) error {
 	group, ctx := errgroup.WithContext(ctx)
 	for _, writer := range w.writers {
-		group.Go(func() error { return writer.run(ctx, done) })
+		group.Go(func() error { return writer.runWrites(ctx, done) })
 	}
 	return group.Wait()
 }
@@ -101,12 +94,6 @@ func (w *standaloneWorkload) retryAbandonedBills(ctx context.Context) error {
 		}
 	}
 	return err
-}
-
-func readResource[T any](t *testing.T, phone *cluster.Phone, path string) (result T) {
-	t.Helper()
-	testassert.RequireNoError(t, phone.Send(t.Context(), http.MethodGet, path, nil, &result))
-	return result
 }
 
 func (w *standaloneWorkload) expectAcknowledgedWrites(t *testing.T) {
@@ -185,17 +172,5 @@ func (w *standaloneWorkload) expectPhotoBill(t *testing.T, id uuid.UUID, expecte
 	}
 	if file := readResource[bytes.Buffer](t, w.reader, "/attachments/"+id.String()); !bytes.Equal(file.Bytes(), expectedContent) {
 		t.Errorf("attachment %s differs from its upload", id)
-	}
-}
-
-func expectSameIDs[Record any](t *testing.T, records []Record, getID func(Record) uuid.UUID, expectedIDs []uuid.UUID) {
-	t.Helper()
-	if len(records) != len(expectedIDs) {
-		t.Errorf("%T has %d records, expected %d", records, len(records), len(expectedIDs))
-	}
-	for _, record := range records {
-		if !slices.Contains(expectedIDs, getID(record)) {
-			t.Errorf("%T %s was never written", record, getID(record))
-		}
 	}
 }
