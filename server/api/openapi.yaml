@@ -1818,6 +1818,7 @@ paths:
       operationId: savePhotoBill
       summary: Set a bill's pages and recognise them. Repeating the same pages changes
         nothing.
+      description: A bill past the limit of pages or pixels is returned as `failed` at once.
       x-access:
         sections:
           - photo_bill

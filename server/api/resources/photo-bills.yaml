@@ -31,6 +31,7 @@ paths:
     put:
       operationId: savePhotoBill
       summary: Set a bill's pages and recognise them. Repeating the same pages changes nothing.
+      description: A bill past the limit of pages or pixels is returned as `failed` at once.
       x-access: { sections: [photo_bill], roles: [manager, merchandiser] }
       parameters:
         - $ref: "#/components/parameters/ID"

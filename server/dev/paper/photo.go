@@ -38,15 +38,15 @@ var LightDamage = Damage{LongSide: 1800, Rotation: 2, PerspectiveY: 0.04, Shadow
 // GenerateDamage returns the random damage of a hurried photo.
 func GenerateDamage(seed uint64) Damage {
 	random := rand.New(rand.NewPCG(seed, 3))
-	drawSymmetric := func(limit float64) float64 { return (2*random.Float64() - 1) * limit }
+	generateOffset := func(limit float64) float64 { return (2*random.Float64() - 1) * limit }
 	longSide := pickItem(random, []int{2200, 3000, 3000})
 	return Damage{
 		LongSide: longSide, Seed: seed,
-		Rotation:     pickItem(random, []float64{0, 0, 90, 180, 270}) + drawSymmetric(7),
-		PerspectiveX: drawSymmetric(0.12), PerspectiveY: drawSymmetric(0.16),
+		Rotation:     pickItem(random, []float64{0, 0, 90, 180, 270}) + generateOffset(7),
+		PerspectiveX: generateOffset(0.12), PerspectiveY: generateOffset(0.16),
 		Shadow: 0.5 * random.Float64(),
 		Blur:   (0.5 + 0.9*random.Float64()) * float64(longSide) / 3000, Noise: 2 + 4*random.Float64(),
-		Crease:   float64(random.IntN(2)) * drawSymmetric(0.035),
+		Crease:   float64(random.IntN(2)) * generateOffset(0.035),
 		HasStamp: random.IntN(2) == 0,
 	}
 }

@@ -31,7 +31,7 @@ type installation struct {
 	phone *cluster.Phone
 }
 
-func install(t *testing.T) installation {
+func createInstallation(t *testing.T) installation {
 	i := installation{mailbox: &mailsink.Sink{Logger: slog.New(slog.DiscardHandler)}}
 	smtpURL, err := i.mailbox.Start(t.Context())
 	testassert.RequireNoError(t, err)
@@ -43,8 +43,8 @@ func install(t *testing.T) installation {
 	command.Stdin = strings.NewReader(i.credentials.Password + "\r\n")
 	accessCode := findMatch(t, `Access code: (\d{6})`, runCommand(t, command))
 
-	i.phone = i.NewPhone(send[api.Session](t, i.NewPhone(""), "POST", "/sessions", i.credentials).Token)
-	send[api.Profile](t, i.phone, "POST", "/devices", api.DeviceBinding{AccessCode: accessCode})
+	i.phone = i.NewPhone(sendRequest[api.Session](t, i.NewPhone(""), "POST", "/sessions", i.credentials).Token)
+	sendRequest[api.Profile](t, i.phone, "POST", "/devices", api.DeviceBinding{AccessCode: accessCode})
 	return i
 }
 
@@ -85,7 +85,7 @@ func (i installation) newCommandWith(setting string, arguments ...string) *exec.
 	return command
 }
 
-func send[Result any](t *testing.T, phone *cluster.Phone, method, path string, body any) (result Result) {
+func sendRequest[Result any](t *testing.T, phone *cluster.Phone, method, path string, body any) (result Result) {
 	t.Helper()
 	testassert.RequireNoError(t, phone.Send(t.Context(), method, path, body, &result))
 	return result

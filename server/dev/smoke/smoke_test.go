@@ -28,12 +28,13 @@ type object = map[string]any
 
 // The subtests share one installation, because building and starting it takes most of the time.
 func TestProductionBinary(t *testing.T) {
-	i := install(t)
+	i := createInstallation(t)
 
 	t.Run("a post on one replica reaches a socket on the other", i.checkLiveUpdate)
 	t.Run("a restored dump has the same balances", i.checkRestore)
 	t.Run("the worker mails a password code", i.checkResetMail)
-	t.Run("the plan and access are changed by commands", i.checkCommands)
+	t.Run("a command changes the plan", i.checkPlanCommand)
+	t.Run("a command recovers access", i.checkRecoveryCommand)
 	t.Run("concurrent migrations all succeed", i.checkConcurrentMigrations)
 	t.Run("an incomplete installation refuses to start", i.checkRefusals)
 	t.Run("metrics have an address of their own", i.checkMetrics)
@@ -42,10 +43,10 @@ func TestProductionBinary(t *testing.T) {
 
 // saveReceipt returns the path of a draft that receives a new item into a new store.
 func (i installation) saveReceipt(t *testing.T, qty, price string) string {
-	store := send[api.Store](t, i.phone, "POST", "/stores", object{"name": uuid.NewString()})
-	item := send[api.Item](t, i.phone, "POST", "/items", object{"name": uuid.NewString(), "unit": "kg"})
+	store := sendRequest[api.Store](t, i.phone, "POST", "/stores", object{"name": uuid.NewString()})
+	item := sendRequest[api.Item](t, i.phone, "POST", "/items", object{"name": uuid.NewString(), "unit": "kg"})
 	path := "/documents/" + uuid.NewString()
-	send[api.Document](t, i.phone, "PUT", path, object{
+	sendRequest[api.Document](t, i.phone, "PUT", path, object{
 		"type": "receipt", "date": "2026-01-15", "store_to_id": store.ID,
 		"lines": []object{{"id": uuid.New(), "item_id": item.ID, "qty": qty, "price": price}},
 	})
@@ -76,22 +77,22 @@ func (i installation) checkLiveUpdate(t *testing.T) {
 	testassert.RequireNoError(t, socket.WriteJSON(object{"token": i.phone.Token}))
 	waitForMessage(t, socket, object{"type": "ready"})
 
-	posted := send[api.Document](t, i.phone, "POST", path+"/post", object{})
+	posted := sendRequest[api.Document](t, i.phone, "POST", path+"/post", object{})
 
 	waitForMessage(t, socket, object{"type": "changed", "resource": "documents", "id": posted.ID.String()})
 }
 
 // checkRestore runs the commands of docs/operation.md.
 func (i installation) checkRestore(t *testing.T) {
-	send[api.Document](t, i.phone, "POST", i.saveReceipt(t, "0.375", "333.3333")+"/post", object{})
-	expected := send[api.StockList](t, i.phone, "GET", "/stock", nil)
+	sendRequest[api.Document](t, i.phone, "POST", i.saveReceipt(t, "0.375", "333.3333")+"/post", object{})
+	expected := sendRequest[api.StockList](t, i.phone, "GET", "/stock", nil)
 	dumpPath, restoredURL := filepath.Join(t.TempDir(), "zapas.dump"), i.createDatabase(t, "restored")
 
 	runCommand(t, exec.Command("pg_dump", "--format=custom", "--file", dumpPath, i.GetSetting("DATABASE_URL")))
 	runCommand(t, exec.Command("pg_restore", "--no-owner", "--single-transaction", "--dbname", restoredURL, dumpPath))
 
 	restored := i.startReplica(t, map[string]string{"DATABASE_URL": restoredURL}).Cluster
-	actual := send[api.StockList](t, restored.NewPhone(i.phone.Token), "GET", "/stock", nil)
+	actual := sendRequest[api.StockList](t, restored.NewPhone(i.phone.Token), "GET", "/stock", nil)
 	if difference := cmp.Diff(expected.Items, actual.Items); difference != "" || len(actual.Items) == 0 {
 		t.Errorf("%d balances (-expected +actual):\n%s", len(actual.Items), difference)
 	}
@@ -111,19 +112,23 @@ func (i installation) checkResetMail(t *testing.T) {
 	findMatch(t, `Your code: (\d{5} \d{5})`, message.Text)
 }
 
-func (i installation) checkCommands(t *testing.T) {
+func (i installation) checkPlanCommand(t *testing.T) {
 	facilityID := findMatch(t, `(\S+)\tbasic\tEurope/Moscow\tHarbour`, runCommand(t, i.NewCommand("list-facilities")))
-	credentials := i.credentials
-	credentials.DeviceID = uuid.NewString()
-	newPhone := i.NewPhone(send[api.Session](t, i.NewPhone(""), "POST", "/sessions", credentials).Token)
 
 	runCommand(t, i.NewCommand("set-plan", "-facility", facilityID, "-plan", "ai"))
+
+	testassert.ExpectEqual(t, "plan", sendRequest[api.Profile](t, i.phone, "GET", "/me", nil).Facility.Plan, api.PlanAi)
+}
+
+func (i installation) checkRecoveryCommand(t *testing.T) {
+	credentials := i.credentials
+	credentials.DeviceID = uuid.NewString()
+	newPhone := i.NewPhone(sendRequest[api.Session](t, i.NewPhone(""), "POST", "/sessions", credentials).Token)
+
 	accessCode := findMatch(t, `Access code: (\d{6})`, runCommand(t, i.NewCommand("recover-access", "-email", credentials.Email)))
 
-	profile := send[api.Profile](t, newPhone, "POST", "/devices", api.DeviceBinding{AccessCode: accessCode})
-	if profile.Facility.Plan != api.PlanAi {
-		t.Errorf("plan = %s, expected %s", profile.Facility.Plan, api.PlanAi)
-	}
+	profile := sendRequest[api.Profile](t, newPhone, "POST", "/devices", api.DeviceBinding{AccessCode: accessCode})
+	testassert.ExpectEqual(t, "facility name", profile.Facility.Name, "Harbour")
 }
 
 func (i installation) checkConcurrentMigrations(t *testing.T) {
@@ -154,7 +159,7 @@ func (i installation) checkRefusals(t *testing.T) {
 
 func (i installation) checkMetrics(t *testing.T) {
 	replica := i.startReplica(t, nil)
-	send[api.Profile](t, replica.Cluster.NewPhone(i.phone.Token), "GET", "/me", nil)
+	sendRequest[api.Profile](t, replica.Cluster.NewPhone(i.phone.Token), "GET", "/me", nil)
 	isServedAt := func(origin string) bool {
 		response, err := http.Get(origin + "/metrics")
 		testassert.RequireNoError(t, err)

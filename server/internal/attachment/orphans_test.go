@@ -7,6 +7,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"zapas/api"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 	"zapas/internal/teststorage"
 )
@@ -16,15 +17,12 @@ func TestOnlyOldFilesWithoutReferenceAreDeleted(t *testing.T) {
 	pool, bucket := testdb.Create(t), teststorage.Create(t)
 	owner, service := testdb.CreateFacility(t, pool).Manager, NewService(pool, bucket)
 	execSQL := func(query string, arguments ...any) {
-		if _, err := pool.Exec(t.Context(), query, arguments...); err != nil {
-			t.Fatal(err)
-		}
+		_, err := pool.Exec(t.Context(), query, arguments...)
+		testassert.RequireNoError(t, err)
 	}
 	saveFile := func(age string) uuid.UUID {
 		saved, err := service.Save(t.Context(), owner, Upload{ID: uuid.New(), Section: api.SectionPhotoBill, Content: []byte("photo")})
-		if err != nil {
-			t.Fatal(err)
-		}
+		testassert.RequireNoError(t, err)
 		execSQL(`UPDATE attachments SET created_at = now() - $2::text::interval WHERE id = $1`, saved.ID, age)
 		return saved.ID
 	}
@@ -34,9 +32,7 @@ func TestOnlyOldFilesWithoutReferenceAreDeleted(t *testing.T) {
 	execSQL(`CREATE TABLE new_feature (facility_id uuid, attachment_id uuid, attachment_ids uuid[])`)
 	execSQL(`INSERT INTO new_feature VALUES ($1, $2, NULL), ($1, NULL, ARRAY[$3::uuid])`, owner.FacilityID, ids["in a column"], ids["in an array"])
 
-	if err := service.DeleteOrphans(t.Context(), owner.FacilityID); err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, service.DeleteOrphans(t.Context(), owner.FacilityID))
 
 	for name, id := range ids {
 		_, rowError := Get(t.Context(), pool, owner, id)

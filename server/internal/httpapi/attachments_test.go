@@ -72,10 +72,10 @@ func TestUploadIsRefused(t *testing.T) {
 		expectedStatus int
 		expectedCode   string
 	}{
-		{takenID, api.SectionEdi, []byte("other bytes"), 409, "attachment_id_taken"},
-		{uuid.New(), api.SectionPhotoBill, sampleFile, 403, "forbidden"},
-		{uuid.New(), api.SectionEdi, []byte{}, 422, "file_empty"},
-		{uuid.New(), api.SectionEdi, make([]byte, attachment.MaxSize+1), 413, "file_too_large"},
+		{takenID, api.SectionEdi, []byte("other bytes"), http.StatusConflict, "attachment_id_taken"},
+		{uuid.New(), api.SectionPhotoBill, sampleFile, http.StatusForbidden, "forbidden"},
+		{uuid.New(), api.SectionEdi, []byte{}, http.StatusUnprocessableEntity, "file_empty"},
+		{uuid.New(), api.SectionEdi, make([]byte, attachment.MaxSize+1), http.StatusRequestEntityTooLarge, "file_too_large"},
 	}
 
 	for _, testCase := range cases {

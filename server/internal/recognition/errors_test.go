@@ -13,14 +13,13 @@ import (
 
 	"zapas/dev/paper"
 	"zapas/internal/recognition"
+	"zapas/internal/testassert"
 )
 
 func encodeBlankPNG(t *testing.T) []byte {
 	t.Helper()
 	var encoded bytes.Buffer
-	if err := png.Encode(&encoded, image.NewNRGBA(image.Rect(0, 0, 200, 200))); err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, png.Encode(&encoded, image.NewNRGBA(image.Rect(0, 0, 200, 200))))
 	return encoded.Bytes()
 }
 
@@ -91,11 +90,11 @@ func TestMissingProgramIsNamedWithItsPackage(t *testing.T) {
 	}
 }
 
-func TestFindMissingPrograms(t *testing.T) {
-	if missing := recognition.FindMissingPrograms(t.Context()); len(missing) != 0 {
-		t.Errorf("missing = %v, expected none", missing)
-	}
+func TestInstalledProgramsAreNotMissing(t *testing.T) {
+	testassert.ExpectEqual(t, "missing count", len(recognition.FindMissingPrograms(t.Context())), 0)
+}
 
+func TestProgramOutsidePathIsMissing(t *testing.T) {
 	t.Setenv("PATH", t.TempDir())
 
 	expected := recognition.Program{Name: "tesseract", Package: "tesseract-ocr"}

@@ -28,7 +28,7 @@ func readImagePage(ctx context.Context, page *raster.Page, language string) (way
 		return waybill.Page{}, err
 	}
 	if measureLegibility(words) < minLegibility {
-		if words, err = readTurnedOver(ctx, page, words, language); err != nil {
+		if words, err = readRotated180(ctx, page, words, language); err != nil {
 			return waybill.Page{}, err
 		}
 	}
@@ -42,17 +42,17 @@ func readImagePage(ctx context.Context, page *raster.Page, language string) (way
 	}, nil
 }
 
-// readTurnedOver turns page by 180 degrees and returns its new words, if its longest fragments then
+// readRotated180 rotates page by 180 degrees and returns its new words, if its longest fragments then
 // read better than words did. Otherwise it leaves page as it was and returns words.
-func readTurnedOver(ctx context.Context, page *raster.Page, words layout.Words, language string) (layout.Words, error) {
+func readRotated180(ctx context.Context, page *raster.Page, words layout.Words, language string) (layout.Words, error) {
 	const sampleCount = 8
-	page.TurnOver()
+	page.Rotate180()
 	sample, err := readFragments(ctx, page, page.Fragments[:min(sampleCount, len(page.Fragments))], language)
 	if err != nil {
 		return nil, err
 	}
 	if measureLegibility(sample) <= 1.3*measureLegibility(words) {
-		page.TurnOver()
+		page.Rotate180()
 		return words, nil
 	}
 	rest, err := readFragments(ctx, page, page.Fragments[min(sampleCount, len(page.Fragments)):], language)

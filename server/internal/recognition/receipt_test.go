@@ -7,6 +7,7 @@ import (
 
 	"zapas/dev/paper"
 	"zapas/internal/recognition"
+	"zapas/internal/testassert"
 )
 
 func createPayloads(count int) []string {
@@ -20,13 +21,11 @@ func createPayloads(count int) []string {
 func renderReceipts(t *testing.T, payloads []string) []byte {
 	t.Helper()
 	pdf, err := paper.RenderReceiptsPDF(payloads)
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 	return pdf
 }
 
-func assertScanned(t *testing.T, content []byte, expected []string) {
+func expectScanned(t *testing.T, content []byte, expected []string) {
 	t.Helper()
 	actual, err := recognition.ScanReceipts(t.Context(), content, nil)
 	if slices.Sort(actual); err != nil || !slices.Equal(actual, expected) {
@@ -38,15 +37,15 @@ func TestEveryCodeOnPhotoOfEightReceipts(t *testing.T) {
 	payloads := createPayloads(8)
 	damage := paper.Damage{LongSide: 3000, Rotation: 4, PerspectiveY: 0.1, Shadow: 0.3, Blur: 0.8, Noise: 3}
 
-	assertScanned(t, photograph(t, renderReceipts(t, payloads), damage)[0], payloads)
+	expectScanned(t, photographPDF(t, renderReceipts(t, payloads), damage)[0], payloads)
 }
 
 func TestRepeatedAndOtherCodesInPDFAreLeftOut(t *testing.T) {
 	payloads := createPayloads(6)
 
-	assertScanned(t, renderReceipts(t, append(slices.Clone(payloads), payloads[0], "https://example.com/menu")), payloads)
+	expectScanned(t, renderReceipts(t, append(slices.Clone(payloads), payloads[0], "https://example.com/menu")), payloads)
 }
 
 func TestImageWithoutCodeGivesNoPayload(t *testing.T) {
-	assertScanned(t, encodeBlankPNG(t), nil)
+	expectScanned(t, encodeBlankPNG(t), nil)
 }

@@ -8,32 +8,27 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/go-cmp/cmp"
-
 	"zapas/dev/paper"
 	"zapas/internal/recognition"
+	"zapas/internal/testassert"
 )
 
-func photograph(t *testing.T, pdf []byte, damage paper.Damage) [][]byte {
+func photographPDF(t *testing.T, pdf []byte, damage paper.Damage) [][]byte {
 	t.Helper()
 	photos, err := paper.PhotographPDF(t.Context(), pdf, damage)
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 	return photos
 }
 
-func recognize(t *testing.T, files ...[]byte) recognition.Waybill {
+func recognizeWaybill(t *testing.T, files ...[]byte) recognition.Waybill {
 	t.Helper()
 	document, err := recognition.RecognizeWaybill(t.Context(), files, nil)
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 	return document
 }
 
-// assertRecognized compares the header and the numbers of each line, which must all be verified.
-func assertRecognized(t *testing.T, printed paper.Waybill, document recognition.Waybill) {
+// expectRecognized compares the header and the numbers of each line, which must all be verified.
+func expectRecognized(t *testing.T, printed paper.Waybill, document recognition.Waybill) {
 	t.Helper()
 	total, vat := printed.ComputeTotals()
 	expected := []string{fmt.Sprintln(printed.SupplierTaxID, printed.Number, printed.Date.Format(time.DateOnly), total, vat, true)}
@@ -45,9 +40,7 @@ func assertRecognized(t *testing.T, printed paper.Waybill, document recognition.
 	for _, line := range document.Lines {
 		actual = append(actual, fmt.Sprintln(line.Qty, line.PrintedPrice, line.Amount, line.IsVerified))
 	}
-	if difference := cmp.Diff(expected, actual); difference != "" {
-		t.Errorf("document differs (-expected +actual):\n%s", difference)
-	}
+	testassert.ExpectEqual(t, "document", actual, expected)
 }
 
 func TestTextPDFOfEachFormOverSeveralPages(t *testing.T) {
@@ -55,9 +48,9 @@ func TestTextPDFOfEachFormOverSeveralPages(t *testing.T) {
 		t.Run(string(form), func(t *testing.T) {
 			printed := paper.GenerateWaybill(uint64(seed), form, 60)
 
-			document := recognize(t, paper.RenderPDF(printed))
+			document := recognizeWaybill(t, paper.RenderPDF(printed))
 
-			assertRecognized(t, printed, document)
+			expectRecognized(t, printed, document)
 			for index, line := range document.Lines[:min(len(document.Lines), len(printed.Lines))] {
 				if expected := printed.Lines[index]; line.RawText != expected.Name || line.Unit != expected.Unit {
 					t.Errorf("line %d is %q in %q, expected %q in %q", index, line.RawText, line.Unit, expected.Name, expected.Unit)
@@ -69,11 +62,9 @@ func TestTextPDFOfEachFormOverSeveralPages(t *testing.T) {
 
 func TestThreeLinePhoto(t *testing.T) {
 	photo, err := paper.CreateThreeLinePhoto(t.Context())
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 
-	assertRecognized(t, paper.CreateThreeLineWaybill(), recognize(t, photo))
+	expectRecognized(t, paper.CreateThreeLineWaybill(), recognizeWaybill(t, photo))
 }
 
 func TestPhotoInAnyRotation(t *testing.T) {
@@ -82,9 +73,9 @@ func TestPhotoInAnyRotation(t *testing.T) {
 			printed, damage := paper.CreateThreeLineWaybill(), paper.LightDamage
 			damage.Rotation = rotation
 
-			document := recognize(t, photograph(t, paper.RenderPDF(printed), damage)...)
+			document := recognizeWaybill(t, photographPDF(t, paper.RenderPDF(printed), damage)...)
 
-			assertRecognized(t, printed, document)
+			expectRecognized(t, printed, document)
 		})
 	}
 }
@@ -93,13 +84,13 @@ func TestShadedCreasedPhotoOfTorg12(t *testing.T) {
 	printed := paper.GenerateWaybill(2, paper.FormTorg12, 4)
 	damage := paper.Damage{LongSide: 2600, Rotation: -4, PerspectiveY: 0.12, Shadow: 0.4, Blur: 0.7, Noise: 3, Crease: 0.02}
 
-	document := recognize(t, photograph(t, paper.RenderPDF(printed), damage)...)
+	document := recognizeWaybill(t, photographPDF(t, paper.RenderPDF(printed), damage)...)
 
-	assertRecognized(t, printed, document)
+	expectRecognized(t, printed, document)
 }
 
 func TestLineCropIsJPEGStrip(t *testing.T) {
-	line := recognize(t, paper.RenderPDF(paper.CreateThreeLineWaybill())).Lines[0]
+	line := recognizeWaybill(t, paper.RenderPDF(paper.CreateThreeLineWaybill())).Lines[0]
 
 	config, err := jpeg.DecodeConfig(bytes.NewReader(line.Crop))
 
@@ -108,20 +99,22 @@ func TestLineCropIsJPEGStrip(t *testing.T) {
 	}
 }
 
-func TestProgressAndBlankPageAreReported(t *testing.T) {
+func TestProgressIsReportedForEachPage(t *testing.T) {
 	files := [][]byte{paper.RenderPDF(paper.CreateThreeLineWaybill()), encodeBlankPNG(t)}
 	var progress [][2]int
 
-	document, err := recognition.RecognizeWaybill(t.Context(), files, func(doneCount, pageCount int) {
+	_, err := recognition.RecognizeWaybill(t.Context(), files, func(doneCount, pageCount int) {
 		progress = append(progress, [2]int{doneCount, pageCount})
 	})
 
-	if expected := [][2]int{{0, 2}, {1, 2}, {2, 2}}; err != nil || !slices.Equal(progress, expected) {
-		t.Errorf("progress = %v with error %v, expected %v", progress, err, expected)
-	}
-	if !slices.Equal(document.UnreadablePages, []int{2}) {
-		t.Errorf("UnreadablePages = %v, expected [2]", document.UnreadablePages)
-	}
+	testassert.RequireNoError(t, err)
+	testassert.ExpectEqual(t, "progress", progress, [][2]int{{0, 2}, {1, 2}, {2, 2}})
+}
+
+func TestBlankPageIsReportedAsUnreadable(t *testing.T) {
+	document := recognizeWaybill(t, paper.RenderPDF(paper.CreateThreeLineWaybill()), encodeBlankPNG(t))
+
+	testassert.ExpectEqual(t, "UnreadablePages", document.UnreadablePages, []int{2})
 }
 
 func TestReadRowsReturnsTableCells(t *testing.T) {

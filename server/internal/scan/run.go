@@ -25,8 +25,8 @@ const (
 	Timeout = 20 * time.Minute
 	// maxAttemptCount stops a file that crashes the worker from doing so forever.
 	maxAttemptCount  = 3
-	refundTimeout    = time.Minute
-	refundRetryDelay = 500 * time.Millisecond
+	revertTimeout    = time.Minute
+	revertRetryDelay = 500 * time.Millisecond
 	// isPending includes a running scan, whose worker may have crashed.
 	isPending = `status IN ('queued', 'running') AND NOT is_removed`
 	// SelectPending selects the id of each scan that needs a worker.
@@ -100,11 +100,11 @@ func (r Runner) RunNext(ctx context.Context, facilityID uuid.UUID) error {
 		return fmt.Errorf("start next scan of facility %s: %w", facilityID, err)
 	}
 
-	err = r.recognize(ctx, current)
+	err = r.recognizeScan(ctx, current)
 	if refusal := problem.ToJobError(err); refusal != nil {
-		err = current.update(ctx, r.Pool, `status = 'failed', error = $3`, refusal)
+		err = current.updateScan(ctx, r.Pool, `status = 'failed', error = $3`, refusal)
 	} else if errors.Is(err, storage.ErrUnavailable) || database.IsUnavailable(err) || errors.Is(err, context.Canceled) {
-		err = errors.Join(err, r.refundAttempt(ctx, current))
+		err = errors.Join(err, r.revertAttemptCount(ctx, current))
 	}
 	if errors.Is(err, errSuperseded) {
 		err = nil
@@ -115,21 +115,21 @@ func (r Runner) RunNext(ctx context.Context, facilityID uuid.UUID) error {
 	return errors.Join(err, turnError)
 }
 
-// refundAttempt follows an outage or a cancellation, which says nothing about the file. It waits
+// revertAttemptCount follows an outage or a cancellation, which says nothing about the file. It waits
 // for PostgreSQL, which can be the cause.
-func (r Runner) refundAttempt(ctx context.Context, current attempt) error {
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), refundTimeout)
+func (r Runner) revertAttemptCount(ctx context.Context, current attempt) error {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), revertTimeout)
 	defer cancel()
 	for {
-		err := current.update(ctx, r.Pool, `attempt_count = attempt_count - 1`)
+		err := current.updateScan(ctx, r.Pool, `attempt_count = attempt_count - 1`)
 		if !database.IsUnavailable(err) || ctx.Err() != nil {
 			return err
 		}
-		time.Sleep(refundRetryDelay)
+		time.Sleep(revertRetryDelay)
 	}
 }
 
-func (r Runner) recognize(ctx context.Context, current attempt) error {
+func (r Runner) recognizeScan(ctx context.Context, current attempt) error {
 	if current.AttemptCount > maxAttemptCount {
 		return ErrFailed
 	}
@@ -143,7 +143,7 @@ func (r Runner) recognize(ctx context.Context, current attempt) error {
 		return err
 	}
 	input.OnProgress = func(doneCount, pageCount int) {
-		if err := current.update(ctx, r.Pool, `done_page_count = $3, page_count = $4`, doneCount, pageCount); err != nil {
+		if err := current.updateScan(ctx, r.Pool, `done_page_count = $3, page_count = $4`, doneCount, pageCount); err != nil {
 			cancel(err)
 		}
 	}
@@ -155,7 +155,7 @@ func (r Runner) recognize(ctx context.Context, current attempt) error {
 		return err
 	}
 	return pgx.BeginFunc(ctx, r.Pool, func(tx pgx.Tx) error {
-		if err := current.update(ctx, tx, `status = 'done', result = $3`, output.Result); err != nil {
+		if err := current.updateScan(ctx, tx, `status = 'done', result = $3`, output.Result); err != nil {
 			return err
 		}
 		return output.Save(ctx, tx)
@@ -178,8 +178,8 @@ func (r Runner) loadInput(ctx context.Context, current attempt) (Input, error) {
 	return input, nil
 }
 
-// update applies assignments, whose arguments start at $3, or returns errSuperseded.
-func (a attempt) update(ctx context.Context, db database.Querier, assignments string, arguments ...any) error {
+// updateScan applies assignments, whose arguments start at $3, or returns errSuperseded.
+func (a attempt) updateScan(ctx context.Context, db database.Querier, assignments string, arguments ...any) error {
 	result, err := db.Exec(ctx, `
 		UPDATE scans SET `+assignments+` WHERE id = $1 AND attachment_ids = $2 AND status = 'running' AND NOT is_removed`,
 		append([]any{a.ID, a.AttachmentIDs}, arguments...)...)

@@ -43,7 +43,7 @@ func newFixture(t *testing.T) *fixture {
 	return f
 }
 
-func (f *fixture) submit(principal auth.Principal, section api.Section, id uuid.UUID, contents ...string) {
+func (f *fixture) submitScan(principal auth.Principal, section api.Section, id uuid.UUID, contents ...string) {
 	var attachmentIDs []uuid.UUID
 	for _, content := range contents {
 		file, err := f.runner.Attachments.Save(f.T.Context(), principal, attachment.Upload{ID: uuid.New(), Section: section, Content: []byte(content)})
@@ -59,8 +59,8 @@ func (f *fixture) readFailureCodes() (codes []string) {
 	return codes
 }
 
-// runAll serves the facilities as one worker does, and returns the number of runs that failed.
-func (f *fixture) runAll() (failureCount int) {
+// runAllScans serves the facilities as one worker does, and returns the number of runs that failed.
+func (f *fixture) runAllScans() (failureCount int) {
 	for {
 		facilityIDs, err := f.runner.ListWaitingFacilities(f.T.Context())
 		f.RequireNoError(err)
@@ -81,46 +81,46 @@ func (f *fixture) expectSavedFiles(expected ...string) {
 func TestBacklogDelaysAnotherFacilityByOneScan(t *testing.T) {
 	f := newFixture(t)
 	for _, content := range []string{"a1", "a2", "a3"} {
-		f.submit(f.Manager, api.SectionCashReceipts, uuid.New(), content)
+		f.submitScan(f.Manager, api.SectionCashReceipts, uuid.New(), content)
 	}
-	f.submit(testdb.CreateFacility(t, f.Pool).Manager, api.SectionCashReceipts, uuid.New(), "b1")
+	f.submitScan(testdb.CreateFacility(t, f.Pool).Manager, api.SectionCashReceipts, uuid.New(), "b1")
 
-	f.runAll()
+	f.runAllScans()
 
 	f.expectSavedFiles("a1", "b1", "a2", "a3")
 }
 
 func TestPhotoBillPrecedesFilesOfReceipts(t *testing.T) {
 	f := newFixture(t)
-	f.submit(f.Manager, api.SectionCashReceipts, uuid.New(), "receipts")
-	f.submit(f.Manager, api.SectionPhotoBill, uuid.New(), "bill")
+	f.submitScan(f.Manager, api.SectionCashReceipts, uuid.New(), "receipts")
+	f.submitScan(f.Manager, api.SectionPhotoBill, uuid.New(), "bill")
 
-	f.runAll()
+	f.runAllScans()
 
 	f.expectSavedFiles("bill", "receipts")
 }
 
 func TestRetakeDuringRecognitionReplacesResult(t *testing.T) {
 	f := newFixture(t)
-	f.submit(f.Manager, api.SectionPhotoBill, uuid.New(), "blurred")
+	f.submitScan(f.Manager, api.SectionPhotoBill, uuid.New(), "blurred")
 	f.onRecognize = func(input scan.Input) error {
 		if string(input.Files[0]) == "blurred" {
-			f.submit(f.Manager, api.SectionPhotoBill, input.ID, "sharp")
+			f.submitScan(f.Manager, api.SectionPhotoBill, input.ID, "sharp")
 		}
 		return nil
 	}
 
-	f.runAll()
+	f.runAllScans()
 
 	f.expectSavedFiles("sharp")
 }
 
 func TestScanFailsAfterThreeServerFailures(t *testing.T) {
 	f := newFixture(t)
-	f.submit(f.Manager, api.SectionPhotoBill, uuid.New(), "bill")
+	f.submitScan(f.Manager, api.SectionPhotoBill, uuid.New(), "bill")
 	f.onRecognize = func(scan.Input) error { return errors.New("disk is full") }
 
-	failureCount := f.runAll()
+	failureCount := f.runAllScans()
 
 	testassert.ExpectEqual(t, "failureCount", failureCount, 3)
 	testassert.ExpectEqual(t, "codes", f.readFailureCodes(), []string{scan.ErrFailed.Code})
@@ -128,7 +128,7 @@ func TestScanFailsAfterThreeServerFailures(t *testing.T) {
 
 func TestOutageOfFileStoreUsesNoAttempt(t *testing.T) {
 	f := newFixture(t)
-	f.submit(f.Manager, api.SectionPhotoBill, uuid.New(), "bill")
+	f.submitScan(f.Manager, api.SectionPhotoBill, uuid.New(), "bill")
 	remainingFailureCount := 5
 	f.onRecognize = func(scan.Input) error {
 		if remainingFailureCount--; remainingFailureCount >= 0 {
@@ -137,7 +137,7 @@ func TestOutageOfFileStoreUsesNoAttempt(t *testing.T) {
 		return nil
 	}
 
-	f.runAll()
+	f.runAllScans()
 
 	f.expectSavedFiles("bill")
 }

@@ -65,7 +65,7 @@ func Submit(ctx context.Context, db database.Querier, principal auth.Principal, 
 	if err != nil {
 		return fmt.Errorf("insert scan %s: %w", key.ID, err)
 	}
-	if err := update(ctx, db, key, `attachment_ids = $5, `+resetProgress, `attachment_ids <> $5`, attachmentIDs); err != nil {
+	if err := updateScan(ctx, db, key, `attachment_ids = $5, `+resetProgress, `attachment_ids <> $5`, attachmentIDs); err != nil {
 		return err
 	}
 	return failIfPastLimit(ctx, db, key)
@@ -73,7 +73,7 @@ func Submit(ctx context.Context, db database.Querier, principal auth.Principal, 
 
 // Retry queues a failed scan again, and leaves any other as it is.
 func Retry(ctx context.Context, db database.Querier, key Key) error {
-	if err := update(ctx, db, key, resetProgress, `status = 'failed'`); err != nil {
+	if err := updateScan(ctx, db, key, resetProgress, `status = 'failed'`); err != nil {
 		return err
 	}
 	return failIfPastLimit(ctx, db, key)
@@ -87,19 +87,19 @@ func failIfPastLimit(ctx context.Context, db database.Querier, key Key) error {
 	}
 	err := attachment.CheckRecognitionLimits(ctx, db, key.FacilityID, attachmentIDs)
 	if refusal := problem.ToJobError(err); refusal != nil {
-		return update(ctx, db, key, `status = 'failed', error = $5`, `attachment_ids = $6`, refusal, attachmentIDs)
+		return updateScan(ctx, db, key, `status = 'failed', error = $5`, `attachment_ids = $6`, refusal, attachmentIDs)
 	}
 	return err
 }
 
 // Remove takes a scan off its list and out of the queue.
 func Remove(ctx context.Context, db database.Querier, key Key) error {
-	return update(ctx, db, key, `is_removed = true, result = NULL`, `true`)
+	return updateScan(ctx, db, key, `is_removed = true, result = NULL`, `true`)
 }
 
-// update applies assignments if condition holds; arguments start at $5. It returns
+// updateScan applies assignments if condition holds; arguments start at $5. It returns
 // problem.ErrNotFound only if the scan does not exist.
-func update(ctx context.Context, db database.Querier, key Key, assignments, condition string, arguments ...any) error {
+func updateScan(ctx context.Context, db database.Querier, key Key, assignments, condition string, arguments ...any) error {
 	const hasKey = `(id, facility_id, location_id, section) = ($1, $2, $3, $4)`
 	err := db.QueryRow(ctx, `
 		WITH updated AS (UPDATE scans SET `+assignments+` WHERE `+hasKey+` AND `+condition+`)

@@ -22,7 +22,7 @@ func (f *fixture) createPDF(pageCount int) string {
 func TestPagesOfAllFilesPastLimitFailWithoutWorker(t *testing.T) {
 	f := newFixture(t)
 
-	f.submit(f.Manager, api.SectionPhotoBill, uuid.New(), f.createPDF(recognition.MaxPageCount), f.createPDF(1))
+	f.submitScan(f.Manager, api.SectionPhotoBill, uuid.New(), f.createPDF(recognition.MaxPageCount), f.createPDF(1))
 
 	testassert.ExpectEqual(t, "codes", f.readFailureCodes(), []string{recognition.ErrTooManyPages.Code})
 }
@@ -30,7 +30,7 @@ func TestPagesOfAllFilesPastLimitFailWithoutWorker(t *testing.T) {
 func TestPagesAtLimitAreQueued(t *testing.T) {
 	f := newFixture(t)
 
-	f.submit(f.Manager, api.SectionPhotoBill, uuid.New(), f.createPDF(recognition.MaxPageCount))
+	f.submitScan(f.Manager, api.SectionPhotoBill, uuid.New(), f.createPDF(recognition.MaxPageCount))
 
 	testassert.ExpectEqual(t, "codes", f.readFailureCodes(), nil)
 }
@@ -38,7 +38,7 @@ func TestPagesAtLimitAreQueued(t *testing.T) {
 func TestRetryPastLimitFailsWithoutWorker(t *testing.T) {
 	f := newFixture(t)
 	key := scan.NewKey(f.Manager, api.SectionCashReceipts, uuid.New())
-	f.submit(f.Manager, key.Section, key.ID, f.createPDF(recognition.MaxPageCount+1))
+	f.submitScan(f.Manager, key.Section, key.ID, f.createPDF(recognition.MaxPageCount+1))
 
 	f.RequireNoError(scan.Retry(t.Context(), f.Pool, key))
 

@@ -325,6 +325,8 @@ export declare const deletePhotoBill: <ThrowOnError extends boolean = true>(opti
 export declare const getPhotoBill: <ThrowOnError extends boolean = true>(options: Options<GetPhotoBillData, ThrowOnError>) => import("./client").RequestResult<GetPhotoBillResponses, GetPhotoBillErrors, ThrowOnError>;
 /**
  * Set a bill's pages and recognise them. Repeating the same pages changes nothing.
+ *
+ * A bill past the limit of pages or pixels is returned as `failed` at once.
  */
 export declare const savePhotoBill: <ThrowOnError extends boolean = true>(options: Options<SavePhotoBillData, ThrowOnError>) => import("./client").RequestResult<SavePhotoBillResponses, SavePhotoBillErrors, ThrowOnError>;
 /**

@@ -5,7 +5,7 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/google/go-cmp/cmp"
+	"zapas/internal/testassert"
 )
 
 const testTextHeight = 10
@@ -23,7 +23,7 @@ func newRules(start, end int, positions ...int) []Rule {
 	return rules
 }
 
-func assertRows(t *testing.T, rows []Row, expected ...string) {
+func expectRows(t *testing.T, rows []Row, expected ...string) {
 	t.Helper()
 	var actual []string
 	for _, row := range rows {
@@ -33,9 +33,7 @@ func assertRows(t *testing.T, rows []Row, expected ...string) {
 		}
 		actual = append(actual, strings.Join(texts, "|"))
 	}
-	if difference := cmp.Diff(expected, actual); difference != "" {
-		t.Errorf("rows differ (-expected +actual):\n%s", difference)
-	}
+	testassert.ExpectEqual(t, "rows", actual, expected)
 }
 
 func TestWrappedTextStaysInItsCell(t *testing.T) {
@@ -44,7 +42,7 @@ func TestWrappedTextStaysInItsCell(t *testing.T) {
 
 	page := ArrangePage(words, rules, testTextHeight)
 
-	assertRows(t, page.ListRows(), "Cream cheese|2", "Salt|")
+	expectRows(t, page.ListRows(), "Cream cheese|2", "Salt|")
 }
 
 func TestCellsFollowBentRule(t *testing.T) {
@@ -56,7 +54,7 @@ func TestCellsFollowBentRule(t *testing.T) {
 
 	page := ArrangePage(words, rules, testTextHeight)
 
-	assertRows(t, page.Tables[0], "a|1", "b|")
+	expectRows(t, page.Tables[0], "a|1", "b|")
 }
 
 func TestRecordsWithoutRuleBetweenThemAreSplit(t *testing.T) {
@@ -68,7 +66,7 @@ func TestRecordsWithoutRuleBetweenThemAreSplit(t *testing.T) {
 
 	page := ArrangePage(words, rules, testTextHeight)
 
-	assertRows(t, page.Tables[0], "Cream cheese|2|9,00", "Salt|1|3,00")
+	expectRows(t, page.Tables[0], "Cream cheese|2|9,00", "Salt|1|3,00")
 }
 
 func TestMissingOuterBorderIsRestored(t *testing.T) {
@@ -77,7 +75,7 @@ func TestMissingOuterBorderIsRestored(t *testing.T) {
 
 	page := ArrangePage(words, rules, testTextHeight)
 
-	assertRows(t, page.Tables[0], "a|b|c")
+	expectRows(t, page.Tables[0], "a|b|c")
 }
 
 func TestUnruledTableIsCutAtSharedGaps(t *testing.T) {
@@ -89,7 +87,7 @@ func TestUnruledTableIsCutAtSharedGaps(t *testing.T) {
 
 	table := ArrangePage(words, Rules{}, testTextHeight).FindUnruledTable()
 
-	assertRows(t, table, "Item|Qty|Price|Sum", "Sea salt|2|600,00|1 200,00")
+	expectRows(t, table, "Item|Qty|Price|Sum", "Sea salt|2|600,00|1 200,00")
 }
 
 func TestWordAcrossRuleIsCut(t *testing.T) {

@@ -17,7 +17,7 @@ var pageCountPattern = regexp.MustCompile(`(?m)^Pages:\s+(\d+)$`)
 
 // CountPDFPages returns the number of pages without rendering any.
 func CountPDFPages(ctx context.Context, pdf []byte) (int, error) {
-	output, err := run(ctx, defaultTimeout, pdfinfo, pdf, "-")
+	output, err := runProgram(ctx, defaultTimeout, pdfinfo, pdf, "-")
 	if err != nil {
 		return 0, err
 	}
@@ -39,7 +39,7 @@ type PDFImage struct {
 
 // ListPDFImages returns the embedded images without decoding any.
 func ListPDFImages(ctx context.Context, pdf []byte) ([]PDFImage, error) {
-	output, err := run(ctx, defaultTimeout, pdfimages, pdf, "-list", "-")
+	output, err := runProgram(ctx, defaultTimeout, pdfimages, pdf, "-list", "-")
 	if err != nil {
 		return nil, err
 	}
@@ -64,7 +64,7 @@ func ListPDFImages(ctx context.Context, pdf []byte) ([]PDFImage, error) {
 // ReadPDFWords returns the text layer of a page, in the pixels of RenderPDFPage with the same longSide.
 func ReadPDFWords(ctx context.Context, pdf []byte, pageNumber, longSide int) (layout.Words, error) {
 	page := strconv.Itoa(pageNumber)
-	output, err := run(ctx, defaultTimeout, pdftotext, pdf, "-tsv", "-f", page, "-l", page, "-", "-")
+	output, err := runProgram(ctx, defaultTimeout, pdftotext, pdf, "-tsv", "-f", page, "-l", page, "-", "-")
 	if err != nil {
 		return nil, err
 	}
@@ -84,7 +84,7 @@ func ReadPDFWords(ctx context.Context, pdf []byte, pageNumber, longSide int) (la
 // RenderPDFPage draws a page with longSide pixels on its longer side, whatever its paper size.
 func RenderPDFPage(ctx context.Context, pdf []byte, pageNumber, longSide int) (image.Image, error) {
 	page := strconv.Itoa(pageNumber)
-	output, err := run(ctx, defaultTimeout, pdftoppm, pdf,
+	output, err := runProgram(ctx, defaultTimeout, pdftoppm, pdf,
 		"-f", page, "-l", page, "-scale-to", strconv.Itoa(longSide), "-jpeg", "-jpegopt", "quality=95", "-")
 	if err != nil {
 		return nil, err

@@ -12,10 +12,10 @@ import (
 var sleep = Program{"sleep", "coreutils"}
 
 func TestRunKillsProgramAtTimeout(t *testing.T) {
-	_, err := run(t.Context(), 20*time.Millisecond, sleep, nil, "60")
+	_, err := runProgram(t.Context(), 20*time.Millisecond, sleep, nil, "60")
 
 	if !errors.Is(err, ErrTimeout) {
-		t.Errorf("run error = %v, expected %v", err, ErrTimeout)
+		t.Errorf("runProgram error = %v, expected %v", err, ErrTimeout)
 	}
 }
 
@@ -23,10 +23,10 @@ func TestRunReportsCancellationAsSuch(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()
 
-	_, err := run(ctx, time.Minute, sleep, nil, "60")
+	_, err := runProgram(ctx, time.Minute, sleep, nil, "60")
 
 	if !errors.Is(err, context.Canceled) {
-		t.Errorf("run error = %v, expected %v", err, context.Canceled)
+		t.Errorf("runProgram error = %v, expected %v", err, context.Canceled)
 	}
 }
 
@@ -35,10 +35,10 @@ func TestRunLimitsMemoryOfProgram(t *testing.T) {
 		t.Skip("other systems do not count mapped memory towards the limit")
 	}
 
-	_, err := run(t.Context(), time.Minute, Program{"dd", "coreutils"}, []byte("input"), "bs=1500M")
+	_, err := runProgram(t.Context(), time.Minute, Program{"dd", "coreutils"}, []byte("input"), "bs=1500M")
 
 	if _, isExit := errors.AsType[*ExitError](err); !isExit {
-		t.Errorf("run error = %v, expected dd to fail to allocate its buffer", err)
+		t.Errorf("runProgram error = %v, expected dd to fail to allocate its buffer", err)
 	}
 }
 

@@ -76,7 +76,7 @@ func FindMissing(ctx context.Context) []Program {
 
 func findMissingLanguages(ctx context.Context) []Program {
 	// Without Tesseract the output is empty, and both languages count as missing.
-	output, _ := run(ctx, defaultTimeout, tesseract, nil, "--list-langs")
+	output, _ := runProgram(ctx, defaultTimeout, tesseract, nil, "--list-langs")
 	installed := strings.Fields(string(output))
 	return slices.DeleteFunc([]Program{russianData, englishData}, func(language Program) bool {
 		return slices.Contains(installed, strings.TrimSuffix(language.Name, ".traineddata"))
@@ -93,8 +93,8 @@ func (buffer *limitedBuffer) Write(data []byte) (int, error) {
 	return buffer.content.Write(data)
 }
 
-// run returns the standard output of program, also when it exits with an error.
-func run(ctx context.Context, timeout time.Duration, program Program, input []byte, args ...string) ([]byte, error) {
+// runProgram returns the standard output of program, also when it exits with an error.
+func runProgram(ctx context.Context, timeout time.Duration, program Program, input []byte, args ...string) ([]byte, error) {
 	path, err := exec.LookPath(program.Name)
 	if err != nil {
 		return nil, &MissingError{program}

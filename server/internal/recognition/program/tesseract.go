@@ -57,7 +57,7 @@ func runTesseract(ctx context.Context, images []*image.Gray, options OCROptions)
 	images = slices.Clone(images)
 	for range maxCrashCount {
 		err = withImageFiles(images, func(paths []string) (err error) {
-			output, err = run(ctx, ocrTimeout, tesseract, []byte(strings.Join(paths, "\n")+"\n"),
+			output, err = runProgram(ctx, ocrTimeout, tesseract, []byte(strings.Join(paths, "\n")+"\n"),
 				"stdin", "stdout", "-l", options.Language, "--psm", strconv.Itoa(options.Mode), "--dpi", "300",
 				"-c", "tessedit_do_invert=0", "-c", "tessedit_char_whitelist="+options.Characters,
 				"-c", "tessedit_create_tsv=1")

@@ -14,7 +14,7 @@ var qrCodePattern = regexp.MustCompile(`(?m)^.*\.pgm QR ?Code "(.*)"$`)
 func ReadQRCodes(ctx context.Context, images []*image.Gray) ([]string, error) {
 	var output []byte
 	err := withImageFiles(images, func(paths []string) (err error) {
-		output, err = run(ctx, defaultTimeout, zxingReader, nil, append([]string{"-1", "-format", "QRCode"}, paths...)...)
+		output, err = runProgram(ctx, defaultTimeout, zxingReader, nil, append([]string{"-1", "-format", "QRCode"}, paths...)...)
 		// ZXingReader exits with a status when an image has a damaged code, and still lists the others.
 		if failure, isExit := errors.AsType[*ExitError](err); isExit && len(output) > 0 {
 			if status, hasStatus := errors.AsType[*exec.ExitError](failure.Cause); hasStatus && status.Exited() {

@@ -24,14 +24,14 @@ type Page struct {
 // PreparePage straightens a photo or scan in any rotation. It returns nil if source has no text.
 // The choice between upright and upside down is a guess that OCR must confirm.
 func PreparePage(source image.Image, colors Colors) *Page {
-	page := straighten(extractInk(source, colors))
+	page := straightenPage(extractInk(source, colors))
 	if page == nil {
 		return nil
 	}
 	page.separateRules()
 	page.Fragments = findFragments(page.Text, page.Rules.Vertical, page.TextHeight)
 	if isUpsideDown(page.Fragments) {
-		page.TurnOver()
+		page.Rotate180()
 	}
 	return page
 }
@@ -41,11 +41,11 @@ func (page *Page) separateRules() {
 	transposed := transpose(page.Ink)
 	found := findRules(page.Ink, transposed, page.TextHeight)
 	text := Crop(page.Ink, page.Ink.Rect)
-	lighten := func(x, y int, value uint8) {
+	lowerPixel := func(x, y int, value uint8) {
 		text.Pix[y*text.Stride+x] = min(text.Pix[y*text.Stride+x], value)
 	}
-	horizontal := newRuleEraser(page.Ink, page.TextHeight, lighten)
-	vertical := newRuleEraser(transposed, page.TextHeight, func(y, x int, value uint8) { lighten(x, y, value) })
+	horizontal := newRuleEraser(page.Ink, page.TextHeight, lowerPixel)
+	vertical := newRuleEraser(transposed, page.TextHeight, func(y, x int, value uint8) { lowerPixel(x, y, value) })
 	page.Text = text
 	box := page.textBox
 	page.Rules = layout.Rules{
@@ -54,12 +54,12 @@ func (page *Page) separateRules() {
 	}
 }
 
-// TurnOver rotates the page by 180 degrees.
-func (page *Page) TurnOver() {
+// Rotate180 rotates the page by 180 degrees.
+func (page *Page) Rotate180() {
 	slices.Reverse(page.Ink.Pix)
 	slices.Reverse(page.Text.Pix)
 	size := page.Ink.Rect.Size()
-	turnRules := func(rules []layout.Rule, corner image.Point) {
+	rotateRules := func(rules []layout.Rule, corner image.Point) {
 		for _, rule := range rules {
 			slices.Reverse(rule)
 			for index, p := range rule {
@@ -67,18 +67,18 @@ func (page *Page) TurnOver() {
 			}
 		}
 	}
-	turnRules(page.Rules.Horizontal, image.Pt(size.X-1, size.Y-1))
-	turnRules(page.Rules.Vertical, image.Pt(size.Y-1, size.X-1))
+	rotateRules(page.Rules.Horizontal, image.Pt(size.X-1, size.Y-1))
+	rotateRules(page.Rules.Vertical, image.Pt(size.Y-1, size.X-1))
 
-	turnBox := func(box image.Rectangle) image.Rectangle {
+	rotateBox := func(box image.Rectangle) image.Rectangle {
 		return image.Rectangle{Min: size.Sub(box.Max), Max: size.Sub(box.Min)}
 	}
 	for index := range page.Fragments {
 		fragment := &page.Fragments[index]
-		fragment.Box = turnBox(fragment.Box)
+		fragment.Box = rotateBox(fragment.Box)
 		for _, boxes := range [][]image.Rectangle{fragment.glyphs, fragment.marks} {
 			for boxIndex, box := range boxes {
-				boxes[boxIndex] = turnBox(box)
+				boxes[boxIndex] = rotateBox(box)
 			}
 		}
 	}

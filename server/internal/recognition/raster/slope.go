@@ -63,7 +63,7 @@ func measureTileSlope(points []point, tileSize point, binSize float64) (slopeSam
 		return sharpness
 	}
 	best, bestSharpness := 0.0, 0.0
-	search := func(from, to, step float64) (sharpnesses []float64) {
+	searchRange := func(from, to, step float64) (sharpnesses []float64) {
 		for slope := from; slope <= to; slope += step {
 			sharpness := measureSharpness(slope)
 			if sharpness > bestSharpness {
@@ -73,8 +73,8 @@ func measureTileSlope(points []point, tileSize point, binSize float64) (slopeSam
 		}
 		return sharpnesses
 	}
-	typical := findMedian(search(-maxSlope, maxSlope, coarseStep))
-	search(best-coarseStep/2, best+coarseStep/2, fineStep)
+	typical := findMedian(searchRange(-maxSlope, maxSlope, coarseStep))
+	searchRange(best-coarseStep/2, best+coarseStep/2, fineStep)
 
 	contrast := bestSharpness / (typical + 1)
 	sample := slopeSample{center, best, math.Sqrt(float64(len(points))) * min(contrast-1, 8)}

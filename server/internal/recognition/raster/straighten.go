@@ -17,9 +17,9 @@ const (
 	minGlyphCount     = 12
 )
 
-// straighten returns a page whose Ink is ink, cropped to the text and warped so that text lines are
+// straightenPage returns a page whose Ink is ink, cropped to the text and warped so that text lines are
 // horizontal and ruled columns vertical. The page may be upside down. It is nil if there is no text.
-func straighten(ink *image.Gray) *Page {
+func straightenPage(ink *image.Gray) *Page {
 	longSide := max(ink.Rect.Dx(), ink.Rect.Dy())
 	components := findComponents(ink, solidInkThreshold)
 	angle, glyphs := findTextAngle(selectGlyphs(components, longSide/12))
@@ -41,11 +41,11 @@ func straighten(ink *image.Gray) *Page {
 	columns := traceCurves(warp.columns, low.swap(), high.swap(), 2*height)
 	straight := resample(ink, int((high.x-low.x)*scale), int((high.y-low.y)*scale), func(x, y float64) point {
 		// The pixel is where the column through its x meets the text line through its y.
-		straight := point{low.x + x/scale, low.y + y/scale}
-		p := straight
+		target := point{low.x + x/scale, low.y + y/scale}
+		p := target
 		for range 3 {
-			p.x = columns.getY(p.y, straight.x)
-			p.y = rows.getY(p.x, straight.y)
+			p.x = columns.getY(p.y, target.x)
+			p.y = rows.getY(p.x, target.y)
 		}
 		return warp.convertToImage(p)
 	})
@@ -161,12 +161,12 @@ func traceCurves(field slopeField, low, high point, step float64) curveFamily {
 
 // getY returns the y at x of the curve through (0, startY).
 func (family curveFamily) getY(x, startY float64) float64 {
-	split := func(position float64, count int) (int, float64) {
+	splitPosition := func(position float64, count int) (int, float64) {
 		index := min(max(int(position), 0), count-2)
 		return index, position - float64(index)
 	}
-	row, rowShare := split((startY-family.origin.y)/family.step, len(family.ys))
-	column, columnShare := split((x-family.origin.x)/family.step, len(family.ys[0]))
+	row, rowShare := splitPosition((startY-family.origin.y)/family.step, len(family.ys))
+	column, columnShare := splitPosition((x-family.origin.x)/family.step, len(family.ys[0]))
 	upper := family.ys[row][column]*(1-columnShare) + family.ys[row][column+1]*columnShare
 	lower := family.ys[row+1][column]*(1-columnShare) + family.ys[row+1][column+1]*columnShare
 	return upper*(1-rowShare) + lower*rowShare

@@ -113,7 +113,7 @@ func (c *cell) isCertain() bool {
 	return c.hasValue() && (c.isExact || len(c.candidates) == 1 && c.candidates[0].voteCount >= 2)
 }
 
-// measureSupport rates value against the readings: above 1 if it was read, and below 1, by the
+// measureSupport scores value against the readings: above 1 if it was read, and below 1, by the
 // similarity of the digits, if it was not.
 func (c *cell) measureSupport(value decimal.Decimal) float64 {
 	if c == nil {

@@ -7,8 +7,8 @@ type cellTable struct {
 	rows    layout.Table
 	cells   [][]*cell
 	headers []string
-	// ratings holds rateRoles of each header.
-	ratings [][roleCount]float64
+	// headerScores holds scoreRoles of each header.
+	headerScores [][roleCount]float64
 	// firstRecord is the index of the first row below the header.
 	firstRecord int
 }

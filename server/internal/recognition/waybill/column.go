@@ -48,12 +48,12 @@ func (c columns) getAmountRole() role {
 	return roleSum
 }
 
-func (table *cellTable) rateHeader(column int, r role) float64 {
-	return table.ratings[column][r]
+func (table *cellTable) getHeaderScore(column int, r role) float64 {
+	return table.headerScores[column][r]
 }
 
-// rateRoles returns 1 for each role that header suggests, -1 for each that it excludes, and otherwise 0.
-func rateRoles(header string) (ratings [roleCount]float64) {
+// scoreRoles returns 1 for each role that header suggests, -1 for each that it excludes, and otherwise 0.
+func scoreRoles(header string) (headerScores [roleCount]float64) {
 	isQty := containsKeyword(header, "количество", "колво", "нетто", "объем") || extractLetters(header) == "кол"
 	isPrice := containsExactly(header, "цена", "тариф")
 	isMoney := !isPrice && containsKeyword(header, "сумма", "стоимость", "всего", "итого")
@@ -71,12 +71,12 @@ func rateRoles(header string) (ratings [roleCount]float64) {
 	}
 	for r := range roleCount {
 		if isSuggested[r] && !isOther {
-			ratings[r] = 1
+			headerScores[r] = 1
 		} else if isOther || isQty || isPrice || isMoney || isRate || isVAT || isDiscount {
-			ratings[r] = -1
+			headerScores[r] = -1
 		}
 	}
-	return ratings
+	return headerScores
 }
 
 func isGrossHeader(header string) bool {
@@ -85,9 +85,9 @@ func isGrossHeader(header string) bool {
 
 // inferColumns finds the roles of the columns, by arithmetic first and by header text second.
 func (table *cellTable) inferColumns() (columns, bool) {
-	table.ratings = nil
+	table.headerScores = nil
 	for _, header := range table.headers {
-		table.ratings = append(table.ratings, rateRoles(header))
+		table.headerScores = append(table.headerScores, scoreRoles(header))
 	}
 	var result columns
 	for r := range roleCount {
@@ -95,7 +95,7 @@ func (table *cellTable) inferColumns() (columns, bool) {
 	}
 	var numeric []int
 	for column := range table.headers {
-		if table.rateHeader(column, roleDiscount) > 0 {
+		if table.getHeaderScore(column, roleDiscount) > 0 {
 			result.indexes[roleDiscount] = column
 		} else if table.countRows(func(row []*cell) bool { return row[column].mayBeNumber() }) > 0 {
 			numeric = append(numeric, column)
@@ -128,8 +128,8 @@ func (table *cellTable) inferProductColumns(result *columns, numeric []int) bool
 					r, matchCount, score = roleGross, taxedCount, 1.2*float64(taxedCount)
 				}
 				weight := 0.7 + 0.1*float64(len(table.listSampleRows()))
-				ratings := []float64{table.rateHeader(qty, roleQty), table.rateHeader(price, rolePrice), table.rateHeader(product, r)}
-				score += weight * (ratings[0] + ratings[1] + ratings[2])
+				headerScores := []float64{table.getHeaderScore(qty, roleQty), table.getHeaderScore(price, rolePrice), table.getHeaderScore(product, r)}
+				score += weight * (headerScores[0] + headerScores[1] + headerScores[2])
 				// Ties go to neighbouring columns.
 				score -= 0.02 * float64(product-min(qty, price))
 				isMoney := table.cells[0][price].decimalCount == 2
@@ -141,7 +141,7 @@ func (table *cellTable) inferProductColumns(result *columns, numeric []int) bool
 					result.indexes[roleQty], result.indexes[rolePrice] = qty, price
 					result.indexes[roleSum], result.indexes[roleGross] = noColumn, noColumn
 					result.indexes[r] = product
-					result.isTrusted = slices.Min(ratings) >= 0 && (slices.Max(ratings) > 0 || isMoney && matchCount >= 2)
+					result.isTrusted = slices.Min(headerScores) >= 0 && (slices.Max(headerScores) > 0 || isMoney && matchCount >= 2)
 				}
 			}
 		}
@@ -152,8 +152,8 @@ func (table *cellTable) inferProductColumns(result *columns, numeric []int) bool
 // isPlausibleOrder requires a column of names on the left. Arithmetic cannot tell a quantity from
 // a price, so the price comes first only if the headers say so.
 func (table *cellTable) isPlausibleOrder(qty, price int) bool {
-	qtyRating, priceRating := table.rateHeader(qty, roleQty), table.rateHeader(price, rolePrice)
-	if qty == price || qty > price && qtyRating+priceRating <= 0 || table.rateHeader(qty, rolePrice) > 0 {
+	qtyScore, priceScore := table.getHeaderScore(qty, roleQty), table.getHeaderScore(price, rolePrice)
+	if qty == price || qty > price && qtyScore+priceScore <= 0 || table.getHeaderScore(qty, rolePrice) > 0 {
 		return false
 	}
 	return table.countRows(func(row []*cell) bool {

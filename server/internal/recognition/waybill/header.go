@@ -16,8 +16,8 @@ type header struct {
 	supplierName, taxID, number, date string
 }
 
-// doubtfulConfidence is the OCR confidence below which a word may be in the Latin alphabet.
-const doubtfulConfidence = 0.85
+// lowConfidence is the OCR confidence below which a word may be in the Latin alphabet.
+const lowConfidence = 0.85
 
 // minLatinConfidence keeps a blurred Russian word from turning into Latin look-alikes.
 const minLatinConfidence = 0.7
@@ -64,11 +64,11 @@ func (r *Reader) readText(ctx context.Context, page Page, items []*item) error {
 func readTaxID(ctx context.Context, rereader Rereader, lines []layout.Words) (string, error) {
 	mentions := findTaxIDMentions(lines)
 	for attempt := 0; rereader != nil && attempt < AttemptCount && chooseTaxID(mentions) == ""; attempt++ {
-		var doubtful []*taxIDMention
+		var uncertain []*taxIDMention
 		var boxes []image.Rectangle
 		for _, mention := range mentions {
 			if mention.party != partyBuyer && (mention.isLabelled || mention.party == partySupplier) {
-				doubtful, boxes = append(doubtful, mention), append(boxes, mention.word.Box)
+				uncertain, boxes = append(uncertain, mention), append(boxes, mention.word.Box)
 			}
 		}
 		texts, err := rereader.RereadNumbers(ctx, boxes, attempt)
@@ -76,13 +76,13 @@ func readTaxID(ctx context.Context, rereader Rereader, lines []layout.Words) (st
 			return "", err
 		}
 		for index, text := range texts {
-			doubtful[index].texts = append(doubtful[index].texts, strings.ReplaceAll(text, " ", ""))
+			uncertain[index].texts = append(uncertain[index].texts, strings.ReplaceAll(text, " ", ""))
 		}
 	}
 	return chooseTaxID(mentions), nil
 }
 
-// readTitle reads the doubtful words of the number and the date again. They have no checksum, so
+// readTitle reads the uncertain words of the number and the date again. They have no checksum, so
 // digits are decided by a vote.
 func readTitle(ctx context.Context, rereader Rereader, found title) (number, date string, err error) {
 	words := slices.Concat(found.number, found.date)
@@ -103,14 +103,14 @@ func readTitle(ctx context.Context, rereader Rereader, found title) (number, dat
 	return number, parseDate(words[len(found.number):].Text()), nil
 }
 
-// voteOnDigits replaces the text of each doubtful numeric word with its most frequent reading.
+// voteOnDigits replaces the text of each uncertain numeric word with its most frequent reading.
 func voteOnDigits(ctx context.Context, rereader Rereader, words layout.Words) error {
-	const sureConfidence, attemptCount = 0.9, 3
+	const highConfidence, attemptCount = 0.9, 3
 	var indexes []int
 	var boxes []image.Rectangle
 	for index, word := range words {
 		isNumeric := countLetters(digitReplacer.Replace(word.Text)) == 0 && !strings.ContainsAny(word.Text, "№«»\"")
-		if isNumeric && word.Confidence < sureConfidence && 2*word.Box.Dx() > word.Box.Dy() {
+		if isNumeric && word.Confidence < highConfidence && 2*word.Box.Dx() > word.Box.Dy() {
 			indexes, boxes = append(indexes, index), append(boxes, word.Box)
 		}
 	}
@@ -131,32 +131,32 @@ func voteOnDigits(ctx context.Context, rereader Rereader, words layout.Words) er
 			return len(slices.DeleteFunc(slices.Clone(texts), func(other string) bool { return digits == "" || keepRunes(other, isDigit) != digits }))
 		}
 		if best := slices.MaxFunc(texts, func(a, b string) int { return countVotes(a) - countVotes(b) }); countVotes(best) >= 2 {
-			words[index].Text, words[index].Confidence = best, sureConfidence
+			words[index].Text, words[index].Confidence = best, highConfidence
 		}
 	}
 	return nil
 }
 
-// rereadInLatin replaces doubtful words that read much better in the Latin alphabet. The first
+// rereadInLatin replaces uncertain words that read much better in the Latin alphabet. The first
 // reading is Russian only, which is a third faster.
 func rereadInLatin(ctx context.Context, rereader Rereader, groups ...layout.Words) error {
-	var doubtful []*layout.Word
+	var uncertain []*layout.Word
 	var boxes []image.Rectangle
 	for _, words := range groups {
 		for index, word := range words {
-			if word.Confidence < doubtfulConfidence && word.Box.Dx() > word.Box.Dy() {
-				doubtful, boxes = append(doubtful, &words[index]), append(boxes, word.Box)
+			if word.Confidence < lowConfidence && word.Box.Dx() > word.Box.Dy() {
+				uncertain, boxes = append(uncertain, &words[index]), append(boxes, word.Box)
 			}
 		}
 	}
 	readings, err := rereader.RereadLatin(ctx, boxes)
 	for index, words := range readings {
 		margin := 0.1
-		if russianWordPattern.MatchString(doubtful[index].Text) {
+		if russianWordPattern.MatchString(uncertain[index].Text) {
 			margin = 0.35
 		}
-		if words.MinConfidence() > max(doubtful[index].Confidence+margin, minLatinConfidence) && hasLatinOnlyLetter(words.Text()) {
-			doubtful[index].Text = words.Text()
+		if words.MinConfidence() > max(uncertain[index].Confidence+margin, minLatinConfidence) && hasLatinOnlyLetter(words.Text()) {
+			uncertain[index].Text = words.Text()
 		}
 	}
 	return err

@@ -32,8 +32,8 @@ func splitRows(table *cellTable, c columns) (items []*item, totalRows []*item) {
 	nameColumn := findNameColumn(table, c)
 	for index := table.firstRecord; index < len(table.rows); index++ {
 		current := &item{record: record{columns: c}, row: table.rows[index]}
-		for of, column := range c.indexes {
-			current.cells[of] = getCell(table.cells[index], column)
+		for cellRole, column := range c.indexes {
+			current.cells[cellRole] = getCell(table.cells[index], column)
 		}
 		if rate := current.cells[roleRate]; rate != nil {
 			current.cells[roleRate] = newRateCell(rate.words, rate.isExact)
@@ -79,8 +79,8 @@ func (it *item) isTotalRow() bool {
 
 func (it *item) isGoodsRow() bool {
 	numberCount := 0
-	for _, of := range []role{roleQty, rolePrice, roleSum, roleGross} {
-		if it.cells[of].hasValue() {
+	for _, cellRole := range []role{roleQty, rolePrice, roleSum, roleGross} {
+		if it.cells[cellRole].hasValue() {
 			numberCount++
 		}
 	}
@@ -132,10 +132,10 @@ func (it *item) buildLine(isTotalMatched bool) Line {
 	}
 
 	fields := []Field{FieldQty, FieldPrice, FieldAmount}
-	for index, of := range []role{roleQty, rolePrice, it.columns.getAmountRole()} {
+	for index, cellRole := range []role{roleQty, rolePrice, it.columns.getAmountRole()} {
 		switch {
-		case it.isRead(s, of) || s.values[of].IsZero():
-		case it.cells[of].hasValue():
+		case it.isRead(s, cellRole) || s.values[cellRole].IsZero():
+		case it.cells[cellRole].hasValue():
 			line.RepairedFields = append(line.RepairedFields, fields[index])
 		default:
 			line.DerivedFields = append(line.DerivedFields, fields[index])

@@ -60,7 +60,7 @@ func TestLinesOfTextPages(t *testing.T) {
 	}
 	for name, test := range tests {
 		t.Run(name, func(t *testing.T) {
-			assertLines(t, readText(t, test.page...), test.expected...)
+			expectLines(t, readText(t, test.page...), test.expected...)
 		})
 	}
 }
@@ -102,7 +102,7 @@ func TestLinesOfPhotos(t *testing.T) {
 	}
 	for name, test := range tests {
 		t.Run(name, func(t *testing.T) {
-			assertLines(t, readPhoto(t, test.page...), test.expected...)
+			expectLines(t, readPhoto(t, test.page...), test.expected...)
 		})
 	}
 }

@@ -6,9 +6,8 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/google/go-cmp/cmp"
-
 	"zapas/internal/recognition/layout"
+	"zapas/internal/testassert"
 )
 
 const (
@@ -85,9 +84,7 @@ func readPages(t *testing.T, pages ...Page) Waybill {
 	t.Helper()
 	var reader Reader
 	for index, page := range pages {
-		if err := reader.AddPage(t.Context(), index+1, page); err != nil {
-			t.Fatal(err)
-		}
+		testassert.RequireNoError(t, reader.AddPage(t.Context(), index+1, page))
 	}
 	return reader.Finish()
 }
@@ -109,8 +106,8 @@ func readPhoto(t *testing.T, lines ...string) Waybill {
 	return readPages(t, page)
 }
 
-// assertLines compares each line as "qty amount", followed by its marks.
-func assertLines(t *testing.T, document Waybill, expected ...string) {
+// expectLines compares each line as "qty amount", followed by its marks.
+func expectLines(t *testing.T, document Waybill, expected ...string) {
 	t.Helper()
 	var actual []string
 	for _, line := range document.Lines {
@@ -129,7 +126,5 @@ func assertLines(t *testing.T, document Waybill, expected ...string) {
 		}
 		actual = append(actual, text)
 	}
-	if difference := cmp.Diff(expected, actual); difference != "" {
-		t.Errorf("lines differ (-expected +actual):\n%s", difference)
-	}
+	testassert.ExpectEqual(t, "lines", actual, expected)
 }

@@ -99,7 +99,7 @@ func areAllUntaxed(items []*item, totals []printedTotal) bool {
 }
 
 // applyAddedVAT handles a table of net amounts whose VAT appears only in the totals. It reports
-// whether a printed total confirms that; if none decides, the lines are marked as doubtful.
+// whether a printed total confirms that; if none decides, the lines are marked as uncertain.
 func applyAddedVAT(items []*item, totals []printedTotal, tolerance decimal.Decimal) bool {
 	if slices.ContainsFunc(items, func(it *item) bool { return it.columns.has(roleVAT) || it.columns.has(roleGross) }) {
 		return false
@@ -125,12 +125,12 @@ func applyAddedVAT(items []*item, totals []printedTotal, tolerance decimal.Decim
 	}
 
 	// A total within 4% of the sum leaves no room for VAT at the lowest rate.
-	isSaidIncluded := slices.ContainsFunc(totals, func(total printedTotal) bool {
+	isVATStatedAsIncluded := slices.ContainsFunc(totals, func(total printedTotal) bool {
 		return total.kind == kindNoVAT || total.kind == kindVAT && containsKeyword(total.label, "числе", "втч", "включ") ||
 			total.kind == kindGrandTotal && isWithin(total.cell.getBestValue(), netSum, netSum.Mul(decimal.New(4, -2)))
 	})
 	for _, it := range items {
-		it.addedRate, it.mayExcludeVAT = nil, !isSaidIncluded && !it.hasGrossHeader
+		it.addedRate, it.mayExcludeVAT = nil, !isVATStatedAsIncluded && !it.hasGrossHeader
 	}
 	return false
 }

@@ -65,7 +65,7 @@ func (r *record) listSolutions() []solution {
 		candidate.values[roleSum] = sum
 		if r.solveFactors(&candidate) {
 			r.solveTax(&candidate)
-			candidate.score += r.rateValue(roleSum, sum)
+			candidate.score += r.scoreValue(roleSum, sum)
 			solutions = append(solutions, candidate)
 		}
 	}
@@ -73,16 +73,16 @@ func (r *record) listSolutions() []solution {
 	return solutions
 }
 
-// rateValue scores value for a role. Contradicting a certain cell costs extra, and contradicting
+// scoreValue scores value for a role. Contradicting a certain cell costs extra, and contradicting
 // a PDF's text is ruled out.
-func (r *record) rateValue(of role, value decimal.Decimal) float64 {
-	c := r.cells[of]
+func (r *record) scoreValue(cellRole role, value decimal.Decimal) float64 {
+	c := r.cells[cellRole]
 	switch support := c.measureSupport(value); {
 	case !c.isCertain() || c.countVotes(value) > 0:
 		return support
 	case c.isExact:
 		return -100
-	case of >= roleSum && r.columns.has(roleSum) && r.columns.has(roleGross):
+	case cellRole >= roleSum && r.columns.has(roleSum) && r.columns.has(roleGross):
 		// The other amounts of the row are evidence against this one.
 		return support - overridePenalty/3
 	default:
@@ -92,10 +92,10 @@ func (r *record) rateValue(of role, value decimal.Decimal) float64 {
 
 func (r *record) readLiterally() solution {
 	literal := solution{hasRate: r.cells[roleRate].hasValue()}
-	for of, c := range r.cells {
-		literal.values[of] = c.getBestValue()
-		if c.hasValue() && role(of) != roleDiscount {
-			literal.score += c.measureSupport(literal.values[of])
+	for cellRole, c := range r.cells {
+		literal.values[cellRole] = c.getBestValue()
+		if c.hasValue() && role(cellRole) != roleDiscount {
+			literal.score += c.measureSupport(literal.values[cellRole])
 		}
 	}
 	if !r.cells[roleGross].hasValue() {
@@ -158,7 +158,7 @@ func (r *record) listSums() []decimal.Decimal {
 func (r *record) solveFactors(s *solution) bool {
 	sum, discount := s.values[roleSum], r.cells[roleDiscount]
 	isFound, bestScore := false, 0.0
-	consider := func(qty, price decimal.Decimal, isQtyDerived bool) {
+	evaluateFactors := func(qty, price decimal.Decimal, isQtyDerived bool) {
 		for _, product := range listProducts(qty, price, discount) {
 			isExact := product.Equal(sum)
 			if !qty.IsPositive() || !isWithin(product, sum, getProductTolerance(qty)) {
@@ -169,7 +169,7 @@ func (r *record) solveFactors(s *solution) bool {
 			if isQtyDerived && !qty.IsInteger() && (!isExact || !hasEvidence) {
 				continue
 			}
-			score := r.rateValue(roleQty, qty) + r.rateValue(rolePrice, price)
+			score := r.scoreValue(roleQty, qty) + r.scoreValue(rolePrice, price)
 			if isExact {
 				score += exactProductBonus
 			}
@@ -186,16 +186,16 @@ func (r *record) solveFactors(s *solution) bool {
 	undiscounted := sum.Add(discount.getBestValue())
 	for _, qty := range r.cells[roleQty].listValues() {
 		for _, price := range r.cells[rolePrice].listValues() {
-			consider(qty, price, false)
+			evaluateFactors(qty, price, false)
 		}
 		if qty.IsPositive() {
-			consider(qty, undiscounted.DivRound(qty, amount.MoneyPlaces), false)
+			evaluateFactors(qty, undiscounted.DivRound(qty, amount.MoneyPlaces), false)
 		}
 	}
 	for _, price := range r.cells[rolePrice].listValues() {
 		if price.IsPositive() {
-			consider(undiscounted.DivRound(price, 0), price, true)
-			consider(undiscounted.DivRound(price, amount.QtyPlaces), price, true)
+			evaluateFactors(undiscounted.DivRound(price, 0), price, true)
+			evaluateFactors(undiscounted.DivRound(price, amount.QtyPlaces), price, true)
 		}
 	}
 	s.score += bestScore
@@ -208,7 +208,7 @@ func (r *record) solveTax(s *solution) {
 	if !r.columns.has(roleVAT) && !r.columns.has(roleGross) {
 		s.values[roleGross], s.values[roleRate] = sum, r.cells[roleRate].getBestValue()
 		s.hasRate = r.cells[roleRate].hasValue()
-		s.score += r.rateValue(roleRate, s.values[roleRate])
+		s.score += r.scoreValue(roleRate, s.values[roleRate])
 		return
 	}
 
@@ -219,7 +219,7 @@ func (r *record) solveTax(s *solution) {
 			if r.columns.isVATIncluded {
 				gross = sum
 			}
-			score := r.rateValue(roleRate, rate) + r.rateValue(roleVAT, vat) + r.rateValue(roleGross, gross)
+			score := r.scoreValue(roleRate, rate) + r.scoreValue(roleVAT, vat) + r.scoreValue(roleGross, gross)
 			if !r.columns.isVATIncluded && !followsVATFormula(sum, vat, rate) {
 				score -= exactProductBonus
 			}
@@ -263,14 +263,14 @@ func (r *record) listTaxes(sum, rate decimal.Decimal) []decimal.Decimal {
 	return taxes
 }
 
-func (r *record) isRead(s solution, of role) bool {
-	return r.cells[of].countVotes(s.values[of]) > 0
+func (r *record) isRead(s solution, cellRole role) bool {
+	return r.cells[cellRole].countVotes(s.values[cellRole]) > 0
 }
 
 // isSatisfied reports whether the quantity, price and amount of s were all read and fit together.
 func (r *record) isSatisfied(s solution) bool {
-	for of, c := range r.cells {
-		if role(of) != roleDiscount && role(of) != roleRate && c.isCertain() && !r.isRead(s, role(of)) {
+	for cellRole, c := range r.cells {
+		if role(cellRole) != roleDiscount && role(cellRole) != roleRate && c.isCertain() && !r.isRead(s, role(cellRole)) {
 			return false
 		}
 	}
@@ -290,8 +290,8 @@ func (r *record) isVerified(s solution, isTotalMatched bool) bool {
 	}
 	qty, amountRole := s.values[roleQty], r.columns.getAmountRole()
 	// At a low price, the tolerance would also pass a quantity that is a few grams off.
-	isQtyLoose := !s.isProductExact && !qty.IsInteger() && s.values[rolePrice].Shift(-3).Div(decimal.NewFromInt(2)).LessThan(getProductTolerance(qty))
-	if isQtyLoose && !r.cells[roleQty].isCertain() {
+	isQtyUnderdetermined := !s.isProductExact && !qty.IsInteger() && s.values[rolePrice].Shift(-3).Div(decimal.NewFromInt(2)).LessThan(getProductTolerance(qty))
+	if isQtyUnderdetermined && !r.cells[roleQty].isCertain() {
 		return false
 	}
 	if isTotalMatched {

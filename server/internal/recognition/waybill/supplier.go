@@ -98,8 +98,8 @@ func findTaxIDMentions(lines []layout.Words) []*taxIDMention {
 	for lineIndex, line := range lines {
 		for wordIndex, word := range line {
 			digitCount := countDigits(word.Text)
-			context := line[max(0, wordIndex-3) : wordIndex+1].Text()
-			isLabelled := containsExactly(context, "инн", "иин", "кпп") || strings.Contains(word.Text, "/")
+			precedingText := line[max(0, wordIndex-3) : wordIndex+1].Text()
+			isLabelled := containsExactly(precedingText, "инн", "иин", "кпп") || strings.Contains(word.Text, "/")
 			// A blurred number may have been read as letters.
 			followsLabel := wordIndex > 0 && word.Box.Dx() > 3*word.Box.Dy() && classifyParty(word.Text) == partyUnknown &&
 				(containsExactly(line[wordIndex-1].Text, "инн") || containsKeyword(line[wordIndex-1].Text, "продавца") && isLabelled)

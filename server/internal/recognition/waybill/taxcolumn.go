@@ -64,7 +64,7 @@ func matchesAnyRate(base, result *cell, compute func(base, rate decimal.Decimal)
 func (table *cellTable) selectColumn(candidates []int, r role, countMatches func(column int) int) int {
 	best, bestScore := noColumn, 0.0
 	for _, column := range candidates {
-		if score := float64(countMatches(column)) + 0.9*table.rateHeader(column, r); score > bestScore {
+		if score := float64(countMatches(column)) + 0.9*table.getHeaderScore(column, r); score > bestScore {
 			best, bestScore = column, score
 		}
 	}
@@ -87,9 +87,9 @@ func (table *cellTable) inferRateColumn(result *columns) {
 				return isRate
 			}
 			// Without a percent sign, "10,00" is more likely money and "10" a code or a number of days.
-			isBare := countDigits(text) <= 2 && column > result.indexes[rolePrice] && table.rateHeader(column, roleRate) == 0 &&
+			isBare := countDigits(text) <= 2 && column > result.indexes[rolePrice] && table.getHeaderScore(column, roleRate) == 0 &&
 				!containsKeyword(table.headers[column], "срок", "страна")
-			return isRate && (table.rateHeader(column, roleRate) > 0 || isBare && rate.IsPositive())
+			return isRate && (table.getHeaderScore(column, roleRate) > 0 || isBare && rate.IsPositive())
 		})
 	})
 }

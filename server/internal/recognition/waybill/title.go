@@ -81,9 +81,9 @@ func findTitle(lines []layout.Words) title {
 	bestScore := 1
 	for index, line := range lines {
 		for _, candidate := range splitTitles(line) {
-			score := rateTitleLabel(candidate.label.Text())
+			score := scoreTitleLabel(candidate.label.Text())
 			if index > 0 && countLetters(candidate.label.Text()) == 0 {
-				score = rateTitleLabel(lines[index-1].Text())
+				score = scoreTitleLabel(lines[index-1].Text())
 			}
 			if index+1 < len(lines) && len(candidate.date) == 0 && isDatePreposition(lines[index+1][0].Text) {
 				candidate.date = lines[index+1]
@@ -99,9 +99,9 @@ func findTitle(lines []layout.Words) title {
 	return best
 }
 
-// rateTitleLabel rates the words before a number: 0 if they name another document, such as the
+// scoreTitleLabel scores the words before a number: 0 if they name another document, such as the
 // contract or the decree that approved the form.
-func rateTitleLabel(label string) int {
+func scoreTitleLabel(label string) int {
 	isTitle := containsKeyword(label, "накладная", "фактура", "передаточный", "наоплату", "реализация") || containsExactly(label, "счет", "упд")
 	switch {
 	case containsKeyword(label, "исправлен", "основание", "приложение", "постановлен", "платежно", "транспортная", "отгрузке", "оплатапо", "доверенност"):
@@ -125,7 +125,7 @@ func splitTitles(line layout.Words) []labelledTitle {
 	var titles []labelledTitle
 	for index := 0; index < len(line); index++ {
 		hasSign := numberSignPattern.MatchString(line[index].Text)
-		followsName := index > 0 && countDigits(line[index].Text) > 0 && rateTitleLabel(line[index-1].Text) > 1
+		followsName := index > 0 && countDigits(line[index].Text) > 0 && scoreTitleLabel(line[index-1].Text) > 1
 		if !hasSign && !followsName {
 			continue
 		}
@@ -140,7 +140,7 @@ func splitTitles(line layout.Words) []labelledTitle {
 		// The label ends at a wide gap, before which an unrelated column of text may stand.
 		label := line[max(0, index-maxLabelWordCount):index]
 		for start := len(label) - 1; start > 0; start-- {
-			if label[start].Box.Min.X-label[start-1].Box.Max.X > 3*label[start].Box.Dy() && rateTitleLabel(label[start:].Text()) > 1 {
+			if label[start].Box.Min.X-label[start-1].Box.Max.X > 3*label[start].Box.Dy() && scoreTitleLabel(label[start:].Text()) > 1 {
 				label = label[start:]
 				break
 			}

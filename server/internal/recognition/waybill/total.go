@@ -90,10 +90,10 @@ func readTotalRows(table *cellTable, rows []*item) []printedTotal {
 
 // readTotalLines returns the totals in text lines, each classified by the words before it.
 func readTotalLines(lines []layout.Words, isExact bool) []printedTotal {
-	const maxUnlabelledLine = 4
+	const maxUnlabelledLineIndex = 4
 	var totals []printedTotal
 	for lineIndex, line := range lines {
-		if text := line.Text(); lineIndex < maxUnlabelledLine && isWithoutVAT(text) && countDigits(text) == 0 {
+		if text := line.Text(); lineIndex < maxUnlabelledLineIndex && isWithoutVAT(text) && countDigits(text) == 0 {
 			totals = append(totals, printedTotal{kindNoVAT, text, newCell(nil, isExact, 0)})
 		}
 		var lineTotals []printedTotal
@@ -102,7 +102,7 @@ func readTotalLines(lines []layout.Words, isExact bool) []printedTotal {
 			label := line[labelStart:span[0]].Text()
 			labelStart = span[1]
 			total := printedTotal{classifyLabel(label), label, newCell(line[span[0]:span[1]], isExact, amount.MoneyPlaces)}
-			if total.kind != kindUnlabelled || lineIndex < maxUnlabelledLine || len(lineTotals) > 0 {
+			if total.kind != kindUnlabelled || lineIndex < maxUnlabelledLineIndex || len(lineTotals) > 0 {
 				lineTotals = append(lineTotals, total)
 			}
 		}
