@@ -86,6 +86,11 @@ export function usePhotoBillActions() {
 			await outbox.discard(id);
 			await outbox.enqueue(SAVE_PHOTO_BILL, id, payload);
 		},
+		removeLastFile: ({ id, attachment_ids }) =>
+			outbox.enqueue(SAVE_PHOTO_BILL, id, {
+				attachment_ids: attachment_ids.slice(0, -1),
+				uploads: [],
+			}),
 		discardUnsentPages: ({ id }) => outbox.discard(id),
 		async discardBill({ id }) {
 			await outbox.discard(id);

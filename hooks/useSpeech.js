@@ -1,7 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated } from "react-native";
+import { createStore } from "zustand";
+
 import { startListening } from "../services/listeningService";
 import { useAdapters } from "../src/config/adapters";
 import { useIsAppActive } from "./useIsAppActive";
@@ -14,8 +16,9 @@ const DOWNLOAD_POLL_INTERVAL_MS = 3000;
  * Dictation on the phone's own recognizer, in the app's language. From `start()` to `stop()`,
  * `onPhrase(text)` receives each phrase; leaving the screen or the app stops it.
  *
- * Returns also `isListening`, `transcript` (the current or last phrase), `volume` (an
- * Animated.Value from 0 to 1), `hasFailed`, and `blocker`: why voice is disabled, or null.
+ * Returns also `isListening`, `hasFailed`, and `blocker`: why voice is disabled, or null.
+ * `transcriptStore` (a zustand store of the current or last phrase) and `volume` (an
+ * Animated.Value from 0 to 1) change without rendering the caller.
  * `<SpeechNotice speech={…}>` explains a blocker and offers its remedy.
  */
 export function useSpeech({ onPhrase, getContextualStrings = () => [] }) {
@@ -27,7 +30,7 @@ export function useSpeech({ onPhrase, getContextualStrings = () => [] }) {
 		language,
 	);
 	const [state, setState] = useState({ isListening: false, hasFailed: false });
-	const [transcript, setTranscript] = useState("");
+	const [transcriptStore] = useState(() => createStore(() => ""));
 	const [volume] = useState(() => new Animated.Value(0));
 	const listening = useRef(null);
 	const latest = useRef(null);
@@ -43,10 +46,10 @@ export function useSpeech({ onPhrase, getContextualStrings = () => [] }) {
 		setState({ isListening: true, hasFailed: false });
 		listening.current ??= startListening(speech, {
 			getOptions: () => ({ language, contextualStrings: latest.current.getContextualStrings() }),
-			onInterim: setTranscript,
+			onInterim: (text) => transcriptStore.setState(text),
 			onVolume: (value) => volume.setValue(value),
 			onPhrase(text) {
-				setTranscript(text);
+				transcriptStore.setState(text);
 				latest.current.onPhrase(text);
 			},
 			onStop(errorCode) {
@@ -60,7 +63,7 @@ export function useSpeech({ onPhrase, getContextualStrings = () => [] }) {
 				}
 			},
 		});
-	}, [speech, language, permission, requestPermission, setAvailability, volume]);
+	}, [speech, language, permission, requestPermission, setAvailability, transcriptStore, volume]);
 
 	const stop = useCallback(() => listening.current?.stop(), []);
 	const isFocused = useIsFocused();
@@ -74,7 +77,19 @@ export function useSpeech({ onPhrase, getContextualStrings = () => [] }) {
 
 	const permissionBlocker = permission === "denied" ? "permission_denied" : null;
 	const blocker = availability === "available" ? permissionBlocker : availability;
-	return { ...state, transcript, volume, blocker, isDownloading, start, stop, downloadLanguage };
+	return useMemo(
+		() => ({
+			...state,
+			transcriptStore,
+			volume,
+			blocker,
+			isDownloading,
+			start,
+			stop,
+			downloadLanguage,
+		}),
+		[state, transcriptStore, volume, blocker, isDownloading, start, stop, downloadLanguage],
+	);
 }
 
 function useAvailability(speech, language) {
@@ -92,10 +107,10 @@ function useAvailability(speech, language) {
 		return () => clearInterval(timer);
 	}, [speech, language, isAppActive, isDownloading]);
 
-	async function downloadLanguage() {
+	const downloadLanguage = useCallback(async () => {
 		await speech.downloadLanguage(language);
 		setIsDownloadRequested(true);
-	}
+	}, [speech, language]);
 
 	return { availability, setAvailability, isDownloading, downloadLanguage };
 }

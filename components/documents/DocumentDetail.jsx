@@ -125,6 +125,7 @@ function DetailActions({ document, commands }) {
 				variant="secondary"
 				isWide
 				onPress={commands.repeat}
+				style={styles.repeatButton}
 			/>
 		),
 		type === "stocktake" && canOpenRoute(countRoute) && (
@@ -178,4 +179,8 @@ function DetailActions({ document, commands }) {
 	);
 }
 
-const styles = StyleSheet.create({ listFooter: { paddingBottom: SPACING.lg } });
+const styles = StyleSheet.create({
+	listFooter: { paddingBottom: SPACING.lg },
+	// Its label is one word, so with large text its neighbour wraps instead.
+	repeatButton: { flexShrink: 0 },
+});

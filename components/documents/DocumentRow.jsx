@@ -17,7 +17,7 @@ export default function DocumentRow({ document, names, onPress }) {
 		<Row
 			{...DOCUMENT_ICONS[document.type]}
 			title={names.supplier?.name ?? title}
-			titleLineCount={2}
+			titleLineCount={3}
 			subtitle={details.filter(Boolean).join(" · ")}
 			value={
 				hasTotal ? formatMoney(document.total) : t("lineCount", { count: document.line_count })

@@ -82,7 +82,7 @@ export default function DraftEditor({ document, query, firstLine, onUpdate }) {
 					{!isProduction && (
 						<Button
 							label={t("editor.addItem")}
-							icon="add"
+							icon={hasLines ? undefined : "add"}
 							variant={hasLines ? "secondary" : "primary"}
 							isWide
 							onPress={lineEditor.startAdding}

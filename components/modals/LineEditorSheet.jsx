@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { useItems, useStock } from "../../hooks/useCatalog";
 import { useFormat } from "../../src/i18n/useFormat";
@@ -144,16 +143,9 @@ export default function LineEditorSheet({
 			)}
 			{hasPrices && (
 				<>
-					<Inline align="flex-start">
-						<DecimalField
-							label={t("line.price")}
-							suffix="₽"
-							style={styles.column}
-							{...getFieldProps("price")}
-						/>
-						<VatField value={form.vat_rate} onChange={(vat_rate) => changeForm({ vat_rate })} />
-					</Inline>
+					<DecimalField label={t("line.price")} suffix="₽" {...getFieldProps("price")} />
 					<DecimalField label={t("line.amount")} suffix="₽" {...getFieldProps("amount")} />
+					<VatField value={form.vat_rate} onChange={(vat_rate) => changeForm({ vat_rate })} />
 				</>
 			)}
 			{canBeShort && (
@@ -235,15 +227,7 @@ function VatField({ value, onChange }) {
 		{ value: null, label: t("line.withoutVat") },
 		...rates.map((rate) => ({ value: rate, label: formatPercent(rate) })),
 	];
-	return (
-		<SelectField
-			label={t("line.vat")}
-			options={options}
-			value={value}
-			onChange={onChange}
-			style={styles.column}
-		/>
-	);
+	return <SelectField label={t("line.vat")} options={options} value={value} onChange={onChange} />;
 }
 
 function ShortageFields({ form, unitName, getFieldProps, onChange }) {
@@ -289,5 +273,3 @@ function ShortageFields({ form, unitName, getFieldProps, onChange }) {
 		</>
 	);
 }
-
-const styles = StyleSheet.create({ column: { flex: 1 } });

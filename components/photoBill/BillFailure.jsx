@@ -7,7 +7,7 @@ import { usePhotoBillActions } from "../../hooks/usePhotoBills";
 import { invalidateResources } from "../../services/cache/queryClient";
 import { retryPhotoBill } from "../../src/api/generated";
 import { getErrorMessage } from "../../src/i18n";
-import { ActionBar, Banner, Button, Screen, useSnackbar } from "../ui";
+import { ActionBar, Banner, Button, EmptyState, Screen, useSnackbar } from "../ui";
 import BillMenu from "./BillMenu";
 import PhotoTips from "./PhotoTips";
 import { canRetryScan } from "./scanStatus";
@@ -21,7 +21,6 @@ export default function BillFailure({ bill, pageActions, onDiscard, children }) 
 	const queryClient = useQueryClient();
 	const { showError } = useSnackbar();
 	const { createDraft } = useDraftActions();
-	const { discardUnsentPages } = usePhotoBillActions();
 	const retrying = useOnlineAction(() => retryPhotoBill({ path: { id: bill.id } }), {
 		onSuccess: () => invalidateResources(queryClient, ["photo-bills"]),
 	});
@@ -40,13 +39,6 @@ export default function BillFailure({ bill, pageActions, onDiscard, children }) 
 					{bill.status === "failed" && (
 						<Button label={t("failure.manual")} variant="secondary" onPress={enterManually} />
 					)}
-					{bill.hasAcceptedPages && (
-						<Button
-							label={t("failure.keepPages")}
-							variant="secondary"
-							onPress={() => discardUnsentPages(bill).catch(showError)}
-						/>
-					)}
 					{canRetryScan(bill) ? (
 						<Button
 							label={t("actions.retry")}
@@ -64,12 +56,36 @@ export default function BillFailure({ bill, pageActions, onDiscard, children }) 
 			}
 		>
 			{children}
-			<Banner
-				tone="error"
-				title={t(bill.status === "refused" ? "failure.refused" : "failure.title")}
-				message={getErrorMessage(bill.error)}
-			/>
-			{needsBetterPhoto && <PhotoTips />}
+			{needsBetterPhoto ? (
+				<>
+					<Banner tone="error" title={t("failure.title")} message={getErrorMessage(bill.error)} />
+					<PhotoTips />
+				</>
+			) : (
+				<FileFailure bill={bill} />
+			)}
 		</Screen>
+	);
+}
+
+/** One bad file fails the whole bill, so the others can be sent without it. */
+function FileFailure({ bill }) {
+	const { t } = useTranslation("photoBill");
+	const { showError } = useSnackbar();
+	const { discardUnsentPages, removeLastFile } = usePhotoBillActions();
+	const isRefused = bill.status === "refused";
+	const hasOtherFiles = isRefused
+		? bill.hasAcceptedPages
+		: bill.attachment_ids.length > 1 && !canRetryScan(bill);
+	const removeFile = isRefused ? discardUnsentPages : removeLastFile;
+	return (
+		<EmptyState
+			icon="alert-circle-outline"
+			tone="error"
+			title={t(isRefused ? "failure.refused" : "failure.title")}
+			message={getErrorMessage(bill.error)}
+			actionLabel={hasOtherFiles && t(isRefused ? "failure.keepPages" : "failure.removeLast")}
+			onAction={() => removeFile(bill).catch(showError)}
+		/>
 	);
 }

@@ -52,7 +52,7 @@ export default function BillNotices({ bill, document, onAddPage }) {
 					),
 			)}
 			{onAddPage && mayLackPage && (
-				<Banner message={t("pages.missing")} actionLabel={t("pages.add")} onPress={onAddPage} />
+				<Banner title={t("pages.missing")} message={t("pages.add")} onPress={onAddPage} />
 			)}
 		</>
 	);

@@ -7,7 +7,8 @@ import { useIsAppActive } from "../../hooks/useIsAppActive";
 import { usePermission } from "../../hooks/usePermission";
 import { useAdapters } from "../../src/config/adapters";
 import { createRepeatFilter } from "../../utils/barcode/createRepeatFilter";
-import { Banner, Button, createThemedStyles, IconButton, Stack } from "../ui";
+import CameraDeniedBanner from "../photoBill/CameraDeniedBanner";
+import { Banner, createThemedStyles, IconButton } from "../ui";
 
 /**
  * A continuous scanner with a torch. It asks for the camera, explains a refusal, and turns the
@@ -21,7 +22,7 @@ import { Banner, Button, createThemedStyles, IconButton, Stack } from "../ui";
 export default function BarcodeScanner({ barcodeTypes, onScan, isPaused, style }) {
 	const { t } = useTranslation("barcodes");
 	const styles = useStyles();
-	const { camera, systemSettings } = useAdapters();
+	const { camera } = useAdapters();
 	const { status, request } = usePermission(camera);
 	const isFocused = useIsFocused();
 	const isAppActive = useIsAppActive();
@@ -50,21 +51,7 @@ export default function BarcodeScanner({ barcodeTypes, onScan, isPaused, style }
 	}
 
 	if (status === "denied") {
-		return (
-			<Stack>
-				<Banner
-					tone="accent"
-					icon="camera-outline"
-					title={t("permissions.camera.title")}
-					message={t("permissions.camera.message")}
-				/>
-				<Button
-					variant="tonal"
-					label={t("actions.openSettings")}
-					onPress={() => systemSettings.open()}
-				/>
-			</Stack>
-		);
+		return <CameraDeniedBanner />;
 	}
 	if (hasFailed) {
 		return (

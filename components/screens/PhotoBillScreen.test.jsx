@@ -67,7 +67,7 @@ test("a denied camera is explained, with a way to the settings", async () => {
 	adapters.photos.take.mockRejectedValue({ code: "permission_denied" });
 
 	await user.press(screen.getByRole("button", { name: "Take a photo" }));
-	await pressButton(/Camera access is off/);
+	await pressButton("Open settings");
 
 	expect(adapters.systemSettings.open).toHaveBeenCalled();
 });
@@ -88,11 +88,11 @@ test("a refused added page can be dropped, which returns to the review", async (
 	const { backend, adapters } = await renderBill({ lines: [createUnprovenLine()] });
 	backend.handlers["PUT /attachments/:id"] = acceptUpload;
 	backend.handlers["PUT /photo-bills/:id"] = () =>
-		Promise.reject(new Problem(422, "too_many_pages"));
+		Promise.reject(new Problem(413, "file_too_large"));
 	adapters.files.pick.mockResolvedValue([PDF]);
 	await pressButton(/A page may be missing/);
 	await pressButton("PDF file");
-	await screen.findByText(/more than 50 pages/);
+	await screen.findByText("The file was not accepted");
 
 	await pressButton("Keep the earlier pages");
 

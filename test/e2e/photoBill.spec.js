@@ -79,7 +79,7 @@ test("an unreadable photo says how to retake it and offers manual entry", async 
 		.toMatchObject([{ type: "receipt", attachment_ids: [expect.any(String)] }]);
 });
 
-test("an image above the limit is refused from the outbox, and another file replaces it", async ({
+test("a queued image above the limit fails with its cause, and another file replaces it", async ({
 	facility,
 	openPhone,
 }) => {

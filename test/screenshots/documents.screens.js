@@ -69,6 +69,9 @@ test("a receipt with lines to match", async ({ demo, openPhone, capture, t }) =>
 	const page = await openPhone(demo.manager, `/drafts/${id}`);
 	await expect(page.getByText(t("documents:mapping.question"))).toBeVisible();
 	await capture(page, "mapping");
+	await getTopButton(page, t("actions.save")).click();
+	await getTopButton(page, items[2].name).scrollIntoViewIfNeeded();
+	await capture(page, "pack-question");
 
 	await getTopButton(page, items[2].name).click();
 	await capture(page, "line");

@@ -1,4 +1,4 @@
-import { BLANK_PHOTO, fetchWaybillPhoto } from "../e2e/support/paper";
+import { BLANK_PHOTO, createOversizedPhoto, fetchWaybillPhoto } from "../e2e/support/paper";
 import { chooseFiles, connectApi, expect, getTopButton, setOffline, test } from "./support";
 
 const RECOGNITION = { timeout: 60_000 };
@@ -69,15 +69,11 @@ test("from the photo to the review", async ({ facility, openPhone, capture, t })
 
 	await getAction("actions.more").click();
 	await getAction("photoBill:pages.add").click();
-	const refusal = { status: 422, json: { code: "too_many_pages" } };
-	await page.route("**/v1/photo-bills/*", (route) =>
-		route.request().method() === "PUT" ? route.fulfill(refusal) : route.continue(),
-	);
-	await chooseFiles(getAction("photoBill:sources.gallery"), BLANK_PHOTO);
-	await expect(page.getByText(t("photoBill:failure.refused"))).toBeVisible();
+	await chooseFiles(getAction("photoBill:sources.gallery"), createOversizedPhoto());
+	await expect(page.getByText(t("photoBill:errors.image_too_large"))).toBeVisible(RECOGNITION);
 	await capture(page, "refused");
-	await page.unrouteAll();
-	await getAction("photoBill:failure.keepPages").click();
+	await getAction("photoBill:failure.removeLast").click();
+	await expect(page.getByText(t("photoBill:review.title"))).toBeVisible(RECOGNITION);
 
 	await getAction("photoBill:review.save").click();
 	await expect
