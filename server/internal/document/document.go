@@ -31,9 +31,18 @@ var (
 	ErrSameStore         = problem.Invalid("same_store", "store_from_id and store_to_id of a transfer must differ")
 )
 
+// headerColumns are the fields of api.DocumentSummary. pgx cannot scan into the API's date type, so
+// date has another name.
+const headerColumns = `id, facility_id, location_id, type, state, source, section, version, number, date AS day, occurred_at,
+	is_time_defaulted, supplier_id, store_from_id, store_to_id, reason, recipe_id, portions, comment, total, vat, printed_total,
+	printed_vat, has_total_mismatch, has_vat_mismatch, claim_total, line_count, unmapped_line_count, attachment_ids,
+	posting_status, posting_error, external_id, created_by, created_at, updated_at`
+
 const lineColumns = `id, kind, item_id, raw_text, qty, qty_expr, unit, factor, price, amount, vat_rate, printed_vat,
 	accepted_qty, shortage_reason, article, gtin, confidence, is_verified, region, suggested_item_ids,
 	vat, stock_qty, stock_amount, stock_vat, claim_amount`
+
+const rowLockClause = ` FOR NO KEY UPDATE OF d`
 
 // Get returns the document id if principal may read it.
 func Get(ctx context.Context, db database.Querier, principal auth.Principal, id uuid.UUID) (api.Document, error) {
@@ -51,23 +60,34 @@ func Get(ctx context.Context, db database.Querier, principal auth.Principal, id 
 func Load(ctx context.Context, db database.Querier, facilityID, id uuid.UUID) (api.Document, error) {
 	// A share lock is not needed: the header is read first, so lines that changed between the two
 	// statements come with a stale version, which any write based on them will report.
-	return runRead(ctx, db, func(batch *pgx.Batch) *api.Document { return queueRead(batch, facilityID, id, "") })
+	batch := &pgx.Batch{}
+	document := queueHeader(batch, facilityID, id, "")
+	queueLines(batch, facilityID, id, document)
+	return runRead(ctx, db, batch, document)
 }
 
 // Lock is Load with a row lock until tx ends.
 func Lock(ctx context.Context, tx database.Querier, facilityID, id uuid.UUID) (api.Document, error) {
-	return runRead(ctx, tx, func(batch *pgx.Batch) *api.Document { return QueueLock(batch, facilityID, id) })
+	batch := &pgx.Batch{}
+	return runRead(ctx, tx, batch, QueueLock(batch, facilityID, id))
+}
+
+// LockHeader is Lock without the lines.
+func LockHeader(ctx context.Context, tx database.Querier, facilityID, id uuid.UUID) (api.Document, error) {
+	batch := &pgx.Batch{}
+	return runRead(ctx, tx, batch, queueHeader(batch, facilityID, id, rowLockClause))
 }
 
 // QueueLock is Lock as statements of batch. The result is filled when batch runs; its ID stays
 // uuid.Nil if the document does not exist.
 func QueueLock(batch *pgx.Batch, facilityID, id uuid.UUID) *api.Document {
-	return queueRead(batch, facilityID, id, " FOR NO KEY UPDATE OF d")
+	document := queueHeader(batch, facilityID, id, rowLockClause)
+	queueLines(batch, facilityID, id, document)
+	return document
 }
 
-func runRead(ctx context.Context, db database.Querier, queue func(*pgx.Batch) *api.Document) (api.Document, error) {
-	batch := &pgx.Batch{}
-	document := queue(batch)
+// runRead sends batch, which fills document.
+func runRead(ctx context.Context, db database.Querier, batch *pgx.Batch, document *api.Document) (api.Document, error) {
 	if err := db.SendBatch(ctx, batch).Close(); err != nil {
 		return api.Document{}, fmt.Errorf("read document: %w", err)
 	}
@@ -77,30 +97,37 @@ func runRead(ctx context.Context, db database.Querier, queue func(*pgx.Batch) *a
 	return *document, nil
 }
 
-func queueRead(batch *pgx.Batch, facilityID, id uuid.UUID, lockClause string) *api.Document {
+func queueHeader(batch *pgx.Batch, facilityID, id uuid.UUID, lockClause string) *api.Document {
 	document := &api.Document{}
 	batch.Queue(`
-		SELECT to_json(d), CASE WHEN d.number_key IS NOT NULL THEN (`+selectDuplicate+`) END
+		SELECT `+headerColumns+`, CASE WHEN d.number_key IS NOT NULL THEN (`+selectDuplicate+`) END AS duplicate_of_id
 		FROM documents d WHERE d.facility_id = $1 AND d.id = $2`+lockClause, facilityID, id,
-	).Query(func(rows pgx.Rows) error {
+	).Query(func(rows pgx.Rows) (err error) {
 		if !rows.Next() {
 			return rows.Err()
 		}
-		var duplicateID *uuid.UUID
-		err := rows.Scan(document, &duplicateID)
-		document.DuplicateOfID = duplicateID
-		document.OccurredAt = normalizeTime(document.OccurredAt)
-		document.CreatedAt = normalizeTime(document.CreatedAt)
-		document.UpdatedAt = normalizeTime(document.UpdatedAt)
+		*document, err = scanHeader(rows)
 		return err
 	})
+	return document
+}
+
+func queueLines(batch *pgx.Batch, facilityID, id uuid.UUID, document *api.Document) {
 	batch.Queue(`SELECT `+lineColumns+` FROM document_lines WHERE facility_id = $1 AND document_id = $2 ORDER BY position`,
 		facilityID, id,
 	).Query(func(rows pgx.Rows) (err error) {
 		document.Lines, err = pgx.AppendRows(make([]api.DocumentLine, 0, document.LineCount), rows, pgx.RowToStructByName[api.DocumentLine])
 		return err
 	})
-	return document
+}
+
+func scanHeader(row pgx.CollectableRow) (api.Document, error) {
+	scanned, err := pgx.RowToStructByNameLax[struct {
+		api.Document
+		Day time.Time
+	}](row)
+	scanned.Date.Time = scanned.Day
+	return scanned.Document, err
 }
 
 // normalizeTime returns value as PostgreSQL stores it, so that a stored time equals the one written.

@@ -3,7 +3,6 @@ package document
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -30,9 +29,32 @@ type Filter struct {
 	Search string
 }
 
-// maxIndexedItemCount is the most items whose lines a search collects by index. More items occur in
-// so many documents that checking the latest ones fills a page sooner.
-const maxIndexedItemCount = 20
+// linesWithHeaders has the columns of documents that a Filter reads, for each line. Its occurred_at
+// and id are the line's, so that the index of an item's lines gives the order of the list. LIMIT keeps
+// the join a lookup per line, whatever the table statistics say.
+const linesWithHeaders = `(
+	SELECT l.item_id, l.occurred_at, l.document_id AS id, header.* FROM document_lines l, LATERAL (
+		SELECT facility_id, location_id, section, type, state, supplier_id, store_from_id, store_to_id
+		FROM documents WHERE id = l.document_id LIMIT 1) header)`
+
+const latestFirst = ` ORDER BY d.occurred_at DESC, d.id DESC`
+
+// selection is a condition on the documents d, with the values of its named parameters.
+type selection struct {
+	condition string
+	arguments pgx.NamedArgs
+}
+
+func (s *selection) add(condition, name string, value any) {
+	s.condition += ` AND ` + condition
+	s.arguments[name] = value
+}
+
+// selectLatest returns a query of the occurred_at and id of the latest @limit selected documents
+// for which source has a row d that satisfies condition.
+func (s *selection) selectLatest(source, condition string) string {
+	return `SELECT DISTINCT d.occurred_at, d.id FROM ` + source + ` d WHERE ` + s.condition + ` AND ` + condition + latestFirst + ` LIMIT @limit`
+}
 
 // List returns a page of the documents that principal may read, latest movement first.
 func List(ctx context.Context, db database.Querier, principal auth.Principal, filter Filter, cursor *string, limit *int) (api.DocumentList, error) {
@@ -40,98 +62,97 @@ func List(ctx context.Context, db database.Querier, principal auth.Principal, fi
 	if err != nil {
 		return api.DocumentList{}, err
 	}
-	conditions, arguments := buildConditions(principal, filter)
-	if search := catalog.GetNameKey(filter.Search); search != "" {
-		condition, err := buildSearchCondition(ctx, db, principal.FacilityID, search, arguments)
-		if err != nil {
-			return api.DocumentList{}, err
-		}
-		conditions += ` AND ` + condition
-	}
-	arguments["limit"] = request.Size + 1
+	selected := buildSelection(principal, filter)
+	selected.arguments["limit"] = request.Size + 1
 	if request.After != nil {
-		conditions += ` AND (d.occurred_at, d.id) < (@cursor_time, @cursor_id)`
-		arguments["cursor_time"], arguments["cursor_id"] = request.After.Time, request.After.ID
+		selected.add(`(d.occurred_at, d.id) < (@cursor_time, @cursor_id)`, "cursor_time", request.After.Time)
+		selected.arguments["cursor_id"] = request.After.ID
 	}
 
-	// The best index depends on how common the filters' values are, so the plan is not cached.
-	rows, _ := db.Query(ctx, `
-		SELECT to_json(d) FROM documents d WHERE `+conditions+` ORDER BY d.occurred_at DESC, d.id DESC LIMIT @limit`,
-		pgx.QueryExecModeCacheDescribe, arguments)
-	documents, err := pgx.CollectRows(rows, pgx.RowTo[api.DocumentSummary])
+	var summaries []api.DocumentSummary
+	switch searchKey := catalog.GetNameKey(filter.Search); {
+	case searchKey != "":
+		if filter.ItemID != nil {
+			selected.add(`EXISTS (SELECT FROM document_lines WHERE document_id = d.id AND item_id = @item_id)`, "item_id", filter.ItemID)
+		}
+		summaries, err = search(ctx, db, selected, searchKey, request.Size+1)
+	case filter.ItemID != nil:
+		selected.arguments["item_id"] = filter.ItemID
+		summaries, err = querySummaries(ctx, db, buildKeyCondition(selected.selectLatest(linesWithHeaders, `d.item_id = @item_id`)), selected.arguments)
+	default:
+		summaries, err = querySummaries(ctx, db, selected.condition, selected.arguments)
+	}
 	if err != nil {
-		return api.DocumentList{}, fmt.Errorf("list documents: %w", err)
+		return api.DocumentList{}, err
 	}
-	for index := range documents {
-		summary := &documents[index]
-		summary.OccurredAt, summary.CreatedAt, summary.UpdatedAt = summary.OccurredAt.UTC(), summary.CreatedAt.UTC(), summary.UpdatedAt.UTC()
-	}
-	items, nextCursor := page.Split(request, documents, func(summary api.DocumentSummary) page.Key {
+	items, nextCursor := page.Split(request, summaries, func(summary api.DocumentSummary) page.Key {
 		return page.Key{Time: summary.OccurredAt, ID: summary.ID}
 	})
 	return api.DocumentList{Items: items, NextCursor: nextCursor}, nil
 }
 
-// buildSearchCondition returns the condition for the name key search, and adds its values to arguments.
-func buildSearchCondition(ctx context.Context, db database.Querier, facilityID uuid.UUID, search string, arguments pgx.NamedArgs) (string, error) {
-	var itemIDs []uuid.UUID
-	err := db.QueryRow(ctx, `SELECT ARRAY(SELECT id FROM items WHERE facility_id = $1 AND strpos(name_key, $2) > 0)`, facilityID, search).Scan(&itemIDs)
-	if err != nil {
-		return "", fmt.Errorf("search items: %w", err)
-	}
-	arguments["search"], arguments["number_key"], arguments["item_ids"] = search, GetNumberKey(search), itemIDs
-	hasItem := `d.id IN (SELECT document_id FROM document_lines WHERE item_id = ANY (@item_ids))`
-	if len(itemIDs) > maxIndexedItemCount {
-		hasItem = `(SELECT true FROM document_lines l WHERE l.document_id = d.id AND l.item_id IN (SELECT unnest(@item_ids::uuid[])) LIMIT 1)`
-	}
-	return `(strpos(coalesce(d.number_key, upper(d.number)), @number_key) > 0
-		OR strpos(lower(d.number || ' ' || d.comment), @search) > 0
-		OR d.supplier_id IN (SELECT id FROM suppliers WHERE facility_id = @facility_id AND strpos(name_key, @search) > 0)
-		OR ` + hasItem + `)`, nil
+// buildKeyCondition selects the latest @limit documents among the occurred_at and id pairs of query.
+func buildKeyCondition(query string) string {
+	return `d.id = ANY (ARRAY(SELECT id FROM (` + query + `) d` + latestFirst + ` LIMIT @limit))`
 }
 
-// buildConditions covers every field of filter but Search.
-func buildConditions(principal auth.Principal, filter Filter) (string, pgx.NamedArgs) {
-	conditions := []string{`d.facility_id = @facility_id AND d.location_id = @location_id`}
-	arguments := pgx.NamedArgs{"facility_id": principal.FacilityID, "location_id": principal.LocationID}
-	addCondition := func(condition, name string, value any) {
-		conditions = append(conditions, condition)
-		arguments[name] = value
+// querySummaries returns the latest @limit documents d that satisfy condition.
+func querySummaries(ctx context.Context, db database.Querier, condition string, arguments pgx.NamedArgs) ([]api.DocumentSummary, error) {
+	// The best index depends on how common the filters' values are, so the plan is not cached.
+	rows, _ := db.Query(ctx, `SELECT `+headerColumns+` FROM documents d WHERE `+condition+latestFirst+` LIMIT @limit`,
+		pgx.QueryExecModeCacheDescribe, arguments)
+	summaries, err := pgx.CollectRows(rows, scanSummary)
+	if err != nil {
+		return nil, fmt.Errorf("list documents: %w", err)
 	}
+	return summaries, nil
+}
 
+func scanSummary(row pgx.CollectableRow) (api.DocumentSummary, error) {
+	scanned, err := pgx.RowToStructByNameLax[struct {
+		api.DocumentSummary
+		Day time.Time
+	}](row)
+	scanned.Date.Time = scanned.Day
+	return scanned.DocumentSummary, err
+}
+
+// buildSelection covers every field of filter but ItemID and Search.
+func buildSelection(principal auth.Principal, filter Filter) *selection {
+	selected := &selection{
+		condition: `d.facility_id = @facility_id AND d.location_id = @location_id`,
+		arguments: pgx.NamedArgs{"facility_id": principal.FacilityID, "location_id": principal.LocationID},
+	}
 	if !principal.HasSection(api.SectionWarehouseDocuments) {
-		addCondition(`d.section = ANY (@sections)`, "sections", principal.Sections)
+		selected.add(`d.section = ANY (@sections)`, "sections", principal.Sections)
 	}
 	if filter.Type != nil {
-		addCondition(`d.type = @type`, "type", filter.Type)
+		selected.add(`d.type = @type`, "type", filter.Type)
 	}
 	if filter.State != nil {
-		addCondition(`d.state = @state`, "state", filter.State)
+		selected.add(`d.state = @state`, "state", filter.State)
 	}
 	if filter.SupplierID != nil {
-		addCondition(`d.supplier_id = @supplier_id`, "supplier_id", filter.SupplierID)
+		selected.add(`d.supplier_id = @supplier_id`, "supplier_id", filter.SupplierID)
 	}
 	if filter.StoreID != nil {
-		addCondition(`@store_id IN (d.store_from_id, d.store_to_id)`, "store_id", filter.StoreID)
-	}
-	if filter.ItemID != nil {
-		addCondition(`d.id = ANY (ARRAY(SELECT document_id FROM document_lines WHERE item_id = @item_id))`, "item_id", filter.ItemID)
+		selected.add(`@store_id IN (d.store_from_id, d.store_to_id)`, "store_id", filter.StoreID)
 	}
 	if filter.From != nil {
-		addCondition(`d.occurred_at >= @from`, "from", calendar.GetDayStart(*filter.From, principal.TimeZone))
+		selected.add(`d.occurred_at >= @from`, "from", calendar.GetDayStart(*filter.From, principal.TimeZone))
 	}
 	if filter.To != nil {
-		addCondition(`d.occurred_at < @until`, "until", calendar.GetDayStart(filter.To.AddDate(0, 0, 1), principal.TimeZone))
+		selected.add(`d.occurred_at < @until`, "until", calendar.GetDayStart(filter.To.AddDate(0, 0, 1), principal.TimeZone))
 	}
-	return strings.Join(conditions, " AND "), arguments
+	return selected
 }
 
 // CountDrafts returns how many drafts principal may read, with stocktakes counted apart.
 func CountDrafts(ctx context.Context, db database.Querier, principal auth.Principal) (documentCount, stocktakeCount int, err error) {
-	conditions, arguments := buildConditions(principal, Filter{})
+	selected := buildSelection(principal, Filter{})
 	err = db.QueryRow(ctx, `
 		SELECT count(*) FILTER (WHERE d.type <> 'stocktake'), count(*) FILTER (WHERE d.type = 'stocktake')
-		FROM documents d WHERE d.state = 'draft' AND `+conditions, arguments).Scan(&documentCount, &stocktakeCount)
+		FROM documents d WHERE d.state = 'draft' AND `+selected.condition, selected.arguments).Scan(&documentCount, &stocktakeCount)
 	if err != nil {
 		return 0, 0, fmt.Errorf("count drafts: %w", err)
 	}

@@ -12,6 +12,7 @@ import (
 	"zapas/internal/auth"
 	"zapas/internal/document"
 	"zapas/internal/problem"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 	"zapas/internal/testrecords"
 )
@@ -20,12 +21,12 @@ import (
 func listIDs(f *testrecords.Fixture, principal auth.Principal, filter document.Filter) (ids []uuid.UUID) {
 	var cursor *string
 	for {
-		page, err := document.List(f.T.Context(), f.Pool, principal, filter, cursor, new(2))
+		list, err := document.List(f.T.Context(), f.Pool, principal, filter, cursor, new(2))
 		f.RequireNoError(err)
-		for _, summary := range page.Items {
+		for _, summary := range list.Items {
 			ids = append(ids, summary.ID)
 		}
-		if cursor = page.NextCursor; cursor == nil {
+		if cursor = list.NextCursor; cursor == nil {
 			return ids
 		}
 	}
@@ -39,22 +40,21 @@ func TestPagesCoverDocumentsWithEqualTimes(t *testing.T) {
 	}
 	slices.SortFunc(expected, func(a, b uuid.UUID) int { return slices.Compare(b[:], a[:]) })
 
-	if actual := listIDs(f, f.Manager, document.Filter{}); !slices.Equal(actual, expected) {
-		t.Errorf("ids = %v, expected %v", actual, expected)
-	}
+	testassert.ExpectEqual(t, "ids", listIDs(f, f.Manager, document.Filter{}), expected)
 }
 
 func TestEachFilterSelectsItsDocument(t *testing.T) {
 	f := createFixture(t)
 	f.Save(api.DocumentInput{Type: api.DocumentTypeConsumption, Date: testrecords.Date, StoreFromID: &f.BarID})
 	input := f.BuildReceipt(testrecords.BuildLine(f.CreateItem("Свёкла", api.UnitKg), "1", "40"))
-	input.Number, input.Comment, input.SupplierID = "А-58", "Скидка 5%", new(f.CreateSupplier("Green Row").ID)
+	input.Number, input.Comment, input.SupplierID = "А-58", "Скидка 5% за объём", new(f.CreateSupplier("Green Row").ID)
 	input.OccurredAt = new(time.Date(2026, time.March, 2, 21, 30, 0, 0, time.UTC))
 	expected := []uuid.UUID{f.Save(input).ID}
 	nextDay := testrecords.Date.AddDate(0, 0, 1)
 
 	for _, filter := range []document.Filter{
-		{Search: "a-58"}, {Search: "GREEN"}, {Search: "свекл"}, {Search: "скидка"}, {Search: "%"},
+		{Search: "a-58"}, {Search: "GREEN"}, {Search: "свекл"}, {Search: "скидка"}, {Search: "%"}, {Search: "объём"},
+		{Search: "green", ItemID: input.Lines[0].ItemID},
 		{Type: &input.Type}, {SupplierID: input.SupplierID}, {StoreID: &f.KitchenID}, {ItemID: input.Lines[0].ItemID},
 		{From: &nextDay, To: &nextDay},
 	} {
@@ -64,18 +64,73 @@ func TestEachFilterSelectsItsDocument(t *testing.T) {
 	}
 }
 
-func TestSearchThatMatchesManyItemsSelectsTheirDocument(t *testing.T) {
-	f := createFixture(t)
-	var item api.Item
-	for index := range 30 {
-		item = f.CreateItem(fmt.Sprintf("Tea %d", index), api.UnitKg)
+// saveDaily saves inputs on consecutive days that go back in time, and so returns their ids in list order.
+func saveDaily(f *testrecords.Fixture, inputs ...api.DocumentInput) (ids []uuid.UUID) {
+	for index, input := range inputs {
+		input.Date.Time = testrecords.Date.AddDate(0, 0, -index)
+		ids = append(ids, f.Save(input).ID)
 	}
-	expected := []uuid.UUID{f.Save(f.BuildReceipt(testrecords.BuildLine(item, "1", "40"))).ID}
-	f.Save(f.BuildReceipt(testrecords.BuildLine(f.CreateItem("Rice", api.UnitKg), "1", "40")))
+	return ids
+}
 
-	if actual := listIDs(f, f.Manager, document.Filter{Search: "tea"}); !slices.Equal(actual, expected) {
-		t.Errorf("search selects %v, expected %v", actual, expected)
+func TestSearchMergesItsMatchesInListOrder(t *testing.T) {
+	f := createFixture(t)
+	byItem := f.BuildReceipt(testrecords.BuildLine(f.CreateItem("Green tea", api.UnitKg), "1", "40"))
+	bySupplier, byComment, byAll := f.BuildReceipt(), f.BuildReceipt(), byItem
+	bySupplier.SupplierID, byComment.Comment = new(f.CreateSupplier("Green Row").ID), "Green crates"
+	byAll.SupplierID, byAll.Comment = bySupplier.SupplierID, byComment.Comment
+
+	expected := saveDaily(f, byItem, bySupplier, byAll, byComment, byItem, byItem, byComment, bySupplier)
+
+	testassert.ExpectEqual(t, "ids", listIDs(f, f.Manager, document.Filter{Search: "green"}), expected)
+}
+
+func TestSearchForManyItemsFindsRecentAndOldDocuments(t *testing.T) {
+	f := createFixture(t)
+	var tea api.Item
+	for index := range 30 {
+		tea = f.CreateItem(fmt.Sprintf("Tea %d", index), api.UnitKg)
 	}
+	match := f.BuildReceipt(testrecords.BuildLine(tea, "1", "40"))
+	others := slices.Repeat([]api.DocumentInput{f.BuildReceipt()}, 15)
+
+	ids := saveDaily(f, slices.Concat([]api.DocumentInput{match, match, match}, others, []api.DocumentInput{match})...)
+
+	testassert.ExpectEqual(t, "ids", listIDs(f, f.Manager, document.Filter{Search: "tea"}), []uuid.UUID{ids[0], ids[1], ids[2], ids[18]})
+}
+
+func TestSearchForNumberSignDoesNotMatchEveryDocument(t *testing.T) {
+	f := createFixture(t)
+	withSign := f.BuildReceipt()
+	withSign.Number = "№ 58"
+
+	ids := saveDaily(f, withSign, f.BuildReceipt())
+
+	testassert.ExpectEqual(t, "ids", listIDs(f, f.Manager, document.Filter{Search: "№"}), ids[:1])
+}
+
+func TestItemListsADocumentOnceForAllItsLines(t *testing.T) {
+	f := createFixture(t)
+	salt := f.CreateItem("Salt", api.UnitKg)
+	input := f.BuildReceipt(testrecords.BuildLine(salt, "1", "40"), testrecords.BuildLine(salt, "2", "40"))
+
+	expected := saveDaily(f, input, input, input, input)
+
+	testassert.ExpectEqual(t, "ids", listIDs(f, f.Manager, document.Filter{ItemID: &salt.ID}), expected)
+}
+
+// Post moves a document's time when the user puts it before or after a count.
+func TestItemListFollowsAChangeOfTime(t *testing.T) {
+	f := createFixture(t)
+	salt := f.CreateItem("Salt", api.UnitKg)
+	input := f.BuildReceipt(testrecords.BuildLine(salt, "1", "40"))
+	ids := saveDaily(f, input, input)
+
+	_, err := f.Pool.Exec(t.Context(), `UPDATE documents SET occurred_at = now() WHERE id = $1`, ids[1])
+	f.RequireNoError(err)
+
+	filter := document.Filter{ItemID: &salt.ID, From: new(testrecords.Date.AddDate(0, 0, 1))}
+	testassert.ExpectEqual(t, "ids", listIDs(f, f.Manager, filter), ids[1:])
 }
 
 func TestEmployeeReadsOnlyTheirSections(t *testing.T) {

@@ -192,16 +192,16 @@ func queueWrite(batch *pgx.Batch, principal auth.Principal, previous, draft api.
 			SELECT $1, `+insertedColumns+` FROM json_populate_record(NULL::documents, $2)`, getDeliveryKey(draft), header)
 		audit.Queue(batch, principal, "document.created", draft.ID, audit.Details{"source": draft.Source})
 	} else {
+		batch.Queue(`DELETE FROM document_lines WHERE facility_id = $1 AND document_id = $2`, draft.FacilityID, draft.ID)
 		batch.Queue(`
 			UPDATE documents
 			SET number_key = $1, (`+editableColumns+`) = (SELECT `+editableColumns+` FROM json_populate_record(NULL::documents, $2))
 			WHERE facility_id = $3 AND id = $4`, getDeliveryKey(draft), header, draft.FacilityID, draft.ID)
-		batch.Queue(`DELETE FROM document_lines WHERE facility_id = $1 AND document_id = $2`, draft.FacilityID, draft.ID)
 	}
 	batch.Queue(`
-		INSERT INTO document_lines (facility_id, document_id, position, `+lineColumns+`)
-		SELECT $1, $2, ordinality, `+lineColumns+` FROM json_populate_recordset(NULL::document_lines, $3) WITH ORDINALITY`,
-		draft.FacilityID, draft.ID, draft.Lines)
+		INSERT INTO document_lines (facility_id, document_id, occurred_at, position, `+lineColumns+`)
+		SELECT $1, $2, $3, ordinality, `+lineColumns+` FROM json_populate_recordset(NULL::document_lines, $4) WITH ORDINALITY`,
+		draft.FacilityID, draft.ID, draft.OccurredAt, draft.Lines)
 
 	// A dictated line's raw_text is the user's phrase, not the supplier's wording.
 	if IsPurchase(draft.Type) && draft.Source != api.DocumentSourceVoice {
