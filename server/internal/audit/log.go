@@ -16,8 +16,9 @@ import (
 
 const defaultPageSize = 50
 
-// administrativeEntities are the prefixes of the actions in the category "administration".
-var administrativeEntities = []string{"access_code", "connection", "device", "employee", "facility", "location", "store"}
+// isAdministrative selects the category "administration". It is the predicate of the index
+// audit_log_administration, so a further entity needs a migration.
+const isAdministrative = `split_part(a.action, '.', 1) IN ('access_code', 'connection', 'device', 'employee', 'facility', 'location', 'store')`
 
 // ListLog returns one page of the facility's entries, newest first.
 func ListLog(ctx context.Context, db database.Querier, facilityID uuid.UUID, filter api.ListAuditLogParams) (log api.AuditLog, err error) {
@@ -31,22 +32,30 @@ func ListLog(ctx context.Context, db database.Querier, facilityID uuid.UUID, fil
 		}
 	}
 
+	condition := `a.facility_id = @facility_id AND a.id < @before_id`
+	if filter.EmployeeID != nil {
+		condition += ` AND a.employee_id = @employee_id`
+	}
+	if filter.Category != nil && *filter.Category == api.AuditCategoryAdministration {
+		condition += ` AND ` + isAdministrative
+	} else if filter.Category != nil {
+		condition += ` AND NOT ` + isAdministrative
+	}
+
+	// The best index depends on how active the employee is, so the plan is not cached.
 	rows, _ := db.Query(ctx, `
 		SELECT a.id, a.action, a.entity_id, a.details, a.created_at,
 			(SELECT name FROM employees WHERE id = a.employee_id) AS employee_name,
 			coalesce(
-				(SELECT number FROM documents WHERE facility_id = $1 AND id = a.entity_id),
-				(SELECT number FROM edi_documents WHERE facility_id = $1 AND id = a.entity_id),
-				(SELECT name FROM employees WHERE facility_id = $1 AND id IN (a.entity_id, (a.details->>'employee_id')::uuid) LIMIT 1),
-				(SELECT name FROM items WHERE facility_id = $1 AND id = a.entity_id),
-				(SELECT i.name FROM recipe_cards r JOIN items i ON i.id = r.dish_item_id WHERE r.facility_id = $1 AND r.id = a.entity_id),
+				(SELECT number FROM documents WHERE facility_id = a.facility_id AND id = a.entity_id),
+				(SELECT number FROM edi_documents WHERE facility_id = a.facility_id AND id = a.entity_id),
+				(SELECT name FROM employees WHERE facility_id = a.facility_id AND id IN (a.entity_id, (a.details->>'employee_id')::uuid) LIMIT 1),
+				(SELECT name FROM items WHERE facility_id = a.facility_id AND id = a.entity_id),
+				(SELECT i.name FROM recipe_cards r JOIN items i ON i.id = r.dish_item_id WHERE r.facility_id = a.facility_id AND r.id = a.entity_id),
 				a.details->>'name', a.details->>'number'
 			) AS entity_name
-		FROM audit_log a
-		WHERE a.facility_id = $1 AND a.id < $2 AND ($3::uuid IS NULL OR a.employee_id = $3)
-			AND ($4::text IS NULL OR (split_part(a.action, '.', 1) = ANY($5)) = ($4 = 'administration'))
-		ORDER BY a.id DESC LIMIT $6`,
-		facilityID, beforeID, filter.EmployeeID, filter.Category, administrativeEntities, pageSize+1)
+		FROM audit_log a WHERE `+condition+` ORDER BY a.id DESC LIMIT @limit`, pgx.QueryExecModeCacheDescribe,
+		pgx.NamedArgs{"facility_id": facilityID, "before_id": beforeID, "employee_id": filter.EmployeeID, "limit": pageSize + 1})
 	if log.Items, err = pgx.CollectRows(rows, pgx.RowToStructByName[api.AuditLogEntry]); err != nil {
 		return api.AuditLog{}, fmt.Errorf("list audit log of facility %s: %w", facilityID, err)
 	}
