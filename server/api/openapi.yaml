@@ -1451,6 +1451,14 @@ paths:
         sections:
           - assistant
         plan: ai
+      parameters:
+        - name: allow_stale
+          in: query
+          x-go-type-skip-optional-pointer: true
+          description: Answers with the findings as last computed, without waiting for
+            those of the latest postings.
+          schema:
+            type: boolean
       responses:
         "200":
           description: The largest amount first.

@@ -4,6 +4,12 @@ paths:
       operationId: listFindings
       summary: List the open findings of the device's location
       x-access: { sections: [assistant], plan: ai }
+      parameters:
+        - name: allow_stale
+          in: query
+          x-go-type-skip-optional-pointer: true
+          description: Answers with the findings as last computed, without waiting for those of the latest postings.
+          schema: { type: boolean }
       responses:
         "200":
           description: The largest amount first.

@@ -5,6 +5,8 @@ package finding
 import (
 	"context"
 	"fmt"
+	"maps"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -17,28 +19,75 @@ import (
 	"zapas/internal/problem"
 )
 
-// List returns the open findings of principal's location, the largest amount first, and computes them
-// first if the job has not caught up with the ledger. They reveal documents, so an employee who reads
-// neither reports nor all documents gets none.
+// List is ListStored, after computing the findings if the job has not caught up with the ledger.
 func List(ctx context.Context, db database.Querier, principal auth.Principal) ([]api.Finding, error) {
+	if canRead(principal) {
+		if err := RefreshIfStale(ctx, db, principal.FacilityID); err != nil {
+			return nil, err
+		}
+	}
+	return ListStored(ctx, db, principal)
+}
+
+// ListStored returns the open findings of principal's location as last computed, the largest amount
+// first. They reveal documents, so an employee who reads neither reports nor all documents gets none.
+func ListStored(ctx context.Context, db database.Querier, principal auth.Principal) ([]api.Finding, error) {
 	if !canRead(principal) {
 		return []api.Finding{}, nil
 	}
-	if err := RefreshIfStale(ctx, db, principal.FacilityID); err != nil {
-		return nil, err
-	}
 	rows, _ := db.Query(ctx, `
-		SELECT f.id, f.kind, f.status, f.item_id, i.name AS item_name, i.unit, f.store_id, f.amount, f.detail, f.suggestion,
-			(SELECT coalesce(json_agg(json_build_object('id', id, 'type', type, 'number', number, 'date', date)
-				ORDER BY occurred_at DESC), '[]') FROM documents WHERE id = ANY (f.document_ids)) AS documents
-		FROM findings f JOIN items i ON i.id = f.item_id
+		SELECT f.id, f.kind, f.status, f.item_id, i.name AS item_name, i.unit, f.store_id, f.amount, f.detail, f.suggestion, f.document_ids
+		FROM findings f JOIN items i ON (i.facility_id, i.id) = (f.facility_id, f.item_id)
 		WHERE f.facility_id = $1 AND f.location_id = $2 AND f.status = 'open'
 		ORDER BY f.amount DESC, i.name, f.id`, principal.FacilityID, principal.LocationID)
-	findings, err := pgx.CollectRows(rows, pgx.RowToStructByName[api.Finding])
+	stored, err := pgx.CollectRows(rows, pgx.RowToStructByNameLax[storedFinding])
 	if err != nil {
 		return nil, fmt.Errorf("list findings of location %s: %w", principal.LocationID, err)
 	}
+	documentsByID, err := loadDocuments(ctx, db, principal.FacilityID, stored)
+	if err != nil {
+		return nil, err
+	}
+
+	findings := make([]api.Finding, len(stored))
+	for index, row := range stored {
+		row.Documents = make([]api.FindingDocument, 0, len(row.DocumentIDs))
+		for _, id := range slices.Compact(row.DocumentIDs) {
+			if linked, exists := documentsByID[id]; exists {
+				row.Documents = append(row.Documents, linked)
+			}
+		}
+		findings[index] = row.Finding
+	}
 	return findings, nil
+}
+
+type storedFinding struct {
+	api.Finding
+	// DocumentIDs are latest first. A document with several lines of the item repeats.
+	DocumentIDs []uuid.UUID
+}
+
+// loadDocuments reads each linked document once, because one delivery is the evidence of many findings.
+func loadDocuments(ctx context.Context, db database.Querier, facilityID uuid.UUID, findings []storedFinding) (map[uuid.UUID]api.FindingDocument, error) {
+	isLinked := map[uuid.UUID]bool{}
+	for _, row := range findings {
+		for _, id := range row.DocumentIDs {
+			isLinked[id] = true
+		}
+	}
+	rows, _ := db.Query(ctx, `SELECT id, type, number, date FROM documents WHERE facility_id = $1 AND id = ANY ($2)`,
+		facilityID, slices.Collect(maps.Keys(isLinked)))
+	documentsByID := make(map[uuid.UUID]api.FindingDocument, len(isLinked))
+	var linked api.FindingDocument
+	_, err := pgx.ForEachRow(rows, []any{&linked.ID, &linked.Type, &linked.Number, &linked.Date.Time}, func() error {
+		documentsByID[linked.ID] = linked
+		return nil
+	})
+	if err != nil {
+		return nil, fmt.Errorf("read %d documents of findings: %w", len(isLinked), err)
+	}
+	return documentsByID, nil
 }
 
 // SetDismissal dismisses the finding id or opens it again. A resolved finding stays resolved.
@@ -59,7 +108,7 @@ func SetDismissal(ctx context.Context, tx database.Querier, principal auth.Princ
 	if tag.RowsAffected() == 0 {
 		return problem.ErrNotFound
 	}
-	if err := audit.Record(ctx, tx, principal, action, id, audit.Details{}); err != nil {
+	if err := audit.Record(ctx, tx, principal, action, id, nil); err != nil {
 		return err
 	}
 	return notifyChange(ctx, tx, principal)

@@ -18,6 +18,10 @@ import (
 // maxDocumentCount bounds the documents that a finding links to.
 const maxDocumentCount = 10
 
+// dismissalDayCount is how long a dismissal lasts once its condition has ended, so that a figure near
+// its threshold does not reopen the finding.
+const dismissalDayCount = 7
+
 // StaleFacilitiesQuery selects the facilities on the ai plan whose ledger changed after their findings were computed.
 const StaleFacilitiesQuery = `
 	SELECT f.id FROM facilities f JOIN ledgers l ON l.facility_id = f.id LEFT JOIN finding_runs r ON r.facility_id = f.id
@@ -99,25 +103,43 @@ func refreshLocation(ctx context.Context, tx pgx.Tx, facilityID, locationID uuid
 		detections = append(detections, detected...)
 	}
 
-	// A dismissal outlives its condition by a week, so that a figure near its threshold does not reopen the finding.
-	_, err = tx.Exec(ctx, `
+	isChanged, err := saveDetections(ctx, tx, principal, detections, now)
+	if err != nil || !isChanged {
+		return err
+	}
+	return notifyChange(ctx, tx, principal)
+}
+
+// saveDetections makes detections the location's findings, and writes only the rows that differ.
+func saveDetections(ctx context.Context, tx pgx.Tx, principal auth.Principal, detections []detection, now time.Time) (isChanged bool, err error) {
+	for index, detected := range detections {
+		detections[index].DocumentIDs = append([]uuid.UUID{}, detected.DocumentIDs[:min(len(detected.DocumentIDs), maxDocumentCount)]...)
+	}
+	const columns = `kind, item_id, store_id, amount, detail, suggestion, document_ids, evidence_key`
+	err = tx.QueryRow(ctx, `
 		WITH detected AS (
-			INSERT INTO findings AS f (facility_id, location_id, kind, item_id, store_id, amount, detail, suggestion, document_ids, evidence_key)
-			SELECT $1, $2, kind, item_id, store_id, amount, detail, suggestion, coalesce(document_ids[:$4], '{}'), evidence_key
-			FROM json_populate_recordset(NULL::findings, $3)
+			SELECT `+columns+` FROM json_populate_recordset(NULL::findings, $3)
+		), saved AS (
+			INSERT INTO findings AS f (facility_id, location_id, `+columns+`)
+			SELECT $1, $2, * FROM (
+				TABLE detected
+				EXCEPT SELECT `+columns+` FROM findings WHERE facility_id = $1 AND location_id = $2 AND status <> 'resolved') changed
 			ON CONFLICT (location_id, kind, item_id, store_id) DO UPDATE
 			SET amount = excluded.amount, detail = excluded.detail, suggestion = excluded.suggestion,
 				document_ids = excluded.document_ids, evidence_key = excluded.evidence_key,
 				status = CASE WHEN f.status = 'dismissed' AND f.evidence_key = excluded.evidence_key THEN 'dismissed' ELSE 'open' END
+			RETURNING id
+		), resolved AS (
+			UPDATE findings SET status = 'resolved'
+			WHERE facility_id = $1 AND location_id = $2 AND (status = 'open' OR status = 'dismissed' AND dismissed_at < $4)
+				AND (kind, item_id, coalesce(store_id, $2)) NOT IN (SELECT kind, item_id, coalesce(store_id, $2) FROM detected)
 			RETURNING id)
-		UPDATE findings SET status = 'resolved'
-		WHERE facility_id = $1 AND location_id = $2 AND id NOT IN (SELECT id FROM detected)
-			AND (status = 'open' OR status = 'dismissed' AND dismissed_at < $5)`,
-		facilityID, locationID, detections, maxDocumentCount, now.AddDate(0, 0, -7))
+		SELECT EXISTS (TABLE saved) OR EXISTS (TABLE resolved)`,
+		principal.FacilityID, principal.LocationID, detections, now.AddDate(0, 0, -dismissalDayCount)).Scan(&isChanged)
 	if err != nil {
-		return fmt.Errorf("save %d findings of location %s: %w", len(detections), locationID, err)
+		return false, fmt.Errorf("save %d findings of location %s: %w", len(detections), principal.LocationID, err)
 	}
-	return notifyChange(ctx, tx, principal)
+	return isChanged, nil
 }
 
 func createDetail(from, now time.Time) api.FindingDetail {

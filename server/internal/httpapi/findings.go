@@ -9,8 +9,12 @@ import (
 	"zapas/internal/finding"
 )
 
-func (s *Server) ListFindings(ctx context.Context, _ api.ListFindingsRequestObject) (api.ListFindingsResponseObject, error) {
-	findings, err := finding.List(ctx, s.pool, getPrincipal(ctx))
+func (s *Server) ListFindings(ctx context.Context, request api.ListFindingsRequestObject) (api.ListFindingsResponseObject, error) {
+	list := finding.List
+	if request.Params.AllowStale {
+		list = finding.ListStored
+	}
+	findings, err := list(ctx, s.pool, getPrincipal(ctx))
 	return api.ListFindings200JSONResponse{Items: findings}, err
 }
 

@@ -3207,7 +3207,12 @@ export type ListAuditLogResponse = ListAuditLogResponses[keyof ListAuditLogRespo
 export type ListFindingsData = {
     body?: never;
     path?: never;
-    query?: never;
+    query?: {
+        /**
+         * Answers with the findings as last computed, without waiting for those of the latest postings.
+         */
+        allow_stale?: boolean;
+    };
     url: '/findings';
 };
 export type ListFindingsErrors = {

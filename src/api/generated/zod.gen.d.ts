@@ -5975,6 +5975,9 @@ export declare const zListAuditLogResponse: z.ZodObject<{
     }, z.core.$strip>>;
     next_cursor: z.ZodNullable<z.ZodString>;
 }, z.core.$strip>;
+export declare const zListFindingsQuery: z.ZodObject<{
+    allow_stale: z.ZodOptional<z.ZodBoolean>;
+}, z.core.$strip>;
 /**
  * The largest amount first.
  */
