@@ -32,14 +32,12 @@ func GetMonthEnd(ctx context.Context, db database.Querier, principal auth.Princi
 	}
 
 	balances, err := ledger.ListBalances(ctx, db, principal.FacilityID,
-		ledger.BalanceFilter{LocationID: principal.LocationID, At: new(until.Add(-time.Microsecond))})
+		ledger.BalanceFilter{LocationID: principal.LocationID, At: new(until.Add(-time.Microsecond)), IsNegative: true})
 	if err != nil {
 		return result, err
 	}
 	for _, balance := range balances {
-		if balance.Qty.IsNegative() {
-			result.NegativeBalances = append(result.NegativeBalances, api.NegativeBalance{StoreID: balance.StoreID, ItemID: balance.ItemID, Qty: balance.Qty})
-		}
+		result.NegativeBalances = append(result.NegativeBalances, api.NegativeBalance{StoreID: balance.StoreID, ItemID: balance.ItemID, Qty: balance.Qty})
 	}
 
 	lockDate, err := ledger.GetLockDate(ctx, db, principal.FacilityID)

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"maps"
 	"slices"
 
 	"github.com/google/uuid"
@@ -44,11 +45,12 @@ type outflow struct {
 // largest difference in money first. Without sales, only the items that production used have a norm.
 // principal needs the analytics section.
 func ListConsumption(ctx context.Context, db database.Querier, principal auth.Principal, filters api.ReportFilters) ([]Consumption, error) {
-	if err := principal.RequireSection(api.SectionAnalytics); err != nil {
-		return nil, err
-	}
 	selected, err := loadScope(ctx, db, principal, filters)
 	if err != nil {
+		return nil, err
+	}
+	book, err := recipe.LoadBook(ctx, db, principal.FacilityID)
+	if err != nil || len(book) == 0 {
 		return nil, err
 	}
 	// The norm of a selected ingredient comes from dishes that the filters do not select.
@@ -59,10 +61,6 @@ func ListConsumption(ctx context.Context, db database.Querier, principal auth.Pr
 		return nil, err
 	}
 	soldQuantities, err := all.loadSoldQuantities(ctx)
-	if err != nil {
-		return nil, err
-	}
-	book, err := recipe.LoadBook(ctx, db, principal.FacilityID)
 	if err != nil {
 		return nil, err
 	}
@@ -95,10 +93,7 @@ func ListConsumption(ctx context.Context, db database.Querier, principal auth.Pr
 // computeNorms does not expand the preparations that sales and production took from stock, because
 // their own production accounts for their ingredients.
 func computeNorms(book recipe.Book, soldQuantities recipe.Quantities, outflows map[uuid.UUID]outflow) recipe.Quantities {
-	demand, prepared := recipe.Quantities{}, recipe.Quantities{}
-	for itemID, qty := range soldQuantities {
-		demand[itemID] = qty
-	}
+	demand, prepared := maps.Clone(soldQuantities), recipe.Quantities{}
 	for itemID, actual := range outflows {
 		prepared[itemID] = actual.RecipeQty
 		for _, line := range book[itemID].Lines {

@@ -15,7 +15,6 @@ import (
 	"zapas/internal/auth"
 	"zapas/internal/catalog"
 	"zapas/internal/database"
-	"zapas/internal/recipe"
 )
 
 const (
@@ -28,9 +27,6 @@ const (
 // ListReorders returns the purchased items at principal's location that are below their minimum
 // stock or run out within three days, the most urgent first. principal needs the analytics section.
 func ListReorders(ctx context.Context, db database.Querier, principal auth.Principal) ([]api.ReorderItem, error) {
-	if err := principal.RequireSection(api.SectionAnalytics); err != nil {
-		return nil, err
-	}
 	s, err := loadScope(ctx, db, principal, api.ReportFilters{})
 	if err != nil {
 		return nil, err
@@ -39,30 +35,44 @@ func ListReorders(ctx context.Context, db database.Querier, principal auth.Princ
 	if err != nil {
 		return nil, err
 	}
-	items, err := catalog.ListAllItems(ctx, db, principal.FacilityID)
+	itemIDs, err := s.listLowItemIDs(ctx, usages)
 	if err != nil {
 		return nil, err
 	}
-	book, err := recipe.LoadBook(ctx, db, principal.FacilityID)
+	items, err := catalog.ResolveItems(ctx, db, principal.FacilityID, itemIDs)
 	if err != nil {
 		return nil, err
 	}
 
-	reorders := []api.ReorderItem{}
-	for _, item := range items {
-		if _, isProduced := book[item.ID]; !isProduced && !item.IsArchived && needsReorder(item, usages[item.ID]) {
-			reorders = append(reorders, buildReorder(item, usages[item.ID]))
-		}
+	reorders := make([]api.ReorderItem, len(itemIDs))
+	for index, id := range itemIDs {
+		reorders[index] = buildReorder(items[id], usages[id])
 	}
-	unused := decimal.NewFromInt(leadDayCount)
+	unusedDaysLeft := decimal.NewFromInt(leadDayCount)
 	slices.SortStableFunc(reorders, func(a, b api.ReorderItem) int {
-		return cmp.Or(a.DaysLeft, &unused).Cmp(*cmp.Or(b.DaysLeft, &unused))
+		return cmp.Or(a.DaysLeft, &unusedDaysLeft).Cmp(*cmp.Or(b.DaysLeft, &unusedDaysLeft))
 	})
 	return reorders, s.fillLastPurchases(ctx, reorders)
 }
 
-func needsReorder(item api.Item, u usage) bool {
-	return item.MinStock != nil && item.MinStock.IsPositive() && u.stockQty.LessThan(*item.MinStock) ||
+// listLowItemIDs returns the items without a recipe card that need an order, in the order of their names.
+func (s *scope) listLowItemIDs(ctx context.Context, usages map[uuid.UUID]usage) (itemIDs []uuid.UUID, err error) {
+	var id uuid.UUID
+	var minStock decimal.Decimal
+	err = s.forEachRow(ctx, `
+		SELECT id, coalesce(min_stock, 0) FROM items i
+		WHERE facility_id = @facility_id AND NOT is_archived
+			AND NOT EXISTS (SELECT FROM recipe_cards WHERE facility_id = @facility_id AND dish_item_id = i.id AND status = 'active')
+		ORDER BY name_key, id`, []any{&id, &minStock}, func() {
+		if needsReorder(minStock, usages[id]) {
+			itemIDs = append(itemIDs, id)
+		}
+	})
+	return itemIDs, err
+}
+
+func needsReorder(minStock decimal.Decimal, u usage) bool {
+	return minStock.IsPositive() && u.stockQty.LessThan(minStock) ||
 		u.usedQty.IsPositive() && u.stockQty.LessThan(u.projectUse(leadDayCount))
 }
 

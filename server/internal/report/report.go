@@ -21,9 +21,6 @@ var hundred = decimal.NewFromInt(100)
 
 // Compute returns the report of kind at principal's location. principal needs the analytics section.
 func Compute(ctx context.Context, db database.Querier, principal auth.Principal, kind api.ReportKind, filters api.ReportFilters) (api.Report, error) {
-	if err := principal.RequireSection(api.SectionAnalytics); err != nil {
-		return api.Report{}, err
-	}
 	if kind == api.ReportKindAbc {
 		filters.Basis = cmp.Or(filters.Basis, new(api.AbcBasisRevenue))
 	} else {

@@ -12,6 +12,7 @@ import (
 	"zapas/internal/catalog"
 	"zapas/internal/problem"
 	"zapas/internal/report"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 	"zapas/internal/testposting"
 	"zapas/internal/testrecords"
@@ -36,7 +37,7 @@ func TestPurchasesCountOnlyPostedDocuments(t *testing.T) {
 	f.ExpectDecimal("total amount", actual.Totals.Amount, "900")
 }
 
-func TestDaysAreTheFacilitys(t *testing.T) {
+func TestDaysFollowTheFacilityTimeZone(t *testing.T) {
 	t.Parallel()
 	f := testposting.Create(t)
 	milk, midnight := f.CreateItem("Milk", api.UnitL), f.GetTime(3, 0)
@@ -234,6 +235,37 @@ func TestReorderListsWhatRunsOutOrIsBelowItsMinimum(t *testing.T) {
 	if *reorders[0].SupplierName != "Farm" || reorders[0].LastPrice.String() != "90" {
 		t.Errorf("last purchase = %s at %s, expected Farm at 90", *reorders[0].SupplierName, reorders[0].LastPrice)
 	}
+}
+
+func TestReorderLeavesOutDishesWithACard(t *testing.T) {
+	t.Parallel()
+	f := testposting.Create(t)
+	burger := f.CreateDish("Burger", f.CreateItem("Beef", api.UnitKg), "0.2")
+	f.Consume(f.GetTime(2, 9), burger, "5")
+
+	reorders, err := report.ListReorders(t.Context(), f.Pool, f.Manager)
+	f.RequireNoError(err)
+
+	testassert.ExpectEqual(t, "reorder count", len(reorders), 0)
+}
+
+func TestWriteOffsSumOnlyTheGivenReasons(t *testing.T) {
+	t.Parallel()
+	f := testposting.Create(t)
+	milk := f.CreateItem("Milk", api.UnitL)
+	f.Receive(f.GetTime(5, 9), milk, "10", "90")
+	for reason, qty := range map[api.ConsumptionReason]string{
+		api.ConsumptionReasonSpoilage: "1", api.ConsumptionReasonBreakage: "2", api.ConsumptionReasonStaffMeal: "4",
+	} {
+		f.Post(f.GetTime(2, 9), api.DocumentInput{
+			Type: api.DocumentTypeConsumption, Reason: &reason, StoreFromID: &f.KitchenID, Lines: []api.DocumentLine{testrecords.BuildLine(milk, qty, "0")},
+		})
+	}
+
+	rows, err := report.ListWriteOffs(t.Context(), f.Pool, f.Manager, api.ReportFilters{}, api.ConsumptionReasonSpoilage, api.ConsumptionReasonBreakage)
+	f.RequireNoError(err)
+
+	f.ExpectDecimal("amount", rows[0].Amount, "270")
 }
 
 func TestMonthEndLooksOnlyUpToItsDate(t *testing.T) {

@@ -76,17 +76,17 @@ func (s *scope) fillSalesFigures(ctx context.Context, report *api.Report, basis 
 		SELECT item_id, sum(qty), sum(revenue), sum(cost) FROM posted_sales
 		WHERE `+s.buildSalesCondition()+` AND date >= @from AND date < @until GROUP BY item_id`,
 		[]any{&itemID, &qty, &revenue, &cost}, func() {
-			row := withSales(s.createItemRow(itemID), qty, revenue, cost, basis)
+			row := addSalesColumns(s.createItemRow(itemID), qty, revenue, cost, basis)
 			row.Share = ComputePercent(*row.Amount, report.Headline.Value)
 			report.Items = append(report.Items, row)
 			totalQty, totalRevenue, totalCost = totalQty.Add(qty), totalRevenue.Add(revenue), totalCost.Add(cost)
 		})
-	report.Totals = withSales(s.createTotals(), totalQty, totalRevenue, totalCost, basis)
+	report.Totals = addSalesColumns(s.createTotals(), totalQty, totalRevenue, totalCost, basis)
 	sortRows(report.Items, getAmount)
 	return err
 }
 
-func withSales(row api.ReportRow, qty, revenue, cost decimal.Decimal, basis api.AbcBasis) api.ReportRow {
+func addSalesColumns(row api.ReportRow, qty, revenue, cost decimal.Decimal, basis api.AbcBasis) api.ReportRow {
 	row.Revenue, row.Cost, row.Margin, row.FoodCostPercent = &revenue, &cost, new(revenue.Sub(cost)), ComputePercent(cost, revenue)
 	row.Amount = row.Revenue
 	if basis == api.AbcBasisMargin {

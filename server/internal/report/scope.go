@@ -33,7 +33,11 @@ type itemLabel struct {
 	unit api.Unit
 }
 
+// loadScope returns problem.ErrForbidden unless principal has the analytics section.
 func loadScope(ctx context.Context, db database.Querier, principal auth.Principal, filters api.ReportFilters) (*scope, error) {
+	if err := principal.RequireSection(api.SectionAnalytics); err != nil {
+		return nil, err
+	}
 	resolved, err := resolvePeriod(filters, principal.TimeZone)
 	if err != nil {
 		return nil, err

@@ -35,14 +35,14 @@ func (s *scope) fillStockBalance(ctx context.Context, report *api.Report) error 
 	var total ledger.Turnover
 	report.Totals = s.createTotals()
 	for itemID, turnover := range turnoversByItem {
-		report.Items = append(report.Items, withTurnover(s.createItemRow(itemID), turnover))
+		report.Items = append(report.Items, addTurnoverColumns(s.createItemRow(itemID), turnover))
 		addValues(&total, turnover)
 		if report.Totals.Unit != nil {
 			addQuantities(&total, turnover)
 		}
 	}
 	sortRows(report.Items, func(row *api.ReportRow) *decimal.Decimal { return row.ClosingValue })
-	report.Totals = withTurnover(report.Totals, &total)
+	report.Totals = addTurnoverColumns(report.Totals, &total)
 	report.Headline.Value, report.Headline.PreviousValue = total.ClosingValue, total.OpeningValue
 	if report.Totals.Unit == nil {
 		return nil
@@ -102,8 +102,8 @@ func addValues(sum, t *ledger.Turnover) {
 	sum.OutValue, sum.ClosingValue = sum.OutValue.Add(t.OutValue), sum.ClosingValue.Add(t.ClosingValue)
 }
 
-// withTurnover leaves out the quantities of a row without a unit.
-func withTurnover(row api.ReportRow, t *ledger.Turnover) api.ReportRow {
+// addTurnoverColumns leaves out the quantities of a row without a unit.
+func addTurnoverColumns(row api.ReportRow, t *ledger.Turnover) api.ReportRow {
 	row.OpeningValue, row.InValue, row.OutValue, row.ClosingValue = &t.OpeningValue, &t.InValue, &t.OutValue, &t.ClosingValue
 	if row.Unit != nil {
 		row.OpeningQty, row.InQty, row.OutQty, row.ClosingQty = &t.OpeningQty, &t.InQty, &t.OutQty, &t.ClosingQty

@@ -2,9 +2,10 @@ package report
 
 import (
 	"context"
-	"slices"
+	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/shopspring/decimal"
 
 	"zapas/api"
@@ -15,33 +16,28 @@ import (
 // ListWriteOffs returns the Qty and Amount per item of the period's consumption for reasons, the
 // largest amount first. principal needs the analytics section.
 func ListWriteOffs(ctx context.Context, db database.Querier, principal auth.Principal, filters api.ReportFilters, reasons ...api.ConsumptionReason) ([]api.ReportRow, error) {
-	if err := principal.RequireSection(api.SectionAnalytics); err != nil {
-		return nil, err
-	}
 	s, err := loadScope(ctx, db, principal, filters)
 	if err != nil {
 		return nil, err
 	}
-	var rows []api.ReportRow
-	var itemID uuid.UUID
-	var qty, value decimal.Decimal
-	var reason api.ConsumptionReason
-	indexesByItem := map[uuid.UUID]int{}
-	err = s.forEachRow(ctx, `
-		SELECT item_id, coalesce(reason, 'kitchen_use'), -sum(qty), -sum(value) FROM movements
-		WHERE `+s.buildMovementCondition()+` AND kind = 'consumption' AND occurred_at >= @from AND occurred_at < @until GROUP BY 1, 2`,
-		[]any{&itemID, &reason, &qty, &value}, func() {
-			if !slices.Contains(reasons, reason) {
-				return
-			}
-			if _, ok := indexesByItem[itemID]; !ok {
-				row := s.createItemRow(itemID)
-				row.Qty, row.Amount = new(decimal.Zero), new(decimal.Zero)
-				indexesByItem[itemID], rows = len(rows), append(rows, row)
-			}
-			row := rows[indexesByItem[itemID]]
-			*row.Qty, *row.Amount = row.Qty.Add(qty), row.Amount.Add(value)
-		})
-	sortRows(rows, getAmount)
-	return rows, err
+	arguments := s.getArguments()
+	arguments["reasons"] = reasons
+	rows, _ := db.Query(ctx, `
+		SELECT item_id, -sum(qty), -sum(value) FROM movements
+		WHERE `+s.buildMovementCondition()+` AND kind = 'consumption' AND coalesce(reason, 'kitchen_use') = ANY (@reasons)
+			AND occurred_at >= @from AND occurred_at < @until
+		GROUP BY item_id`, pgx.QueryExecModeCacheDescribe, arguments)
+	writeOffs, err := pgx.CollectRows(rows, func(source pgx.CollectableRow) (api.ReportRow, error) {
+		var itemID uuid.UUID
+		var qty, value decimal.Decimal
+		err := source.Scan(&itemID, &qty, &value)
+		row := s.createItemRow(itemID)
+		row.Qty, row.Amount = &qty, &value
+		return row, err
+	})
+	if err != nil {
+		return nil, fmt.Errorf("sum write-offs for reasons %v: %w", reasons, err)
+	}
+	sortRows(writeOffs, getAmount)
+	return writeOffs, nil
 }
