@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 
 import {
 	itemsQuery,
@@ -10,6 +10,7 @@ import {
 	suppliersQuery,
 } from "../services/cache/catalogQueries";
 import { CREATE_ITEM, CREATE_SUPPLIER } from "../services/outbox/operations/catalog";
+import { memoizeByReference } from "../utils/memoize";
 import { useOutbox, useQueuedOperations } from "./useOutbox";
 
 const ITEM_DEFAULTS = {
@@ -23,6 +24,21 @@ const ITEM_DEFAULTS = {
 	external_id: null,
 };
 const SUPPLIER_DEFAULTS = { tax_id: "", is_archived: false, external_id: null };
+const NO_RECORDS = [];
+
+function indexRecords(allRecords) {
+	const recordsById = new Map();
+	for (const record of allRecords) recordsById.set(record.id, record);
+	const records = [...recordsById.values()].filter((record) => !record.is_archived);
+	return { records, recordsById };
+}
+
+// Screens share one index of a cached list instead of building their own as they open.
+const getRecordIndex = memoizeByReference(indexRecords);
+
+const getQuantitiesByKey = memoizeByReference(
+	(balances) => new Map(balances.map((row) => [row.store_id + row.item_id, row.qty])),
+);
 
 /** `records` leaves out archived ones; `recordsById` has them, for old documents. */
 function useRecords(queryOptions, creationKind, defaults) {
@@ -30,12 +46,9 @@ function useRecords(queryOptions, creationKind, defaults) {
 	const operations = useQueuedOperations(creationKind);
 	const outbox = useOutbox();
 	const lists = useMemo(() => {
+		if (operations.length === 0) return getRecordIndex(query.data ?? NO_RECORDS);
 		const queued = operations.map(({ payload }) => ({ ...defaults, ...payload }));
-		const recordsById = new Map(
-			[...queued, ...(query.data ?? [])].map((record) => [record.id, record]),
-		);
-		const records = [...recordsById.values()].filter((record) => !record.is_archived);
-		return { records, recordsById };
+		return indexRecords([...queued, ...(query.data ?? [])]);
 	}, [query.data, operations, defaults]);
 
 	async function createRecord(fields) {
@@ -80,12 +93,10 @@ export function useRecipes() {
 /** `getStockQty(storeId, itemId)` is a decimal string, or null while balances were never fetched. */
 export function useStock() {
 	const query = useQuery(stockQuery);
-	const lookups = useMemo(() => {
-		const balances = query.data ?? [];
-		const quantities = new Map(balances.map((row) => [row.store_id + row.item_id, row.qty]));
-		const getStockQty = (storeId, itemId) =>
-			query.data ? (quantities.get(storeId + itemId) ?? "0") : null;
-		return { balances, getStockQty };
-	}, [query.data]);
-	return { query, ...lookups };
+	const { data } = query;
+	const getStockQty = useCallback(
+		(storeId, itemId) => (data ? (getQuantitiesByKey(data).get(storeId + itemId) ?? "0") : null),
+		[data],
+	);
+	return { query, balances: data ?? NO_RECORDS, getStockQty };
 }

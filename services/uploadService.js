@@ -2,7 +2,7 @@ import { uploadAttachment } from "../src/api/generated";
 import { ApiError } from "../utils/apiError";
 import { createUploadOptions } from "./httpService";
 
-const MAX_FILE_SIZE = 25 * 1024 * 1024;
+export const MAX_FILE_SIZE = 25 * 1024 * 1024;
 const MAX_FILE_NAME_LENGTH = 255;
 
 /** Returns copies of `localFiles` that survive a restart, or throws if one is above the upload limit. */
@@ -14,10 +14,11 @@ export async function persistUploads(files, localFiles) {
 }
 
 /** Uploads `file` as the attachment `id` of `section`. It can be repeated. */
-export async function uploadFile(files, { id, section, file }) {
+export async function uploadFile(files, { id, section, file, onUploadProgress }) {
 	await uploadAttachment({
 		path: { id },
 		query: { section, file_name: file.name.slice(-MAX_FILE_NAME_LENGTH) },
+		onUploadProgress,
 		...(await createUploadOptions(files, file)),
 	});
 }

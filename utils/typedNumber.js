@@ -2,6 +2,7 @@ import Big from "big.js";
 
 // Spaces may group thousands only; \s covers U+00A0 and U+202F.
 const NUMBER_PATTERN = /^(\d{1,3}(?:\s\d{3})+|\d*)(?:[.,](\d*))?$/;
+const TIME_PATTERN = /^([01]?\d|2[0-3])[:., ]?([0-5]\d)$/;
 const MAX_INTEGER_DIGITS = 10;
 
 /**
@@ -26,4 +27,10 @@ export function formatTypedNumber(value, language) {
 	if (value === null || value === undefined || value === "") return "";
 	const text = new Big(value).toFixed();
 	return language === "ru" ? text.replace(".", ",") : text;
+}
+
+/** Returns a time typed as "9:05", "9.05" or "905" as "09:05", or null if `text` is not a time. */
+export function parseTypedTime(text) {
+	const match = TIME_PATTERN.exec(text.trim());
+	return match && `${match[1].padStart(2, "0")}:${match[2]}`;
 }

@@ -2,7 +2,7 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSearchResults } from "../../hooks/useSearchResults";
-import { groupBy } from "../../utils/groupBy";
+import { groupByName } from "../../utils/groupBy";
 import {
 	ActionBar,
 	Button,
@@ -16,11 +16,9 @@ import {
 
 /** Returns a section per category, in alphabetical order, and then the records without one. */
 export function groupByCategory(records, t) {
-	const groups = groupBy(records, ({ category }) => category ?? "");
+	const groups = groupByName(records, ({ category }) => category ?? "");
 	const otherTitle = groups.length > 1 ? t("catalog:uncategorized") : undefined;
-	return groups
-		.sort(([first], [second]) => !first - !second || first.localeCompare(second))
-		.map(([category, data]) => ({ title: category || otherTitle, data }));
+	return groups.map(([category, data]) => ({ title: category || otherTitle, data }));
 }
 
 /**
@@ -34,7 +32,7 @@ export default function RecordListScreen({
 	icon,
 	getSearchText,
 	groupRecords = groupByCategory,
-	renderRow,
+	renderItem,
 	headerRight,
 	onAdd,
 }) {
@@ -96,11 +94,7 @@ export default function RecordListScreen({
 				empty={empty}
 			>
 				{() => (
-					<GroupedList
-						sections={sections}
-						onRefresh={query.refetch}
-						renderItem={({ item }) => renderRow(item)}
-					/>
+					<GroupedList sections={sections} onRefresh={query.refetch} renderItem={renderItem} />
 				)}
 			</QueryState>
 		</Screen>

@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ROUTES } from "../../constants/routes";
@@ -22,20 +23,23 @@ export default function ItemsScreen({ navigation }) {
 		/>
 	);
 
-	function renderRow({ id, name, unit, packs, min_stock }) {
-		const details = packs.map((pack) => `${pack.name} ${formatQuantity(pack.factor, unit)}`);
-		if (min_stock) details.push(t("items.minimum", { qty: formatQuantity(min_stock, unit) }));
-		return (
-			<Row
-				title={name}
-				subtitle={details.join(" · ")}
-				value={formatUnit(unit)}
-				valueColor="secondary"
-				hasChevron
-				onPress={() => navigation.navigate(ROUTES.itemEditor, { id })}
-			/>
-		);
-	}
+	const renderItem = useCallback(
+		({ item: { id, name, unit, packs, min_stock } }) => {
+			const details = packs.map((pack) => `${pack.name} ${formatQuantity(pack.factor, unit)}`);
+			if (min_stock) details.push(t("items.minimum", { qty: formatQuantity(min_stock, unit) }));
+			return (
+				<Row
+					title={name}
+					subtitle={details.join(" · ")}
+					value={formatUnit(unit)}
+					valueColor="secondary"
+					hasChevron
+					onPress={() => navigation.navigate(ROUTES.itemEditor, { id })}
+				/>
+			);
+		},
+		[t, formatQuantity, formatUnit, navigation],
+	);
 
 	return (
 		<RecordListScreen
@@ -44,7 +48,7 @@ export default function ItemsScreen({ navigation }) {
 			textPrefix="items."
 			icon="nutrition-outline"
 			getSearchText={getSearchText}
-			renderRow={renderRow}
+			renderItem={renderItem}
 			headerRight={importButton}
 			onAdd={() => navigation.navigate(ROUTES.itemEditor)}
 		/>

@@ -1,3 +1,5 @@
+import { useCallback } from "react";
+
 import { ROUTES } from "../../constants/routes";
 import { useRecipes } from "../../hooks/useCatalog";
 import RecordListScreen, { groupByCategory } from "../catalog/RecordListScreen";
@@ -16,6 +18,15 @@ function groupRecipes(recipes, t) {
 
 export default function RecipesScreen({ navigation }) {
 	const { query, recipesById } = useRecipes();
+	const renderItem = useCallback(
+		({ item: recipe }) => (
+			<RecipeRow
+				recipe={recipe}
+				onPress={() => navigation.navigate(ROUTES.recipeDetail, { id: recipe.id })}
+			/>
+		),
+		[navigation],
+	);
 	return (
 		<RecordListScreen
 			query={query}
@@ -24,12 +35,7 @@ export default function RecipesScreen({ navigation }) {
 			icon="restaurant-outline"
 			getSearchText={getSearchText}
 			groupRecords={groupRecipes}
-			renderRow={(recipe) => (
-				<RecipeRow
-					recipe={recipe}
-					onPress={() => navigation.navigate(ROUTES.recipeDetail, { id: recipe.id })}
-				/>
-			)}
+			renderItem={renderItem}
 			onAdd={() => navigation.navigate(ROUTES.recipeEditor)}
 		/>
 	);

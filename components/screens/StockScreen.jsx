@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ROUTES } from "../../constants/routes";
@@ -8,7 +8,7 @@ import { useFormat } from "../../src/i18n/useFormat";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 import { sumDecimals } from "../../utils/amounts";
 import { canCreateDocuments } from "../../utils/documents";
-import { groupBy } from "../../utils/groupBy";
+import { groupByName } from "../../utils/groupBy";
 import { createStockRows } from "../../utils/stockRows";
 import {
 	Button,
@@ -29,15 +29,16 @@ const getItemName = ({ item }) => item.name;
 
 function groupRows(rows, t) {
 	const needsAttention = (row) => row.isNegative || row.isLow;
-	const categories = groupBy(
+	const categories = groupByName(
 		rows.filter((row) => !needsAttention(row)),
 		({ item }) => item.category,
 	);
 	return [
 		{ title: t("lineSections.attention"), tone: "accent", data: rows.filter(needsAttention) },
-		...categories
-			.sort(([first], [second]) => !first - !second || first.localeCompare(second))
-			.map(([category, data]) => ({ title: category || t("stock.uncategorized"), data })),
+		...categories.map(([category, data]) => ({
+			title: category || t("stock.uncategorized"),
+			data,
+		})),
 	];
 }
 
@@ -61,6 +62,12 @@ export default function StockScreen({ route, navigation }) {
 		[rows, search, t],
 	);
 	const totalValue = useMemo(() => sumDecimals(allRows.map(({ value }) => value)), [allRows]);
+	const renderRow = useCallback(
+		({ item: row }) => (
+			<StockRow row={row} storesById={storesById} onPress={() => setSelectedRow(row)} />
+		),
+		[storesById],
+	);
 
 	const toolbar = (
 		<>
@@ -68,7 +75,7 @@ export default function StockScreen({ route, navigation }) {
 			<ChipBar>
 				{[{ id: null, name: t("stock.allStores") }, ...stores].map(({ id, name }) => (
 					<Chip
-						key={name}
+						key={id}
 						label={name}
 						isSelected={id === storeId}
 						onPress={() => navigation.setParams({ storeId: id ?? undefined })}
@@ -92,15 +99,7 @@ export default function StockScreen({ route, navigation }) {
 				isEmpty={() => rows.length === 0}
 				empty={empty}
 			>
-				{() => (
-					<GroupedList
-						sections={sections}
-						onRefresh={query.refetch}
-						renderItem={({ item: row }) => (
-							<StockRow row={row} storesById={storesById} onPress={() => setSelectedRow(row)} />
-						)}
-					/>
-				)}
+				{() => <GroupedList sections={sections} onRefresh={query.refetch} renderItem={renderRow} />}
 			</QueryState>
 			{selectedRow && (
 				<BalanceSheet

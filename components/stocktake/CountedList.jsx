@@ -1,16 +1,14 @@
-import { FlashList } from "@shopify/flash-list";
 import { memo, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
 import { SPACING } from "../../constants/theme";
 import { EmptyState, GroupCell } from "../ui";
 import CountRow from "./CountRow";
 
 const EMPTY_ICONS = { voice: "mic-outline", scanner: "barcode-outline" };
-const KEEPS_NO_POSITION = { disabled: true };
-/** Every entry moves all rendered rows, so few are kept outside the viewport. */
-const DRAW_DISTANCE = 120;
+/** In viewport heights. Every entry moves all mounted rows, so few are kept outside the viewport. */
+const WINDOW_SIZE = 3;
 
 const getLineId = ({ id }) => id;
 
@@ -60,28 +58,26 @@ export default memo(function CountedList({
 	}
 
 	return (
-		<View style={styles.list}>
-			<FlashList
-				ref={listRef}
-				data={lines}
-				renderItem={renderLine}
-				keyExtractor={getLineId}
-				drawDistance={DRAW_DISTANCE}
-				maintainVisibleContentPosition={KEEPS_NO_POSITION}
-				contentContainerStyle={styles.content}
-				ListHeaderComponent={header}
-				ListHeaderComponentStyle={styles.content}
-				ListEmptyComponent={
-					hasHeader || lines.length > 0 ? null : (
-						<EmptyState
-							icon={EMPTY_ICONS[mode]}
-							title={t("count.emptyTitle")}
-							message={t(`count.empty.${mode}`)}
-						/>
-					)
-				}
-			/>
-		</View>
+		<FlatList
+			ref={listRef}
+			data={lines}
+			renderItem={renderLine}
+			keyExtractor={getLineId}
+			windowSize={WINDOW_SIZE}
+			style={styles.list}
+			contentContainerStyle={styles.content}
+			ListHeaderComponent={header}
+			ListHeaderComponentStyle={styles.content}
+			ListEmptyComponent={
+				hasHeader || lines.length > 0 ? null : (
+					<EmptyState
+						icon={EMPTY_ICONS[mode]}
+						title={t("count.emptyTitle")}
+						message={t(`count.empty.${mode}`)}
+					/>
+				)
+			}
+		/>
 	);
 });
 

@@ -43,13 +43,18 @@ export function Group({ title, action, tone, children, style }) {
 }
 
 /** One row's part of a Group's card, for virtualised lists. */
-export function GroupCell({ isFirst, isLast, tone, children }) {
+export function GroupCell({ isFirst, isLast, tone, style, children }) {
 	const styles = useStyles();
-	const { tones } = useTheme();
-	const border = tone && { borderColor: tones[tone].border };
+	const { colors, tones } = useTheme();
+	// The top border of a later cell is the divider, which takes no tone.
+	const border = tone && {
+		borderColor: tones[tone].border,
+		borderTopColor: isFirst ? tones[tone].border : colors.border,
+	};
 	return (
-		<View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell, border]}>
-			{!isFirst && <Divider />}
+		<View
+			style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell, border, style]}
+		>
 			{children}
 		</View>
 	);
@@ -87,12 +92,8 @@ const useStyles = createThemedStyles(({ colors }) => {
 	return {
 		card: { ...surface, gap: SPACING.md, padding: 14, borderWidth: 1, borderRadius: RADII.card },
 		group: { gap: 0, padding: 0 },
-		cell: { ...surface, borderLeftWidth: 1, borderRightWidth: 1 },
-		firstCell: {
-			borderTopWidth: 1,
-			borderTopLeftRadius: RADII.card,
-			borderTopRightRadius: RADII.card,
-		},
+		cell: { ...surface, borderTopWidth: 1, borderLeftWidth: 1, borderRightWidth: 1 },
+		firstCell: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
 		lastCell: {
 			borderBottomWidth: 1,
 			borderBottomLeftRadius: RADII.card,

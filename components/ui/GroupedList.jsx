@@ -1,74 +1,77 @@
-import { FlashList } from "@shopify/flash-list";
-import { useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { memo, useMemo } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { GroupCell, SectionLabel } from "./Card";
 import { useRefreshControl } from "./useRefreshControl";
 
-function getItemId(item) {
-	return item.id;
+/** In viewport heights: the visible one, and three above and below it. */
+const WINDOW_SIZE = 7;
+
+function getItemKey(item, index) {
+	return item.id ?? index;
 }
 
-function flattenSections(sections, keyExtractor) {
-	return sections
-		.filter((section) => section.data.length > 0)
-		.flatMap(({ title, tone, data }, sectionIndex) => [
-			...(title ? [{ type: "label", key: `label:${sectionIndex}`, title }] : []),
-			...data.map((item, index) => ({
-				type: "row",
-				key: `${sectionIndex}:${keyExtractor(item, index)}`,
-				item,
-				index,
-				tone,
-				isLast: index === data.length - 1,
-			})),
-		]);
+function flattenSections(sections) {
+	const entries = [];
+	sections.forEach(({ title, tone, data }, sectionIndex) => {
+		if (title && data.length > 0) {
+			entries.push({ sectionIndex, title });
+		}
+		data.forEach((item, index) => {
+			entries.push({ sectionIndex, item, index, tone, isLast: index === data.length - 1 });
+		});
+	});
+	return entries;
 }
+
+// FlatList renders its mounted cells again with each batch that it adds.
+const Entry = memo(function Entry({ title, item, index, tone, isLast, renderItem }) {
+	if (title) {
+		return <SectionLabel title={typeof title === "function" ? title() : title} />;
+	}
+	return (
+		<GroupCell
+			isFirst={index === 0}
+			isLast={isLast}
+			tone={tone}
+			style={isLast && styles.sectionEnd}
+		>
+			{renderItem({ item, index })}
+		</GroupCell>
+	);
+});
 
 /**
  * A virtualised list that looks like Groups, for a Screen or Sheet with `isScrollable={false}`.
  * Takes `data` or `sections` (`[{ title?, tone?, data }]`), `renderItem({ item, index })`, an
- * async `onRefresh` and FlashList's other props.
+ * async `onRefresh` and FlatList's other props. A `title` that is a function is called only when
+ * its label is drawn. A row renders again when its item or `renderItem` changes.
  */
 export function GroupedList({
 	data,
 	sections,
 	renderItem,
-	keyExtractor = getItemId,
+	keyExtractor = getItemKey,
 	onRefresh,
 	...props
 }) {
 	const refreshControl = useRefreshControl(onRefresh);
-	const entries = useMemo(
-		() => flattenSections(sections ?? [{ data }], keyExtractor),
-		[sections, data, keyExtractor],
-	);
-
-	function renderEntry({ item: { type, title, item, index, tone, isLast } }) {
-		if (type === "label") {
-			return <SectionLabel title={title} />;
-		}
-		return (
-			<View style={isLast && styles.sectionEnd}>
-				<GroupCell isFirst={index === 0} isLast={isLast} tone={tone}>
-					{renderItem({ item, index })}
-				</GroupCell>
-			</View>
-		);
-	}
-
+	const entries = useMemo(() => flattenSections(sections ?? [{ data }]), [sections, data]);
 	return (
 		<View style={styles.list}>
-			<FlashList
+			<FlatList
 				data={entries}
-				renderItem={renderEntry}
-				keyExtractor={(entry) => entry.key}
-				getItemType={(entry) => entry.type}
+				renderItem={({ item: entry }) => <Entry {...entry} renderItem={renderItem} />}
+				keyExtractor={({ sectionIndex, title, item, index }) =>
+					title ? `${sectionIndex}` : `${sectionIndex}:${keyExtractor(item, index)}`
+				}
+				windowSize={WINDOW_SIZE}
+				// On Android, clipping detaches a focused field that scrolls out of view.
+				removeClippedSubviews={false}
 				refreshControl={refreshControl}
 				keyboardShouldPersistTaps="handled"
-				maintainVisibleContentPosition={{ disabled: true }}
 				contentContainerStyle={styles.content}
-				ListHeaderComponentStyle={styles.sectionEnd}
+				ListHeaderComponentStyle={styles.header}
 				{...props}
 			/>
 		</View>
@@ -78,5 +81,6 @@ export function GroupedList({
 const styles = StyleSheet.create({
 	list: { flex: 1, marginHorizontal: -SPACING.lg },
 	content: { paddingHorizontal: SPACING.lg },
-	sectionEnd: { paddingBottom: SPACING.md },
+	header: { paddingBottom: SPACING.md },
+	sectionEnd: { marginBottom: SPACING.md },
 });

@@ -1,12 +1,13 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { View } from "react-native";
 import { useTheme } from "./theme";
 
 /** A decorative Ionicons glyph; `color` is a key of the theme's colours. */
-export function Icon({ name, size = 20, color = "text", style }) {
+export const Icon = memo(function Icon({ name, size = 20, color = "text", style }) {
 	const { colors } = useTheme();
 	return <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
-}
+});
 
 /** Returns the key of the theme's colour in which `tone` draws text. */
 export function getToneColor(tone) {
@@ -14,7 +15,7 @@ export function getToneColor(tone) {
 }
 
 /** An icon on a rounded square in the colours of `tone`. */
-export function IconTile({ icon, tone = "accent", size = 40 }) {
+export const IconTile = memo(function IconTile({ icon, tone = "accent", size = 40 }) {
 	const { tones } = useTheme();
 	const style = {
 		width: size,
@@ -29,4 +30,4 @@ export function IconTile({ icon, tone = "accent", size = 40 }) {
 			<Icon name={icon} size={size / 2} color={getToneColor(tone)} />
 		</View>
 	);
-}
+});

@@ -1,4 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useTheme } from "./theme";
@@ -26,7 +27,7 @@ export function Divider({ style }) {
 }
 
 /** Fills its parent, which must clip its corners, with the amber gradient. */
-export function GradientFill() {
+export const GradientFill = memo(function GradientFill() {
 	const { colors } = useTheme();
 	return (
 		<LinearGradient
@@ -36,4 +37,4 @@ export function GradientFill() {
 			style={StyleSheet.absoluteFill}
 		/>
 	);
-}
+});

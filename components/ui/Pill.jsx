@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADII } from "../../constants/theme";
 import { getToneColor, Icon } from "./Icon";
@@ -5,7 +6,7 @@ import { Text } from "./Text";
 import { useTheme } from "./theme";
 
 /** A status label in `tone`, after `icon` or a dot. */
-export function Pill({ label, tone = "neutral", icon, style }) {
+export const Pill = memo(function Pill({ label, tone = "neutral", icon, style }) {
 	const { color, fill } = useTheme().tones[tone];
 	return (
 		<View style={[styles.pill, { backgroundColor: fill }, style]}>
@@ -19,7 +20,7 @@ export function Pill({ label, tone = "neutral", icon, style }) {
 			</Text>
 		</View>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	pill: {

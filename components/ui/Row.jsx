@@ -2,7 +2,6 @@ import { View } from "react-native";
 import { Switch } from "react-native-paper";
 import { SPACING } from "../../constants/theme";
 import { Icon, IconTile } from "./Icon";
-import { Inline } from "./Layout";
 import { Text } from "./Text";
 import { createThemedStyles, useTheme } from "./theme";
 import { Touchable } from "./Touchable";
@@ -42,31 +41,32 @@ export function Row({
 			{subtitle}
 		</Text>
 	) : null;
+	const firstLine = (
+		<>
+			<View style={styles.text}>
+				<Text variant="bodyStrong" color={titleColor} numberOfLines={titleLineCount}>
+					{title}
+				</Text>
+				{!isSubtitleWide && subtitleText}
+			</View>
+			{value !== undefined && <RowValue value={value} color={valueColor} caption={valueCaption} />}
+			{trailing}
+			{hasChevron && <Icon name="chevron-forward" size={18} color="secondary" />}
+		</>
+	);
 	return (
 		<View style={[styles.frame, isHighlighted && styles.highlighted]}>
 			<Container style={[styles.row, hasFooter && styles.topAligned, style]} {...props}>
 				{icon ? <IconTile icon={icon} tone={tone} /> : leading}
-				<View style={styles.body}>
-					<Inline gap="md" align={hasFooter ? "flex-start" : "center"}>
-						<View style={styles.text}>
-							<Text variant="bodyStrong" color={titleColor} numberOfLines={titleLineCount}>
-								{title}
-							</Text>
-							{!isSubtitleWide && subtitleText}
-						</View>
-						{value !== undefined && (
-							<RowValue value={value} color={valueColor} caption={valueCaption} />
-						)}
-						{trailing}
-						{hasChevron && <Icon name="chevron-forward" size={18} color="secondary" />}
-					</Inline>
-					{isSubtitleWide && subtitleText}
-					{hasFooter && (
-						<Inline isWrapping style={styles.footer}>
-							{children}
-						</Inline>
-					)}
-				</View>
+				{hasFooter ? (
+					<View style={styles.body}>
+						<View style={styles.firstLine}>{firstLine}</View>
+						{isSubtitleWide && subtitleText}
+						<View style={styles.footer}>{children}</View>
+					</View>
+				) : (
+					firstLine
+				)}
 			</Container>
 			{accessory ? <View style={styles.accessory}>{accessory}</View> : null}
 		</View>
@@ -75,17 +75,26 @@ export function Row({
 
 function RowValue({ value, color, caption }) {
 	const styles = useStyles();
-	return (
+	const valueText = (
+		<Text
+			variant="bodyStrong"
+			color={color}
+			align="right"
+			isNumeric
+			style={!caption && styles.value}
+		>
+			{value}
+		</Text>
+	);
+	return caption ? (
 		<View style={styles.value}>
-			<Text variant="bodyStrong" color={color} align="right" isNumeric>
-				{value}
+			{valueText}
+			<Text variant="caption" color="secondary" align="right" isNumeric>
+				{caption}
 			</Text>
-			{caption ? (
-				<Text variant="caption" color="secondary" align="right" isNumeric>
-					{caption}
-				</Text>
-			) : null}
 		</View>
+	) : (
+		valueText
 	);
 }
 
@@ -157,9 +166,10 @@ const useStyles = createThemedStyles(({ colors }) => {
 		row: { ...row, flex: 1, minHeight: 52 },
 		topAligned: { alignItems: "flex-start" },
 		body: { flex: 1 },
+		firstLine: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
 		text: { flex: 1 },
-		value: { maxWidth: "55%" },
-		footer: { gap: 6, marginTop: 6 },
+		value: { maxWidth: "55%", flexShrink: 0 },
+		footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6, marginTop: 6 },
 		accessory: { marginLeft: -SPACING.sm, paddingRight: SPACING.xs },
 		detail: { ...row, minHeight: 46 },
 		detailLabel: { maxWidth: "55%" },

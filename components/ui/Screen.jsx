@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { NavigationContext } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
-import { useContext } from "react";
+import { memo, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -70,23 +70,28 @@ export function Screen({
 	);
 }
 
-function Header({ title, subtitle, overline, headerRight, onBack, onClose }) {
+const LeaveButton = memo(function LeaveButton({ isClose, onLeave }) {
 	const { t } = useTranslation();
+	const styles = useStyles();
+	return (
+		<IconButton
+			icon={isClose ? "close" : "chevron-back"}
+			label={t(isClose ? "actions.close" : "actions.back")}
+			onPress={() => onLeave()}
+			style={styles.leaveButton}
+		/>
+	);
+});
+
+function Header({ title, subtitle, overline, headerRight, onBack, onClose }) {
 	const styles = useStyles();
 	const navigation = useContext(NavigationContext);
 	const isTabScreen = useIsTabScreen();
-	const goBack = !isTabScreen && navigation?.canGoBack() ? () => navigation.goBack() : undefined;
+	const goBack = !isTabScreen && navigation?.canGoBack() ? navigation.goBack : undefined;
 	const onLeave = onClose ?? onBack ?? goBack;
 	return (
 		<Inline gap="xs" style={[styles.header, onLeave && styles.headerWithButton]}>
-			{onLeave && (
-				<IconButton
-					icon={onClose ? "close" : "chevron-back"}
-					label={t(onClose ? "actions.close" : "actions.back")}
-					onPress={onLeave}
-					style={styles.leaveButton}
-				/>
-			)}
+			{onLeave && <LeaveButton isClose={Boolean(onClose)} onLeave={onLeave} />}
 			<View style={styles.fill}>
 				{overline ? (
 					<Text variant="caption" color="secondary">
