@@ -9,7 +9,7 @@ import { SPACING } from "../../constants/theme";
 import { useFindingDismissal, useFindings } from "../../hooks/useFindings";
 import { useCanOpenRoute } from "../../src/config/routeAccess";
 import { useFormat } from "../../src/i18n/useFormat";
-import { describeEntry } from "../../utils/analytics/describeReport";
+import { describeEntryTitle } from "../../utils/analytics/describeReport";
 import { DOCUMENT_ICONS } from "../documents/documentStyle";
 import { ActionSheet, QueryState, useRefreshControl } from "../ui";
 import FindingCard from "./FindingCard";
@@ -27,7 +27,7 @@ export function FindingList() {
 
 	const documentActions = openFinding?.documents.map((document) => ({
 		...DOCUMENT_ICONS[document.type],
-		label: describeEntry({ ...document, kind: "" }, { t }).title,
+		label: describeEntryTitle(document, { t }),
 		description: formatRelativeDay(document.date),
 		onPress: () => navigation.navigate(ROUTES.documentDetail, { id: document.id }),
 	}));

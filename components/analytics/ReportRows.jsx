@@ -1,7 +1,8 @@
 import { useReportContext } from "../../hooks/useReport";
 import {
 	describeDaysLeft,
-	describeEntry,
+	describeEntryDetails,
+	describeEntryTitle,
 	describeRow,
 	formatField,
 	getRowName,
@@ -49,7 +50,7 @@ function describeCaption(row, field, context) {
 export function EntryRow({ entry, unit, isMovement, onPress }) {
 	const context = useReportContext();
 	const { format } = context;
-	const { title, details } = describeEntry(entry, context);
+	const details = describeEntryDetails(entry, context);
 	const qty = entry.qty && format.formatQuantity(entry.qty, unit, { isSigned: isMovement });
 	const figureProps = isMovement
 		? { value: qty, valueColor: entry.qty > 0 ? "success" : "text" }
@@ -62,7 +63,7 @@ export function EntryRow({ entry, unit, isMovement, onPress }) {
 	return (
 		<Row
 			{...(entry.kind === "sale" ? SALE_ICON : (DOCUMENT_ICONS[entry.type] ?? EXTERNAL_ICON))}
-			title={title}
+			title={describeEntryTitle(entry, context)}
 			subtitle={[format.formatRelativeDay(entry.occurred_at), details].filter(Boolean).join(" · ")}
 			onPress={onPress}
 			{...figureProps}

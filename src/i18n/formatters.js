@@ -1,6 +1,8 @@
 import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
+import { toZonedTime } from "date-fns-tz/toZonedTime";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
+import { formatISO } from "date-fns/formatISO";
 import { enGB } from "date-fns/locale/en-GB";
 import { ru } from "date-fns/locale/ru";
 import { parseISO } from "date-fns/parseISO";
@@ -25,6 +27,16 @@ const PACK_ABBREVIATIONS = new Map([
 	["ящик", "ящ."],
 ]);
 
+function memoize(computeValue) {
+	const values = new Map();
+	return (key) => {
+		if (!values.has(key)) values.set(key, computeValue(key));
+		return values.get(key);
+	};
+}
+
+const isCalendarDay = (value) => typeof value === "string" && value.length === DAY_PATTERN.length;
+
 function createNumberFormatters({ language, t }) {
 	function appendSuffix(text, suffix) {
 		return suffix && text !== MISSING_VALUE ? text + NO_BREAK_SPACE + suffix : text;
@@ -32,7 +44,9 @@ function createNumberFormatters({ language, t }) {
 	const formatNumber = (value, options) => formatDecimal(value, language, options);
 	const formatMoney = (value, options) =>
 		formatNumber(value, { digits: 2, isFixed: true, ...options });
-	const formatUnit = (unit) => (unit ? t(`common:units.${unit}`, { defaultValue: unit }) : "");
+	const formatUnit = memoize((unit) =>
+		unit ? t(`common:units.${unit}`, { defaultValue: unit }) : "",
+	);
 
 	return {
 		formatNumber,
@@ -56,12 +70,18 @@ function createDateFormatters({ language, timeZone, t }) {
 		if (!value) {
 			return MISSING_VALUE;
 		}
-		const isCalendarDay = typeof value === "string" && value.length === DAY_PATTERN.length;
-		return isCalendarDay
+		return isCalendarDay(value)
 			? format(parseISO(value), pattern, options)
 			: formatInTimeZone(new Date(value), timeZone, pattern, options);
 	}
-	const getDay = (value) => formatWithPattern(value, DAY_PATTERN);
+
+	// Lists and exports call this for every row, so it avoids parsing a pattern.
+	function getDay(value) {
+		if (!value || isCalendarDay(value)) {
+			return value || MISSING_VALUE;
+		}
+		return formatISO(toZonedTime(new Date(value), timeZone), { representation: "date" });
+	}
 	const getToday = () => getDay(Date.now());
 	const formatDate = (value) => formatWithPattern(value, "d MMM yyyy");
 	const formatShortDate = (value) => formatWithPattern(value, "d MMM");

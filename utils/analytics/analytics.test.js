@@ -1,3 +1,4 @@
+import { createChartModel } from "./chartModel";
 import { getDrillDownParams, readFilters, toReportQuery } from "./filters";
 import { resolvePreset } from "./period";
 import { computeChange, sortRows } from "./reportKinds";
@@ -58,4 +59,12 @@ test.each([
 	["50", "-10", null],
 ])("the change of %s from %s is %s percent", (value, base, expected) => {
 	expect(computeChange(value, base)).toBe(expected);
+});
+
+test("the Pareto chart of 2,000 rows has 120 bars, from the first row to the last", () => {
+	const items = Array.from({ length: 2000 }, (_, index) => ({ name: `${index}`, share: "0.05" }));
+
+	const { points } = createChartModel({ kind: "abc", items }, {});
+
+	expect([points.length, points[0].label, points.at(-1).label]).toEqual([120, "0", "1999"]);
 });

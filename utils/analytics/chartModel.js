@@ -4,6 +4,8 @@ import { REPORT_KINDS } from "./reportKinds";
 
 const RANKING_ROW_COUNT = 5;
 const MAX_LINE_COUNT = 5;
+// A phone draws each bar as a native element, and narrower bars cannot be told apart.
+const MAX_BAR_COUNT = 120;
 
 /**
  * Returns what the screen and the PDF draw for `report`, or null without data. Its `type` is
@@ -30,15 +32,21 @@ export function createChartModel(report, context) {
 	return { type: "bars", title, points };
 }
 
+/** Returns at most `maxCount` evenly spaced `rows`, always with the first and the last. */
+function sampleRows(rows, maxCount) {
+	if (rows.length <= maxCount) return rows;
+	const step = (rows.length - 1) / (maxCount - 1);
+	return Array.from({ length: maxCount }, (_, index) => rows[Math.round(index * step)]);
+}
+
 function createPareto(rows) {
-	const points = rows
-		.filter((row) => row.share !== undefined)
-		.map((row) => ({
-			label: row.name,
-			value: Number(row.amount),
-			cumulativeShare: Number(row.cumulative_share),
-			class: row.class,
-		}));
+	const rankedRows = rows.filter((row) => row.share !== undefined);
+	const points = sampleRows(rankedRows, MAX_BAR_COUNT).map((row) => ({
+		label: row.name,
+		value: Number(row.amount),
+		cumulativeShare: Number(row.cumulative_share),
+		class: row.class,
+	}));
 	return points.length > 0 ? { type: "pareto", points } : null;
 }
 

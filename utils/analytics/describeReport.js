@@ -50,19 +50,23 @@ export function describeDaysLeft(daysLeft, { t }) {
 		: t("daysLeft.about", { count: Math.round(daysLeft) });
 }
 
-/** Returns the name of the document behind a ReportEntry, and what else is known of it. */
-export function describeEntry(entry, { t }) {
-	const type = entry.type ? t(`documents:types.${entry.type}`) : t(`movementKinds.${entry.kind}`);
-	const isTransfer = entry.kind.startsWith("transfer_") && entry.counterpart;
-	const stores = [entry.store_name, entry.counterpart];
-	const reason = entry.reason && t(`documents:reasons.${entry.reason}`, { defaultValue: "" });
-	return {
-		type,
-		title: entry.number ? t("report.numbered", { type, number: entry.number }) : type,
-		details: isTransfer
-			? (entry.kind === "transfer_in" ? stores.reverse() : stores).join(" → ")
-			: entry.counterpart || reason || entry.store_name,
-	};
+export function describeEntryType({ type, kind }, { t }) {
+	return type ? t(`documents:types.${type}`) : t(`movementKinds.${kind}`);
+}
+
+/** Returns the type and number of a ReportEntry or of a finding's document. */
+export function describeEntryTitle(entry, context) {
+	const type = describeEntryType(entry, context);
+	return entry.number ? context.t("report.numbered", { type, number: entry.number }) : type;
+}
+
+/** Returns the stores of a transfer, or else the counterpart, the reason or the store. */
+export function describeEntryDetails({ kind, counterpart, reason, store_name }, { t }) {
+	if (counterpart && kind === "transfer_in") return `${counterpart} → ${store_name}`;
+	if (counterpart && kind === "transfer_out") return `${store_name} → ${counterpart}`;
+	return (
+		counterpart || (reason && t(`documents:reasons.${reason}`, { defaultValue: "" })) || store_name
+	);
 }
 
 /** Returns the figures of a row that its value and caption do not show. */

@@ -39,7 +39,7 @@ function renderChart(chart, width, context) {
 
 /**
  * Returns the `html` and `isLandscape` that `printer.createPdf` takes. `context` holds `t`, `format`,
- * the place's name as `subtitle`, and `filterLabels` as `[label, value]` pairs.
+ * the location's name as `subtitle`, and `filterLabels` as `[label, value]` pairs.
  */
 export function renderReportPdf(report, context) {
 	const { t, format, subtitle, filterLabels } = context;

@@ -1,4 +1,4 @@
-import { describeEntry, getRowName } from "../analytics/describeReport";
+import { describeEntryDetails, describeEntryType, getRowName } from "../analytics/describeReport";
 import { getFieldType, listFields } from "../analytics/reportKinds";
 
 const ENTRY_FIELDS = [
@@ -34,10 +34,12 @@ export function createReportTables(report, context) {
 	}
 
 	function createEntryTable() {
-		const entries = report.entries.map((entry) => {
-			const { type, details } = describeEntry(entry, context);
-			return { ...entry, date: format.getDay(entry.occurred_at), document: type, details };
-		});
+		const entries = report.entries.map((entry) => ({
+			...entry,
+			date: format.getDay(entry.occurred_at),
+			document: describeEntryType(entry, context),
+			details: describeEntryDetails(entry, context),
+		}));
 		const fields = ENTRY_FIELDS.filter((field) =>
 			entries.some((entry) => entry[field] !== undefined),
 		);

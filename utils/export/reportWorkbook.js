@@ -35,12 +35,15 @@ function createCell(value, type = "text") {
 function createSheet({ title, columns, rows, totals }, filterRows) {
 	const toCells = (cells) => cells.map((cell, index) => createCell(cell, columns[index].type));
 	const topRows = [[createCell(title)], ...filterRows, []];
-	const sheet = utils.aoa_to_sheet([
-		...topRows,
-		columns.map((column) => createCell(column.title)),
-		...rows.map(toCells),
-		...(totals ? [[], toCells(totals)] : []),
-	]);
+	const sheet = utils.aoa_to_sheet(
+		[
+			...topRows,
+			columns.map((column) => createCell(column.title)),
+			...rows.map(toCells),
+			...(totals ? [[], toCells(totals)] : []),
+		],
+		{ dense: true },
+	);
 	const lastCell = { r: topRows.length + rows.length, c: columns.length - 1 };
 	sheet["!autofilter"] = { ref: utils.encode_range({ r: topRows.length, c: 0 }, lastCell) };
 	sheet["!cols"] = columns.map((column, index) => {
