@@ -1,37 +1,28 @@
-import { useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
+import { useQueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { invalidateResources } from "../services/cache/queryClient";
-import { createUploadOptions } from "../services/httpService";
-import {
-	listAssistantMessages,
-	sendAssistantMessage,
-	uploadAttachment,
-} from "../src/api/generated";
+import { persistUploads, uploadFile } from "../services/uploadService";
+import { listAssistantMessages, sendAssistantMessage } from "../src/api/generated";
 import { useAdapters } from "../src/config/adapters";
+import { EMPTY_INPUT, useAssistantChatStore } from "./useAssistantChatStore";
 import { useOnlineAction } from "./useOnlineAction";
+import { listRecords, usePagedList } from "./usePagedList";
 
 const QUERY_KEY = ["assistant"];
 const PAGE_SIZE = 40;
 const PENDING_POLL_INTERVAL_MS = 2000;
 
-function listMessages(data) {
-	return data?.pages.flatMap((page) => page.items) ?? [];
-}
+const excludeId = (records, id) => records.filter((record) => record.id !== id);
 
 function useHistory() {
-	return useInfiniteQuery({
+	return usePagedList({
 		queryKey: QUERY_KEY,
-		queryFn: async ({ pageParam, signal }) => {
-			const query = { cursor: pageParam ?? undefined, limit: PAGE_SIZE };
-			return (await listAssistantMessages({ query, signal })).data;
-		},
-		initialPageParam: null,
-		getNextPageParam: (page) => page.next_cursor,
+		fetchPage: (cursor) => listAssistantMessages({ query: { cursor, limit: PAGE_SIZE } }),
 		refetchInterval: ({ state }) =>
-			listMessages(state.data).some((message) => message.is_pending) && PENDING_POLL_INTERVAL_MS,
+			listRecords(state.data).some((message) => message.is_pending) && PENDING_POLL_INTERVAL_MS,
 	});
 }
 
@@ -40,11 +31,11 @@ function toUserMessage({ id, text, files }) {
 }
 
 /** Puts an exchange at the top of the cached history, unless a refetch has brought it already. */
-function cacheExchange(queryClient, outgoing, answer) {
+function cacheExchange(queryClient, unsentMessage, answer) {
 	queryClient.setQueryData(QUERY_KEY, (data) => {
-		if (listMessages(data).some(({ id }) => id === answer.id)) return data;
+		if (listRecords(data).some(({ id }) => id === answer.id)) return data;
 		const [firstPage = { items: [], next_cursor: null }, ...otherPages] = data?.pages ?? [];
-		const items = [answer, toUserMessage(outgoing), ...firstPage.items];
+		const items = [answer, toUserMessage(unsentMessage), ...firstPage.items];
 		return {
 			pages: [{ ...firstPage, items }, ...otherPages],
 			pageParams: data?.pageParams ?? [null],
@@ -52,67 +43,108 @@ function cacheExchange(queryClient, outgoing, answer) {
 	});
 }
 
-/**
- * The conversation. `messages` are latest first and start with the unsent ones, which have
- * `outgoing`: `{ error, progress }`. A message keeps its ids, so `retry` cannot create a second draft.
- */
-export function useAssistantChat() {
-	const query = useHistory();
+/** `deliveries` has, by message id, `{ progress }` during an attempt and `{ error }` after a failure. */
+function useDeliveries() {
 	const queryClient = useQueryClient();
 	const adapters = useAdapters();
 	const { language } = useTranslation().i18n;
-	const [unsent, setUnsent] = useState([]);
+	const [deliveries, setDeliveries] = useState({});
+	const setDelivery = (id, delivery) => setDeliveries((others) => ({ ...others, [id]: delivery }));
 
-	const discard = (id) => setUnsent((list) => list.filter((outgoing) => outgoing.id !== id));
-	const update = (id, fields) =>
-		setUnsent((list) => list.map((other) => (other.id === id ? { ...other, ...fields } : other)));
-
-	async function deliver({ id, text, files }) {
+	async function uploadAndSend({ id, text, files }) {
 		for (const [index, file] of files.entries()) {
-			await uploadAttachment({
-				path: { id: file.id },
-				query: { section: "assistant", file_name: file.name },
-				...(await createUploadOptions(adapters.files, file)),
+			await uploadFile(adapters.files, {
+				id: file.id,
+				section: "assistant",
+				file,
 				onUploadProgress: ({ progress = 0 }) =>
-					update(id, { progress: (index + progress) / files.length }),
+					setDelivery(id, { progress: (index + progress) / files.length }),
 			});
 		}
 		const attachment_ids = files.map((file) => file.id);
 		return (await sendAssistantMessage({ body: { id, text, attachment_ids, language } })).data;
 	}
 
-	const delivery = useOnlineAction(deliver, {
-		onSuccess(answer, outgoing) {
-			cacheExchange(queryClient, outgoing, answer);
-			discard(outgoing.id);
+	const sending = useOnlineAction(uploadAndSend, {
+		onSuccess(answer, unsentMessage) {
+			cacheExchange(queryClient, unsentMessage, answer);
 			if (answer.action && answer.action.type !== "open_report") {
 				invalidateResources(queryClient, ["documents", "recipes"]);
 			}
 		},
-		onError: (error, { id }) => update(id, { error }),
+		onError: (error, { id }) => setDelivery(id, { error }),
 	});
 
-	function start(outgoing) {
-		discard(outgoing.id);
-		setUnsent((list) => [{ ...outgoing, error: null, progress: 0 }, ...list]);
-		delivery.mutate(outgoing);
+	function deliverMessage(unsentMessage) {
+		setDelivery(unsentMessage.id, { progress: 0 });
+		sending.mutate(unsentMessage);
 	}
 
-	const history = listMessages(query.data);
-	const unsentMessages = unsent
-		.filter((outgoing) => !history.some(({ id }) => id === outgoing.id))
-		.map((outgoing) => ({ ...toUserMessage(outgoing), outgoing }));
+	return { deliveries, deliverMessage, isSending: sending.isPending };
+}
+
+/**
+ * The conversation and the composer's `input`. `messages` are latest first and start with those
+ * that are `isUnsent`; their `delivery` is undefined after a restart. A message keeps its ids, so
+ * `retryMessage` cannot create a second draft.
+ */
+export function useAssistantChat() {
+	const adapters = useAdapters();
+	const { query, records: history, fetchNextPage } = useHistory();
+	const [{ input, unsentMessages }, setState] = useAssistantChatStore();
+	const { deliveries, deliverMessage, isSending } = useDeliveries();
+	const isInHistory = ({ id }) => history.some((message) => message.id === id);
+	const findUnsentMessage = (id) => unsentMessages.find((message) => message.id === id);
+	const updateInput = (getFields) =>
+		setState((state) => ({ input: { ...state.input, ...getFields(state.input) } }));
+
+	function sendMessage(text, files = []) {
+		const message = { id: randomUUID(), text, files };
+		setState((state) => ({ unsentMessages: [message, ...state.unsentMessages] }));
+		deliverMessage(message);
+	}
+
+	function discardMessage(id) {
+		findUnsentMessage(id).files.forEach((file) => adapters.files.remove(file));
+		setState((state) => ({ unsentMessages: excludeId(state.unsentMessages, id) }));
+	}
+
+	// A message enters the history with its response or, if that was lost, with a refetch.
+	const deliveredId = unsentMessages.find(isInHistory)?.id;
+	const onDelivered = useEffectEvent(discardMessage);
+	useEffect(() => {
+		if (deliveredId) onDelivered(deliveredId);
+	}, [deliveredId]);
+
+	const shownUnsentMessages = unsentMessages
+		.filter((message) => !isInHistory(message))
+		.map((message) => ({
+			...toUserMessage(message),
+			isUnsent: true,
+			delivery: deliveries[message.id],
+		}));
 	return {
 		query,
-		messages: [...unsentMessages, ...history],
-		isSending: delivery.isPending,
-		send: (text, files = []) =>
-			start({
-				id: randomUUID(),
-				text,
-				files: files.map((file) => ({ ...file, id: randomUUID() })),
-			}),
-		retry: start,
-		discard,
+		fetchNextPage,
+		messages: [...shownUnsentMessages, ...history],
+		isSending,
+		sendMessage,
+		discardMessage,
+		retryMessage: (id) => deliverMessage(findUnsentMessage(id)),
+		input,
+		updateText: (getText) => updateInput(({ text }) => ({ text: getText(text) })),
+		async attachFiles(localFiles) {
+			const persistedFiles = await persistUploads(adapters.files, localFiles);
+			const addedFiles = persistedFiles.map((file) => ({ ...file, id: randomUUID() }));
+			updateInput(({ files }) => ({ files: [...files, ...addedFiles] }));
+		},
+		detachFile(file) {
+			updateInput(({ files }) => ({ files: excludeId(files, file.id) }));
+			adapters.files.remove(file);
+		},
+		sendInput() {
+			sendMessage(input.text.trim(), input.files);
+			setState({ input: EMPTY_INPUT });
+		},
 	};
 }

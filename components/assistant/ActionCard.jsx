@@ -45,7 +45,7 @@ export function ActionCard({ icon, tone, title, subtitle, pill, rows, note, chil
 	);
 }
 
-/** Stands for a card whose record is loading, failed to load, or is gone (`goneMessage`). */
+/** Replaces a card whose record is loading, failed to load, or is gone (`goneMessage`). */
 export function ActionCardPlaceholder({ query, goneMessage }) {
 	const { t } = useTranslation();
 	if (goneMessage) return <Banner tone="neutral" icon="trash-outline" message={goneMessage} />;

@@ -4,8 +4,10 @@ import { TextInput } from "react-native";
 
 import { MAX_FONT_SCALE, SPACING, TOUCH_TARGET, TYPOGRAPHY } from "../../constants/theme";
 import { useItems } from "../../hooks/useCatalog";
+import { useFileSources } from "../../hooks/useFileSources";
 import { useSpeech } from "../../hooks/useSpeech";
 import { useNetworkStore } from "../../src/stores/useNetworkStore";
+import CameraDeniedBanner from "../photoBill/CameraDeniedBanner";
 import SpeechNotice from "../speech/SpeechNotice";
 import {
 	Banner,
@@ -26,8 +28,9 @@ const MAX_ROW_COUNT = 4;
 const MAX_FILE_COUNT = 10;
 const MAX_CONTEXTUAL_STRING_COUNT = 100;
 
-/** Edits `input`, which is `{ text, files }`. Dictated text is added to it and is not sent by itself. */
-export default function Composer({ chat, input, onInputChange }) {
+/** Edits `chat.input`. Dictated text is added to it and is not sent by itself. */
+export default function Composer({ chat }) {
+	const { input } = chat;
 	const { t } = useTranslation("assistant");
 	const styles = useStyles();
 	const { colors, isDark } = useTheme();
@@ -36,26 +39,20 @@ export default function Composer({ chat, input, onInputChange }) {
 	const { items } = useItems();
 	const [isFocused, setIsFocused] = useState(false);
 	const [hasTriedSpeech, setHasTriedSpeech] = useState(false);
-	const change = (getFields) => onInputChange((current) => ({ ...current, ...getFields(current) }));
+	const fileSources = useFileSources();
 	const speech = useSpeech({
 		onPhrase: (phrase) =>
-			change(({ text }) => ({ text: `${text} ${phrase}`.trim().slice(0, MAX_TEXT_LENGTH) })),
+			chat.updateText((text) => `${text} ${phrase}`.trim().slice(0, MAX_TEXT_LENGTH)),
 		getContextualStrings: () => items.slice(0, MAX_CONTEXTUAL_STRING_COUNT).map(({ name }) => name),
 	});
 	const hasInput = input.text.trim() !== "" || input.files.length > 0;
 	const canSend = hasInput && isOnline && !chat.isSending;
 
-	function send() {
-		if (!canSend) return;
-		chat.send(input.text.trim(), input.files);
-		onInputChange({ text: "", files: [] });
-	}
-
-	function attach(added) {
-		if (input.files.length + added.length > MAX_FILE_COUNT) {
+	async function attachFiles(localFiles) {
+		if (input.files.length + localFiles.length > MAX_FILE_COUNT) {
 			showMessage(t("attach.tooMany", { limit: MAX_FILE_COUNT }));
 		} else {
-			change(({ files }) => ({ files: [...files, ...added] }));
+			await chat.attachFiles(localFiles);
 		}
 	}
 
@@ -67,7 +64,7 @@ export default function Composer({ chat, input, onInputChange }) {
 	function getMainButtonProps() {
 		if (speech.isListening) return { icon: "stop", label: t("stop"), onPress: speech.stop };
 		if (hasInput)
-			return { icon: "arrow-up", label: t("send"), isDisabled: !canSend, onPress: send };
+			return { icon: "arrow-up", label: t("send"), isDisabled: !canSend, onPress: chat.sendInput };
 		return { icon: "mic", label: t("dictate"), onPress: startDictation };
 	}
 
@@ -81,31 +78,30 @@ export default function Composer({ chat, input, onInputChange }) {
 					message={t("offline")}
 				/>
 			)}
+			{fileSources.isCameraDenied && <CameraDeniedBanner />}
 			{hasTriedSpeech && !hasInput && <SpeechNotice speech={speech} />}
 			{speech.hasFailed && !speech.blocker && !hasInput && (
 				<Banner tone="error" message={t("dictationFailed")} />
 			)}
 			{isFocused && isOnline && !hasInput && chat.messages.length > 0 && (
-				<QuestionChips onAsk={chat.send} />
+				<QuestionChips onAsk={chat.sendMessage} />
 			)}
 			{input.files.length > 0 && (
 				<ChipBar>
 					{input.files.map((file) => (
 						<Chip
-							key={file.uri}
+							key={file.id}
 							icon="close"
 							color="text"
 							label={file.name}
 							aria-label={t("attach.remove", { name: file.name })}
-							onPress={() =>
-								change(({ files }) => ({ files: files.filter((other) => other !== file) }))
-							}
+							onPress={() => chat.detachFile(file)}
 						/>
 					))}
 				</ChipBar>
 			)}
 			<Inline gap="xs" align="flex-end" style={[styles.field, isFocused && styles.focused]}>
-				<AttachButton onAttach={attach} />
+				<AttachButton onChoose={(source) => fileSources.chooseFiles(source, attachFiles)} />
 				<TextInput
 					multiline
 					rows={input.text ? MAX_ROW_COUNT : 1}
@@ -117,7 +113,7 @@ export default function Composer({ chat, input, onInputChange }) {
 					maxFontSizeMultiplier={MAX_FONT_SCALE}
 					maxLength={MAX_TEXT_LENGTH}
 					value={input.text}
-					onChangeText={(text) => change(() => ({ text }))}
+					onChangeText={(text) => chat.updateText(() => text)}
 					onFocus={() => setIsFocused(true)}
 					onBlur={() => setIsFocused(false)}
 					style={styles.input}

@@ -10,14 +10,20 @@ import UserMessage from "./UserMessage";
 export default function MessageList({ chat }) {
 	const { query, messages } = chat;
 	if (messages.length === 0) {
-		return <QueryState query={query}>{() => <Welcome onAsk={chat.send} />}</QueryState>;
+		return <QueryState query={query}>{() => <Welcome onAsk={chat.sendMessage} />}</QueryState>;
 	}
 
 	function renderMessage({ item: message, index }) {
 		if (message.role === "user") {
-			return <UserMessage message={message} onRetry={chat.retry} onDiscard={chat.discard} />;
+			return (
+				<UserMessage
+					message={message}
+					onRetry={chat.retryMessage}
+					onDiscard={chat.discardMessage}
+				/>
+			);
 		}
-		return <Answer message={message} isLatest={index === 0} onChoose={chat.send} />;
+		return <Answer message={message} isLatest={index === 0} onChoose={chat.sendMessage} />;
 	}
 
 	return (
@@ -26,7 +32,7 @@ export default function MessageList({ chat }) {
 			data={messages}
 			keyExtractor={(message) => message.id}
 			renderItem={renderMessage}
-			onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+			onEndReached={chat.fetchNextPage}
 			ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"

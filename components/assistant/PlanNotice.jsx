@@ -8,7 +8,7 @@ const FEATURES = [
 	{ key: "findings", icon: "trending-up", tone: "error" },
 ];
 
-/** Stands in place of the chat on the basic plan. */
+/** Replaces the chat on the basic plan. */
 export default function PlanNotice() {
 	const { t } = useTranslation("assistant");
 	return (

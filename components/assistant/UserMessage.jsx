@@ -9,8 +9,8 @@ import { Activity } from "./Answer";
 export default function UserMessage({ message, onRetry, onDiscard }) {
 	const { t } = useTranslation("assistant");
 	const styles = useStyles();
-	const { text, attachments, outgoing } = message;
-	const isSending = Boolean(outgoing) && !outgoing.error;
+	const { text, attachments, isUnsent, delivery } = message;
+	const isSending = delivery?.progress !== undefined;
 	const isUploading = isSending && attachments.length > 0;
 	return (
 		<Stack gap="sm">
@@ -24,13 +24,13 @@ export default function UserMessage({ message, onRetry, onDiscard }) {
 					</Inline>
 				))}
 				{text ? <Text selectable>{text}</Text> : null}
-				{isUploading && <ProgressBar progress={outgoing.progress} label={t("uploading")} />}
+				{isUploading && <ProgressBar progress={delivery.progress} label={t("uploading")} />}
 			</Stack>
 			{isSending && <Activity label={t(isUploading ? "uploading" : "thinking")} />}
-			{outgoing?.error && (
+			{isUnsent && !isSending && (
 				<Stack gap="xs" style={styles.failure}>
 					<Text role="alert" variant="caption" color="error" align="right">
-						{getErrorMessage(outgoing.error)}
+						{delivery ? getErrorMessage(delivery.error) : t("notSent")}
 					</Text>
 					<Inline>
 						<Chip label={t("actions.delete")} onPress={() => onDiscard(message.id)} />
@@ -38,7 +38,7 @@ export default function UserMessage({ message, onRetry, onDiscard }) {
 							icon="refresh"
 							color="accent"
 							label={t("actions.retry")}
-							onPress={() => onRetry(outgoing)}
+							onPress={() => onRetry(message.id)}
 						/>
 					</Inline>
 				</Stack>

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAssistantChat } from "../../hooks/useAssistantChat";
@@ -33,8 +32,6 @@ function Assistant({ segment, onSegmentChange }) {
 	const { t } = useTranslation("assistant");
 	const chat = useAssistantChat();
 	const findingCount = useFindingCount();
-	// Held here, so that a look at the findings loses nothing that was typed or attached.
-	const [input, setInput] = useState({ text: "", files: [] });
 	const options = [
 		{ value: "chat", label: t("chat") },
 		{ value: "findings", label: t("findings"), badge: findingCount > 0 && String(findingCount) },
@@ -45,7 +42,7 @@ function Assistant({ segment, onSegmentChange }) {
 			title={t("tabs.Assistant")}
 			isScrollable={false}
 			toolbar={<SegmentedControl options={options} value={segment} onChange={onSegmentChange} />}
-			footer={isChat && <Composer chat={chat} input={input} onInputChange={setInput} />}
+			footer={isChat && <Composer chat={chat} />}
 		>
 			{isChat ? <MessageList chat={chat} /> : <FindingList />}
 		</Screen>
