@@ -1,22 +1,19 @@
 import { execFileSync } from "node:child_process";
-import { readFileSync } from "node:fs";
 
-import { chooseFiles, expect, setOffline, test } from "./support";
+import { chooseFiles, createCsvFile, expect, readSharedFile, setOffline, test } from "./support";
 import { getDay, postDocument, saveDraft, stockKitchen } from "./support/documents";
+import { getTopButton } from "./support/locators";
 
-const getButton = (page, name) =>
-	page.getByRole("button", { name }).filter({ visible: true }).last();
-const toFile = (text) => ({ name: "import.csv", mimeType: "text/csv", buffer: Buffer.from(text) });
-
-/** Presses `locator`, which shares a file or a text, and returns the bytes. */
-async function readShared(locator) {
-	const [download] = await Promise.all([locator.page().waitForEvent("download"), locator.click()]);
-	return readFileSync(await download.path());
+function waitUntilCached(page, queryName) {
+	return page.waitForFunction(
+		(name) => Object.keys(localStorage).some((key) => key.includes(name)),
+		queryName,
+	);
 }
 
 async function exportReport(page, formatName) {
-	await getButton(page, "Export").click();
-	return readShared(getButton(page, formatName));
+	await getTopButton(page, "Export").click();
+	return readSharedFile(getTopButton(page, formatName));
 }
 
 test("a manager goes from the Analytics tile through a sorted report to a document", async ({
@@ -31,17 +28,17 @@ test("a manager goes from the Analytics tile through a sorted report to a docume
 	const page = await openPhone(facility.manager);
 	const rows = page.getByRole("button", { name: /kg × / });
 
-	await getButton(page, /Analytics/).click();
-	await getButton(page, /Purchases by item/).click();
+	await getTopButton(page, /Analytics/).click();
+	await getTopButton(page, /Purchases by item/).click();
 	await expect(page.getByText("13,500 ₽", { exact: true })).toBeVisible();
 	await expect(rows.first()).toContainText("Halibut fillet");
 
-	await getButton(page, "Sort by").click();
+	await getTopButton(page, "Sort by").click();
 	await page.getByRole("radio", { name: "Quantity" }).click();
 	await expect(rows.first()).toContainText("Salt");
 
 	await rows.first().click();
-	await getButton(page, /Receipt No. 77/).click();
+	await getTopButton(page, /Receipt No. 77/).click();
 	await expect(page.getByText("Posted", { exact: true }).first()).toBeVisible();
 });
 
@@ -61,16 +58,45 @@ test("a linked report keeps its filters and is readable offline after a restart"
 	const link = `/analytics/product_movement?from=${getDay(3)}&to=${getDay(0)}&store_id=${kitchen.id}&item_id=${halibut.id}`;
 	const page = await openPhone(facility.accountant, link);
 	await expect(page.getByText("7.5 kg", { exact: true })).toBeVisible();
-	await page.waitForFunction(() =>
-		Object.keys(localStorage).some((key) => key.includes("product_movement")),
-	);
+	await waitUntilCached(page, "product_movement");
 
 	await setOffline(page, true);
 	await page.reload();
 
 	await expect(page.getByText("7.5 kg", { exact: true })).toBeVisible();
-	await expect(getButton(page, /Kitchen → Bar/)).toContainText("−2.5 kg");
+	await expect(getTopButton(page, /Kitchen → Bar/)).toContainText("−2.5 kg");
 	await expect(page.getByText(/Offline. Updated/)).toBeVisible();
+});
+
+test("cached screens show their content while the server does not answer", async ({
+	facility,
+	api,
+	openPhone,
+}) => {
+	await stockKitchen(api);
+	await api.post("/items", { name: "Salt", unit: "kg", min_stock: "2" });
+	const screens = [
+		{
+			path: "/analytics/purchases_by_item",
+			queryName: "purchases_by_item",
+			text: "Halibut fillet",
+		},
+		{ path: "/reorder", queryName: "reorder-list", text: "Salt" },
+		{ path: "/month-end", queryName: "month-end", text: "Negative balances" },
+		{ path: "/employees", queryName: "employees", text: facility.accountant.email },
+	];
+	const page = await openPhone(facility.manager);
+	for (const { path, queryName } of screens) {
+		await page.goto(path);
+		await waitUntilCached(page, queryName);
+	}
+
+	await page.route("**/v1/**", () => {});
+
+	for (const { path, text } of screens) {
+		await page.goto(path);
+		await expect(page.getByText(text).first()).toBeVisible();
+	}
 });
 
 test("a merchandiser cannot open a report by its link", async ({ facility, openPhone }) => {
@@ -102,7 +128,7 @@ test("another library reads typed cells and unchanged text from the spreadsheet"
 		facility.accountant,
 		`/analytics/purchases_by_item?item_id=${sauce.id}`,
 	);
-	await expect(getButton(page, /Clear filter: =Соус/)).toBeVisible();
+	await expect(getTopButton(page, /Clear filter: =Соус/)).toBeVisible();
 
 	const input = await exportReport(page, /Spreadsheet/);
 
@@ -131,14 +157,13 @@ test("imported balances print on PDF pages with repeating headers and one total"
 	const names = Array.from({ length: 70 }, (_, index) => `<b>Item ${index + 100}`);
 	const page = await openPhone(facility.manager, "/imports/items");
 	await chooseFiles(
-		getButton(page, "Choose a file"),
-		toFile(
-			["Наименование;Ед. изм.;Остаток;Цена", ...names.map((name) => `${name};кг;2;10,50`)].join(
-				"\r\n",
-			),
-		),
+		getTopButton(page, "Choose a file"),
+		createCsvFile("items.csv", [
+			"Наименование;Ед. изм.;Остаток;Цена",
+			...names.map((name) => `${name};кг;2;10,50`),
+		]),
 	);
-	await getButton(page, "Import 70 rows").click();
+	await getTopButton(page, "Import 70 rows").click();
 	await expect(page.getByText("70 rows imported")).toBeVisible();
 	await page.goto("/analytics/stock_balance");
 
@@ -165,21 +190,23 @@ test("a sales import names its bad row, asks about negative stock and fills the 
 }) => {
 	await stockKitchen(api);
 	const page = await openPhone(facility.manager, "/analytics/sales");
-	await getButton(page, "Import sales").click();
+	await getTopButton(page, "Import sales").click();
 
 	await chooseFiles(
-		getButton(page, "Choose a file"),
-		toFile(
-			`Дата;Блюдо;Кол-во;Сумма\n${getDay(0)};halibut fillet;12;50 000,00\n${getDay(0)};Pizza;1;600`,
-		),
+		getTopButton(page, "Choose a file"),
+		createCsvFile("till.csv", [
+			"Дата;Блюдо;Кол-во;Сумма",
+			`${getDay(0)};halibut fillet;12;50 000,00`,
+			`${getDay(0)};Pizza;1;600`,
+		]),
 	);
 	await expect(page.getByText("Row 3 · Dish")).toBeVisible();
-	await getButton(page, "Import 1 row").click();
+	await getTopButton(page, "Import 1 row").click();
 	await expect(page.getByRole("dialog")).toContainText("2 kg");
-	await getButton(page, /Post anyway/).click();
-	await getButton(page, "Open the sales report").click();
+	await getTopButton(page, /Post anyway/).click();
+	await getTopButton(page, "Open the sales report").click();
 
-	await expect(getButton(page, /Halibut fillet/)).toContainText("food cost 30%");
+	await expect(getTopButton(page, /Halibut fillet/)).toContainText("food cost 30%");
 });
 
 test("a draft receipt warns of a price more than 5% above the average", async ({
@@ -206,7 +233,7 @@ test("the reorder list is shared as text without the unticked items", async ({
 	const page = await openPhone(facility.manager, "/reorder");
 
 	await page.getByRole("checkbox", { name: /Sugar/ }).click();
-	const text = await readShared(getButton(page, "Share the order"));
+	const text = await readSharedFile(getTopButton(page, "Share the order"));
 
 	expect(text.toString().split("\n").slice(2)).toEqual(["No supplier", "• Salt — 2\u00a0kg"]);
 });
@@ -215,10 +242,10 @@ test("the month-end checklist ends in the lock date", async ({ facility, api, op
 	const lastDay = getDay(Number(getDay(0).slice(-2)));
 	await saveDraft(api, { type: "receipt", date: lastDay });
 	const page = await openPhone(facility.accountant, "/month-end");
-	await expect(getButton(page, /Post or delete them/)).toContainText("1");
+	await expect(getTopButton(page, /Post or delete them/)).toContainText("1");
 
-	await getButton(page, /Lock through/).click();
-	await getButton(page, "Lock anyway").click();
+	await getTopButton(page, /Lock through/).click();
+	await getTopButton(page, "Lock anyway").click();
 
 	await expect(page.getByText(/Locked through/)).toBeVisible();
 	expect(await api.get("/lock-date")).toEqual({ lock_date: lastDay });

@@ -1,7 +1,8 @@
-import { chooseFiles, createFacility, expect, setOffline, test } from "./support";
+import { chooseFiles, createCsvFile, createFacility, expect, setOffline, test } from "./support";
 import { getExactButton } from "./support/locators";
+import { say } from "./support/devices";
 
-async function ask(page, text) {
+async function sendMessage(page, text) {
 	await page.getByRole("textbox", { name: "Message" }).fill(text);
 	await getExactButton(page, "Send").click();
 }
@@ -27,7 +28,7 @@ test("acceptance 12: on the AI plan a request for a transfer gives a draft card,
 	await api.post("/items", { name: "Halibut fillet", unit: "kg" });
 	const page = await openPhone(facility.manager, "/assistant");
 
-	await ask(page, "move 5 kg halibut kitchen to bar yesterday");
+	await sendMessage(page, "move 5 kg halibut kitchen to bar yesterday");
 
 	await expect(page.getByText(/^Kitchen → Bar/)).toBeVisible();
 	await expect(page.getByText(/^5\skg$/)).toBeVisible();
@@ -46,8 +47,7 @@ test("a dictated question is answered, and Open report carries its filters", asy
 	const page = await openPhone(facility.manager, "/assistant");
 
 	await getExactButton(page, "Dictate").click();
-	await page.getByLabel("Simulated speech").fill("how much did we spend on milk");
-	await page.keyboard.press("Enter");
+	await say(page, "how much did we spend on milk");
 	await getExactButton(page, "Stop dictation").click();
 	await getExactButton(page, "Send").click();
 	await getExactButton(page, "Open report").click();
@@ -67,7 +67,7 @@ test("a lost answer is retried without a second draft, and history stays offline
 	await page.route(/assistant\/messages\?/, (route) => route.abort());
 	const dropResponse = (route) => route.fetch().then(() => route.abort());
 	await page.route("**/v1/assistant/messages", dropResponse, { times: 1 });
-	await ask(page, "write off 2 l of milk from the bar");
+	await sendMessage(page, "write off 2 l of milk from the bar");
 	await expect(page.getByRole("alert")).toHaveText("Needs connection");
 
 	await getExactButton(page, "Retry").click();
@@ -86,14 +86,14 @@ test("an attached recipe becomes active only on Approve, with suggested nutritio
 }) => {
 	await api.post("/items", { name: "Potatoes", unit: "kg" });
 	const page = await openPhone(facility.manager, "/assistant");
-	const buffer = Buffer.from("Recipe: Mash\nIngredient,Gross (g),Net (g)\nPotatoes,250,200\n");
+	const file = createCsvFile("mash.csv", [
+		"Recipe: Mash",
+		"Ingredient,Gross (g),Net (g)",
+		"Potatoes,250,200",
+	]);
 
 	await getExactButton(page, "Attach a file").click();
-	await chooseFiles(getExactButton(page, "PDF or spreadsheet"), {
-		name: "mash.csv",
-		mimeType: "text/csv",
-		buffer,
-	});
+	await chooseFiles(getExactButton(page, "PDF or spreadsheet"), file);
 	await getExactButton(page, "Send").click();
 	await getExactButton(page, "Use: Potatoes").click();
 

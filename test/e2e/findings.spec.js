@@ -1,5 +1,6 @@
 import { expect, test } from "./support";
 import { getDay, postDocument, stockKitchen } from "./support/documents";
+import { getButton, getExactButton } from "./support/locators";
 
 const FINDINGS_PATH = "/assistant?segment=findings";
 
@@ -14,10 +15,10 @@ test("a price rise is dismissed, restored and opens the suppliers' prices", asyn
 	const page = await openPhone(facility.manager, FINDINGS_PATH);
 	await expect(page.getByText("Now 1,400 ₽/kg against an average of 1,250 ₽.")).toBeVisible();
 
-	await page.getByRole("button", { name: "Dismiss" }).click();
+	await getButton(page, "Dismiss").click();
 	await expect(page.getByText("Nothing to flag")).toBeVisible();
-	await page.getByRole("button", { name: "Undo" }).click();
-	await page.getByRole("button", { name: "Compare suppliers" }).click();
+	await getButton(page, "Undo").click();
+	await getButton(page, "Compare suppliers").click();
 
 	await expect(page.getByText("Average 1,275.00, last 1,400.00")).toBeVisible();
 });
@@ -33,9 +34,9 @@ test("idle stock drafts a transfer to the store that uses it", async ({
 	await postDocument(api, { type: "consumption", store_from_id: kitchen.id, lines });
 	const page = await openPhone(facility.manager, FINDINGS_PATH);
 
-	await page.getByRole("button", { name: "Draft a transfer" }).click();
+	await getButton(page, "Draft a transfer").click();
 
-	await expect(page.getByRole("button", { name: "Post", exact: true })).toBeVisible();
+	await expect(getExactButton(page, "Post")).toBeVisible();
 	await expect
 		.poll(async () => (await api.get("/documents?state=draft")).items)
 		.toMatchObject([

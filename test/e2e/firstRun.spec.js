@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { findChromium } from "../../scripts/chromium.cjs";
-import { test as base, chooseFiles, expect } from "./support";
+import { chooseFiles, createCsvFile, expect, test as base } from "./support";
 import {
 	openPasswordReset,
 	signIn,
@@ -13,18 +13,12 @@ import { getButton } from "./support/locators";
 const BUILD_TIMEOUT_MS = 300_000;
 const OWNER = { email: "owner@example.com", password: randomUUID() };
 const COOK_EMAIL = "cook@example.com";
-const CATALOG_FILE = {
-	name: "items.csv",
-	mimeType: "text/csv",
-	buffer: Buffer.from("Name,Unit\nHalibut fillet,kg\nMilk 3.2%,l\n"),
-};
+const CATALOG_FILE = createCsvFile("items.csv", ["Name,Unit", "Halibut fillet,kg", "Milk 3.2%,l"]);
 
 const test = base.extend({ installation: [provideInstallation, { timeout: BUILD_TIMEOUT_MS }] });
 
 // Like a phone, the browser must not require the CORS headers that only the dev server sends.
 test.use({ launchOptions: { executablePath: findChromium(), args: ["--disable-web-security"] } });
-
-const goBack = (page) => getButton(page, "Back").click();
 
 async function readDigits(page, pattern) {
 	return (await page.getByText(pattern).textContent()).replace(" ", "");
@@ -50,13 +44,16 @@ test("a restaurant starts from an empty database", async ({ installation, openPh
 		await expect(owner.getByText("0 of 4")).toBeVisible();
 	});
 
-	await test.step("add a store", async () => {
-		await getButton(owner, "Name your stores").click();
+	await test.step("follow the import to adding a store", async () => {
+		await getButton(owner, "Load your items").click();
+		await expect(owner.getByText("Add a store first")).toBeVisible();
+		await getButton(owner, "Add store").click();
+		await expect(owner.getByText("No stores yet")).toBeVisible();
 		await getButton(owner, "Add store").click();
 		await owner.getByLabel("Name", { exact: true }).fill("Kitchen");
 		await getButton(owner, "Save").click();
 		await expect(getButton(owner, "Kitchen")).toBeVisible();
-		await goBack(owner);
+		await owner.goto("/");
 	});
 
 	await test.step("add an employee, issue codes and bind a second phone", async () => {

@@ -1,8 +1,8 @@
-import { expect, setOffline, test } from "./support";
+import { expect, getButton, scrollDown, setOffline, test } from "./support";
 
 test("sign-in and binding", async ({ facility, openPhone, capture, t }) => {
 	const page = await openPhone(null);
-	const signInButton = page.getByRole("button", { name: t("accounts:signIn.submit") });
+	const signInButton = getButton(page, t("accounts:signIn.submit"));
 	const passwordField = page.getByLabel(t("accounts:signIn.password"), { exact: true });
 	await expect(signInButton).toBeVisible();
 	await capture(page, "sign-in");
@@ -15,8 +15,11 @@ test("sign-in and binding", async ({ facility, openPhone, capture, t }) => {
 
 	await passwordField.fill(facility.manager.password);
 	await signInButton.click();
+	await expect(page.getByText(t("accounts:bind.message"))).toBeVisible();
+	await capture(page, "bind");
+
 	await page.getByLabel(t("accounts:bind.code")).fill("000000");
-	await page.getByRole("button", { name: t("accounts:bind.submit") }).click();
+	await getButton(page, t("accounts:bind.submit")).click();
 	await expect(page.getByRole("alert")).toBeVisible();
 	await capture(page, "bind-refused");
 });
@@ -25,23 +28,33 @@ test("Home and Settings", async ({ demo, openPhone, capture, t }) => {
 	const page = await openPhone(demo.manager);
 	await expect(page.getByText(t("sync:status.synced"))).toBeVisible();
 	await capture(page, "home");
+	await scrollDown(page);
+	await capture(page, "home-end");
 
+	await page.reload();
+	await expect(page.getByText(t("sync:status.synced"))).toBeVisible();
 	await setOffline(page, true);
 	await capture(page, "home-offline");
 
 	await page.getByRole("tab", { name: t("tabs.Settings") }).click();
 	await capture(page, "settings");
 
-	await page.getByRole("button", { name: t("accounts:theme.title") }).click();
+	await getButton(page, t("accounts:theme.title")).click();
 	await capture(page, "theme");
 
-	await page.getByRole("button", { name: t("actions.close") }).click();
-	await page.getByRole("button", { name: t("accounts:unbind.action") }).click();
+	await getButton(page, t("actions.close")).click();
+	await getButton(page, t("accounts:unbind.action")).click();
 	await capture(page, "unbind");
+});
+
+test("an accountant's Home", async ({ demo, openPhone, capture, t }) => {
+	const page = await openPhone(demo.accountant);
+	await expect(page.getByText(t("sync:status.synced"))).toBeVisible();
+	await capture(page, "home-accountant");
 });
 
 test("no access", async ({ demo, openPhone, capture, t }) => {
 	const page = await openPhone(demo.merchandiser, "/analytics");
-	await expect(page.getByText(t("states.noAccessTitle"))).toBeVisible();
+	await expect(page.getByText(t("states.noAccessMessage"))).toBeVisible();
 	await capture(page, "no-access");
 });

@@ -1,4 +1,14 @@
-import { chooseFiles, connectApi, expect, setOffline, test } from "./support";
+import {
+	chooseFiles,
+	connectApi,
+	createCsvFile,
+	expect,
+	getButton,
+	getExactButton,
+	scrollDown,
+	setOffline,
+	test,
+} from "./support";
 
 const KINDS = [
 	"purchases_by_item",
@@ -9,11 +19,9 @@ const KINDS = [
 	"abc",
 ];
 
-const toFile = (text) => ({ name: "till.csv", mimeType: "text/csv", buffer: Buffer.from(text) });
-
 test("reports", async ({ demo, openPhone, capture, t }) => {
 	const page = await openPhone(demo.manager, "/analytics");
-	const exportButton = page.getByRole("button", { name: t("analytics:export.title") });
+	const exportButton = getButton(page, t("analytics:export.title"));
 	await expect(page.getByText(t("analytics:kinds.abc.hint"))).toBeVisible();
 	await capture(page, "picker");
 
@@ -21,7 +29,12 @@ test("reports", async ({ demo, openPhone, capture, t }) => {
 		await page.goto(`/analytics/${kind}`);
 		await expect(exportButton).toBeVisible();
 		await capture(page, kind);
+		await scrollDown(page, 400);
+		await capture(page, `${kind}-rows`);
 	}
+	await getButton(page, t("analytics:sort.title")).click();
+	await capture(page, "sort");
+	await getButton(page, t("actions.close")).click();
 	await exportButton.click();
 	await capture(page, "export");
 
@@ -30,15 +43,19 @@ test("reports", async ({ demo, openPhone, capture, t }) => {
 	await page.goto(`/analytics/purchases_by_item?period=last_90_days&item_id=${item_id}`);
 	await expect(exportButton).toBeVisible();
 	await capture(page, "price-history");
+	await scrollDown(page, 500);
+	await capture(page, "price-history-rows");
 	await page.goto(
 		`/analytics/product_movement?period=last_14_days&item_id=${item_id}&store_id=${demo.stores.kitchen}`,
 	);
 	await expect(exportButton).toBeVisible();
 	await capture(page, "item-movement");
+	await scrollDown(page, 400);
+	await capture(page, "item-movement-rows");
 
 	await setOffline(page, true);
 	await capture(page, "offline");
-	await page.getByRole("button", { name: /–/ }).click();
+	await getButton(page, /–/).click();
 	await capture(page, "period");
 });
 
@@ -50,29 +67,24 @@ test("no sales", async ({ facility, openPhone, capture, t }) => {
 
 test("lists", async ({ demo, openPhone, capture, t }) => {
 	const page = await openPhone(demo.manager, "/reorder");
-	await expect(page.getByRole("button", { name: t("analytics:reorder.share") })).toBeVisible();
+	await expect(getButton(page, t("analytics:reorder.share"))).toBeVisible();
 	await capture(page, "reorder");
 
 	await page.goto("/month-end");
 	await expect(page.getByText(t("analytics:monthEnd.negative_balances.title"))).toBeVisible();
 	await capture(page, "month-end");
-	await page
-		.getByRole("button", { name: t("analytics:monthEnd.lock").split("{")[0].trim() })
-		.click();
+	await getButton(page, t("analytics:monthEnd.lock").split("{")[0].trim()).click();
 	await capture(page, "lock");
 });
 
 test("imports", async ({ demo, openPhone, capture, t }) => {
 	const { items, filters } = await connectApi(demo.manager).get("/reports/sales");
 	const page = await openPhone(demo.manager, "/imports/sales");
-	const chooseButton = page.getByRole("button", {
-		name: t("analytics:import.choose"),
-		exact: true,
-	});
+	const chooseButton = getExactButton(page, t("analytics:import.choose"));
 	await expect(chooseButton).toBeVisible();
 	await capture(page, "import");
 
-	await chooseFiles(chooseButton, toFile("Dish;Revenue\nSoup;100"));
+	await chooseFiles(chooseButton, createCsvFile("till.csv", ["Dish;Revenue", "Soup;100"]));
 	await expect(page.getByText(t("analytics:import.refused"))).toBeVisible();
 	await capture(page, "import-refused");
 
@@ -83,10 +95,26 @@ test("imports", async ({ demo, openPhone, capture, t }) => {
 	];
 	await chooseFiles(
 		chooseButton,
-		toFile(["Date;Dish;Qty;Revenue", ...rows, ...badRows].join("\n")),
+		createCsvFile("till.csv", ["Date;Dish;Qty;Revenue", ...rows, ...badRows]),
 	);
 	await expect(page.getByText(t("analytics:import.answers.day_first"))).toBeVisible();
 	await capture(page, "import-preview");
 	await page.getByText(t("analytics:import.sample")).scrollIntoViewIfNeeded();
 	await capture(page, "import-problems");
+});
+
+test("an import of items", async ({ facility, openPhone, capture, t }) => {
+	const page = await openPhone(facility.manager, "/imports/items");
+	const rows = ["Name;Unit;Qty;Price", "Филе палтуса;kg;1200;12500", "Молоко 3,2%;l;24;89"];
+	await chooseFiles(
+		getExactButton(page, t("analytics:import.choose")),
+		createCsvFile("items.csv", rows),
+	);
+	const saveButton = getButton(page, t("analytics:import.save", { count: 2 }));
+	await expect(saveButton).toBeVisible();
+	await capture(page, "import-items");
+
+	await saveButton.click();
+	await expect(page.getByText(t("analytics:import.items.done"))).toBeVisible();
+	await capture(page, "import-done");
 });

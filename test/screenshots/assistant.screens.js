@@ -1,4 +1,13 @@
-import { chooseFiles, createFacility, expect, setOffline, test } from "./support";
+import {
+	chooseFiles,
+	createCsvFile,
+	createFacility,
+	expect,
+	getButton,
+	getExactButton,
+	setOffline,
+	test,
+} from "./support";
 
 const MESSAGES = {
 	en: {
@@ -17,40 +26,55 @@ const MESSAGES = {
 
 test("chat and findings", async ({ demo, openPhone, capture, t, locale }) => {
 	const page = await openPhone(demo.manager, "/assistant");
-	const getButton = (key) => page.getByRole("button", { name: t(key), exact: true });
-	async function ask(text, expectedLocator) {
+	async function sendMessage(text, expectedLocator) {
 		await page.getByRole("textbox").fill(text);
-		await getButton("assistant:send").click();
+		await getExactButton(page, t("assistant:send")).click();
 		await expect(expectedLocator).toBeVisible();
 	}
 	await expect(page.getByText(t("assistant:welcome.title"))).toBeVisible();
 	await capture(page, "empty");
 
-	await ask(MESSAGES[locale].spend, getButton("assistant:openReport"));
+	await sendMessage(MESSAGES[locale].spend, getExactButton(page, t("assistant:openReport")));
 	await capture(page, "answer");
-	await ask(MESSAGES[locale].transfer, getButton("assistant:draft.review"));
+	await sendMessage(MESSAGES[locale].transfer, getExactButton(page, t("assistant:draft.review")));
 	await capture(page, "draft");
-	await ask(MESSAGES[locale].ambiguous, page.getByRole("button", { name: /33%/ }));
+	await sendMessage(MESSAGES[locale].ambiguous, getButton(page, /33%/));
 	await capture(page, "choices");
-	await ask(MESSAGES[locale].recipe, page.getByText(t("assistant:nutrition.credit")));
+	await sendMessage(MESSAGES[locale].recipe, page.getByText(t("assistant:nutrition.credit")));
 	await capture(page, "proposal");
 
-	await getButton("assistant:attach.title").click();
+	await getExactButton(page, t("assistant:attach.title")).click();
 	await capture(page, "attach");
-	const buffer = Buffer.from("Item,Price\nHalibut,1090\nButter,940\nTomatoes,380\nSaffron,900\n");
-	const priceList = { name: "prices.csv", mimeType: "text/csv", buffer };
-	await chooseFiles(getButton("assistant:attach.file"), priceList);
-	await ask("", page.getByText(/1.090.₽\//));
+	const priceList = createCsvFile("prices.csv", [
+		"Item,Price",
+		"Halibut,1090",
+		"Butter,940",
+		"Tomatoes,380",
+		"Saffron,900",
+	]);
+	await chooseFiles(getExactButton(page, t("assistant:attach.file")), priceList);
+	await page.getByRole("textbox").fill(MESSAGES[locale].recipe);
+	await expect(page.getByText(priceList.name)).toBeVisible();
+	await capture(page, "composer");
+	await sendMessage("", page.getByText(/1.090.₽\//));
 	await capture(page, "price-list");
 
 	await page.route("**/v1/assistant/messages", (route) => route.abort());
-	await ask(MESSAGES[locale].spend, page.getByRole("alert"));
+	await sendMessage(MESSAGES[locale].spend, page.getByRole("alert"));
 	await setOffline(page, true);
 	await capture(page, "offline");
 
 	await setOffline(page, false);
 	await page.getByRole("tab", { name: t("assistant:findings") }).click();
 	await capture(page, "findings");
+	await getButton(page, t("analytics:findings.documents")).first().click();
+	await capture(page, "finding-documents");
+});
+
+test("no findings", async ({ facility, openPhone, capture, t }) => {
+	const page = await openPhone(facility.manager, "/assistant?segment=findings");
+	await expect(page.getByText(t("analytics:findings.emptyTitle"))).toBeVisible();
+	await capture(page, "findings-empty");
 });
 
 test("basic plan", async ({ openPhone, capture, t }) => {
@@ -66,9 +90,6 @@ test("nutrition suggestions in the item editor", async ({ facility, openPhone, c
 	await page.getByText(t("assistant:nutrition.credit")).scrollIntoViewIfNeeded();
 	await capture(page, "nutrition-suggestions");
 
-	await page
-		.getByRole("button", { name: t("assistant:nutrition.use") })
-		.first()
-		.click();
+	await getButton(page, t("assistant:nutrition.use")).first().click();
 	await expect(page.getByLabel(t("catalog:nutrients.kcal"))).toHaveValue("208");
 });

@@ -1,6 +1,6 @@
 import { scan } from "../e2e/support/devices";
 import { getDay, postDocument, saveDraft } from "../e2e/support/documents";
-import { connectApi, expect, setOffline, test } from "./support";
+import { connectApi, expect, getButton, scrollDown, setOffline, test } from "./support";
 
 const LONG_NAMES = {
 	en: {
@@ -17,7 +17,11 @@ test.use({ facilityOptions: async ({ locale }, use) => use({ language: locale })
 
 test("long names and large sums", async ({ facility, locale, openPhone, capture, t }) => {
 	const api = connectApi(facility.manager);
-	const item = await api.post("/items", { name: LONG_NAMES[locale].item, unit: "l" });
+	const item = await api.post("/items", {
+		name: LONG_NAMES[locale].item,
+		unit: "l",
+		min_stock: "25000",
+	});
 	const supplier = await api.post("/suppliers", { name: LONG_NAMES[locale].supplier });
 	const receipt = {
 		type: "receipt",
@@ -49,6 +53,7 @@ test("long names and large sums", async ({ facility, locale, openPhone, capture,
 		differences: `/stocktakes/${count.id}/review`,
 		purchases: "/analytics/purchases_by_item",
 		balance: "/analytics/stock_balance",
+		reorder: "/reorder",
 	};
 	const page = await openPhone(facility.manager);
 	for (const [name, path] of Object.entries(paths)) {
@@ -56,6 +61,10 @@ test("long names and large sums", async ({ facility, locale, openPhone, capture,
 		const longName = name === "list" ? supplier.name : item.name;
 		await expect(page.getByText(longName).first()).toBeVisible();
 		await capture(page, `long-${name}`);
+		if (path.startsWith("/analytics")) {
+			await scrollDown(page);
+			await capture(page, `long-${name}-end`);
+		}
 	}
 
 	await page.goto(paths.draft);
@@ -71,7 +80,7 @@ test("a draft's details with an unmatched line", async ({ facility, openPhone, c
 		lines: [{ raw_text: "Сыр Моцарелла", qty: "8", unit: "кг", price: "827.5" }],
 	});
 	const page = await openPhone(facility.manager, `/documents/${id}`);
-	const matchButton = page.getByRole("button", { name: t("documents:commands.matchLines") });
+	const matchButton = getButton(page, t("documents:commands.matchLines"));
 	await expect(matchButton).toBeVisible();
 	await capture(page, "unmatched-detail");
 
@@ -129,13 +138,13 @@ test("a barcode that a colleague linked first", async ({ facility, openPhone, ca
 	await scan(page, barcode);
 	await page.getByText("Сливки 33%").click();
 	await setOffline(page, true);
-	await page.getByRole("button", { name: t("barcodes:link.save") }).click();
+	await getButton(page, t("barcodes:link.save")).click();
 	await expect(page.getByRole("dialog")).toHaveCount(0);
 
 	await api.put(`/barcode-links/${gtin}`, { item_id: otherItem.id, pack_qty: "0.5" });
 	await setOffline(page, false);
 	await page.goto("/sync");
-	await page.getByRole("button", { name: t("sync:fix") }).click();
+	await getButton(page, t("sync:fix")).click();
 
 	await expect(page.getByText(t("barcodes:conflict.own"))).toBeVisible();
 	await capture(page, "barcode-conflict");

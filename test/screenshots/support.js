@@ -5,7 +5,14 @@ import en from "../../src/i18n/en";
 import ru from "../../src/i18n/ru";
 import { test as base, createFacility, expect } from "../e2e/support";
 
-export { chooseFiles, connectApi, createFacility, expect, setOffline } from "../e2e/support";
+export {
+	chooseFiles,
+	connectApi,
+	createCsvFile,
+	createFacility,
+	expect,
+	setOffline,
+} from "../e2e/support";
 export { getButton, getExactButton, getExactText, getTopButton } from "../e2e/support/locators";
 
 const ANIMATION_DURATION_MS = 300;
@@ -21,6 +28,13 @@ async function listViolations(page) {
 	return violations.flatMap(({ id, nodes }) =>
 		nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`),
 	);
+}
+
+/** Scrolls the content in the middle of the screen down by `distance` points, or to its end. */
+export async function scrollDown(page, distance = 10_000) {
+	const { width, height } = page.viewportSize();
+	await page.mouse.move(width / 2, height / 2);
+	await page.mouse.wheel(0, distance);
 }
 
 /**

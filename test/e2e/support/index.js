@@ -1,4 +1,5 @@
 import { test as base, expect } from "@playwright/test";
+import { readFile } from "node:fs/promises";
 import { callServer, connectApi, createFacility } from "./api";
 
 export { callServer, connectApi, createFacility, expect };
@@ -37,6 +38,17 @@ export async function chooseFiles(locator, files) {
 		locator.click(),
 	]);
 	await chooser.setFiles(files);
+}
+
+/** Returns a file for `chooseFiles` with one line for each of `rows`. */
+export function createCsvFile(name, rows) {
+	return { name, mimeType: "text/csv", buffer: Buffer.from(rows.join("\r\n")) };
+}
+
+/** Presses `locator`, which shares a file or a text, and returns the bytes. */
+export async function readSharedFile(locator) {
+	const [download] = await Promise.all([locator.page().waitForEvent("download"), locator.click()]);
+	return readFile(await download.path());
 }
 
 export const test = base.extend({
