@@ -8,6 +8,7 @@ import { useCanOpenRoute } from "../src/config/routeAccess";
 import { useFormat } from "../src/i18n/useFormat";
 import { toReportQuery } from "../utils/analytics/filters";
 import { computeChange } from "../utils/analytics/reportKinds";
+import { useItems, useStores, useSuppliers } from "./useCatalog";
 
 /** Returns the `{ t, format }` that the functions of utils/analytics take. */
 export function useReportContext() {
@@ -26,6 +27,16 @@ export function useReport(kind, filters, options) {
 		meta: { resources: ["stock", "items", "suppliers"] },
 		...options,
 	});
+}
+
+/** Returns the names that `filters` select; a name is undefined without its filter. */
+export function useFilterNames({ store_id, supplier_id, item_id, category }) {
+	return {
+		store: useStores().storesById.get(store_id)?.name,
+		supplier: useSuppliers().suppliersById.get(supplier_id)?.name,
+		item: useItems().itemsById.get(item_id)?.name,
+		category,
+	};
 }
 
 /** Returns the subtitle of the Analytics tile, or undefined while there is nothing to compare. */

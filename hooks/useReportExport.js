@@ -5,18 +5,7 @@ import { useAdapters } from "../src/config/adapters";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { SPREADSHEET_TYPES } from "../utils/analytics/imports";
 import { renderReportPdf } from "../utils/export/reportPdf";
-import { useItems, useStores, useSuppliers } from "./useCatalog";
-import { useReportContext } from "./useReport";
-
-/** Returns the names that `filters` select; a name is undefined without its filter. */
-export function useFilterNames({ store_id, supplier_id, item_id, category }) {
-	return {
-		store: useStores().storesById.get(store_id)?.name,
-		supplier: useSuppliers().suppliersById.get(supplier_id)?.name,
-		item: useItems().itemsById.get(item_id)?.name,
-		category,
-	};
-}
+import { useFilterNames, useReportContext } from "./useReport";
 
 /** Returns a mutation that takes "pdf" or "xlsx" and shares all rows of `report`. It works offline. */
 export function useReportExport(report) {

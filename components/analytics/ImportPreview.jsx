@@ -25,7 +25,7 @@ export default function ImportPreview({ kind, result, header, onAnswer }) {
 				item.code === "unit_conflict" ? format.formatUnit(item.suggestion) : item.suggestion;
 			return (
 				<Row
-					title={t("import.problemPlace", {
+					title={t("import.problemCell", {
 						number: item.row_number,
 						column: t(`import.columns.${kind}.${item.column}`),
 					})}

@@ -1,8 +1,7 @@
 import { useState } from "react";
 
 import { useItems, useStores, useSuppliers } from "../../hooks/useCatalog";
-import { useReportContext } from "../../hooks/useReport";
-import { useFilterNames } from "../../hooks/useReportExport";
+import { useFilterNames, useReportContext } from "../../hooks/useReport";
 import { zAbcBasis } from "../../src/api/generated/zod.gen";
 import { formatPeriod } from "../../utils/analytics/period";
 import SearchPicker from "../modals/SearchPicker";

@@ -5,8 +5,10 @@ import { useStores } from "../../hooks/useCatalog";
 import { useImport } from "../../hooks/useImport";
 import { useReportContext } from "../../hooks/useReport";
 import { useAdapters } from "../../src/config/adapters";
+import { useCanOpenRoute } from "../../src/config/routeAccess";
 import { getErrorMessage } from "../../src/i18n";
 import { IMPORT_COLUMNS, IMPORT_ROUTES, SPREADSHEET_TYPES } from "../../utils/analytics/imports";
+import { ADMIN_ROUTES } from "../administration/routeNames";
 import ImportPreview, { ImportTotals } from "../analytics/ImportPreview";
 import PostingDialog from "../documents/PostingDialog";
 import {
@@ -16,6 +18,7 @@ import {
 	DateField,
 	EmptyState,
 	Group,
+	QueryState,
 	Row,
 	Screen,
 	SelectField,
@@ -30,7 +33,7 @@ export default function ImportScreen({ route, navigation }) {
 	const { t, format } = useReportContext();
 	const { files } = useAdapters();
 	const { showError } = useSnackbar();
-	const { stores } = useStores();
+	const { stores, query: storesQuery } = useStores();
 	const [file, setFile] = useState(null);
 	const [options, setOptions] = useState({});
 	const parameters = { store_id: stores[0]?.id, ...options };
@@ -41,7 +44,7 @@ export default function ImportScreen({ route, navigation }) {
 	async function chooseFile() {
 		const [picked] = await files.pick({ types: SPREADSHEET_TYPES });
 		if (!picked) return;
-		// A file that was corrected and picked again can have the same address.
+		// A file that was corrected and picked again can have the same URI.
 		setFile({ ...picked, pickedAt: Date.now() });
 		changeOptions({ date_order: undefined, decimal_mark: undefined });
 	}
@@ -50,6 +53,9 @@ export default function ImportScreen({ route, navigation }) {
 		saving.mutate({ skip_invalid_rows: result.invalid_row_count > 0, ...more });
 
 	if (saving.data) return <ImportDone kind={kind} result={saving.data} navigation={navigation} />;
+	if (stores.length === 0) {
+		return <NoStores kind={kind} query={storesQuery} navigation={navigation} />;
+	}
 
 	const fields = (
 		<Stack>
@@ -127,6 +133,27 @@ export default function ImportScreen({ route, navigation }) {
 			<PostingDialog
 				posting={{ action: "post", error: saving.error, dismiss: saving.reset, resend: saveRows }}
 			/>
+		</Screen>
+	);
+}
+
+/** An import needs a store, which a new facility does not have. */
+function NoStores({ kind, query, navigation }) {
+	const { t } = useReportContext();
+	const canAddStore = useCanOpenRoute()(ADMIN_ROUTES.locations);
+	return (
+		<Screen title={t(`import.${kind}.title`)}>
+			<QueryState query={query}>
+				{() => (
+					<EmptyState
+						icon="storefront-outline"
+						title={t("import.noStores.title")}
+						message={t(canAddStore ? "import.noStores.message" : "import.noStores.askMessage")}
+						actionLabel={canAddStore && t("administration:locations.addStore")}
+						onAction={() => navigation.navigate(ADMIN_ROUTES.locations)}
+					/>
+				)}
+			</QueryState>
 		</Screen>
 	);
 }

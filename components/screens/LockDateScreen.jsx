@@ -1,13 +1,11 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
-import { setDate } from "date-fns/setDate";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useOnlineAction } from "../../hooks/useOnlineAction";
 import { getLockDate, setLockDate } from "../../src/api/generated";
 import { useFormat } from "../../src/i18n/useFormat";
+import { getPastMonth } from "../../utils/analytics/period";
 import {
 	ActionBar,
 	Button,
@@ -41,7 +39,7 @@ export default function LockDateScreen() {
 
 	const lockDate = query.data?.lock_date;
 	const date = chosenDate ?? lockDate;
-	const endOfLastMonth = format(setDate(parseISO(getToday()), 0), "yyyy-MM-dd");
+	const endOfLastMonth = getPastMonth(getToday(), 1).to;
 	const footer = query.data && (
 		<ActionBar>
 			<Button

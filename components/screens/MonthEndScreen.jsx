@@ -50,11 +50,11 @@ export default function MonthEndScreen({ navigation }) {
 	const query = useQuery({
 		queryKey: ["month-end", month.to],
 		queryFn: async ({ signal }) => (await getMonthEnd({ query: { date: month.to }, signal })).data,
-		meta: { resources: ["documents", "edi-documents", "stock", "lock-date", "profile"] },
+		meta: { resources: ["documents", "edi-documents", "stock", "lock_date", "profile"] },
 	});
 	const locking = useOnlineAction(async () => {
 		await setLockDate({ body: { lock_date: month.to } });
-		await invalidateResources(queryClient, ["month-end", "lock_date"]);
+		await invalidateResources(queryClient, ["lock_date"]);
 	});
 
 	const checklist = query.data;

@@ -1,8 +1,7 @@
 import { useMemo } from "react";
 
 import { useCanImport } from "../../hooks/useImport";
-import { useReport, useReportContext } from "../../hooks/useReport";
-import { useFilterNames } from "../../hooks/useReportExport";
+import { useFilterNames, useReport, useReportContext } from "../../hooks/useReport";
 import { readFilters } from "../../utils/analytics/filters";
 import { IMPORT_ROUTES } from "../../utils/analytics/imports";
 import { resolvePreset } from "../../utils/analytics/period";

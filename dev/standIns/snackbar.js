@@ -20,7 +20,7 @@ export const snackbar = {
 	show({ text, action }) {
 		document.getElementById(ELEMENT_ID)?.remove();
 		const bar = Object.assign(document.createElement("div"), { id: ELEMENT_ID, role: "status" });
-		bar.style.cssText = `position: fixed; inset: auto 16px 96px; z-index: 10000; display: flex;
+		bar.style.cssText = `position: fixed; inset: auto 16px 140px; z-index: 10000; display: flex;
 			justify-content: space-between; gap: 12px; padding: 14px 16px; border-radius: 14px;
 			pointer-events: none; background: ${colors.elevated}; color: ${colors.text};
 			font: 15px ${FONTS.regular}`;

@@ -4,8 +4,8 @@ import { Snackbar } from "react-native-snackbar";
 import { DARK_THEME } from "../../constants/theme";
 
 const ACTION_DURATION_MS = 6000;
-// Keeps the message above the tab bar and a screen's main button.
-const BOTTOM_MARGIN = 104;
+// Keeps the message above the tab bar and a screen's total and main button.
+const BOTTOM_MARGIN = 140;
 
 // The keyboard of iOS is a window above the snackbar's. Android moves the snackbar itself.
 function getBottomMargin() {

@@ -16,6 +16,7 @@ const AUDIT_ACTION = /"([a-z_]+\.[a-z_]*[a-z])"/g;
 const COMPOSED_AUDIT_ACTIONS = [
 	"document.posted",
 	"document.cancelled",
+	"document.posting_idle",
 	"document.posting_pending",
 	"document.posting_unknown",
 	"document.posting_failed",

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAuditLog, useEmployees } from "../../../hooks/useAdministration";
@@ -14,7 +14,10 @@ export default function AuditLogScreen() {
 	const [filters, setFilters] = useState({});
 	const { query, records, fetchNextPage } = useAuditLog(filters);
 	const employees = useEmployees().data?.items ?? [];
-	const days = [...groupBy(records, (entry) => getDay(entry.created_at))];
+	const days = useMemo(
+		() => groupBy(records, (entry) => getDay(entry.created_at)),
+		[records, getDay],
+	);
 
 	const getFilterProps = (name) => ({
 		value: filters[name],
