@@ -25,5 +25,6 @@ export const handlers = {
 		state.assistantMessages.unshift(answer, createMessage({ id, role: "user", text }));
 		return answer;
 	},
-	"PUT /attachments/:id": ({ path }) => ({ id: path.id }),
+	"PUT /attachments/:id": ({ path, query, body }) => ({
+...query, id: path.id, content_type: "application/octet-stream", size: body.byteLength, created_at: new Date().toISOString() }),
 };
