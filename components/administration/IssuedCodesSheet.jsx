@@ -47,6 +47,7 @@ export default function IssuedCodesSheet({ purpose, employee, codes, onClose }) 
 			footer={footer}
 			onClose={onClose}
 		>
+			<Text color="secondary">{t("codes.shownOnce")}</Text>
 			{entries.map(({ kind, code, time }) => (
 				<Card key={kind} tone="accent">
 					<Stack gap="xs">
@@ -68,9 +69,6 @@ export default function IssuedCodesSheet({ purpose, employee, codes, onClose }) 
 					message={t(`codes.mail.${mailStatus}`, { email: employee.email })}
 				/>
 			)}
-			<Text variant="caption" color="secondary" align="center">
-				{t("codes.shownOnce")}
-			</Text>
 		</Sheet>
 	);
 }

@@ -37,10 +37,10 @@ function SampleLabel({ prefixes, item_digits, weight_decimals }) {
 	];
 	return (
 		<Card>
-			<Inline justify="space-around" align="flex-start">
+			<Inline justify="space-around" gap="xs" align="flex-start">
 				{parts.map(({ name, digits, color }) => (
 					<Stack key={name} gap="xs">
-						<Text variant="heading" color={color} align="center" isNumeric>
+						<Text variant="subheading" color={color} align="center" isNumeric>
 							{digits}
 						</Text>
 						<Text variant="caption" color="secondary" align="center">

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { ROUTES } from "../../constants/routes";
 import { SPACING } from "../../constants/theme";
@@ -41,11 +40,12 @@ export function FindingList() {
 		<View style={styles.frame}>
 			<QueryState query={query} isEmpty={(findings) => findings.length === 0} empty={empty}>
 				{(findings) => (
-					<FlashList
+					<FlatList
 						data={findings}
 						keyExtractor={(finding) => finding.id}
 						refreshControl={refreshControl}
-						maintainVisibleContentPosition={{ disabled: true }}
+						initialNumToRender={4}
+						windowSize={5}
 						renderItem={({ item: finding }) => (
 							<View style={styles.cell}>
 								<FindingCard

@@ -43,7 +43,7 @@ export default function ReportSummary({ report }) {
 function Stats({ stats }) {
 	if (stats.every(({ value }) => value.length <= MAX_CARD_VALUE_LENGTH)) {
 		return (
-			<Inline align="stretch">
+			<Inline isWrapping align="stretch">
 				{stats.map((stat) => (
 					<StatCard key={stat.label} {...stat} />
 				))}
@@ -135,7 +135,7 @@ function createStat(totals, field, context) {
 	const isFlow = stage === "in" || stage === "out";
 	const value = stage === "out" ? new Big(totals[field]).neg() : new Big(totals[field]);
 	const options = {
-		digits: isMoney && value.abs().gte(100) ? 0 : 2,
+		digits: isMoney && (value.eq(0) || value.abs().gte(100)) ? 0 : 2,
 		isFixed: isMoney,
 		isSigned: isFlow,
 	};

@@ -16,13 +16,15 @@ export function ActionCard({ icon, tone, title, subtitle, pill, rows, note, chil
 				<Stack>
 					<Inline gap="md">
 						<IconTile icon={icon} tone={tone} />
-						<View style={styles.title}>
-							<Text variant="bodyStrong">{title}</Text>
-							<Text variant="caption" color="secondary">
-								{subtitle}
-							</Text>
-						</View>
-						<View>{pill}</View>
+						<Inline isWrapping justify="space-between" gap="xs" style={styles.header}>
+							<View style={styles.title}>
+								<Text variant="bodyStrong">{title}</Text>
+								<Text variant="caption" color="secondary">
+									{subtitle}
+								</Text>
+							</View>
+							{pill}
+						</Inline>
 					</Inline>
 					<Divider />
 					{rows.slice(0, MAX_ROW_COUNT).map((row, index) => (
@@ -60,4 +62,7 @@ export function ActionCardPlaceholder({ query, goneMessage }) {
 	);
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({
+	header: { flex: 1 },
+	title: { flexShrink: 1 },
+});

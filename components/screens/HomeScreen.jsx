@@ -2,8 +2,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ROUTES } from "../../constants/routes";
 import { useHomeCounters } from "../../hooks/useHomeCounters";
-import { useAnalyticsHint } from "../../hooks/useReport";
-import { useStocktakeHint } from "../../hooks/useStocktakes";
 import { useCanOpenRoute } from "../../src/config/routeAccess";
 import { useFormat } from "../../src/i18n/useFormat";
 import { useSessionStore } from "../../src/stores/useSessionStore";
@@ -11,11 +9,12 @@ import { capitalize } from "../../utils/capitalize";
 import SetupSteps from "../administration/SetupSteps";
 import CounterCard from "../home/CounterCard";
 import { COUNTERS, RECEIVING_TILES, ROW_GROUPS } from "../home/homeEntries";
+import HomeRow from "../home/HomeRow";
 import Tile from "../home/Tile";
 import InventorySyncBanner from "../inventorySystem/InventorySyncBanner";
 import SyncBanner from "../sync/SyncBanner";
 import SyncPill from "../sync/SyncPill";
-import { EmptyState, Group, Inline, Row, Screen, SectionLabel } from "../ui";
+import { EmptyState, Group, Inline, Screen, SectionLabel } from "../ui";
 
 export default function HomeScreen({ navigation }) {
 	const { t } = useTranslation("home");
@@ -23,7 +22,6 @@ export default function HomeScreen({ navigation }) {
 	const canOpenRoute = useCanOpenRoute();
 	const { employee, location } = useSessionStore((session) => session.profile);
 	const { data: counters, refetch } = useHomeCounters();
-	const hints = { [ROUTES.stocktakes]: useStocktakeHint(), [ROUTES.analytics]: useAnalyticsHint() };
 
 	const filterAllowed = (entries) => entries.filter(({ route }) => canOpenRoute(route));
 	const openEntry = ({ route, params }) => navigation.navigate(route, params);
@@ -36,7 +34,7 @@ export default function HomeScreen({ navigation }) {
 			icon,
 			tone,
 			title: t(`${route}.title`),
-			subtitle: hints[route] ?? (count > 0 ? t(`${route}.count`, { count }) : t(`${route}.hint`)),
+			subtitle: count > 0 ? t(`${route}.count`, { count }) : t(`${route}.hint`),
 			onPress: () => openEntry(entry),
 		};
 	}
@@ -55,7 +53,7 @@ export default function HomeScreen({ navigation }) {
 			<CounterCard entries={filterAllowed(COUNTERS)} counters={counters} onOpen={openEntry} />
 			{tiles.length === 1 && (
 				<Group title={t("groups.receiving")}>
-					<Row hasChevron {...getEntryProps(tiles[0])} />
+					<HomeRow route={tiles[0].route} {...getEntryProps(tiles[0])} />
 				</Group>
 			)}
 			{tiles.length > 1 && (
@@ -71,7 +69,7 @@ export default function HomeScreen({ navigation }) {
 			{Object.entries(ROW_GROUPS).map(([name, entries]) => (
 				<Group key={name} title={t(`groups.${name}`)}>
 					{filterAllowed(entries).map((entry) => (
-						<Row key={entry.route} hasChevron {...getEntryProps(entry)} />
+						<HomeRow key={entry.route} route={entry.route} {...getEntryProps(entry)} />
 					))}
 				</Group>
 			))}

@@ -20,7 +20,12 @@ export default function SettingsScreen({ navigation }) {
 	return (
 		<Screen title={t("tabs.Settings")} onRefresh={refreshProfile}>
 			<Group>
-				<Row icon="person-outline" title={employee.name} subtitle={employee.email}>
+				<Row
+					icon="person-outline"
+					title={employee.name}
+					subtitle={employee.email}
+					subtitleLineCount={1}
+				>
 					<Pill label={t(`roles.${employee.role}`)} tone="accent" />
 					{employee.is_admin && (
 						<Pill label={t("settings.administrator")} tone="info" icon="shield-checkmark" />

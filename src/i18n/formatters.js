@@ -82,18 +82,28 @@ function createDateFormatters({ language, timeZone, t }) {
 		}
 		return formatISO(toZonedTime(new Date(value), timeZone), { representation: "date" });
 	}
-	const getToday = () => getDay(Date.now());
+
+	let today = null;
+	function getToday() {
+		const minute = Math.floor(Date.now() / MINUTE_MS);
+		if (today?.minute !== minute) today = { minute, day: getDay(minute * MINUTE_MS) };
+		return today.day;
+	}
+
 	const formatDate = (value) => formatWithPattern(value, "d MMM yyyy");
 	const formatShortDate = (value) => formatWithPattern(value, "d MMM");
 	const formatTime = (value) => formatWithPattern(value, "HH:mm");
 
 	function formatRelativeDay(value) {
-		const [today, day] = [getToday(), getDay(value)];
-		const dayCount = differenceInCalendarDays(parseISO(today), parseISO(day));
+		if (!value) {
+			return MISSING_VALUE;
+		}
+		const day = getDay(value);
+		const dayCount = differenceInCalendarDays(parseISO(getToday()), parseISO(day));
 		if (dayCount === 0 || dayCount === 1) {
 			return t(dayCount === 0 ? "common:time.today" : "common:time.yesterday");
 		}
-		return today.slice(0, 4) === day.slice(0, 4) ? formatShortDate(value) : formatDate(value);
+		return getToday().slice(0, 4) === day.slice(0, 4) ? formatShortDate(day) : formatDate(day);
 	}
 
 	function formatAge(value) {

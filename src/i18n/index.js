@@ -49,14 +49,16 @@ for (const [name, formatter] of Object.entries(INTERPOLATION_FORMATS)) {
 
 usePreferencesStore.subscribe(({ language }) => i18n.changeLanguage(resolveLanguage(language)));
 
-export function getTimeZone(session) {
-	return session.profile?.facility.timezone ?? "UTC";
-}
+let formatters = null;
 
-/** Returns what `useFormat` returns, for code outside React. */
+/** Returns the same object until the language or the facility's time zone changes. */
 export function getFormatters() {
-	const timeZone = getTimeZone(useSessionStore.getState());
-	return createFormatters({ language: i18n.language, timeZone, t: i18n.t });
+	const { language } = i18n;
+	const timeZone = useSessionStore.getState().profile?.facility.timezone ?? "UTC";
+	if (formatters?.language !== language || formatters.timeZone !== timeZone) {
+		formatters = createFormatters({ language, timeZone, t: i18n.getFixedT(language) });
+	}
+	return formatters;
 }
 
 /**

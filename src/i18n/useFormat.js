@@ -1,13 +1,17 @@
-import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
+import { useSyncExternalStore } from "react";
 import { useSessionStore } from "../stores/useSessionStore";
-import { createFormatters } from "./formatters";
-import { getTimeZone } from "./index";
+import { getFormatters, i18n } from "./index";
+
+function subscribeToFormatters(onChange) {
+	i18n.on("languageChanged", onChange);
+	const unsubscribeFromSession = useSessionStore.subscribe(onChange);
+	return () => {
+		i18n.off("languageChanged", onChange);
+		unsubscribeFromSession();
+	};
+}
 
 /** Returns the formatters for the current language and the facility's time zone. */
 export function useFormat() {
-	const { t, i18n } = useTranslation();
-	const { language } = i18n;
-	const timeZone = useSessionStore(getTimeZone);
-	return useMemo(() => createFormatters({ language, timeZone, t }), [language, timeZone, t]);
+	return useSyncExternalStore(subscribeToFormatters, getFormatters);
 }

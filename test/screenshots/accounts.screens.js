@@ -1,4 +1,4 @@
-import { expect, getButton, scrollDown, setOffline, test } from "./support";
+import { expect, getButton, scrollContent, setOffline, test } from "./support";
 
 test("sign-in and binding", async ({ facility, openPhone, capture, t }) => {
 	const page = await openPhone(null);
@@ -28,7 +28,7 @@ test("Home and Settings", async ({ demo, openPhone, capture, t }) => {
 	const page = await openPhone(demo.manager);
 	await expect(page.getByText(t("sync:status.synced"))).toBeVisible();
 	await capture(page, "home");
-	await scrollDown(page);
+	await scrollContent(page);
 	await capture(page, "home-end");
 
 	await page.reload();

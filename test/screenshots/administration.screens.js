@@ -4,7 +4,7 @@ import {
 	expect,
 	getButton,
 	getTopButton,
-	scrollDown,
+	scrollContent,
 	setOffline,
 	test as base,
 } from "./support";
@@ -33,7 +33,7 @@ test("employees and codes", async ({ ownFacility, locale, openPhone, capture, pr
 	await page.getByLabel(t("administration:employees.name")).fill(LONG_NAMES[locale]);
 	await getButton(page, t("actions.save")).click();
 	await capture(page, "employee-editor");
-	await scrollDown(page);
+	await scrollContent(page);
 	await capture(page, "employee-editor-end");
 
 	await page.getByLabel(t("accounts:signIn.email")).fill(`new.${ownFacility.merchandiser.email}`);
@@ -64,7 +64,7 @@ test("lists and settings", async ({ ownFacility, openPhone, capture, pressButton
 	const page = await openPhone(ownFacility.manager, "/administration");
 	await expect(page.getByText(t("administration:groups.connections"))).toBeAttached();
 	await capture(page, "menu");
-	await scrollDown(page);
+	await scrollContent(page);
 	await capture(page, "menu-end");
 
 	for (const name of ["accessCodes", "devices", "facility", "auditLog", "locations"]) {

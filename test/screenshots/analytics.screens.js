@@ -1,3 +1,4 @@
+import { getDay, saveDraft } from "../e2e/support/documents";
 import {
 	chooseFiles,
 	connectApi,
@@ -5,7 +6,7 @@ import {
 	expect,
 	getButton,
 	getExactButton,
-	scrollDown,
+	scrollContent,
 	setOffline,
 	test,
 } from "./support";
@@ -19,6 +20,8 @@ const KINDS = [
 	"abc",
 ];
 
+test.use({ facilityOptions: async ({ locale }, use) => use({ language: locale }) });
+
 test("reports", async ({ demo, openPhone, capture, t }) => {
 	const page = await openPhone(demo.manager, "/analytics");
 	const exportButton = getButton(page, t("analytics:export.title"));
@@ -29,7 +32,7 @@ test("reports", async ({ demo, openPhone, capture, t }) => {
 		await page.goto(`/analytics/${kind}`);
 		await expect(exportButton).toBeVisible();
 		await capture(page, kind);
-		await scrollDown(page, 400);
+		await scrollContent(page, 400);
 		await capture(page, `${kind}-rows`);
 	}
 	await getButton(page, t("analytics:sort.title")).click();
@@ -43,16 +46,17 @@ test("reports", async ({ demo, openPhone, capture, t }) => {
 	await page.goto(`/analytics/purchases_by_item?period=last_90_days&item_id=${item_id}`);
 	await expect(exportButton).toBeVisible();
 	await capture(page, "price-history");
-	await scrollDown(page, 500);
+	await scrollContent(page, 500);
 	await capture(page, "price-history-rows");
 	await page.goto(
 		`/analytics/product_movement?period=last_14_days&item_id=${item_id}&store_id=${demo.stores.kitchen}`,
 	);
 	await expect(exportButton).toBeVisible();
 	await capture(page, "item-movement");
-	await scrollDown(page, 400);
+	await scrollContent(page, 400);
 	await capture(page, "item-movement-rows");
 
+	await scrollContent(page, -400);
 	await setOffline(page, true);
 	await capture(page, "offline");
 	await getButton(page, /–/).click();
@@ -73,8 +77,31 @@ test("lists", async ({ demo, openPhone, capture, t }) => {
 	await page.goto("/month-end");
 	await expect(page.getByText(t("analytics:monthEnd.negative_balances.title"))).toBeVisible();
 	await capture(page, "month-end");
-	await getButton(page, t("analytics:monthEnd.lock").split("{")[0].trim()).click();
+});
+
+test("an unfinished month", async ({ facility, api, openPhone, capture, t }) => {
+	const date = getDay(Number(getDay(0).slice(-2)));
+	const item = await api.post("/items", { name: "Филе палтуса", unit: "kg" });
+	const lines = [{ item_id: item.id, qty: "2.5" }];
+	const consumption = { type: "consumption", date, store_from_id: facility.stores.bar, lines };
+	await saveDraft(api, consumption);
+	const { id } = await saveDraft(api, { ...consumption, reason: "spoilage" });
+	await api.post(`/documents/${id}/post`, { confirm_negative_stock: true });
+	const page = await openPhone(facility.manager, "/month-end");
+	const balancesButton = getButton(page, t("analytics:monthEnd.negative_balances.open"));
+	await expect(balancesButton).toBeVisible();
+	await capture(page, "month-end-unfinished");
+
+	await balancesButton.click();
+	await capture(page, "negative-balances");
+
+	await getButton(page, t("actions.close")).click();
+	await getButton(page, t("analytics:monthEnd.lock", { date: "" }).trim()).click();
 	await capture(page, "lock");
+
+	await getButton(page, t("analytics:monthEnd.confirmAnyway")).click();
+	await expect(page.getByRole("alert")).toContainText(t("analytics:monthEnd.locked", { date: "" }));
+	await capture(page, "month-end-locked");
 });
 
 test("imports", async ({ demo, openPhone, capture, t }) => {

@@ -1,6 +1,6 @@
 import { scan } from "../e2e/support/devices";
 import { getDay, postDocument, saveDraft } from "../e2e/support/documents";
-import { connectApi, expect, getButton, scrollDown, setOffline, test } from "./support";
+import { connectApi, expect, getButton, scrollContent, setOffline, test } from "./support";
 
 const LONG_NAMES = {
 	en: {
@@ -62,7 +62,7 @@ test("long names and large sums", async ({ facility, locale, openPhone, capture,
 		await expect(page.getByText(longName).first()).toBeVisible();
 		await capture(page, `long-${name}`);
 		if (path.startsWith("/analytics")) {
-			await scrollDown(page);
+			await scrollContent(page);
 			await capture(page, `long-${name}-end`);
 		}
 	}

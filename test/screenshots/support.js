@@ -30,8 +30,8 @@ async function listViolations(page) {
 	);
 }
 
-/** Scrolls the content in the middle of the screen down by `distance` points, or to its end. */
-export async function scrollDown(page, distance = 10_000) {
+/** Scrolls the content in the middle of the screen by `distance` points; by default, to its end. */
+export async function scrollContent(page, distance = 10_000) {
 	const { width, height } = page.viewportSize();
 	await page.mouse.move(width / 2, height / 2);
 	await page.mouse.wheel(0, distance);
@@ -39,15 +39,16 @@ export async function scrollDown(page, distance = 10_000) {
 
 /**
  * Runs in the page. With `isMobile`, Chromium's text-size-adjust multiplies font size and line
- * height only, as a phone's font scale does. On a phone, icons do not scale, and `Screen` caps a
- * large title at 110%.
+ * height only, as a phone's font scale does. On a phone, icons do not scale, and large titles and
+ * the tab bar stop at 110%.
  */
 function applyFontScale(fontScale) {
 	const styleSheet = new CSSStyleSheet();
 	styleSheet.replaceSync(`
 		body { text-size-adjust: ${fontScale * 100}% }
 		[style*="font-family: ionicons"] { text-size-adjust: 100% }
-		h1[style*="font-size: 24px"] { text-size-adjust: ${Math.min(fontScale, 1.1) * 100}% }
+		h1[style*="font-size: 24px"],
+		[role="tab"] > [style*="font-size: 11px"] { text-size-adjust: ${Math.min(fontScale, 1.1) * 100}% }
 	`);
 	document.adoptedStyleSheets.push(styleSheet);
 }

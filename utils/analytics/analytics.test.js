@@ -1,6 +1,7 @@
+import { createFormatters } from "../../src/i18n/formatters";
 import { createChartModel } from "./chartModel";
 import { getDrillDownParams, readFilters, toReportQuery } from "./filters";
-import { resolvePreset } from "./period";
+import { formatPeriod, resolvePreset } from "./period";
 import { computeChange, sortRows } from "./reportKinds";
 
 test.each([
@@ -9,6 +10,17 @@ test.each([
 	["this_quarter", "2028-01-01", "2028-03-31"],
 ])("on 31 March 2028 the preset %s is %s to %s", (preset, from, to) => {
 	expect(resolvePreset(preset, "2028-03-31")).toEqual({ from, to });
+});
+
+test.each([
+	["2026-12-13", "2027-01-11", "13 Dec – 11 Jan"],
+	["2026-11-13", "2026-12-12", "13 Nov – 12 Dec 2026"],
+	["2025-12-13", "2027-01-11", "13 Dec 2025 – 11 Jan 2027"],
+	["2026-12-13", "2026-12-13", "13 Dec 2026"],
+])("in January 2027 the period from %s to %s reads %s", (from, to, expected) => {
+	const format = { ...createFormatters({ language: "en" }), getToday: () => "2027-01-11" };
+
+	expect(formatPeriod({ from, to }, format).replace(/\s/g, " ")).toBe(expected);
 });
 
 test("a link's dates win over its preset, and its other params are dropped", () => {

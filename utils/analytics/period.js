@@ -7,6 +7,8 @@ import { startOfMonth } from "date-fns/startOfMonth";
 import { startOfQuarter } from "date-fns/startOfQuarter";
 import { startOfYear } from "date-fns/startOfYear";
 
+import { NO_BREAK_SPACE } from "../formatNumber";
+
 const getLastDays = (dayCount) => (today) => [addDays(today, 1 - dayCount), today];
 const getMonthBounds = (day) => [startOfMonth(day), endOfMonth(day)];
 
@@ -39,11 +41,18 @@ export function getPastMonth(today, monthCount) {
 	return toPeriod(getMonthBounds(addMonths(parseISO(today), -monthCount)));
 }
 
-/** Shows years unless the whole period is in this year or ends in it after less than a year. */
-export function formatPeriod({ from, to }, formatters) {
+/**
+ * Shows no year for a period of under a year that ends in this year, and otherwise shows each year
+ * once. A line can break only between the two days.
+ */
+export function formatPeriod({ from, to }, { formatDate, formatShortDate, getToday }) {
+	const getYear = (day) => day.slice(0, 4);
 	const isRecent =
-		to.slice(0, 4) === formatters.getToday().slice(0, 4) &&
-		addMonths(parseISO(from), 12) > parseISO(to);
-	const formatDay = isRecent ? formatters.formatShortDate : formatters.formatDate;
-	return from === to ? formatDay(to) : `${formatDay(from)} – ${formatDay(to)}`;
+		getYear(to) === getYear(getToday()) && addMonths(parseISO(from), 12) > parseISO(to);
+	const start =
+		isRecent || getYear(from) === getYear(to) ? formatShortDate(from) : formatDate(from);
+	const end = isRecent ? formatShortDate(to) : formatDate(to);
+	return (from === to ? [end] : [start, end])
+		.map((text) => text.replaceAll(" ", NO_BREAK_SPACE))
+		.join(" – ");
 }

@@ -19,7 +19,7 @@ import {
 
 export default function AccessCodesScreen() {
 	const { t } = useTranslation("administration");
-	const { formatDateTime } = useFormat();
+	const { formatWithPattern } = useFormat();
 	const query = useAccessCodes();
 	const [isIssuing, setIsIssuing] = useState(false);
 	const [selectedCode, setSelectedCode] = useState(null);
@@ -44,7 +44,9 @@ export default function AccessCodesScreen() {
 		>
 			<Pill
 				icon="time"
-				label={t("accessCodes.expires", { time: formatDateTime(code.expires_at) })}
+				label={t("accessCodes.expires", {
+					time: formatWithPattern(code.expires_at, "d MMM, HH:mm"),
+				})}
 			/>
 		</Row>
 	);

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -5,6 +6,7 @@ import { useAdministrativeAction } from "../../../hooks/useAdministration";
 import { useForm } from "../../../hooks/useForm";
 import { refreshProfile } from "../../../services/sessionService";
 import { updateFacility } from "../../../src/api/generated";
+import { useFormat } from "../../../src/i18n/useFormat";
 import { useSessionStore } from "../../../src/stores/useSessionStore";
 import { createFacilityForm, parseFacilityForm } from "../../administration/administrationForms";
 import WeightBarcodeFields from "../../administration/WeightBarcodeFields";
@@ -22,6 +24,8 @@ function getHoursHintKey({ opens_at, closes_at }) {
 
 export default function FacilityScreen() {
 	const { t } = useTranslation("administration");
+	const { formatWithPattern } = useFormat();
+	const [now] = useState(Date.now);
 	const facility = useSessionStore((session) => session.profile.facility);
 	const form = useForm(() => createFacilityForm(facility), parseFacilityForm);
 	const mutation = useAdministrativeAction([], (body) =>
@@ -52,7 +56,7 @@ export default function FacilityScreen() {
 			<WeightBarcodeFields form={form} />
 			<Group title={t("facility.fixed")}>
 				<DetailRow label={t("facility.plan")} value={t(`plans.${facility.plan}`)} />
-				<DetailRow label={t("facility.timeZone")} value={facility.timezone} />
+				<DetailRow label={t("facility.timeZone")} value={formatWithPattern(now, "'UTC'xxx")} />
 				<DetailRow
 					label={t("facility.valuation")}
 					value={t(facility.reclaims_vat ? "facility.withoutVat" : "facility.withVat")}

@@ -26,5 +26,10 @@ export const handlers = {
 		return answer;
 	},
 	"PUT /attachments/:id": ({ path, query, body }) => ({
-...query, id: path.id, content_type: "application/octet-stream", size: body.byteLength, created_at: new Date().toISOString() }),
+		...query,
+		id: path.id,
+		content_type: "application/octet-stream",
+		size: body.byteLength,
+		created_at: new Date().toISOString(),
+	}),
 };
