@@ -15,7 +15,8 @@ export function useFindings() {
 	);
 	return useQuery({
 		queryKey: QUERY_KEY,
-		queryFn: async ({ signal }) => (await listFindings({ signal })).data.items,
+		queryFn: async ({ signal }) =>
+			(await listFindings({ query: { allow_stale: true }, signal })).data.items,
 		enabled,
 	});
 }

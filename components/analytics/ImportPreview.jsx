@@ -5,8 +5,6 @@ import { Banner, DetailRow, Group, GroupedList, Row, Stack } from "../ui";
 
 const MAX_NAME_COUNT = 8;
 
-const getIndexKey = (_row, index) => index;
-
 /** What an import would save and each cell that stops a row. `onAnswer` takes request parameters. */
 export default function ImportPreview({ kind, result, header, onAnswer }) {
 	const { t, format } = useReportContext();
@@ -60,12 +58,7 @@ export default function ImportPreview({ kind, result, header, onAnswer }) {
 		</Stack>
 	);
 	return (
-		<GroupedList
-			sections={sections}
-			keyExtractor={getIndexKey}
-			renderItem={renderItem}
-			ListHeaderComponent={listHeader}
-		/>
+		<GroupedList sections={sections} renderItem={renderItem} ListHeaderComponent={listHeader} />
 	);
 }
 

@@ -17,8 +17,6 @@ import { Chip, GroupedList, IconButton, Inline, OptionSheet, Stack, Text } from 
 import { EntryRow, ReportRow } from "./ReportRows";
 import ReportSummary from "./ReportSummary";
 
-const getIndexKey = (_row, index) => index;
-
 /** The whole report as one list: its summary, its rows, then the documents behind them. */
 export default function ReportTable({ report, filters, onRefresh }) {
 	const { t } = useTranslation("analytics");
@@ -78,7 +76,6 @@ export default function ReportTable({ report, filters, onRefresh }) {
 	return (
 		<GroupedList
 			sections={sections}
-			keyExtractor={getIndexKey}
 			renderItem={renderItem}
 			ListHeaderComponent={header}
 			onRefresh={onRefresh}

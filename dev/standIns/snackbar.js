@@ -1,4 +1,5 @@
 import { DARK_THEME, FONTS } from "../../constants/theme";
+import { getSnackbarMargin } from "../../services/device/snackbarMargin";
 
 const DURATION_MS = 4000;
 const ELEMENT_ID = "snackbar";
@@ -17,10 +18,11 @@ function createActionButton({ label, onPress }, bar) {
 }
 
 export const snackbar = {
-	show({ text, action }) {
+	show({ text, action, barHeight }) {
 		document.getElementById(ELEMENT_ID)?.remove();
 		const bar = Object.assign(document.createElement("div"), { id: ELEMENT_ID, role: "status" });
-		bar.style.cssText = `position: fixed; inset: auto 16px 140px; z-index: 10000; display: flex;
+		bar.style.cssText = `position: fixed; inset: auto 16px ${getSnackbarMargin(barHeight)}px;
+			z-index: 10000; display: flex;
 			justify-content: space-between; gap: 12px; padding: 14px 16px; border-radius: 14px;
 			pointer-events: none; background: ${colors.elevated}; color: ${colors.text};
 			font: 15px ${FONTS.regular}`;

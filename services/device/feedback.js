@@ -2,25 +2,24 @@ import * as Haptics from "expo-haptics";
 import { Keyboard, Platform } from "react-native";
 import { Snackbar } from "react-native-snackbar";
 import { DARK_THEME } from "../../constants/theme";
+import { getSnackbarMargin } from "./snackbarMargin";
 
 const ACTION_DURATION_MS = 6000;
-// Keeps the message above the tab bar and a screen's total and main button.
-const BOTTOM_MARGIN = 140;
 
 // The keyboard of iOS is a window above the snackbar's. Android moves the snackbar itself.
-function getBottomMargin() {
+function getBottomMargin(barHeight) {
 	const keyboardHeight = Platform.OS === "ios" ? (Keyboard.metrics()?.height ?? 0) : 0;
-	return BOTTOM_MARGIN + Math.round(keyboardHeight);
+	return Math.round(getSnackbarMargin(barHeight) + keyboardHeight);
 }
 
 export const snackbar = {
-	show({ text, action }) {
+	show({ text, action, barHeight }) {
 		const { colors } = DARK_THEME;
 		Snackbar.show({
 			text,
 			duration: action ? ACTION_DURATION_MS : Snackbar.LENGTH_LONG,
 			numberOfLines: 4,
-			marginBottom: getBottomMargin(),
+			marginBottom: getBottomMargin(barHeight),
 			textColor: colors.text,
 			backgroundColor: colors.elevated,
 			action: action && {

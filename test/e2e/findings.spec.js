@@ -2,7 +2,11 @@ import { expect, test } from "./support";
 import { getDay, postDocument, stockKitchen } from "./support/documents";
 import { getButton, getExactButton } from "./support/locators";
 
-const FINDINGS_PATH = "/assistant?segment=findings";
+/** The app reads stored findings, which a request without `allow_stale` brings up to date. */
+async function openFindings({ facility, api, openPhone }) {
+	await api.get("/findings");
+	return openPhone(facility.manager, "/assistant?segment=findings");
+}
 
 test("a price rise is dismissed, restored and opens the suppliers' prices", async ({
 	facility,
@@ -12,7 +16,7 @@ test("a price rise is dismissed, restored and opens the suppliers' prices", asyn
 	const { kitchen, halibut } = await stockKitchen(api);
 	const lines = [{ item_id: halibut.id, qty: "2", price: "1400" }];
 	await postDocument(api, { type: "receipt", store_to_id: kitchen.id, lines });
-	const page = await openPhone(facility.manager, FINDINGS_PATH);
+	const page = await openFindings({ facility, api, openPhone });
 	await expect(page.getByText("Now 1,400 ₽/kg against an average of 1,250 ₽.")).toBeVisible();
 
 	await getButton(page, "Dismiss").click();
@@ -32,7 +36,7 @@ test("idle stock drafts a transfer to the store that uses it", async ({
 	const lines = [{ item_id: halibut.id, qty: "1.5", price: "1250" }];
 	await postDocument(api, { type: "receipt", date: getDay(41), store_to_id: bar.id, lines });
 	await postDocument(api, { type: "consumption", store_from_id: kitchen.id, lines });
-	const page = await openPhone(facility.manager, FINDINGS_PATH);
+	const page = await openFindings({ facility, api, openPhone });
 
 	await getButton(page, "Draft a transfer").click();
 

@@ -1,5 +1,6 @@
 import {
 	chooseFiles,
+	connectApi,
 	createCsvFile,
 	createFacility,
 	expect,
@@ -25,6 +26,8 @@ const MESSAGES = {
 };
 
 test("chat and findings", async ({ demo, openPhone, capture, t, locale }) => {
+	// Computes the findings, which the app only reads.
+	await connectApi(demo.manager).get("/findings");
 	const page = await openPhone(demo.manager, "/assistant");
 	async function sendMessage(text, expectedLocator) {
 		await page.getByRole("textbox").fill(text);
