@@ -53,7 +53,7 @@ func TestEachFilterSelectsItsDocument(t *testing.T) {
 	nextDay := testrecords.Date.AddDate(0, 0, 1)
 
 	for _, filter := range []document.Filter{
-		{Search: "a-58"}, {Search: "GREEN"}, {Search: "свекл"}, {Search: "скидка"}, {Search: "%"}, {Search: "объём"},
+		{Search: "a-58"}, {Search: "GREEN"}, {Search: "свекл"}, {Search: "скидка"}, {Search: "%"}, {Search: "5% з"}, {Search: "58"}, {Search: "объём"},
 		{Search: "green", ItemID: input.Lines[0].ItemID},
 		{Type: &input.Type}, {SupplierID: input.SupplierID}, {StoreID: &f.KitchenID}, {ItemID: input.Lines[0].ItemID},
 		{From: &nextDay, To: &nextDay},

@@ -5,8 +5,10 @@ import (
 	"context"
 	"fmt"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"zapas/api"
 	"zapas/internal/database"
@@ -19,13 +21,12 @@ const (
 	recentPageCount     = 4
 )
 
-const hasSearchedText = `d.search_text LIKE ANY (@patterns)`
+const trigramLength = 3
 
 var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
 
 // search returns the latest limit documents of selected that match the name key searchKey. Each matching
-// item and supplier yields its latest documents from an index, and numbers and comments have a trigram
-// index, which needs three letters or digits in a row.
+// item and supplier yields its latest documents from an index, and so do numbers and comments.
 func search(ctx context.Context, db database.Querier, selected *selection, searchKey string, limit int) ([]api.DocumentSummary, error) {
 	var itemIDs, supplierIDs []uuid.UUID
 	err := db.QueryRow(ctx, `
@@ -36,17 +37,18 @@ func search(ctx context.Context, db database.Querier, selected *selection, searc
 		return nil, fmt.Errorf("search items and suppliers for %q: %w", searchKey, err)
 	}
 	arguments := selected.arguments
-	arguments["item_ids"], arguments["supplier_ids"], arguments["patterns"] = itemIDs, supplierIDs, buildPatterns(searchKey)
+	arguments["item_ids"], arguments["supplier_ids"] = itemIDs, supplierIDs
+	hasText := buildTextCondition(searchKey, arguments)
 
 	if len(itemIDs) > maxIndexedItemCount {
 		arguments["recent_count"] = recentPageCount * limit
-		summaries, err := querySummaries(ctx, db, buildKeyCondition(selectRecentMatches(selected)), arguments)
+		summaries, err := querySummaries(ctx, db, buildKeyCondition(selectRecentMatches(selected, hasText)), arguments)
 		if err != nil || len(summaries) == limit {
 			return summaries, err
 		}
 	}
 
-	queries := []string{`(` + selected.selectLatest(`documents`, hasSearchedText) + `)`}
+	queries := []string{`(` + selected.selectLatest(`documents`, hasText) + `)`}
 	if len(supplierIDs) > 0 {
 		queries = append(queries, `SELECT latest.* FROM unnest(@supplier_ids::uuid[]) supplier (id),
 			LATERAL (`+selected.selectLatest(`documents`, `d.supplier_id = supplier.id`)+`) latest`)
@@ -59,17 +61,23 @@ func search(ctx context.Context, db database.Querier, selected *selection, searc
 }
 
 // selectRecentMatches returns a query of the matches among the latest @recent_count documents.
-func selectRecentMatches(selected *selection) string {
+func selectRecentMatches(selected *selection, hasText string) string {
 	// The scalar subquery stays a lookup per document. EXISTS would hash all lines of the items.
 	return `
 		SELECT d.occurred_at, d.id FROM (SELECT * FROM documents d WHERE ` + selected.condition + latestFirst + ` LIMIT @recent_count) d
-		WHERE ` + hasSearchedText + ` OR d.supplier_id = ANY (@supplier_ids)
+		WHERE ` + hasText + ` OR d.supplier_id = ANY (@supplier_ids)
 			OR (SELECT true FROM document_lines l WHERE l.document_id = d.id AND l.item_id IN (SELECT unnest(@item_ids::uuid[])) LIMIT 1)`
 }
 
-// buildPatterns returns the LIKE patterns for the two parts of documents.search_text.
-func buildPatterns(searchKey string) []string {
+// buildTextCondition returns the condition on a document's number and comment, and adds its values to arguments.
+func buildTextCondition(searchKey string, arguments pgx.NamedArgs) string {
 	// A search for "№" has an empty number key, which every document would match.
 	numberKey := cmp.Or(GetNumberKey(searchKey), searchKey)
-	return []string{"%" + likeEscaper.Replace(numberKey) + "%", "%" + likeEscaper.Replace(searchKey) + "%"}
+	if utf8.RuneCountInString(numberKey) < trigramLength {
+		// LIKE would read the whole trigram index, which is slower than reading the documents.
+		arguments["number_key"], arguments["search_key"] = numberKey, searchKey
+		return `(strpos(d.search_text, @number_key) > 0 OR strpos(d.search_text, @search_key) > 0)`
+	}
+	arguments["patterns"] = []string{"%" + likeEscaper.Replace(numberKey) + "%", "%" + likeEscaper.Replace(searchKey) + "%"}
+	return `d.search_text LIKE ANY (@patterns)`
 }
