@@ -91,7 +91,11 @@ func (t *tools) explainFileFailure(err error) answer {
 }
 
 func (s *Service) completeAnswer(ctx context.Context, principal auth.Principal, pending pendingAnswer) error {
-	t, err := s.newTools(ctx, s.pool, principal)
+	var fingerprint string
+	if err := s.pool.QueryRow(ctx, selectFingerprint, principal.FacilityID).Scan(&fingerprint); err != nil {
+		return fmt.Errorf("compute catalogue fingerprint of facility %s: %w", principal.FacilityID, err)
+	}
+	t, err := s.newTools(ctx, s.pool, principal, fingerprint)
 	if err != nil {
 		return err
 	}
@@ -116,7 +120,8 @@ func (s *Service) completeAnswer(ctx context.Context, principal auth.Principal, 
 		if err != nil {
 			return err
 		}
-		return saveAnswer(ctx, tx, principal, pending.QuestionID, result)
+		_, err = saveAnswer(ctx, tx, principal, pending.QuestionID, result)
+		return err
 	})
 }
 
@@ -188,7 +193,8 @@ func (s *Service) answerWaybill(ctx context.Context, t *tools, pending pendingAn
 	}
 	result := t.describeDraft(draft)
 	result.plan = planner.Plan{Language: pending.Plan.Language}
-	return saveAnswer(ctx, s.pool, t.principal, pending.QuestionID, result)
+	_, err = saveAnswer(ctx, s.pool, t.principal, pending.QuestionID, result)
+	return err
 }
 
 // planTable returns the plan of message.Intent with the table's rows as its lines.

@@ -6,7 +6,6 @@ import (
 	"github.com/google/uuid"
 
 	"zapas/internal/assistant/planner"
-	"zapas/internal/catalog"
 )
 
 const maxChoiceCount = 6
@@ -50,7 +49,7 @@ func (t *tools) ask(gap planner.Gap) answer {
 func (t *tools) listItemChoices(line planner.Line) []string {
 	names := t.listItemNames(line.ItemIDs[:min(len(line.ItemIDs), maxChoiceCount)])
 	if len(names) == 0 && line.Text != "" {
-		for _, item := range catalog.NewMatcher(t.index.Items).Match(line.Text).Suggestions {
+		for _, item := range t.index.getMatcher().Match(line.Text).Suggestions {
 			names = append(names, item.Name)
 		}
 	}

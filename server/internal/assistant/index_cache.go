@@ -2,10 +2,10 @@ package assistant
 
 import (
 	"context"
-	"fmt"
 	"sync"
 
 	"github.com/google/uuid"
+	lru "github.com/hashicorp/golang-lru/v2"
 
 	"zapas/internal/account"
 	"zapas/internal/assistant/planner"
@@ -15,38 +15,66 @@ import (
 	"zapas/internal/recipe"
 )
 
-// indexCache keeps each location's planner.Index, because stemming a catalogue takes longer than a report.
+// The limits of indexCache.
+const (
+	maxCachedIndexCount = 1000
+	maxCachedItemCount  = 50_000
+)
+
+// selectFingerprint changes with the catalogue of facility $1. xmin changes with every write of a
+// row, so it shows a change that any replica made.
+const selectFingerprint = `
+	SELECT count(*) || ':' || coalesce(sum(xmin::text::bigint), 0) FROM (
+		SELECT xmin FROM items WHERE facility_id = $1 UNION ALL SELECT xmin FROM suppliers WHERE facility_id = $1
+		UNION ALL SELECT xmin FROM stores WHERE facility_id = $1 UNION ALL SELECT xmin FROM recipe_cards WHERE facility_id = $1) records`
+
+// indexCache keeps the indexes of recently active locations, because building one takes longer than a report.
 type indexCache struct {
-	entriesByLocation sync.Map
+	indexesByLocation *lru.Cache[uuid.UUID, *catalogIndex]
 }
 
-type cachedIndex struct {
+type catalogIndex struct {
+	*planner.Index
 	fingerprint string
-	index       *planner.Index
+	// getMatcher builds the matcher on its first call, since only an unknown name needs it.
+	getMatcher func() *catalog.Matcher
 }
 
-// load returns the index of principal's location as db sees it. xmin changes with every write of a
-// row, so the fingerprint shows a change that any replica made.
-func (c *indexCache) load(ctx context.Context, db database.Querier, principal auth.Principal) (*planner.Index, error) {
-	var fingerprint string
-	err := db.QueryRow(ctx, `
-		SELECT count(*) || ':' || coalesce(sum(xmin::text::bigint), 0) FROM (
-			SELECT xmin FROM items WHERE facility_id = $1 UNION ALL SELECT xmin FROM suppliers WHERE facility_id = $1
-			UNION ALL SELECT xmin FROM stores WHERE facility_id = $1 UNION ALL SELECT xmin FROM recipe_cards WHERE facility_id = $1) records`,
-		principal.FacilityID).Scan(&fingerprint)
-	if err != nil {
-		return nil, fmt.Errorf("compute catalogue fingerprint of facility %s: %w", principal.FacilityID, err)
-	}
-	if entry, ok := c.entriesByLocation.Load(principal.LocationID); ok && entry.(cachedIndex).fingerprint == fingerprint {
-		return entry.(cachedIndex).index, nil
+func newIndexCache() indexCache {
+	// lru.New fails only for a size below 1.
+	indexes, _ := lru.New[uuid.UUID, *catalogIndex](maxCachedIndexCount)
+	return indexCache{indexes}
+}
+
+// load returns the index of principal's location. fingerprint is the result of selectFingerprint.
+func (c indexCache) load(ctx context.Context, db database.Querier, principal auth.Principal, fingerprint string) (*catalogIndex, error) {
+	if index, ok := c.indexesByLocation.Get(principal.LocationID); ok && index.fingerprint == fingerprint {
+		return index, nil
 	}
 	names, err := loadCatalog(ctx, db, principal)
 	if err != nil {
 		return nil, err
 	}
-	index := planner.NewIndex(names)
-	c.entriesByLocation.Store(principal.LocationID, cachedIndex{fingerprint, index})
+	index := &catalogIndex{
+		Index: planner.NewIndex(names), fingerprint: fingerprint,
+		getMatcher: sync.OnceValue(func() *catalog.Matcher { return catalog.NewMatcher(names.Items) }),
+	}
+	c.add(principal.LocationID, index)
 	return index, nil
+}
+
+// add evicts the least recently used indexes that exceed maxCachedItemCount, but never index itself.
+func (c indexCache) add(locationID uuid.UUID, index *catalogIndex) {
+	c.indexesByLocation.Add(locationID, index)
+	itemCount := 0
+	for _, cached := range c.indexesByLocation.Values() {
+		itemCount += len(cached.Items)
+	}
+	for itemCount > maxCachedItemCount && c.indexesByLocation.Len() > 1 {
+		if _, evicted, ok := c.indexesByLocation.RemoveOldest(); ok {
+			itemCount -= len(evicted.Items)
+		}
+	}
 }
 
 func loadCatalog(ctx context.Context, db database.Querier, principal auth.Principal) (names planner.Catalog, err error) {

@@ -12,6 +12,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"zapas/api"
@@ -27,10 +28,12 @@ import (
 // followUpTimeout is how long a message can continue the previous answer.
 const followUpTimeout = 30 * time.Minute
 
-const selectMessages = `
-	SELECT id, role, question_id, is_pending, text, action, details, created_at,
-		ARRAY(SELECT file_name FROM attachments a WHERE a.id = ANY (attachment_ids) ORDER BY array_position(attachment_ids, a.id)) AS attachments
-	FROM assistant_messages WHERE facility_id = $1 AND location_id = $2 AND employee_id = $3`
+const (
+	// Each file name is a primary key lookup, so a message without files reads no attachment.
+	messageColumns = `id, role, question_id, is_pending, text, action, details, created_at,
+		array_remove(ARRAY(SELECT (SELECT file_name FROM attachments WHERE id = attachment_id) FROM unnest(attachment_ids) attachment_id), NULL) AS attachments`
+	selectMessages = `SELECT ` + messageColumns + ` FROM assistant_messages WHERE facility_id = $1 AND location_id = $2 AND employee_id = $3`
+)
 
 // Service holds conversations.
 type Service struct {
@@ -41,7 +44,7 @@ type Service struct {
 
 // NewService returns a Service that reads the files of messages from attachments.
 func NewService(pool *pgxpool.Pool, attachments *attachment.Service) *Service {
-	return &Service{pool: pool, attachments: attachments}
+	return &Service{pool: pool, attachments: attachments, indexes: newIndexCache()}
 }
 
 // List returns a page of principal's conversation, latest first.
@@ -78,41 +81,60 @@ func (s *Service) Send(ctx context.Context, principal auth.Principal, input api.
 		input.ID = new(uuid.New())
 	}
 	err = pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
-		isNew, err := insertQuestion(ctx, tx, principal, input)
-		if err != nil {
-			return err
+		state, err := insertQuestion(ctx, tx, principal, input)
+		switch {
+		case err != nil:
+		case state.isNewQuestion:
+			message, err = s.answerQuestion(ctx, tx, principal, input, state)
+		default:
+			message, err = getAnswer(ctx, tx, principal, *input.ID)
 		}
-		if isNew {
-			if err := s.answerQuestion(ctx, tx, principal, input); err != nil {
-				return err
-			}
-		}
-		message, err = getAnswer(ctx, tx, principal, *input.ID)
 		return err
 	})
 	return message, err
 }
 
-func insertQuestion(ctx context.Context, tx pgx.Tx, principal auth.Principal, input api.AssistantMessageInput) (isNew bool, err error) {
-	tag, err := tx.Exec(ctx, `
-		INSERT INTO assistant_messages (id, facility_id, location_id, employee_id, role, text, attachment_ids)
-		VALUES ($1, $2, $3, $4, 'user', $5, coalesce($6::uuid[], '{}')) ON CONFLICT DO NOTHING`,
-		input.ID, principal.FacilityID, principal.LocationID, principal.EmployeeID, input.Text, input.AttachmentIds)
-	if err != nil {
-		return false, fmt.Errorf("insert message %s: %w", input.ID, err)
-	}
-	return tag.RowsAffected() > 0, nil
+// conversationState is what an answer depends on besides its question.
+type conversationState struct {
+	isNewQuestion bool
+	// previousPlan is the plan of the latest recent answer, or the zero Plan.
+	previousPlan       planner.Plan
+	catalogFingerprint string
 }
 
-func (s *Service) answerQuestion(ctx context.Context, tx pgx.Tx, principal auth.Principal, input api.AssistantMessageInput) error {
-	t, err := s.newTools(ctx, tx, principal)
-	if err != nil {
-		return err
+// insertQuestion also reads the conversation's state, in the same round trip.
+func insertQuestion(ctx context.Context, tx pgx.Tx, principal auth.Principal, input api.AssistantMessageInput) (state conversationState, err error) {
+	batch := &pgx.Batch{}
+	batch.Queue(`
+		INSERT INTO assistant_messages (id, facility_id, location_id, employee_id, role, text, attachment_ids)
+		VALUES ($1, $2, $3, $4, 'user', $5, coalesce($6::uuid[], '{}')) ON CONFLICT DO NOTHING`,
+		input.ID, principal.FacilityID, principal.LocationID, principal.EmployeeID, input.Text, input.AttachmentIds,
+	).Exec(func(tag pgconn.CommandTag) error {
+		state.isNewQuestion = tag.RowsAffected() > 0
+		return nil
+	})
+	batch.Queue(`
+		SELECT coalesce((
+			SELECT plan FROM assistant_messages
+			WHERE facility_id = $1 AND location_id = $2 AND employee_id = $3 AND role = 'assistant' AND NOT is_pending AND created_at > $4
+			ORDER BY created_at DESC LIMIT 1), '{}')`,
+		principal.FacilityID, principal.LocationID, principal.EmployeeID, time.Now().Add(-followUpTimeout),
+	).QueryRow(func(row pgx.Row) error { return row.Scan(&state.previousPlan) })
+	batch.Queue(selectFingerprint, principal.FacilityID).QueryRow(func(row pgx.Row) error { return row.Scan(&state.catalogFingerprint) })
+	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
+		return state, fmt.Errorf("insert message %s: %w", input.ID, err)
 	}
-	previous, err := findPreviousPlan(ctx, tx, principal)
+	return state, nil
+}
+
+func (s *Service) answerQuestion(
+	ctx context.Context, tx pgx.Tx, principal auth.Principal, input api.AssistantMessageInput, state conversationState,
+) (api.AssistantMessage, error) {
+	t, err := s.newTools(ctx, tx, principal, state.catalogFingerprint)
 	if err != nil {
-		return err
+		return api.AssistantMessage{}, err
 	}
+	previous := state.previousPlan
 	hasAttachments := len(input.AttachmentIds) > 0
 	if hasAttachments {
 		previous = planner.Plan{}
@@ -122,44 +144,36 @@ func (s *Service) answerQuestion(ctx context.Context, tx pgx.Tx, principal auth.
 	}
 
 	var result answer
-	if plan := planner.Parse(input.Text, t.index, t.now, previous); hasAttachments {
+	if plan := planner.Parse(input.Text, t.index.Index, t.now, previous); hasAttachments {
 		result, err = t.deferAnswer(ctx, plan, input.AttachmentIds)
 	} else {
 		result, err = t.run(ctx, plan)
 	}
 	if err != nil {
-		return err
+		return api.AssistantMessage{}, err
 	}
 	return saveAnswer(ctx, tx, principal, *input.ID, result)
 }
 
-// findPreviousPlan returns the plan of the latest recent answer, or the zero Plan.
-func findPreviousPlan(ctx context.Context, db database.Querier, principal auth.Principal) (previous planner.Plan, err error) {
-	err = db.QueryRow(ctx, `
-		SELECT plan FROM assistant_messages
-		WHERE facility_id = $1 AND location_id = $2 AND employee_id = $3 AND role = 'assistant' AND NOT is_pending AND created_at > $4
-		ORDER BY created_at DESC LIMIT 1`,
-		principal.FacilityID, principal.LocationID, principal.EmployeeID, time.Now().Add(-followUpTimeout)).Scan(&previous)
-	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
-		return previous, fmt.Errorf("find previous answer to employee %s: %w", principal.EmployeeID, err)
-	}
-	return previous, nil
-}
-
 // saveAnswer inserts the answer to questionID, or replaces its pending one.
-func saveAnswer(ctx context.Context, tx database.Querier, principal auth.Principal, questionID uuid.UUID, result answer) error {
+func saveAnswer(ctx context.Context, tx database.Querier, principal auth.Principal, questionID uuid.UUID, result answer) (message api.AssistantMessage, err error) {
 	batch := &pgx.Batch{}
 	batch.Queue(`
 		INSERT INTO assistant_messages (id, facility_id, location_id, employee_id, role, question_id, is_pending, text, action, details, plan)
 		VALUES ($1, $2, $3, $4, 'assistant', $5, $6, $7, $8, $9, $10)
-		ON CONFLICT (question_id) DO UPDATE SET is_pending = $6, text = $7, action = $8, details = $9, plan = $10`,
+		ON CONFLICT (question_id) DO UPDATE SET is_pending = $6, text = $7, action = $8, details = $9, plan = $10
+		RETURNING `+messageColumns,
 		uuid.New(), principal.FacilityID, principal.LocationID, principal.EmployeeID, questionID,
-		result.isPending, result.text, result.action, result.details, result.plan)
+		result.isPending, result.text, result.action, result.details, result.plan,
+	).Query(func(rows pgx.Rows) (err error) {
+		message, err = pgx.CollectExactlyOneRow(rows, pgx.RowToStructByName[api.AssistantMessage])
+		return err
+	})
 	live.Queue(batch, live.Event{Resource: "assistant", FacilityID: principal.FacilityID, EmployeeID: principal.EmployeeID})
 	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
-		return fmt.Errorf("save answer to message %s: %w", questionID, err)
+		return message, fmt.Errorf("save answer to message %s: %w", questionID, err)
 	}
-	return nil
+	return message, nil
 }
 
 func getAnswer(ctx context.Context, db database.Querier, principal auth.Principal, questionID uuid.UUID) (api.AssistantMessage, error) {

@@ -31,7 +31,7 @@ type tools struct {
 	*wording
 	db        database.Querier
 	principal auth.Principal
-	index     *planner.Index
+	index     *catalogIndex
 	// now is in the facility's time zone, and today is its date as the planner holds dates.
 	now, today time.Time
 
@@ -63,8 +63,8 @@ var toolsByIntent = map[planner.Intent]func(*tools, context.Context) (answer, er
 	planner.IntentRecipeChange: (*tools).proposeRecipeChange,
 }
 
-func (s *Service) newTools(ctx context.Context, db database.Querier, principal auth.Principal) (*tools, error) {
-	index, err := s.indexes.load(ctx, db, principal)
+func (s *Service) newTools(ctx context.Context, db database.Querier, principal auth.Principal, fingerprint string) (*tools, error) {
+	index, err := s.indexes.load(ctx, db, principal, fingerprint)
 	now := time.Now().In(principal.TimeZone)
 	return &tools{db: db, principal: principal, index: index, now: now, today: calendar.GetDate(now).Time}, err
 }
@@ -117,7 +117,7 @@ func (t *tools) runAction(ctx context.Context) (answer, error) {
 			return answer{}, err
 		}
 	}
-	if gap := t.plan.FindGap(t.index, t.today); gap != nil {
+	if gap := t.plan.FindGap(t.index.Index, t.today); gap != nil {
 		return t.ask(*gap), nil
 	}
 	return toolsByIntent[t.plan.Intent](t, ctx)

@@ -87,10 +87,9 @@ func LinkItem(ctx context.Context, tx database.Querier, facilityID, id uuid.UUID
 // ImportSuppliers takes the system's whole list, with ExternalID set and without ID. A supplier that
 // is not linked to a listed one is linked by tax id, or by name where one of the tax ids is empty.
 func ImportSuppliers(ctx context.Context, tx database.Querier, facilityID uuid.UUID, imported []api.Supplier) error {
-	rows, _ := tx.Query(ctx, selectSuppliers+` ORDER BY id`, facilityID)
-	stored, err := pgx.CollectRows(rows, pgx.RowToStructByName[api.Supplier])
+	stored, err := ListAllSuppliers(ctx, tx, facilityID)
 	if err != nil {
-		return fmt.Errorf("list suppliers: %w", err)
+		return err
 	}
 	byExternalID := map[string]api.Supplier{}
 	for _, external := range imported {

@@ -17,9 +17,8 @@ const (
 	numberConflictPenalty = 0.6
 )
 
-// Matcher finds items by name among a facility's items that are not archived. It is not safe for concurrent use.
+// Matcher finds items by name among a facility's items that are not archived. It is safe for concurrent use.
 type Matcher struct {
-	parser           nameParser
 	entries          []matcherEntry
 	entriesByKey     map[string][]int
 	entriesByTrigram map[string][]int
@@ -39,16 +38,17 @@ type Match struct {
 
 // NewMatcher indexes items.
 func NewMatcher(items []api.Item) *Matcher {
-	matcher := &Matcher{parser: nameParser{}, entriesByKey: map[string][]int{}, entriesByTrigram: map[string][]int{}}
+	matcher := &Matcher{entriesByKey: map[string][]int{}, entriesByTrigram: map[string][]int{}}
 	for _, item := range items {
 		if item.IsArchived {
 			continue
 		}
 		index := len(matcher.entries)
-		name := matcher.parser.parseName(item.Name)
+		name := parseName(item.Name)
 		trigrams := name.listTrigrams()
 		matcher.entries = append(matcher.entries, matcherEntry{item: item, name: name, trigramCount: len(trigrams)})
-		matcher.entriesByKey[name.getKey()] = append(matcher.entriesByKey[name.getKey()], index)
+		key := name.getKey()
+		matcher.entriesByKey[key] = append(matcher.entriesByKey[key], index)
 		for _, trigram := range trigrams {
 			matcher.entriesByTrigram[trigram] = append(matcher.entriesByTrigram[trigram], index)
 		}
@@ -59,7 +59,7 @@ func NewMatcher(items []api.Item) *Matcher {
 // Match returns the only item that text names: the same words and numbers in any order and
 // inflection, apart from packaging. One more or one fewer word gives suggestions instead.
 func (m *Matcher) Match(text string) Match {
-	name := m.parser.parseName(text)
+	name := parseName(text)
 	var sameGoods, sameSpelling []*api.Item
 	for _, index := range m.entriesByKey[name.getKey()] {
 		entry := &m.entries[index]
@@ -90,7 +90,7 @@ func (m *Matcher) suggestItems(name parsedName) []api.Item {
 	}
 
 	type candidate struct {
-		entry     *matcherEntry
+		index     int
 		textScore float64
 		score     float64
 	}
@@ -101,18 +101,18 @@ func (m *Matcher) suggestItems(name parsedName) []api.Item {
 		if sharedCount == 0 || score < minSuggestionScore {
 			continue
 		}
-		current := candidate{entry: entry, textScore: score, score: score}
+		current := candidate{index: index, textScore: score, score: score}
 		if hasConflictingNumbers(name, entry.name) {
 			current.score *= numberConflictPenalty
 		}
 		candidates = append(candidates, current)
 	}
-	slices.SortStableFunc(candidates, func(a, b candidate) int { return cmp.Compare(b.score, a.score) })
+	slices.SortFunc(candidates, func(a, b candidate) int { return cmp.Or(cmp.Compare(b.score, a.score), a.index-b.index) })
 
 	var suggestions []api.Item
 	for _, current := range candidates[:min(suggestionCount, len(candidates))] {
 		if current.textScore >= minShareOfBestScore*candidates[0].score {
-			suggestions = append(suggestions, current.entry.item)
+			suggestions = append(suggestions, m.entries[current.index].item)
 		}
 	}
 	return suggestions

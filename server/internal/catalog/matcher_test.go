@@ -15,7 +15,7 @@ import (
 func createMatcher() *catalog.Matcher {
 	items := []api.Item{{Name: "Old stock", Unit: api.UnitKg, IsArchived: true}}
 	for unit, names := range map[api.Unit][]string{
-		api.UnitKg:  {"Tomatoes", "Cherry tomatoes", "Halibut fillet", "Томаты", "Масло сливочное", "Палтус филе", "Свёкла", "Mint"},
+		api.UnitKg:  {"Tomatoes", "Cherry tomatoes", "Halibut fillet", "Томаты", "Масло сливочное", "Палтус филе", "Свёкла", "Mint", "Печень", "Сметана", "Огурцы"},
 		api.UnitL:   {"Cream 20%", "Cream 33%", "Сливки 20%", "Сливки 33%", "Молоко 3,2%", "Масло подсолнечное", "Kefir"},
 		api.UnitPcs: {"Cola", "Water 0.5 l", "Water 1.5 l", "Mint"},
 	} {
@@ -32,6 +32,8 @@ func TestMatchMapsAnUnambiguousName(t *testing.T) {
 		"TOMATO":                    "Tomatoes",
 		"Tomatoes, cherry":          "Cherry tomatoes",
 		"Филе палтуса охл.":         "Палтус филе",
+		"Огурец":                    "Огурцы",
+		"сметаны":                   "Сметана",
 		"свекла свежая":             "Свёкла",
 		"Молоко 3.2 % 950мл":        "Молоко 3,2%",
 		"Cream 33% 12 x 0.95 l":     "Cream 33%",
@@ -56,6 +58,7 @@ func TestMatchOnlySuggestsWhenUnsure(t *testing.T) {
 		"Kefir 1%":  "Kefir",
 		"Cola 2 l":  "Cola",
 		"Mint":      "Mint",
+		"Печенье":   "Печень",
 		"Масло слив. Крестьянское 72,5%":   "Масло сливочное",
 		"Haiibut filiet skinless, Iceland": "Halibut fillet",
 	} {

@@ -6,8 +6,6 @@ import (
 	"strings"
 	"unicode"
 
-	"github.com/kljensen/snowball/english"
-	"github.com/kljensen/snowball/russian"
 	"github.com/shopspring/decimal"
 
 	"zapas/api"
@@ -29,10 +27,7 @@ type parsedName struct {
 	sizes   []string
 }
 
-// nameParser remembers stems, because a catalogue repeats its words.
-type nameParser map[string]string
-
-func (stems nameParser) parseName(text string) parsedName {
+func parseName(text string) parsedName {
 	var name parsedName
 	text = GetNameKey(text)
 	if strings.ContainsAny(text, "xх×*/") && strings.ContainsFunc(text, unicode.IsDigit) {
@@ -41,8 +36,8 @@ func (stems nameParser) parseName(text string) parsedName {
 	tokens := tokenPattern.FindAllString(text, -1)
 	for index := 0; index < len(tokens); index++ {
 		if token := tokens[index]; !unicode.IsDigit(rune(token[0])) {
-			if stem := stems.getStem(token); stem != "" {
-				name.words = append(name.words, stem)
+			if _, isMeasure := vocabulary.FindMeasure(token); !isMeasure && !slices.Contains(neutralWords, token) {
+				name.words = append(name.words, vocabulary.GetStem(token))
 			}
 			continue
 		}
@@ -68,24 +63,6 @@ func removePackCount(size string) string {
 		return size
 	}
 	return match[2] + " " + match[3] + " "
-}
-
-// getStem returns "" for a measure or a neutral word.
-func (stems nameParser) getStem(word string) string {
-	stem, ok := stems[word]
-	if ok {
-		return stem
-	}
-	_, isMeasure := vocabulary.FindMeasure(word)
-	switch {
-	case isMeasure || slices.Contains(neutralWords, word):
-	case strings.ContainsFunc(word, func(letter rune) bool { return unicode.Is(unicode.Cyrillic, letter) }):
-		stem = russian.Stem(word, true)
-	default:
-		stem = english.Stem(word, true)
-	}
-	stems[word] = stem
-	return stem
 }
 
 func toSet(values []string) []string {

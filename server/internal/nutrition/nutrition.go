@@ -11,6 +11,7 @@ import (
 	"fmt"
 	"slices"
 	"strings"
+	"sync"
 	"unicode"
 
 	"github.com/shopspring/decimal"
@@ -40,13 +41,18 @@ func readReferences() []api.NutritionReference {
 	return result
 }
 
-// SuggestReferences returns up to three foods whose name in either language resembles name, the closest first.
-func SuggestReferences(name string) []api.NutritionReference {
+// getMatcher indexes both names of each reference. An item's ExternalID is its NDB number.
+var getMatcher = sync.OnceValue(func() *catalog.Matcher {
 	var names []api.Item
 	for _, reference := range references {
 		names = append(names, api.Item{Name: reference.NameEn, ExternalID: &reference.SourceID}, api.Item{Name: reference.NameRu, ExternalID: &reference.SourceID})
 	}
-	match := catalog.NewMatcher(names).Match(name)
+	return catalog.NewMatcher(names)
+})
+
+// SuggestReferences returns up to three foods whose name in either language resembles name, the closest first.
+func SuggestReferences(name string) []api.NutritionReference {
+	match := getMatcher().Match(name)
 	if match.Item != nil {
 		match.Suggestions = []api.Item{*match.Item}
 	}

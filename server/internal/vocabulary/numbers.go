@@ -204,15 +204,3 @@ func getWord(words []string, index int) string {
 	}
 	return ""
 }
-
-// ListUnitWords returns the measure and pack words of both languages.
-func ListUnitWords() []string {
-	var words []string
-	for word := range measuresByWord {
-		words = append(words, word)
-	}
-	for word := range packKindsByWord {
-		words = append(words, word)
-	}
-	return words
-}

@@ -1,10 +1,13 @@
-// Package vocabulary reads the Russian and English number and unit words that the server shares with the app.
+// Package vocabulary knows Russian and English words: their stems, and the number and unit words that
+// the server shares with the app.
 package vocabulary
 
 import (
 	_ "embed" // Embeds vocabulary.json.
 	"encoding/json"
 	"fmt"
+	"maps"
+	"slices"
 	"strings"
 
 	"github.com/shopspring/decimal"
@@ -73,4 +76,11 @@ func indexUnitWords() (map[string]Measure, map[string]PackKind) {
 		}
 	}
 	return measures, packKinds
+}
+
+// ListUnitWords returns the measure and pack words of both languages, sorted.
+func ListUnitWords() []string {
+	words := slices.AppendSeq(slices.Collect(maps.Keys(measuresByWord)), maps.Keys(packKindsByWord))
+	slices.Sort(words)
+	return words
 }

@@ -99,19 +99,6 @@ func (index *Index) add(added entry, name string) {
 	}
 }
 
-// getSoundKey returns the key of word's sound in its own alphabet, or in the other one.
-func getSoundKey(word string, isOtherAlphabet bool) string {
-	sound := getSound(word)
-	switch {
-	case sound == "":
-		return ""
-	case isCyrillic(word) != isOtherAlphabet:
-		return "ru:" + sound
-	default:
-		return "en:" + sound
-	}
-}
-
 func normalizeNumeral(text string) string {
 	return strings.ReplaceAll(text, ",", ".")
 }

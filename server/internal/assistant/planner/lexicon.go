@@ -82,10 +82,10 @@ func indexGlossary() map[string][]glossaryPhrase {
 			for _, name := range names {
 				var stems []string
 				for word := range strings.FieldsSeq(name) {
-					stems = append(stems, getStem(word))
+					stems = append(stems, vocabulary.GetStem(word))
 				}
 				phrases[stems[0]] = append(phrases[stems[0]], glossaryPhrase{stems, shared})
-				if len(stems) == 2 && isCyrillic(name) {
+				if len(stems) == 2 && vocabulary.IsCyrillic(name) {
 					phrases[stems[1]] = append(phrases[stems[1]], glossaryPhrase{[]string{stems[1], stems[0]}, shared})
 				}
 			}
@@ -105,7 +105,7 @@ func matchesPattern(word, pattern string) bool {
 func annotate(tokens []token) {
 	for index := range tokens {
 		if current := &tokens[index]; current.isWord() {
-			current.stem, current.sound = getStem(current.text), getSound(current.text)
+			current.stem, current.sound = vocabulary.GetStem(current.text), getSound(current.text)
 		}
 	}
 	for index := 0; index < len(tokens); {

@@ -82,7 +82,7 @@ func (m *message) detectLanguage(defaultLanguage Language) Language {
 	for _, word := range m.tokens {
 		if word.isWord() && !word.isClaimed {
 			// Russian messages borrow Latin words, such as "ABC", and English ones borrow no Cyrillic.
-			balance += 3*boolToInt(isCyrillic(word.text)) - 1
+			balance += 3*boolToInt(vocabulary.IsCyrillic(word.text)) - 1
 		}
 	}
 	switch {
@@ -92,7 +92,7 @@ func (m *message) detectLanguage(defaultLanguage Language) Language {
 		return English
 	case defaultLanguage != "":
 		return defaultLanguage
-	case slices.ContainsFunc(m.tokens, func(word token) bool { return isCyrillic(word.text) }):
+	case slices.ContainsFunc(m.tokens, func(word token) bool { return vocabulary.IsCyrillic(word.text) }):
 		return Russian
 	default:
 		return English

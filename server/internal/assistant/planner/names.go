@@ -3,6 +3,8 @@ package planner
 import (
 	"cmp"
 	"slices"
+
+	"zapas/internal/vocabulary"
 )
 
 // nameMatch is how far the start of a token list agrees with one entry.
@@ -27,7 +29,7 @@ func compareWords(word, nameWord token) (isMatch, isLiteral bool) {
 	if slices.ContainsFunc(word.concepts, func(shared *concept) bool { return slices.Contains(nameWord.concepts, shared) }) {
 		return true, false
 	}
-	isTransliteration := word.sound != "" && word.sound == nameWord.sound && isCyrillic(word.text) != isCyrillic(nameWord.text)
+	isTransliteration := word.sound != "" && word.sound == nameWord.sound && vocabulary.IsCyrillic(word.text) != vocabulary.IsCyrillic(nameWord.text)
 	return isTransliteration && word.cues == nil && (word.concepts == nil || nameWord.concepts == nil), false
 }
 

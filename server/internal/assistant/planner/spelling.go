@@ -24,7 +24,7 @@ func buildBaseDictionary() dictionary {
 			words.add(strings.Fields(strings.Join(slices.Concat(current.lines...), " "))...)
 		}
 	}
-	words.add(slices.Sorted(slices.Values(vocabulary.ListUnitWords()))...)
+	words.add(vocabulary.ListUnitWords()...)
 	words.add(numberWords...)
 	return words
 }
@@ -60,7 +60,7 @@ func (index *Index) correctSpelling(tokens []token) {
 }
 
 func (index *Index) isKnownWord(word string) bool {
-	stem := getStem(word)
+	stem := vocabulary.GetStem(word)
 	return index.entriesByKey[stem] != nil || glossaryPhrasesByStem[stem] != nil || index.entriesByKey[getSoundKey(word, true)] != nil ||
 		slices.ContainsFunc(baseDictionary[getDictionaryKey(word)], func(pattern string) bool { return matchesPattern(word, pattern) })
 }
@@ -96,7 +96,7 @@ func measureDistance(letters []rune, known string) float64 {
 	if isLongEnough && max(len(letters)-len(knownLetters), len(knownLetters)-len(letters)) <= 2 {
 		distance = float64(levenshtein.ComputeDistance(string(letters), prefix))
 	}
-	if !isPrefix && isCyrillic(known) {
+	if !isPrefix && vocabulary.IsCyrillic(known) {
 		knownLetters = []rune(strings.TrimRight(known, "аеиоуыьюяй"))
 	} else if !isPrefix {
 		return distance

@@ -6,8 +6,6 @@ import (
 	"strings"
 	"unicode"
 
-	"github.com/kljensen/snowball/english"
-	"github.com/kljensen/snowball/russian"
 	"golang.org/x/text/unicode/norm"
 )
 
@@ -37,8 +35,7 @@ type token struct {
 var (
 	tokenPattern = regexp.MustCompile(`\d{4}-\d\d-\d\d|\d{1,2}:\d\d|\d{1,2}/\d{1,2}(?:/\d{2,4})?|\d+(?:[.,]\d+)*` +
 		`|\pL+(?:['’]\pL+)?|-+>|=>|[-−–—,;:.!?%₽№@=/×→«»"“”()\n]`)
-	contractionPattern   = regexp.MustCompile(`['’](s|re|ve|d|m)$|['’]`)
-	fleetingVowelPattern = regexp.MustCompile(`^(.{3,})[ое]([кц])$`)
+	contractionPattern = regexp.MustCompile(`['’](s|re|ve|d|m)$|['’]`)
 
 	ordinalSuffixes = []string{"st", "nd", "rd", "th", "го", "ого", "е", "ое", "й", "м"}
 )
@@ -78,7 +75,7 @@ func appendToken(tokens []token, next token) []token {
 		next.text = "→"
 	case strings.ContainsAny(next.text, "−–—"):
 		next.text = "-"
-	default:
+	case strings.ContainsAny(next.text, "'’"):
 		next.text = contractionPattern.ReplaceAllString(next.text, "")
 	}
 	return append(tokens, next)
@@ -98,43 +95,6 @@ func (t token) isSeparator() bool {
 
 func (t token) hasCue(cues ...string) bool {
 	return slices.ContainsFunc(cues, func(cue string) bool { return slices.Contains(t.cues, cue) })
-}
-
-func isCyrillic(word string) bool {
-	return strings.ContainsFunc(word, func(letter rune) bool { return unicode.Is(unicode.Cyrillic, letter) })
-}
-
-// getStem stems a Russian word until it stops changing, because Snowball takes some noun endings
-// for verb endings: "сметана" gives "смета" and "сметану" gives "сметан".
-func getStem(word string) string {
-	if !isCyrillic(word) {
-		return english.Stem(word, true)
-	}
-	for {
-		stem := russian.Stem(word, true)
-		if stem == word || len([]rune(stem)) < 3 {
-			return fleetingVowelPattern.ReplaceAllString(word, "$1$2")
-		}
-		word = stem
-	}
-}
-
-var (
-	transliterator = strings.NewReplacer(
-		"а", "a", "б", "b", "в", "v", "г", "g", "д", "d", "е", "e", "ж", "j", "з", "s", "и", "i", "й", "i", "к", "k", "л", "l",
-		"м", "m", "н", "n", "о", "o", "п", "p", "р", "r", "с", "s", "т", "t", "у", "u", "ф", "f", "х", "h", "ц", "s", "ч", "ch",
-		"ш", "sh", "щ", "sh", "ъ", "", "ы", "i", "ь", "", "э", "e", "ю", "u", "я", "a",
-		"ch", "ch", "ck", "k", "ce", "se", "ci", "si", "c", "k", "gh", "g", "ph", "f", "q", "k", "w", "v", "x", "ks", "y", "i", "z", "s")
-	soundEndingPattern = regexp.MustCompile(`(ov|ami|om|[aeiou]+s?|s)$`)
-)
-
-// getSound returns a key that "карбонары" shares with "carbonara", or "" for a word too short to tell.
-func getSound(word string) string {
-	sound := string(slices.Compact([]rune(soundEndingPattern.ReplaceAllString(transliterator.Replace(word), ""))))
-	if len(sound) < 3 {
-		return ""
-	}
-	return sound
 }
 
 func joinSources(tokens []token) string {
