@@ -5,7 +5,6 @@ const UNCOMPILED_PACKAGES = [
 	"@expo",
 	"@react-navigation",
 	"standard-navigation",
-	"@shopify/flash-list",
 	"@formatjs",
 ];
 
