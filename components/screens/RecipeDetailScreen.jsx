@@ -59,12 +59,17 @@ export default function RecipeDetailScreen({ route, navigation }) {
 			{recipe.status === "proposed" && (
 				<Banner message={t(hasActiveCard ? "replacesMessage" : "proposedMessage")} />
 			)}
-			<Inline align="stretch">
+			<Inline isWrapping align="stretch">
 				<StatCard
+					isHalf
 					label={t(`cost_${recipe.unit}`)}
 					value={formatCurrency(hasCost ? recipe.cost_per_portion : null)}
 				/>
-				<StatCard label={t("output")} value={formatQuantity(recipe.output_qty, recipe.unit)} />
+				<StatCard
+					isHalf
+					label={t("output")}
+					value={formatQuantity(recipe.output_qty, recipe.unit)}
+				/>
 			</Inline>
 			{recipe.items_without_cost.length > 0 && (
 				<Banner

@@ -33,23 +33,25 @@ export function Banner({ title, message, tone = "info", icon, actionLabel, onPre
 				size={18}
 				color={color}
 			/>
-			<View style={styles.text}>
-				{title ? (
+			<View style={styles.content}>
+				<View style={styles.text}>
+					{title ? (
+						<Text variant="bodyStrong" color={color}>
+							{title}
+						</Text>
+					) : null}
+					{message ? (
+						<Text variant="captionStrong" color={color}>
+							{message}
+						</Text>
+					) : null}
+				</View>
+				{actionLabel ? (
 					<Text variant="bodyStrong" color={color}>
-						{title}
-					</Text>
-				) : null}
-				{message ? (
-					<Text variant="captionStrong" color={color}>
-						{message}
+						{actionLabel}
 					</Text>
 				) : null}
 			</View>
-			{actionLabel ? (
-				<Text variant="bodyStrong" color={color}>
-					{actionLabel}
-				</Text>
-			) : null}
 			{onPress && !actionLabel && <Icon name="chevron-forward" size={16} color={color} />}
 		</Container>
 	);
@@ -65,5 +67,14 @@ const styles = StyleSheet.create({
 		borderRadius: RADII.button,
 	},
 	pressable: { minHeight: TOUCH_TARGET },
-	text: { flex: 1 },
+	// An action that would leave the text too little room drops below it.
+	content: {
+		flex: 1,
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "flex-end",
+		columnGap: SPACING.sm,
+	},
+	text: { flexGrow: 1, flexBasis: "60%" },
 });

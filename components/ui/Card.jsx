@@ -72,15 +72,18 @@ export function SectionLabel({ title, action, style }) {
 	);
 }
 
-/** A small card with a label above a figure; several share an Inline. */
-export function StatCard({ label, value, color }) {
+/**
+ * A small card with a label above a figure. Three, or two with `isHalf`, share an Inline with
+ * `isWrapping`; a card whose figure is too wide takes a row of its own.
+ */
+export function StatCard({ label, value, color, isHalf }) {
 	const styles = useStyles();
 	return (
-		<Card style={styles.stat}>
+		<Card style={[styles.stat, isHalf && styles.halfStat]}>
 			<Text variant="caption" color="secondary">
 				{label}
 			</Text>
-			<Text variant="heading" color={color} isNumeric numberOfLines={1} adjustsFontSizeToFit>
+			<Text variant="heading" color={color} isNumeric>
 				{value}
 			</Text>
 		</Card>
@@ -107,6 +110,7 @@ const useStyles = createThemedStyles(({ colors }) => {
 			paddingHorizontal: 2,
 		},
 		sectionTitle: { flex: 1, letterSpacing: 0.8, textTransform: "uppercase" },
-		stat: { flex: 1, gap: 2, paddingVertical: SPACING.md },
+		stat: { flexGrow: 1, minWidth: "28%", maxWidth: "100%", gap: 2, paddingVertical: SPACING.md },
+		halfStat: { minWidth: "48%" },
 	};
 });

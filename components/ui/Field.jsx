@@ -178,7 +178,7 @@ export function PickerField({
 		<FieldFrame label={label} hint={hint} error={error} style={style}>
 			<Touchable
 				aria-label={label ? `${label}: ${text}` : text}
-				style={[styles.box, error && styles.invalid]}
+				style={[styles.box, styles.picker, error && styles.invalid]}
 				{...props}
 			>
 				<Text color={value ? "text" : "secondary"} numberOfLines={2} style={styles.fill}>
@@ -250,6 +250,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		borderColor: colors.border,
 		backgroundColor: colors.card,
 	},
+	picker: { paddingVertical: 6 },
 	focused: { borderColor: colors.accent },
 	invalid: { borderColor: colors.error },
 	input: {

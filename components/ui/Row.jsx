@@ -1,3 +1,4 @@
+import { isValidElement } from "react";
 import { View } from "react-native";
 import { Switch } from "react-native-paper";
 import { SPACING } from "../../constants/theme";
@@ -7,9 +8,9 @@ import { createThemedStyles, useTheme } from "./theme";
 import { Touchable } from "./Touchable";
 
 /**
- * A list row: `icon` (in `tone`) or `leading`, `title` over `subtitle`, then `value` over
- * `valueCaption` or `trailing`. `children`, such as pills, wrap below the text. A second control
- * belongs in `accessory`, outside the pressable area, where screen readers can reach it.
+ * A list row: `icon` (in `tone`) or `leading`, `title` over `subtitle`, then `value` (text over
+ * `valueCaption`, or an element) or `trailing`. `children`, such as pills, wrap below the text. A
+ * second control belongs in `accessory`, outside the pressable area, where screen readers reach it.
  */
 export function Row({
 	title,
@@ -41,15 +42,28 @@ export function Row({
 			{subtitle}
 		</Text>
 	) : null;
+	const text = (
+		<View style={value === undefined ? styles.text : styles.textBesideValue}>
+			<Text variant="bodyStrong" color={titleColor} numberOfLines={titleLineCount}>
+				{title}
+			</Text>
+			{!isSubtitleWide && subtitleText}
+		</View>
+	);
 	const firstLine = (
 		<>
-			<View style={styles.text}>
-				<Text variant="bodyStrong" color={titleColor} numberOfLines={titleLineCount}>
-					{title}
-				</Text>
-				{!isSubtitleWide && subtitleText}
-			</View>
-			{value !== undefined && <RowValue value={value} color={valueColor} caption={valueCaption} />}
+			{value === undefined ? (
+				text
+			) : (
+				<View style={[styles.textAndValue, hasFooter && styles.topAligned]}>
+					{text}
+					{isValidElement(value) ? (
+						value
+					) : (
+						<RowValue value={value} color={valueColor} caption={valueCaption} />
+					)}
+				</View>
+			)}
 			{trailing}
 			{hasChevron && <Icon name="chevron-forward" size={18} color="secondary" />}
 		</>
@@ -76,13 +90,7 @@ export function Row({
 function RowValue({ value, color, caption }) {
 	const styles = useStyles();
 	const valueText = (
-		<Text
-			variant="bodyStrong"
-			color={color}
-			align="right"
-			isNumeric
-			style={!caption && styles.value}
-		>
+		<Text variant="bodyStrong" color={color} align="right" isNumeric>
 			{value}
 		</Text>
 	);
@@ -168,7 +176,17 @@ const useStyles = createThemedStyles(({ colors }) => {
 		body: { flex: 1 },
 		firstLine: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
 		text: { flex: 1 },
-		value: { maxWidth: "55%", flexShrink: 0 },
+		// A value that would leave the title too little room drops below it.
+		textAndValue: {
+			flex: 1,
+			flexDirection: "row",
+			flexWrap: "wrap",
+			alignItems: "center",
+			justifyContent: "flex-end",
+			columnGap: SPACING.md,
+		},
+		textBesideValue: { flexGrow: 1, flexBasis: "50%" },
+		value: { maxWidth: "100%" },
 		footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6, marginTop: 6 },
 		accessory: { marginLeft: -SPACING.sm, paddingRight: SPACING.xs },
 		detail: { ...row, minHeight: 46 },

@@ -12,6 +12,7 @@ import { Inline, Stack } from "./Layout";
 import { Text } from "./Text";
 import { createThemedStyles, useTheme } from "./theme";
 import { useRefreshControl } from "./useRefreshControl";
+import { useSnackbarClearance } from "./useSnackbar";
 
 // A large title shares its row with buttons, and at 130% a word breaks on a 360-point screen.
 const MAX_LARGE_TITLE_SCALE = 1.1;
@@ -125,13 +126,17 @@ function Header({ title, subtitle, overline, headerRight, onBack, onClose }) {
  */
 export function ActionBar({ summary, total, isTall, children }) {
 	const styles = useStyles();
+	const handleLayout = useSnackbarClearance();
 	const isHidden = useIsKeyboardVisible() && isTall;
 	const paddingBottom = Math.max(useScreenBottomInset(), SPACING.md);
 	return (
-		<Stack style={[styles.actionBar, { paddingBottom }, isHidden && styles.hidden]}>
+		<Stack
+			onLayout={handleLayout}
+			style={[styles.actionBar, { paddingBottom }, isHidden && styles.hidden]}
+		>
 			{summary || total ? (
-				<Inline>
-					<Text variant="caption" color="secondary" style={styles.fill}>
+				<Inline isWrapping justify="flex-end" style={styles.totalLine}>
+					<Text variant="caption" color="secondary" style={styles.summary}>
 						{summary}
 					</Text>
 					<Text variant="heading" isNumeric>
@@ -154,6 +159,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
 	leaveButton: { marginRight: -SPACING.xs },
 	toolbar: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 	content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+	totalLine: { rowGap: 0 },
+	summary: { flexGrow: 1, flexBasis: "30%" },
 	actionBar: {
 		paddingHorizontal: SPACING.lg,
 		paddingTop: SPACING.md,

@@ -1,10 +1,13 @@
 import { View } from "react-native";
-import { RADII, SPACING } from "../../constants/theme";
+import { MAX_FONT_SCALE, RADII, SPACING } from "../../constants/theme";
 import { Icon } from "./Icon";
 import { Pill } from "./Pill";
 import { Text } from "./Text";
 import { createThemedStyles } from "./theme";
 import { Touchable } from "./Touchable";
+
+// At 130% four Russian labels touch on a 360-point screen.
+const MAX_STACKED_FONT_SCALE = 1.1;
 
 /**
  * `options` is `[{ value, label, icon?, badge?, isDisabled? }]`; each has the tab role.
@@ -36,6 +39,7 @@ export function SegmentedControl({ options, value, onChange, isStacked, style })
 							color={color}
 							numberOfLines={1}
 							adjustsFontSizeToFit
+							maxFontSizeMultiplier={isStacked ? MAX_STACKED_FONT_SCALE : MAX_FONT_SCALE}
 							style={styles.label}
 						>
 							{option.label}

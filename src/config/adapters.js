@@ -10,8 +10,8 @@ import { createContext, useContext } from "react";
  * @property {object} secureStore `getItem(key)`, `setItem(key, value)`, `removeItem(key)`.
  * @property {object} network `subscribe((isOnline) => {})` reports the current state and every
  * change, and returns the function that unsubscribes.
- * @property {object} snackbar `show({ text, action?: { label, onPress } })`; screens
- * call `useSnackbar` instead.
+ * @property {object} snackbar `show({ text, action?: { label, onPress }, barHeight? })` keeps the
+ * message above a bottom bar of `barHeight` points; screens call `useSnackbar` instead.
  * @property {object} haptics `tick()`, `success()`, `error()`.
  * @property {Function} DatePicker Component that is open while mounted; screens use `DateField`.
  * @property {object} files
