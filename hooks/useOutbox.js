@@ -2,7 +2,7 @@ import { useShallow } from "zustand/react/shallow";
 
 import { useOutboxStore } from "../src/stores/useOutboxStore";
 
-/** Returns `{ enqueue(kind, subjectId, payload), discard(subjectId), retry(id), flush() }`. */
+/** Returns the signed-in employee's queue; see `openOutbox`. */
 export function useOutbox() {
 	return useOutboxStore((state) => state.outbox);
 }

@@ -4,8 +4,9 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { stocktakesQuery } from "../services/cache/stocktakeQueries";
+import { deleteDraft } from "../services/draftService";
 import { DELETE_DOCUMENT } from "../services/outbox/operations/documents";
-import { OPEN_STOCKTAKE } from "../services/outbox/operations/stocktake";
+import { OPEN_STOCKTAKE, selectEntryOperations } from "../services/outbox/operations/stocktake";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { useStores } from "./useCatalog";
 import { useOutbox, useQueuedOperations } from "./useOutbox";
@@ -21,7 +22,10 @@ export function toQueuedSummary({ subject_id, payload, created_at }) {
 	};
 }
 
-/** The location's open and recent counts. `startCount(store)` is queued and resolves to the id. */
+/**
+ * The location's open and recent counts. `startCount(store)`, which resolves to the id, and
+ * `deleteCount(summary)` are queued.
+ */
 export function useStocktakes() {
 	const hasSection = useSessionStore((session) =>
 		session.profile?.employee.sections.includes("stocktake"),
@@ -47,7 +51,18 @@ export function useStocktakes() {
 		return id;
 	}
 
-	return { query, summaries, startCount };
+	async function deleteCount({ id, number, isQueued }) {
+		if (isQueued) {
+			// Sent, these entries would join a count that a colleague has opened in the same store.
+			const entries = selectEntryOperations(outbox.getOperations(), id);
+			for (const { subject_id } of entries) await outbox.discard(subject_id);
+			await outbox.discard(id);
+		}
+		// An earlier attempt may have opened the count although no response arrived.
+		await deleteDraft({ outbox }, { id, type: "stocktake", number });
+	}
+
+	return { query, summaries, startCount, deleteCount };
 }
 
 /** Returns Home's line about late entries or the only open count, or undefined. */

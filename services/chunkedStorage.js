@@ -25,21 +25,23 @@ export function createChunkedStorage(storage) {
 		return keys.filter((candidate) => candidate.startsWith(`${CHUNK_PREFIX}${key}:`));
 	}
 
-	async function parseValue(text) {
-		const value = JSON.parse(text);
-		if (!Array.isArray(value)) return value;
-		const chunks = await storage.multiGet(value);
-		return JSON.parse(chunks.map(([, chunk]) => chunk).join(""));
+	async function readEntry([key, storedText]) {
+		const isChunked = storedText.startsWith("[");
+		const chunks = isChunked ? await storage.multiGet(JSON.parse(storedText)) : [[key, storedText]];
+		const text = chunks.map(([, chunk]) => chunk).join("");
+		return { key, object: JSON.parse(text), length: text.length };
 	}
 
-	/** Returns `[key, object]` pairs for all keys that start with `prefix`. */
+	/** Returns `{ key, object, length }` for all keys that start with `prefix`. */
 	async function readEntries(prefix) {
 		const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-		const entries = await storage.multiGet(keys);
-		return Promise.all(entries.map(async ([key, text]) => [key, await parseValue(text)]));
+		return Promise.all((await storage.multiGet(keys)).map(readEntry));
 	}
 
-	/** An interrupted write leaves the previous object readable: its chunks are removed last. */
+	/**
+	 * Returns the length of the object's JSON. An interrupted write leaves the previous object
+	 * readable: its chunks are removed last.
+	 */
 	async function writeEntry(key, object) {
 		const text = JSON.stringify(object);
 		const previousChunkKeys = await listChunkKeys(key);
@@ -56,6 +58,7 @@ export function createChunkedStorage(storage) {
 			await storage.setItem(key, JSON.stringify(chunks.map(([chunkKey]) => chunkKey)));
 		}
 		if (previousChunkKeys.length > 0) await storage.multiRemove(previousChunkKeys);
+		return text.length;
 	}
 
 	async function removeEntry(key) {

@@ -115,7 +115,10 @@ export async function startDataSync({ queryClient, adapters }) {
 	const unsubscribeFromSessionEnd = subscribeToSessionEnd(async ({ reason }) => {
 		unsubscribeFromSessionEnd();
 		stop();
-		if (reason !== "expired") await clearPersistedQueries(storage);
+		if (reason === "expired") return;
+		// A write that is still queued would put a result back after the erasure.
+		await stopPersisting();
+		await clearPersistedQueries(storage);
 	});
 	return stop;
 }

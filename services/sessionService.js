@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import * as api from "../src/api/generated";
 import { useSessionStore } from "../src/stores/useSessionStore";
@@ -42,8 +43,11 @@ export async function restoreSession(adapters) {
 	});
 }
 
-async function saveProfile(profile, token) {
-	const wasBound = useSessionStore.getState().status === "active";
+async function saveProfile(fetchedProfile, token) {
+	const session = useSessionStore.getState();
+	const wasBound = session.status === "active";
+	// The profile is fetched on every reconnection, and a new object would render every screen.
+	const profile = replaceEqualDeep(session.profile, fetchedProfile);
 	useSessionStore.setState({ status: getStatus(profile), token, profile, endReason: null });
 	await AsyncStorage.setItem(PROFILE_KEY, JSON.stringify(profile));
 	if (wasBound && !profile.location) {

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { ROUTES } from "../../constants/routes";
 import { useStores } from "../../hooks/useCatalog";
-import { useDraftActions } from "../../hooks/useDrafts";
 import { useStocktakes } from "../../hooks/useStocktakes";
 import { useFormat } from "../../src/i18n/useFormat";
 import {
@@ -23,9 +22,8 @@ export default function StocktakesScreen({ navigation }) {
 	const { formatRelativeDay, formatDateTime } = useFormat();
 	const { showError } = useSnackbar();
 	const { query: storesQuery, stores, storesById } = useStores();
-	const { query, summaries, startCount } = useStocktakes();
-	const { deleteDraft } = useDraftActions();
-	const [deletedCount, setDeletedCount] = useState(null);
+	const { query, summaries, startCount, deleteCount } = useStocktakes();
+	const [countToDelete, setCountToDelete] = useState(null);
 
 	const openCounts = summaries.filter(({ state }) => state === "draft");
 	const closedCounts = summaries.filter(({ state }) => state !== "draft");
@@ -49,7 +47,7 @@ export default function StocktakesScreen({ navigation }) {
 						icon="trash-outline"
 						color="secondary"
 						label={t("list.deleteLabel", { store: getStoreName(summary) })}
-						onPress={() => setDeletedCount(summary)}
+						onPress={() => setCountToDelete(summary)}
 					/>
 				}
 			>
@@ -108,10 +106,8 @@ export default function StocktakesScreen({ navigation }) {
 	}
 
 	function confirmDeletion() {
-		setDeletedCount(null);
-		deleteDraft({ id: deletedCount.id, type: "stocktake", number: deletedCount.number }).catch(
-			showError,
-		);
+		setCountToDelete(null);
+		deleteCount(countToDelete).catch(showError);
 	}
 
 	return (
@@ -136,13 +132,13 @@ export default function StocktakesScreen({ navigation }) {
 				)}
 			</QueryState>
 			<ConfirmDialog
-				isOpen={deletedCount !== null}
+				isOpen={countToDelete !== null}
 				title={t("list.deleteTitle")}
 				message={t("list.deleteMessage")}
 				confirmLabel={t("actions.delete")}
 				isDestructive
 				onConfirm={confirmDeletion}
-				onClose={() => setDeletedCount(null)}
+				onClose={() => setCountToDelete(null)}
 			/>
 		</Screen>
 	);

@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { onlineManager, QueryClient } from "@tanstack/react-query";
 
 const STALE_TIME_MS = 30_000;
 const MAX_PAGE_SIZE = 2000;
@@ -12,6 +12,8 @@ export function createQueryClient() {
 		defaultOptions: {
 			queries: {
 				networkMode: "always",
+				// Without a network a screen opens on its cached data, and renders once.
+				refetchOnMount: () => onlineManager.isOnline(),
 				refetchOnReconnect: true,
 				gcTime: Infinity,
 				staleTime: STALE_TIME_MS,

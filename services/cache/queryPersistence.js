@@ -20,7 +20,8 @@ function limitPages(data) {
 /**
  * Restores `ownerId`'s queries into `queryClient`, then stores each result under its own key.
  * Above the limits the oldest results are evicted, those with `meta.isPinned` last. A query with
- * `meta.isTransient` is not stored. Returns the function that stops storing.
+ * `meta.isTransient` is not stored. Returns the function that stops storing, which resolves
+ * after the last write.
  */
 export async function persistQueries({
 	queryClient,
@@ -32,10 +33,11 @@ export async function persistQueries({
 	const ownerPrefix = `${KEY_PREFIX}${ownerId}:`;
 	const runExclusive = createMutex();
 	const index = new Map();
+	const unstoredQueries = new Set();
 
-	function indexEntry(key, entry) {
+	function indexEntry(key, entry, length) {
 		index.set(key, {
-			length: JSON.stringify(entry).length,
+			length,
 			updatedAt: entry.state.dataUpdatedAt,
 			isPinned: Boolean(entry.meta?.isPinned),
 		});
@@ -65,36 +67,49 @@ export async function persistQueries({
 		const storedState = {
 			...state,
 			data: limitPages(state.data),
+			status: "success",
 			fetchStatus: "idle",
 			error: null,
 			isInvalidated: true,
 		};
 		const entry = { queryKey, queryHash, meta, state: storedState };
-		indexEntry(key, entry);
+		indexEntry(key, entry, await entries.writeEntry(key, entry));
 		await evictEntries();
-		if (index.has(key)) await entries.writeEntry(key, entry);
 	}
 
-	// The cache is only a copy: a storage failure costs a refetch and must not stop the app.
-	const runTask = (task) => runExclusive(task).catch(() => {});
-
-	await runTask(async () => {
+	async function restoreQueries() {
 		const queries = [];
-		for (const [key, entry] of await entries.readEntries(KEY_PREFIX)) {
+		for (const { key, object: entry, length } of await entries.readEntries(KEY_PREFIX)) {
 			if (key.startsWith(ownerPrefix)) {
-				indexEntry(key, entry);
+				indexEntry(key, entry, length);
 				queries.push(entry);
 			} else {
 				await entries.removeEntry(key);
 			}
 		}
 		hydrate(queryClient, { queries, mutations: [] });
-	});
+	}
 
-	return queryClient.getQueryCache().subscribe(({ type, action, query }) => {
-		if (query.meta?.isTransient) return;
-		if (type === "updated" && action.type === "success") runTask(() => storeQuery(query));
+	// The cache is only a copy: a storage failure costs a refetch and must not stop the app.
+	const runTask = (task) => runExclusive(task).catch(() => {});
+
+	// An entry that cannot be parsed would otherwise fail every later start too.
+	await runTask(() =>
+		restoreQueries().catch(
+			(error) => error instanceof SyntaxError && clearPersistedQueries(storage),
+		),
+	);
+
+	const unsubscribe = queryClient.getQueryCache().subscribe(({ type, action, query }) => {
+		if (query.meta?.isTransient || type !== "updated" || action.type !== "success") return;
+		// Results that arrive while a write is under way are stored once, as the latest.
+		unstoredQueries.add(query);
+		runTask(() => unstoredQueries.delete(query) && storeQuery(query));
 	});
+	return function stopPersisting() {
+		unsubscribe();
+		return runTask(() => {});
+	};
 }
 
 export async function clearPersistedQueries(storage) {

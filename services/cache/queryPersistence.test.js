@@ -1,6 +1,6 @@
 import { createLargeCatalog } from "../../test/largeCatalog";
 import { createMemoryStorage } from "../../test/memoryStorage";
-import { createQueryClient, invalidateResources } from "./queryClient";
+import { createQueryClient } from "./queryClient";
 import { persistQueries } from "./queryPersistence";
 
 async function startApp(storage, options) {
@@ -83,16 +83,23 @@ test("another employee's results are erased, not restored", async () => {
 	expect(storage.values.size).toBe(0);
 });
 
-test("a changed resource invalidates queries by key and by meta.resources", async () => {
+test("an unreadable entry is erased, so that later results are restored", async () => {
+	const storage = createMemoryStorage();
+	await storage.setItem("cache:anna:broken", '["chunk:missing"]');
+	await fetchAndStore(await startApp(storage), "stores", ["Bar"]);
+
+	const restarted = await startApp(storage);
+
+	expect(restarted.getQueryData(["stores"])).toEqual(["Bar"]);
+});
+
+test("stopping waits for the queued writes", async () => {
+	const storage = createMemoryStorage();
 	const queryClient = createQueryClient();
-	await fetchAndStore(queryClient, "stock", []);
-	await fetchAndStore(queryClient, "reports", [], { resources: ["stock"] });
-	await fetchAndStore(queryClient, "items", []);
+	const stopPersisting = await persistQueries({ queryClient, storage, ownerId: "anna" });
+	queryClient.setQueryData(["stock"], []);
 
-	await invalidateResources(queryClient, ["stock"]);
+	await stopPersisting();
 
-	const invalidated = queryClient
-		.getQueryCache()
-		.findAll({ predicate: ({ state }) => state.isInvalidated });
-	expect(invalidated.map(({ queryKey }) => queryKey[0])).toEqual(["stock", "reports"]);
+	expect(storage.values.size).toBe(1);
 });

@@ -28,9 +28,11 @@ import {
  * @property {number} [sendDelayMs] Lets a burst of autosaves coalesce before one is sent.
  * @property {boolean} [isVersioned] `result.version` becomes the successor's `payload.version`.
  * @property {boolean} [canMerge] `result.id` replaces the subject's id in later operations.
+ * @property {boolean} [ignoresMerge] Keeps its ids when an earlier operation's record is merged.
  * @property {(result: any, operation: Operation, context: object) => any} [onSuccess] Runs before
  *   the operation leaves the queue, so a cache update here leaves no gap on screen.
- * @property {(operation: Operation, context: object) => any} [onDiscard]
+ * @property {(operation: Operation, context: object) => any} [onRemove] Releases what a sent or
+ *   discarded operation holds. It runs last, so an operation that is repeated still has it.
  */
 
 /**
@@ -48,7 +50,7 @@ export async function openOutbox({ storage, ownerId, handlers, context, createId
 	// A screen can build a payload just before its predecessor is acknowledged.
 	const acknowledgements = [];
 	let operations = (await entries.readEntries(keyPrefix))
-		.map(([, operation]) => operation)
+		.map(({ object }) => object)
 		.sort((first, second) => first.id - second.id);
 	let lastId = operations.at(-1)?.id ?? 0;
 	let isOnline = false;
@@ -70,6 +72,16 @@ export async function openOutbox({ storage, ownerId, handlers, context, createId
 		await entries.removeEntry(keyPrefix + id);
 		operations = operations.filter((operation) => operation.id !== id);
 		onChange(operations);
+	}
+
+	async function removeAndRelease(operation) {
+		await removeOperation(operation);
+		await handlers[operation.op].onRemove?.(operation, context);
+	}
+
+	function applyAcknowledgement(operation, acknowledgement) {
+		const serverId = handlers[operation.op].ignoresMerge ? undefined : acknowledgement.serverId;
+		return rebaseOperation(operation, { ...acknowledgement, serverId });
 	}
 
 	// The attempt is persisted first: after a crash, the operation counts as possibly applied.
@@ -95,11 +107,11 @@ export async function openOutbox({ storage, ownerId, handlers, context, createId
 		};
 		if (handler.canMerge || handler.isVersioned) acknowledgements.push(acknowledgement);
 		for (const successor of operations.filter(({ id }) => id > operation.id)) {
-			const rebased = rebaseOperation(successor, acknowledgement);
+			const rebased = applyAcknowledgement(successor, acknowledgement);
 			if (rebased !== successor) await saveOperation(rebased);
 		}
 		await handler.onSuccess?.(result, operation, context);
-		await removeOperation(operation);
+		await removeAndRelease(operation);
 	}
 
 	/** Returns null on success, otherwise the operation with its `last_error`. */
@@ -154,7 +166,7 @@ export async function openOutbox({ storage, ownerId, handlers, context, createId
 	async function enqueue(op, subjectId, payload = {}) {
 		if (!handlers[op]) throw new Error(`outbox operation kind ${op} has no handler`);
 		await runExclusive(async () => {
-			const operation = acknowledgements.reduce(rebaseOperation, {
+			const operation = acknowledgements.reduce(applyAcknowledgement, {
 				id: ++lastId,
 				op,
 				subject_id: subjectId,
@@ -205,8 +217,7 @@ export async function openOutbox({ storage, ownerId, handlers, context, createId
 	async function discard(subjectId) {
 		await runExclusive(async () => {
 			for (const operation of operations.filter((other) => other.subject_id === subjectId)) {
-				await removeOperation(operation);
-				await handlers[operation.op].onDiscard?.(operation, context);
+				await removeAndRelease(operation);
 			}
 		});
 		flush();

@@ -11,7 +11,12 @@ const ITEM_ID = "item-offline";
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function openTestOutbox({ storage = createMemoryStorage(), ownerId = "anna", respond } = {}) {
+async function openTestOutbox({
+	storage = createMemoryStorage(),
+	ownerId = "anna",
+	respond,
+	onRemove,
+} = {}) {
 	const requests = [];
 	async function send(operation) {
 		requests.push(operation);
@@ -26,6 +31,8 @@ async function openTestOutbox({ storage = createMemoryStorage(), ownerId = "anna
 			save: { send, isVersioned: true, supersedes: ["save"] },
 			create_item: { send, canMerge: true },
 			add_entry: { send },
+			delete: { send, ignoresMerge: true },
+			upload: { send, onRemove },
 		},
 	});
 	return { outbox, requests, storage };
@@ -108,6 +115,29 @@ test("a merged item's id is replaced in the operations that use it", async () =>
 	await outbox.setOnline(true);
 
 	expect(requests[1].payload.lines).toEqual([{ item_id: "item-existing" }]);
+});
+
+test("a deletion does not follow its record into a merge", async () => {
+	const respond = ({ op }) => (op === "create_item" ? { id: "item-existing" } : undefined);
+	const { outbox, requests } = await openTestOutbox({ respond });
+	await outbox.enqueue("create_item", ITEM_ID);
+	await outbox.enqueue("delete", ITEM_ID);
+
+	await outbox.setOnline(true);
+
+	expect(listSubjectIds(requests)).toEqual([ITEM_ID, ITEM_ID]);
+});
+
+test("an upload releases its file only after it has left the storage", async () => {
+	const storage = createMemoryStorage();
+	const storedCounts = [];
+	const onRemove = () => storedCounts.push(storage.values.size);
+	const { outbox } = await openTestOutbox({ storage, onRemove });
+	await outbox.enqueue("upload", "bill");
+
+	await outbox.setOnline(true);
+
+	expect(storedCounts).toEqual([0]);
 });
 
 test("a refusal keeps last_error and blocks only what depends on it", async () => {

@@ -11,8 +11,6 @@ import { uploadFile } from "../../uploadService";
 export const ADD_CASH_RECEIPT = "add_cash_receipt";
 export const UPLOAD_RECEIPT_FILE = "upload_receipt_file";
 
-const removeFile = ({ payload }, { adapters }) => adapters.files.remove(payload.file);
-
 export const cashReceiptsOperations = {
 	[ADD_CASH_RECEIPT]: {
 		send: async ({ subject_id, payload }) =>
@@ -29,13 +27,11 @@ export const cashReceiptsOperations = {
 			await uploadFile(adapters.files, { id, file, section: "cash_receipts" });
 			await scanCashReceiptFile({ path: { id } });
 		},
-		onSuccess(_result, operation, context) {
-			const { subject_id: id, payload } = operation;
+		onSuccess(_result, { subject_id: id, payload }, { queryClient }) {
 			const file = { id, file_name: payload.file.name, status: "queued" };
-			updateCachedList(context.queryClient, cashReceiptFilesQuery, id, file);
-			return removeFile(operation, context);
+			updateCachedList(queryClient, cashReceiptFilesQuery, id, file);
 		},
-		onDiscard: removeFile,
+		onRemove: ({ payload }, { adapters }) => adapters.files.remove(payload.file),
 		describe: ({ payload }, t) => ({
 			title: t("sections.cash_receipts"),
 			subtitle: payload.file.name,

@@ -35,6 +35,8 @@ export const documentsOperations = {
 		}),
 	},
 	[DELETE_DOCUMENT]: {
+		// A count started offline can merge into a colleague's, which the user has not seen.
+		ignoresMerge: true,
 		supersedes: [SAVE_DOCUMENT],
 		async send({ subject_id, payload }) {
 			try {

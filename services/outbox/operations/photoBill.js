@@ -19,11 +19,8 @@ export const photoBillOperations = {
 			}
 			return (await savePhotoBill({ path: { id: subject_id }, body: { attachment_ids } })).data;
 		},
-		onSuccess(bill, operation, context) {
-			cachePhotoBill(context.queryClient, bill);
-			return removeFiles(operation, context);
-		},
-		onDiscard: removeFiles,
+		onSuccess: (bill, _operation, { queryClient }) => cachePhotoBill(queryClient, bill),
+		onRemove: removeFiles,
 		describe: ({ subject_id, payload }, t) => ({
 			title: t("sections.photo_bill"),
 			subtitle: t("photoBill:fileCount", { count: payload.attachment_ids.length }),

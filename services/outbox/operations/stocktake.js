@@ -7,6 +7,11 @@ export const OPEN_STOCKTAKE = "open_stocktake";
 export const SAVE_COUNT_ENTRY = "save_count_entry";
 export const UNDO_COUNT_ENTRY = "undo_count_entry";
 
+/** Returns the entries and undos of the count `stocktakeId` among `operations`. */
+export function selectEntryOperations(operations, stocktakeId) {
+	return operations.filter(({ payload }) => payload.stocktake_id === stocktakeId);
+}
+
 const getEntryPath = ({ subject_id, payload }) => ({
 	id: payload.stocktake_id,
 	entry_id: subject_id,
