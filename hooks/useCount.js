@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useMemo, useState } from "react";
 
@@ -6,25 +6,25 @@ import { createStocktakeQuery } from "../services/cache/stocktakeQueries";
 import {
 	OPEN_STOCKTAKE,
 	SAVE_COUNT_ENTRY,
+	selectEntryOperations,
 	UNDO_COUNT_ENTRY,
 } from "../services/outbox/operations/stocktake";
 import { useAdapters } from "../src/config/adapters";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { createLineBuilder } from "../utils/stocktake/countLines";
+import { useStock } from "./useCatalog";
 import { useOutbox, useQueuedOperations } from "./useOutbox";
 import { toQueuedSummary } from "./useStocktakes";
 
 /** Returns this phone's unsent entries and undos of the count `id`. */
 export function useQueuedEntryOperations(id) {
 	const operations = useQueuedOperations(SAVE_COUNT_ENTRY, UNDO_COUNT_ENTRY);
-	return useMemo(
-		() => operations.filter(({ payload }) => payload.stocktake_id === id),
-		[operations, id],
-	);
+	return useMemo(() => selectEntryOperations(operations, id), [operations, id]);
 }
 
 function listLiveEntries(storedEntries, operations, employeeId) {
-	const entriesById = new Map(storedEntries.map((entry) => [entry.id, entry]));
+	const entriesById = new Map();
+	for (const entry of storedEntries) entriesById.set(entry.id, entry);
 	for (const { op, subject_id, payload } of operations.filter(({ is_refused }) => !is_refused)) {
 		if (op === UNDO_COUNT_ENTRY) {
 			entriesById.delete(subject_id);
@@ -37,7 +37,7 @@ function listLiveEntries(storedEntries, operations, employeeId) {
 
 /**
  * Returns the count `id` with this phone's unsent work: its `summary`, `lines` (see
- * createLineBuilder), the employee's `lastOwnEntry`, and how many people and unsent entries it has.
+ * createLineBuilder), the employee's `lastOwnEntryId` and the `participantCount`.
  */
 export function useCount(id) {
 	const employeeId = useSessionStore((session) => session.profile?.employee.id);
@@ -51,11 +51,10 @@ export function useCount(id) {
 		const entries = listLiveEntries(storedEntries ?? [], operations, employeeId);
 		return {
 			lines: buildLines(entries),
-			lastOwnEntry: entries
-				.filter(({ created_by, is_line }) => created_by === employeeId && !is_line)
-				.at(-1),
+			lastOwnEntryId: entries.findLast(
+				({ created_by, is_line }) => created_by === employeeId && !is_line,
+			)?.id,
 			participantCount: new Set([employeeId, ...entries.map(({ created_by }) => created_by)]).size,
-			queuedCount: operations.filter(({ op }) => op === SAVE_COUNT_ENTRY).length,
 		};
 	}, [storedEntries, operations, employeeId, buildLines]);
 
@@ -63,12 +62,26 @@ export function useCount(id) {
 	return { query, summary, ...figures };
 }
 
+/** Returns the `items` with stock in the store; they are what a count is expected to cover. */
+export function useStockedItems(storeId, items) {
+	const { balances } = useStock();
+	return useMemo(() => {
+		const stocked = balances.filter(
+			({ store_id, qty }) => store_id === storeId && Number(qty) !== 0,
+		);
+		const stockedIds = new Set(stocked.map(({ item_id }) => item_id));
+		return items.filter(({ id }) => stockedIds.has(id));
+	}, [balances, storeId, items]);
+}
+
 /**
  * Queued writes to the count `id`. `addEntry(item, { qty, qty_expr?, counted_at? })` resolves to the
  * entry and `undoEntry(entry, item)` to nothing, once the operation is persisted on the phone.
+ * `getCountedItemIds()` reads the count without subscribing to it.
  */
 export function useCountActions(id) {
 	const outbox = useOutbox();
+	const queryClient = useQueryClient();
 	const { haptics } = useAdapters();
 	return useMemo(
 		() => ({
@@ -94,7 +107,13 @@ export function useCountActions(id) {
 					item_name: item?.name,
 					qty: entry.qty,
 				}),
+			getCountedItemIds() {
+				const count = queryClient.getQueryData(createStocktakeQuery(id).queryKey);
+				const operations = selectEntryOperations(outbox.getOperations(), id);
+				const entries = listLiveEntries(count?.entries ?? [], operations);
+				return new Set(entries.map(({ item_id }) => item_id));
+			},
 		}),
-		[id, outbox, haptics],
+		[id, outbox, queryClient, haptics],
 	);
 }

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { ROUTES } from "../../constants/routes";
 import { useItems } from "../../hooks/useCatalog";
-import { useCount } from "../../hooks/useCount";
+import { useCount, useStockedItems } from "../../hooks/useCount";
 import { isPostingInProgress } from "../../utils/documents";
+import CountProvider from "../stocktake/CountProvider";
 import CountWorkspace from "../stocktake/CountWorkspace";
 import { EmptyState, QueryState, Screen } from "../ui";
 
@@ -15,6 +16,7 @@ export default function StocktakeCountScreen({ route, navigation }) {
 	const count = useCount(id);
 	const catalog = useItems();
 	const { summary, query } = count;
+	const stockedItems = useStockedItems(summary?.store_id, catalog.items);
 	const serverId = summary?.id ?? id;
 
 	// A count that was started offline may have joined one that a colleague started.
@@ -27,7 +29,20 @@ export default function StocktakeCountScreen({ route, navigation }) {
 	const isDeleted = query.error?.status === 404;
 	const isOpen = summary?.state === "draft" && !isPostingInProgress(summary);
 	if (isOpen && !isDeleted && catalog.query.data) {
-		return <CountWorkspace count={count} catalog={catalog} recountItemId={itemId} />;
+		return (
+			<CountProvider count={count} stockedItems={stockedItems}>
+				<CountWorkspace
+					id={summary.id}
+					storeId={summary.store_id}
+					startedAt={summary.started_at}
+					hasUnmappedRows={summary.unmapped_line_count > 0}
+					items={catalog.items}
+					itemsById={catalog.itemsById}
+					stockedItems={stockedItems}
+					recountItemId={itemId}
+				/>
+			</CountProvider>
+		);
 	}
 	return (
 		<Screen title={t("title")}>

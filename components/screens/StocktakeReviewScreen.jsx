@@ -123,7 +123,7 @@ export default function StocktakeReviewScreen({ route, navigation }) {
 		>
 			{isUnavailable ? (
 				<>
-					<CountSyncBanner queuedCount={queuedCount} />
+					<CountSyncBanner stocktakeId={id} />
 					<OfflineState message={t("review.offline")} onRetry={refetch} />
 				</>
 			) : (
@@ -174,7 +174,7 @@ function listNotices({ summary, differences, late_entries }, queuedCount) {
 	const isDraft = summary.state === "draft";
 	return [
 		queuedCount > 0 && ["sending", "info", queuedCount],
-		summary.state === "posted" && ["posted", "success"],
+		summary.state === "posted" && summary.posting_status === "idle" && ["posted", "success"],
 		summary.state === "cancelled" && ["cancelled", "error"],
 		late_entries.length > 0 && ["late", "error"],
 		summary.unmapped_line_count > 0 && ["unmapped", "accent", summary.unmapped_line_count],
@@ -195,13 +195,15 @@ function ReviewHeader({ review, queuedCount }) {
 	const getColor = (value, color) => (Number(value) > 0 ? color : "secondary");
 	return (
 		<Stack>
-			<Inline align="stretch">
+			<Inline isWrapping align="stretch">
 				<StatCard
+					isHalf
 					label={t("review.shortage")}
 					value={formatCurrency(review.shortage_value)}
 					color={getColor(review.shortage_value, "error")}
 				/>
 				<StatCard
+					isHalf
 					label={t("review.surplus")}
 					value={formatCurrency(review.surplus_value)}
 					color={getColor(review.surplus_value, "success")}

@@ -24,23 +24,20 @@ import {
 	Text,
 	useSnackbar,
 } from "../ui";
+import { useCountFigures } from "./CountProvider";
 import Keypad from "./Keypad";
 
 /**
  * An item's entries above a keypad. It is open while mounted, and the caller closes it or changes
- * `item` in `onAdd({ qty, qty_expr }, { opensNext })`.
+ * `item` in `onAdd({ qty, qty_expr }, nextItem?)`. With `offersNext` a second button passes
+ * the next uncounted item.
  */
-export default function CountItemSheet({
-	item,
-	line,
-	spokenText,
-	hasNext,
-	onAdd,
-	onUndo,
-	onClose,
-}) {
+export default function CountItemSheet({ item, spokenText, offersNext, onAdd, onUndo, onClose }) {
 	const { t } = useTranslation("stocktake");
 	const { formatQuantity } = useFormat();
+	const { linesByItemId, uncountedItems } = useCountFigures();
+	const line = linesByItemId.get(item.id);
+	const nextItem = offersNext ? uncountedItems[uncountedItems.indexOf(item) + 1] : undefined;
 	const countedText = line
 		? t("sheet.counted", { qty: formatQuantity(line.qty, item.unit) })
 		: t("sheet.uncounted");
@@ -49,7 +46,7 @@ export default function CountItemSheet({
 			isOpen
 			title={item.name}
 			subtitle={spokenText ? t("speech.quoted", { text: spokenText }) : countedText}
-			footer={<Calculator key={item.id} item={item} hasNext={hasNext} onAdd={onAdd} />}
+			footer={<Calculator key={item.id} item={item} nextItem={nextItem} onAdd={onAdd} />}
 			onClose={onClose}
 		>
 			{line && (
@@ -86,7 +83,7 @@ function EntryRow({ entry, item, onUndo }) {
 	);
 }
 
-function Calculator({ item, hasNext, onAdd }) {
+function Calculator({ item, nextItem, onAdd }) {
 	const { t } = useTranslation("stocktake");
 	const { language, formatNumber, formatUnit, formatQuantity } = useFormat();
 	const { showError } = useSnackbar();
@@ -96,9 +93,9 @@ function Calculator({ item, hasNext, onAdd }) {
 	const result = evaluateExpression(expression);
 	const isInvalid = expression !== "" && !result;
 
-	function add(opensNext) {
+	function addResult(itemToOpen) {
 		setIsSaving(true);
-		onAdd(result, { opensNext }).catch((error) => {
+		onAdd(result, itemToOpen).catch((error) => {
 			setIsSaving(false);
 			showError(error);
 		});
@@ -140,12 +137,16 @@ function Calculator({ item, hasNext, onAdd }) {
 			<Inline>
 				<Button
 					label={t("actions.add")}
-					variant={hasNext ? "secondary" : "primary"}
-					onPress={() => add(false)}
+					variant={nextItem ? "secondary" : "primary"}
+					onPress={() => addResult()}
 					{...buttonProps}
 				/>
-				{hasNext && (
-					<Button label={t("sheet.addAndNext")} onPress={() => add(true)} {...buttonProps} />
+				{nextItem && (
+					<Button
+						label={t("sheet.addAndNext")}
+						onPress={() => addResult(nextItem)}
+						{...buttonProps}
+					/>
 				)}
 			</Inline>
 		</>

@@ -35,7 +35,7 @@ export default memo(function CountRow({ item, line, undoableEntry, onOpenItem, o
 			title={item.name}
 			subtitle={getSubtitle()}
 			isHighlighted={Boolean(undoableEntry)}
-			trailing={
+			value={
 				<Figure
 					value={line ? formatNumber(line.qty) : MISSING_VALUE}
 					unit={formatUnit(item.unit)}

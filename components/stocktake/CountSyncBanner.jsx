@@ -1,12 +1,18 @@
 import { useTranslation } from "react-i18next";
 
+import { useQueuedEntryOperations } from "../../hooks/useCount";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
+import { SAVE_COUNT_ENTRY } from "../../services/outbox/operations/stocktake";
 import SyncBanner from "../sync/SyncBanner";
 import { Banner } from "../ui";
 
-export default function CountSyncBanner({ queuedCount }) {
+/** Says how many entries of the count `stocktakeId` wait while they cannot be sent. */
+export default function CountSyncBanner({ stocktakeId }) {
 	const { t } = useTranslation("stocktake");
 	const { status } = useSyncStatus();
+	const queuedCount = useQueuedEntryOperations(stocktakeId).filter(
+		({ op }) => op === SAVE_COUNT_ENTRY,
+	).length;
 	if (status === "refused") {
 		return <SyncBanner />;
 	}

@@ -1,17 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useCallback, useMemo, useState } from "react";
+import { memo, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useStock, useStores } from "../../hooks/useCatalog";
+import { useStores } from "../../hooks/useCatalog";
 import { useCountActions } from "../../hooks/useCount";
 import { useDictation } from "../../hooks/useDictation";
 import { useUnresolvedLines } from "../../hooks/useUnresolvedLines";
 import { assignItem } from "../../utils/dictation/parseDictation";
 import GoodsScanner from "../barcodes/GoodsScanner";
 import VoicePanel from "../speech/VoicePanel";
-import { ActionBar, ProgressBar, Screen, Stack, useSnackbar } from "../ui";
+import { ActionBar, Screen, Stack, useSnackbar } from "../ui";
 import CountedList from "./CountedList";
 import CountItemSheet from "./CountItemSheet";
+import { CountProgressBar, CountSubtitle } from "./CountProgress";
 import CountSyncBanner from "./CountSyncBanner";
 import FinishButton from "./FinishButton";
 import ModeTabs from "./ModeTabs";
@@ -20,38 +21,29 @@ import UnmappedSheetRows from "./UnmappedSheetRows";
 import UnresolvedLines from "./UnresolvedLines";
 
 const MODES = ["voice", "scanner", "list"];
-const CountProgress = memo(ProgressBar);
 
-/** Returns the items with stock in the store, by name; they are what a count is expected to cover. */
-function useStockedItems(storeId, items) {
-	const { balances } = useStock();
-	return useMemo(() => {
-		const stocked = balances.filter(
-			({ store_id, qty }) => store_id === storeId && Number(qty) !== 0,
-		);
-		const stockedIds = new Set(stocked.map(({ item_id }) => item_id));
-		return items.filter(({ id }) => stockedIds.has(id));
-	}, [balances, storeId, items]);
-}
-
-/** The screen of an open count. `count` comes from `useCount` and `catalog` from `useItems`. */
-export default function CountWorkspace({ count, catalog: { items, itemsById }, recountItemId }) {
+/**
+ * The screen of the open count `id`, inside a CountProvider. It reads none of the count's figures,
+ * so an entry does not render it again.
+ */
+export default memo(function CountWorkspace({
+	id,
+	storeId,
+	startedAt,
+	hasUnmappedRows,
+	items,
+	itemsById,
+	stockedItems,
+	recountItemId,
+}) {
 	const { t } = useTranslation("stocktake");
 	const navigation = useNavigation();
 	const { showMessage, showError } = useSnackbar();
-	const { summary, lines, lastOwnEntry } = count;
 	const { storesById } = useStores();
-	const { addEntry, undoEntry } = useCountActions(summary.id);
-	const unresolved = useUnresolvedLines(summary.store_id);
-	const stockedItems = useStockedItems(summary.store_id, items);
+	const { addEntry, undoEntry, getCountedItemIds } = useCountActions(id);
+	const unresolved = useUnresolvedLines(storeId);
 	const [mode, setMode] = useState("voice");
 	const [sheet, setSheet] = useState(null);
-
-	const linesByItemId = useMemo(() => new Map(lines.map((line) => [line.id, line])), [lines]);
-	const uncountedItems = useMemo(
-		() => stockedItems.filter(({ id }) => !linesByItemId.has(id)),
-		[stockedItems, linesByItemId],
-	);
 
 	async function addRemovableEntry(item, fields) {
 		const entry = await addEntry(item, fields);
@@ -61,7 +53,10 @@ export default function CountWorkspace({ count, catalog: { items, itemsById }, r
 	const { speech, options, forgetLastLine } = useDictation({
 		items,
 		documentType: "stocktake",
-		getPriorityItems: () => [...uncountedItems, ...stockedItems],
+		getPriorityItems() {
+			const countedIds = getCountedItemIds();
+			return [...stockedItems.filter((item) => !countedIds.has(item.id)), ...stockedItems];
+		},
 		async onLine(line) {
 			if (!line.problem) {
 				return addRemovableEntry(itemsById.get(line.item_id), line);
@@ -83,11 +78,16 @@ export default function CountWorkspace({ count, catalog: { items, itemsById }, r
 	}
 
 	const openItem = useCallback((item) => setSheet({ item }), []);
-	const undo = useCallback(
+	const undoWithRestore = useCallback(
 		async (entry) => {
 			const item = itemsById.get(entry.item_id);
 			forgetLastLine();
-			await undoEntry(entry, item).catch(showError);
+			try {
+				await undoEntry(entry, item);
+			} catch (error) {
+				showError(error);
+				return;
+			}
 			showMessage(t("count.undone", { item: item?.name, qty: entry.qty, unit: item?.unit }), {
 				label: t("count.restore"),
 				onPress: () => addEntry(item, entry).catch(showError),
@@ -107,36 +107,27 @@ export default function CountWorkspace({ count, catalog: { items, itemsById }, r
 
 	const shownSheet =
 		sheet ?? (itemsById.has(recountItemId) ? { item: itemsById.get(recountItemId) } : null);
-	const nextItem =
-		mode === "list" && shownSheet
-			? uncountedItems[uncountedItems.indexOf(shownSheet.item) + 1]
-			: undefined;
 
-	function closeSheet(followingItem) {
-		setSheet(followingItem ? { item: followingItem } : null);
+	function closeSheet(nextItem) {
+		setSheet(nextItem ? { item: nextItem } : null);
 		if (recountItemId) {
 			navigation.setParams({ itemId: undefined });
 		}
 	}
 
-	async function addTypedEntry(fields, { opensNext }) {
+	async function addTypedEntry(fields, nextItem) {
 		forgetLastLine();
 		await addEntry(shownSheet.item, fields);
 		if (shownSheet.unresolvedLine) {
 			unresolved.removeLine(shownSheet.unresolvedLine.id);
 		}
-		closeSheet(opensNext ? nextItem : null);
+		closeSheet(nextItem);
 	}
 
-	const expectedCount = lines.length + uncountedItems.length;
-	const progressText = t("count.progress", { counted: lines.length, count: expectedCount });
-	const participants =
-		count.participantCount > 1 && t("participants", { count: count.participantCount });
-	const hasAttention = unresolved.lines.length > 0 || summary.unmapped_line_count > 0;
+	const hasAttention = unresolved.lines.length > 0 || hasUnmappedRows;
 	const listProps = {
-		lastOwnEntry,
 		onOpenItem: openItem,
-		onUndo: undo,
+		onUndo: undoWithRestore,
 		header: hasAttention ? (
 			<Stack>
 				<UnresolvedLines
@@ -147,23 +138,20 @@ export default function CountWorkspace({ count, catalog: { items, itemsById }, r
 						unresolved.removeLine(lineId);
 					}}
 				/>
-				{summary.unmapped_line_count > 0 && <UnmappedSheetRows summary={summary} />}
+				{hasUnmappedRows && <UnmappedSheetRows id={id} startedAt={startedAt} />}
 			</Stack>
 		) : undefined,
 	};
 	return (
 		<Screen
 			isScrollable={false}
-			title={t("count.title", { store: storesById.get(summary.store_id)?.name ?? "" })}
-			subtitle={[progressText, participants].filter(Boolean).join(" · ")}
-			headerRight={<FinishButton id={summary.id} unresolved={unresolved} />}
+			title={t("count.title", { store: storesById.get(storeId)?.name ?? "" })}
+			subtitle={<CountSubtitle />}
+			headerRight={<FinishButton id={id} unresolved={unresolved} />}
 			toolbar={
 				<>
-					<CountProgress
-						progress={lines.length / Math.max(expectedCount, 1)}
-						label={progressText}
-					/>
-					<CountSyncBanner queuedCount={count.queuedCount} />
+					<CountProgressBar />
+					<CountSyncBanner stocktakeId={id} />
 					<ModeTabs modes={MODES} value={mode} onChange={changeMode} />
 				</>
 			}
@@ -190,23 +178,23 @@ export default function CountWorkspace({ count, catalog: { items, itemsById }, r
 				<StoreItemList
 					items={items}
 					stockedItems={stockedItems}
-					linesByItemId={linesByItemId}
+
 					{...listProps}
 				/>
 			) : (
-				<CountedList mode={mode} lines={lines} itemsById={itemsById} {...listProps} />
+				<CountedList mode={mode} itemsById={itemsById} {...listProps} />
 			)}
 			{shownSheet && (
 				<CountItemSheet
 					item={shownSheet.item}
-					line={linesByItemId.get(shownSheet.item.id)}
+
 					spokenText={shownSheet.unresolvedLine?.raw_text}
-					hasNext={Boolean(nextItem)}
+					offersNext={mode === "list"}
 					onAdd={addTypedEntry}
-					onUndo={undo}
+					onUndo={undoWithRestore}
 					onClose={() => closeSheet(null)}
 				/>
 			)}
 		</Screen>
 	);
-}
+});

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from "react-native";
 
 import { SPACING } from "../../constants/theme";
 import { EmptyState, GroupCell } from "../ui";
+import { useCountFigures } from "./CountProvider";
 import CountRow from "./CountRow";
 
 const EMPTY_ICONS = { voice: "mic-outline", scanner: "barcode-outline" };
@@ -12,31 +13,19 @@ const WINDOW_SIZE = 3;
 
 const getLineId = ({ id }) => id;
 
-const CountCell = memo(function CountCell({ isFirst, isLast, item, ...rowProps }) {
-	const { t } = useTranslation("stocktake");
+const CountCell = memo(function CountCell({ isFirst, isLast, ...rowProps }) {
 	return (
 		<GroupCell isFirst={isFirst} isLast={isLast}>
-			<CountRow
-				item={item ?? { id: rowProps.line.id, name: t("count.newItem"), packs: [] }}
-				{...rowProps}
-			/>
+			<CountRow {...rowProps} />
 		</GroupCell>
 	);
 });
 
 /** The counted items, the latest first. Unlike in GroupedList, a row that only moves does not render. */
-export default memo(function CountedList({
-	mode,
-	lines,
-	itemsById,
-	lastOwnEntry,
-	header,
-	onOpenItem,
-	onUndo,
-}) {
+export default memo(function CountedList({ mode, itemsById, header, onOpenItem, onUndo }) {
 	const { t } = useTranslation("stocktake");
+	const { lines, lastOwnEntryId } = useCountFigures();
 	const listRef = useRef(null);
-	const lastOwnEntryId = lastOwnEntry?.id;
 	const hasHeader = Boolean(header);
 
 	useEffect(() => {
@@ -48,7 +37,7 @@ export default memo(function CountedList({
 			<CountCell
 				isFirst={index === 0}
 				isLast={index === lines.length - 1}
-				item={itemsById.get(line.id)}
+				item={itemsById.get(line.id) ?? { id: line.id, name: t("count.newItem"), packs: [] }}
 				line={line}
 				undoableEntry={line.entries.find(({ id }) => id === lastOwnEntryId)}
 				onOpenItem={onOpenItem}

@@ -11,7 +11,7 @@ export default memo(function FinishButton({ id, unresolved }) {
 	const navigation = useNavigation();
 	const [isAsking, setIsAsking] = useState(false);
 
-	function finish() {
+	function finishCount() {
 		setIsAsking(false);
 		unresolved.lines.forEach((line) => unresolved.removeLine(line.id));
 		navigation.navigate(ROUTES.stocktakeReview, { id });
@@ -22,7 +22,7 @@ export default memo(function FinishButton({ id, unresolved }) {
 			<Button
 				variant="link"
 				label={t("count.finish")}
-				onPress={unresolved.lines.length > 0 ? () => setIsAsking(true) : finish}
+				onPress={unresolved.lines.length > 0 ? () => setIsAsking(true) : finishCount}
 			/>
 			<ConfirmDialog
 				isOpen={isAsking}
@@ -31,7 +31,7 @@ export default memo(function FinishButton({ id, unresolved }) {
 				confirmLabel={t("unresolved.finishAnyway")}
 				cancelLabel={t("unresolved.keepCounting")}
 				isDestructive
-				onConfirm={finish}
+				onConfirm={finishCount}
 				onClose={() => setIsAsking(false)}
 			/>
 		</>

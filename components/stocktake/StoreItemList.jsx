@@ -1,28 +1,21 @@
 import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { createSearchIndex, searchIndex } from "../../utils/search";
+import { useSearchResults } from "../../hooks/useSearchResults";
 import ItemPicker from "../modals/ItemPicker";
 import { EmptyState, GroupedList, SearchField } from "../ui";
+import { useCountFigures } from "./CountProvider";
 import CountRow from "./CountRow";
 
 /** The store's items by name, then the rest of the catalogue. Rows stay in place as they are counted. */
-export default memo(function StoreItemList({
-	items,
-	stockedItems,
-	linesByItemId,
-	lastOwnEntry,
-	header,
-	onOpenItem,
-	onUndo,
-}) {
+export default memo(function StoreItemList({ items, stockedItems, header, onOpenItem, onUndo }) {
 	const { t } = useTranslation("stocktake");
+	const { linesByItemId, lastOwnEntryId } = useCountFigures();
 	const [search, setSearch] = useState("");
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
-	const index = useMemo(() => createSearchIndex(items), [items]);
+	const matches = useSearchResults(items, search);
 	const sections = useMemo(() => {
 		const stocked = new Set(stockedItems);
-		const matches = searchIndex(index, search);
 		return [
 			{ title: t("count.inStore"), data: matches.filter((item) => stocked.has(item)) },
 			{
@@ -30,7 +23,7 @@ export default memo(function StoreItemList({
 				data: matches.filter((item) => !stocked.has(item)),
 			},
 		];
-	}, [index, search, stockedItems, t]);
+	}, [matches, stockedItems, t]);
 
 	function renderItem({ item }) {
 		const line = linesByItemId.get(item.id);
@@ -38,7 +31,7 @@ export default memo(function StoreItemList({
 			<CountRow
 				item={item}
 				line={line}
-				undoableEntry={line?.entries.find(({ id }) => id === lastOwnEntry?.id)}
+				undoableEntry={line?.entries.find(({ id }) => id === lastOwnEntryId)}
 				onOpenItem={onOpenItem}
 				onUndo={onUndo}
 			/>

@@ -14,7 +14,7 @@ import LineMappingCard from "../documents/LineMappingCard";
 import { Button, Group } from "../ui";
 
 /** The rows of an imported count sheet that match no item. A mapped row becomes an entry. */
-export default function UnmappedSheetRows({ summary: { id, started_at } }) {
+export default function UnmappedSheetRows({ id, startedAt }) {
 	const { t } = useTranslation("stocktake");
 	const queryClient = useQueryClient();
 	const { itemsById } = useItems();
@@ -34,7 +34,7 @@ export default function UnmappedSheetRows({ summary: { id, started_at } }) {
 		if (!isLineUnmapped(line) && lines.length < current.lines.length) {
 			await addEntry(itemsById.get(line.item_id), {
 				qty: computeLine(line).stock_qty,
-				counted_at: started_at,
+				counted_at: startedAt,
 			});
 		}
 	});

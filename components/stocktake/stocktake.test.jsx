@@ -1,8 +1,9 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "expo-crypto";
 
 import { createFakeBackend } from "../../dev/fakeBackend";
 import { Problem } from "../../dev/fakeBackend/problem";
+import { useOutboxStore } from "../../src/stores/useOutboxStore";
 import { createFakeCamera } from "../../test/fakes/camera";
 import { createFakeSpeech } from "../../test/fakes/speech";
 import { createLargeCatalog } from "../../test/largeCatalog";
@@ -69,6 +70,39 @@ test("a spoken undo removes the last line", async () => {
 	await say("undo");
 
 	await expectEntries([[MILK.id, "5"]]);
+});
+
+test("a message stays above the voice panel", async () => {
+	const { press, say, adapters } = await renderCount();
+	await press("Start listening");
+	const layout = { height: 210 };
+	fireEvent(screen.getByRole("button", { name: "Stop listening" }), "layout", {
+		nativeEvent: { layout },
+	});
+
+	await say("undo");
+
+	expect(adapters.snackbar.show).toHaveBeenCalledWith(expect.objectContaining({ barHeight: 210 }));
+});
+
+test("a count that is started and deleted offline is never opened on the server", async () => {
+	const backend = createFakeBackend();
+	backend.state.items = [MILK];
+	const { user, adapters, setOnline } = await renderApp({ backend, path: "stocktakes" });
+	const press = async (name) => user.press(await screen.findByRole("button", { name }));
+	const storeButton = await screen.findByText(backend.state.stores[0].name);
+	await setOnline(false);
+	await user.press(storeButton);
+	await press("Start listening");
+	await act(async () => adapters.speech.say("milk five"));
+	await press("Back");
+	await press(/^Delete the count/);
+	await press("Delete");
+
+	await setOnline(true);
+
+	await waitFor(() => expect(useOutboxStore.getState().operations).toEqual([]));
+	expect(backend.state.stocktakes).toEqual([]);
 });
 
 test("the keypad works while the microphone is denied", async () => {

@@ -1,4 +1,5 @@
 import { sumDecimals } from "../amounts";
+import { groupToMap } from "../groupBy";
 
 /**
  * Returns `buildLines(entries)`, which groups entries (oldest first) by item into lines
@@ -7,21 +8,19 @@ import { sumDecimals } from "../amounts";
  */
 export function createLineBuilder() {
 	let previousLines = [];
+	let previousLinesById = new Map();
 	return function buildLines(entries) {
-		const entriesByItemId = new Map();
-		for (const entry of entries) {
-			const itemEntries = entriesByItemId.get(entry.item_id) ?? [];
-			itemEntries.push(entry);
-			entriesByItemId.delete(entry.item_id);
-			entriesByItemId.set(entry.item_id, itemEntries);
-		}
-		const previousById = new Map(previousLines.map((line) => [line.id, line]));
-		const lines = [...entriesByItemId].reverse().map(([id, itemEntries]) => {
-			const previous = previousById.get(id);
-			return previous && areEqual(previous.entries, itemEntries, isSameEntry)
-				? previous
-				: createLine(id, itemEntries);
+		// Read from the latest entry, so that the items come in the order of the lines.
+		const entriesByItemId = groupToMap([...entries].reverse(), (entry) => entry.item_id);
+		const linesById = new Map();
+		entriesByItemId.forEach((itemEntries, id) => {
+			itemEntries.reverse();
+			const previous = previousLinesById.get(id);
+			const isUnchanged = previous && areEqual(previous.entries, itemEntries, isSameEntry);
+			linesById.set(id, isUnchanged ? previous : createLine(id, itemEntries));
 		});
+		const lines = [...linesById.values()];
+		previousLinesById = linesById;
 		if (!areEqual(lines, previousLines, Object.is)) {
 			previousLines = lines;
 		}
