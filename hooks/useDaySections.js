@@ -9,7 +9,7 @@ export function useDaySections(documents) {
 	return useMemo(
 		() =>
 			groupBy(documents, ({ date }) => date).map(([date, data]) => ({
-				title: formatRelativeDay(date),
+				title: () => formatRelativeDay(date),
 				data,
 			})),
 		[documents, formatRelativeDay],

@@ -3,6 +3,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useSnackbar } from "../components/ui";
 import { invalidateResources } from "../services/cache/queryClient";
 import { createUploadOptions } from "../services/httpService";
+import { MAX_FILE_SIZE } from "../services/uploadService";
 import {
 	createEdiReceipts,
 	importEdiFile,
@@ -14,8 +15,6 @@ import { ApiError } from "../utils/apiError";
 import { isAnswerable } from "../utils/edi";
 import { EDI_RESOURCE } from "./useEdiQueries";
 import { useOnlineAction } from "./useOnlineAction";
-
-const MAX_FILE_BYTES = 25 * 1024 * 1024;
 
 /** `useOnlineAction` that refreshes the electronic documents, also after a failure of unknown outcome. */
 export function useEdiAction(mutationFn, options) {
@@ -66,7 +65,7 @@ export function useEdiBulkAction({ onSuccess }) {
 
 async function importFile(filesAdapter, file) {
 	try {
-		if (file.size > MAX_FILE_BYTES) throw new ApiError({ code: "file_too_large" });
+		if (file.size > MAX_FILE_SIZE) throw new ApiError({ code: "file_too_large" });
 		const upload = await createUploadOptions(filesAdapter, file);
 		return (await importEdiFile({ query: { file_name: file.name }, ...upload })).data.items;
 	} catch (error) {

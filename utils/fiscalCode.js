@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { MONEY_PLACES } from "./amounts";
-import { parseTypedNumber } from "./typedNumber";
+import { parseTypedNumber, parseTypedTime } from "./typedNumber";
 
 // The server parses and validates a code. This module only tells it from other QR codes, labels it
 // while it is queued, and builds one from typed numbers.
@@ -36,9 +36,8 @@ const formSchema = z.object({
 	date: z.string().transform((day) => day.replaceAll("-", "")),
 	time: z
 		.string()
-		.transform((text) => /^([01]?\d|2[0-3])[:., ]?([0-5]\d)$/.exec(text.trim()))
-		.refine(Boolean)
-		.transform(([, hours, minutes]) => hours.padStart(2, "0") + minutes),
+		.transform((text) => parseTypedTime(text)?.replace(":", ""))
+		.refine(Boolean),
 	sum: z
 		.string()
 		.transform((text) => parseTypedNumber(text, MONEY_PLACES).value)

@@ -54,7 +54,7 @@ export default function DocumentDetail({ document, query }) {
 					title={names.subject || names.route || t(`types.${document.type}`)}
 					subtitle={names.subject && names.route}
 				>
-					<DocumentPills document={document} />
+					<DocumentPills document={document} t={t} />
 				</Row>
 				{details.map(([label, value]) => (
 					<DetailRow key={label} label={label} value={value} />

@@ -1,23 +1,30 @@
 import { useTranslation } from "react-i18next";
 
+import { getPostingStage } from "../inventorySystem/postingStatus";
 import PostingStatusPill from "../inventorySystem/PostingStatusPill";
 import { Pill } from "../ui";
 
 const STATE_TONES = { draft: "neutral", posted: "success", cancelled: "error" };
 
-export function DocumentStatePill({ state }) {
-	const { t } = useTranslation("documents");
-	return <Pill tone={STATE_TONES[state]} label={t(`documentStates.${state}`)} />;
+function describeState(state, t) {
+	return { tone: STATE_TONES[state], label: t(`documentStates.${state}`) };
 }
 
-/** The state of `document`, followed by whatever needs attention. */
-export default function DocumentPills({ document }) {
+export function DocumentStatePill({ state }) {
 	const { t } = useTranslation("documents");
+	return <Pill {...describeState(state, t)} />;
+}
+
+/**
+ * The state of `document`, followed by whatever needs attention. It takes the caller's `t` of the
+ * namespace "documents", because `useTranslation` is costly in a list's row.
+ */
+export default function DocumentPills({ document, t }) {
 	const { state, unmapped_line_count, refusal } = document;
 	return (
 		<>
-			<DocumentStatePill state={state} />
-			<PostingStatusPill document={document} />
+			<Pill {...describeState(state, t)} />
+			{getPostingStage(document) && <PostingStatusPill document={document} />}
 			{refusal && <Pill tone="error" icon="alert-circle" label={t("pills.refused")} />}
 			{document.queuedOperation && !refusal && (
 				<Pill tone="info" icon="cloud-upload-outline" label={t("pills.queued")} />

@@ -25,7 +25,7 @@ export default function DocumentRow({ document, names, onPress }) {
 			valueColor={hasTotal && document.state !== "cancelled" ? "text" : "secondary"}
 			onPress={onPress}
 		>
-			<DocumentPills document={document} />
+			<DocumentPills document={document} t={t} />
 		</Row>
 	);
 }

@@ -7,6 +7,7 @@ import { useFormat } from "../../src/i18n/useFormat";
 import {
 	CONSUMPTION_REASONS,
 	createProductionLines,
+	findMissingField,
 	hasSourceStore,
 	isPurchase,
 } from "../../utils/documents";
@@ -33,7 +34,10 @@ import MovementTimeField from "./MovementTimeField";
 export default function DraftHeaderFields({ document, missingField, onChange }) {
 	const { t } = useTranslation("documents");
 	const names = useDocumentNames()(document);
-	const [openPicker, setOpenPicker] = useState(null);
+	// A production has no lines until its recipe card is chosen, so that question comes first.
+	const [openPicker, setOpenPicker] = useState(
+		findMissingField(document) === "recipe_id" ? "recipe_id" : null,
+	);
 	const [isExpanded, setIsExpanded] = useState(
 		Boolean(document.comment) || !document.is_time_defaulted,
 	);

@@ -3,10 +3,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../src/i18n/useFormat";
+import { parseTypedTime } from "../../utils/typedNumber";
 import { Button, DateField, PickerField, Sheet, TextField } from "../ui";
-
-// The numeric keypad has no colon, so "1430" and "14.30" are times too.
-const TIME_PATTERN = /^([01]?\d|2[0-3])[:.,]?([0-5]\d)$/;
 
 /** When the goods of `document` moved, in the facility's time zone. Calls `onChange(fields)`. */
 export default function MovementTimeField({ document, onChange }) {
@@ -50,9 +48,9 @@ function MovementTimeSheet({ document, onSave, onClose }) {
 	const [error, setError] = useState(null);
 
 	function submitTime() {
-		const [, hours, minutes] = TIME_PATTERN.exec(time.trim()) ?? [];
-		if (!hours) return setError(t("header.invalidTime"));
-		const occurredAt = fromZonedTime(`${day}T${hours.padStart(2, "0")}:${minutes}:00`, timeZone);
+		const parsedTime = parseTypedTime(time);
+		if (!parsedTime) return setError(t("header.invalidTime"));
+		const occurredAt = fromZonedTime(`${day}T${parsedTime}:00`, timeZone);
 		onSave({ occurred_at: occurredAt.toISOString(), is_time_defaulted: false });
 	}
 

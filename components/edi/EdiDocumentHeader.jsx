@@ -69,7 +69,7 @@ export default function EdiDocumentHeader({ document }) {
 					}
 					value={formatEdiTotal(summary, format)}
 				>
-					<EdiPills document={summary} />
+					<EdiPills document={summary} t={t} />
 				</Row>
 				{listDetails(document, t, format).map(([name, value]) => (
 					<DetailRow key={name} label={t(`details.${name}`)} value={value} />

@@ -18,7 +18,7 @@ export default function EdiDocumentRow({ document, showsDate, ...props }) {
 			value={formatEdiTotal(document, format)}
 			{...props}
 		>
-			<EdiPills document={document} />
+			<EdiPills document={document} t={t} />
 		</Container>
 	);
 }

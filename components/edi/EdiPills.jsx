@@ -1,5 +1,3 @@
-import { useTranslation } from "react-i18next";
-
 import { Pill } from "../ui";
 
 const SIGNATURE_TONES = {
@@ -43,9 +41,8 @@ function describeMarking(document, t) {
 	return { tone: "marking", label: count > 0 ? t("codeCount", { count }) : t("filters.marked") };
 }
 
-/** The badges of an EdiDocumentSummary, for a wrapping row. */
-export default function EdiPills({ document }) {
-	const { t } = useTranslation("edi");
+/** The badges of an EdiDocumentSummary, for a wrapping row. `t` is that of the namespace "edi". */
+export default function EdiPills({ document, t }) {
 	const status = describeStatus(document, t);
 	const linkLabel =
 		document.kind === "transfer_doc"

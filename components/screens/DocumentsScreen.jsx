@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -30,6 +30,13 @@ import {
 
 const SEARCH_DELAY_MS = 250;
 const NEW_BUTTON_SIZE = 56;
+const INITIAL_ROW_COUNT = 8;
+
+function getDocumentRoute({ type, state }, canOpenCount) {
+	if (state !== "draft") return ROUTES.documentDetail;
+	if (type !== "stocktake") return ROUTES.documentEditor;
+	return canOpenCount ? ROUTES.stocktakeCount : ROUTES.documentDetail;
+}
 
 /** Params `type` and `state` are the filters, so other screens and links can set them. */
 export default function DocumentsScreen({ route, navigation }) {
@@ -44,12 +51,19 @@ export default function DocumentsScreen({ route, navigation }) {
 	const { documents, query, isSearching, fetchNextPage } = useDocumentList({ type, state, search });
 	const sections = useDaySections(documents);
 
-	function openDocument(document) {
-		const draftRoute =
-			document.type === "stocktake" ? ROUTES.stocktakeCount : ROUTES.documentEditor;
-		const opensDraft = document.state === "draft" && canOpenRoute(draftRoute);
-		navigation.navigate(opensDraft ? draftRoute : ROUTES.documentDetail, { id: document.id });
-	}
+	const canOpenCount = canOpenRoute(ROUTES.stocktakeCount);
+	const renderDocument = useCallback(
+		({ item: document }) => (
+			<DocumentRow
+				document={document}
+				names={getNames(document)}
+				onPress={() =>
+					navigation.navigate(getDocumentRoute(document, canOpenCount), { id: document.id })
+				}
+			/>
+		),
+		[getNames, navigation, canOpenCount],
+	);
 
 	function clearFilters() {
 		setSearchText("");
@@ -124,13 +138,8 @@ export default function DocumentsScreen({ route, navigation }) {
 				{() => (
 					<GroupedList
 						sections={sections}
-						renderItem={({ item }) => (
-							<DocumentRow
-								document={item}
-								names={getNames(item)}
-								onPress={() => openDocument(item)}
-							/>
-						)}
+						renderItem={renderDocument}
+						initialNumToRender={INITIAL_ROW_COUNT}
 						onRefresh={query.refetch}
 						onEndReached={fetchNextPage}
 						ListFooterComponent={

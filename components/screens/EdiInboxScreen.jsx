@@ -1,5 +1,5 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ROUTES } from "../../constants/routes";
@@ -25,6 +25,7 @@ import {
 	useSnackbar,
 } from "../ui";
 
+const INITIAL_ROW_COUNT = 8;
 const NO_FILTERS = { kind: undefined, signature: undefined, has_marked: undefined };
 
 /** Params `kind`, `signature` and `has_marked` are the filters, so other screens and links can set them. */
@@ -44,6 +45,11 @@ export default function EdiInboxScreen({ route, navigation }) {
 	const selected = documents.filter(({ id }) => selectedIds?.includes(id));
 	const sections = useDaySections(documents);
 	usePreventRemove(isSelecting, () => setSelectedIds(null));
+
+	const openDocument = useCallback(
+		({ id }) => navigation.navigate(ROUTES.ediDocumentDetail, { id }),
+		[navigation],
+	);
 
 	const bulkAction = useEdiBulkAction({
 		onSuccess(results, { action }) {
@@ -66,10 +72,6 @@ export default function EdiInboxScreen({ route, navigation }) {
 		},
 	});
 
-	function openDocument({ id }) {
-		navigation.navigate(ROUTES.ediDocumentDetail, { id });
-	}
-
 	function selectDocuments(chosen) {
 		if (chosen.length > MAX_SELECTION_SIZE) {
 			showMessage(
@@ -80,8 +82,22 @@ export default function EdiInboxScreen({ route, navigation }) {
 		setSelectedIds(chosen.slice(0, MAX_SELECTION_SIZE).map(({ id }) => id));
 	}
 
-	function renderDocument({ item }) {
-		return isSelecting ? (
+	const renderDocument = useCallback(
+		({ item }) => (
+			<EdiDocumentRow
+				document={item}
+				onPress={() => openDocument(item)}
+				onLongPress={() => {
+					haptics.tick();
+					setSelectedIds([item.id]);
+				}}
+			/>
+		),
+		[openDocument, haptics],
+	);
+
+	function renderCheckbox({ item }) {
+		return (
 			<EdiDocumentRow
 				document={item}
 				isChecked={selectedIds.includes(item.id)}
@@ -90,12 +106,6 @@ export default function EdiInboxScreen({ route, navigation }) {
 						isChecked ? [...selected, item] : selected.filter(({ id }) => id !== item.id),
 					)
 				}
-			/>
-		) : (
-			<EdiDocumentRow
-				document={item}
-				onPress={() => openDocument(item)}
-				onLongPress={() => selectDocuments([item])}
 			/>
 		);
 	}
@@ -172,7 +182,8 @@ export default function EdiInboxScreen({ route, navigation }) {
 				{() => (
 					<GroupedList
 						sections={sections}
-						renderItem={renderDocument}
+						renderItem={isSelecting ? renderCheckbox : renderDocument}
+						initialNumToRender={INITIAL_ROW_COUNT}
 						onRefresh={() => {
 							sync();
 							return query.refetch();

@@ -131,7 +131,6 @@ test("transfer and production", async ({ demo, openPhone, capture, t }) => {
 
 	const [recipe] = (await api.get("/recipes")).items;
 	await page.goto("/drafts?type=production");
-	await getTopButton(page, t("documents:header.recipe_id")).click();
 	await page.getByRole("searchbox").fill(recipe.dish_name);
 	await getTopButton(page, recipe.dish_name).click();
 	await page.getByLabel(t("documents:header.portions")).fill("10");
