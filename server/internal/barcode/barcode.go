@@ -2,6 +2,7 @@
 package barcode
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -26,10 +27,7 @@ var ErrLinked = problem.Conflict("barcode_linked", "the barcode has another item
 
 // ListLinks returns a page of the facility's links in the order of barcode.
 func ListLinks(ctx context.Context, db database.Querier, facilityID uuid.UUID, cursor *string, limit *int) (api.BarcodeLinkList, error) {
-	pageSize := catalog.DefaultPageSize
-	if limit != nil {
-		pageSize = *limit
-	}
+	pageSize := *cmp.Or(limit, new(catalog.DefaultPageSize))
 	rows, _ := db.Query(ctx, `
 		SELECT l.barcode, l.item_id, l.pack_qty, l.created_by, coalesce(e.name, '') AS author_name, l.created_at
 		FROM barcode_links l LEFT JOIN employees e ON e.id = l.created_by
@@ -101,7 +99,7 @@ func recordOperation(ctx context.Context, tx pgx.Tx, facilityID uuid.UUID, opera
 	if operationID == nil {
 		return true, nil
 	}
-	result, err := tx.Exec(ctx, `INSERT INTO barcode_link_operations VALUES ($1, $2) ON CONFLICT DO NOTHING`, facilityID, operationID)
+	result, err := tx.Exec(ctx, `INSERT INTO barcode_link_operations (facility_id, operation_id) VALUES ($1, $2) ON CONFLICT DO NOTHING`, facilityID, operationID)
 	if err != nil {
 		return false, fmt.Errorf("record operation %s: %w", operationID, err)
 	}

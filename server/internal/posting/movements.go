@@ -28,10 +28,11 @@ func (o *Operation) buildPostings(ctx context.Context) ([]ledger.Posting, error)
 	case o.Document.Type == api.DocumentTypeStocktake && len(movements) == 0:
 		return nil, ErrEmpty
 	case o.Document.Type == api.DocumentTypeStocktake:
-		sales, err := o.splitPostedSales(ctx, movements, posting.Movements)
+		change := countChange{stocktakeID: o.Document.ID, counts: movements, isPost: o.target == api.DocumentStatePosted}
+		sales, err := splitPostedSales(ctx, o.tx, o.writer, o.Document.FacilityID, o.Document.LocationID, change)
 		return append(sales, posting), err
 	case isDailySales(o.Document) && o.target == api.DocumentStatePosted:
-		posting, err = o.splitSales(ctx, o.Document, nil)
+		posting, err = splitSales(ctx, o.tx, o.Document, countChange{})
 	}
 	return []ledger.Posting{posting}, err
 }

@@ -10,7 +10,6 @@ import (
 	"zapas/api"
 	"zapas/internal/auth"
 	"zapas/internal/database"
-	"zapas/internal/document"
 	"zapas/internal/ledger"
 	"zapas/internal/stocktake"
 )
@@ -22,31 +21,30 @@ func ReviewStocktake(ctx context.Context, db database.Querier, principal auth.Pr
 	if err != nil || review.Summary.State == api.DocumentStatePosted || len(review.Differences) == 0 {
 		return review, err
 	}
+	change := countChange{stocktakeID: review.Summary.ID, isPost: true}
+	for _, difference := range review.Differences {
+		count := ledger.Count{ItemID: difference.ItemID, Qty: difference.CountedQty, CountedAt: difference.CountedAt}
+		change.counts = append(change.counts, count.ToMovement(*review.Summary.StoreID))
+	}
+	// Most counts divide no sales, and then the review does not wait for the ledger's lock.
+	if ids, err := listAffectedSales(ctx, db, principal.FacilityID, principal.LocationID, change); err != nil || len(ids) == 0 {
+		return review, err
+	}
 
 	tx, err := db.Begin(ctx)
 	if err != nil {
 		return review, fmt.Errorf("begin review of stocktake %s: %w", id, err)
 	}
 	defer func() { err = errors.Join(err, tx.Rollback(ctx)) }()
-	o := &Operation{tx: tx, principal: principal}
-	if o.writer, err = ledger.Lock(ctx, tx, principal.FacilityID); err != nil {
+	writer, err := ledger.Lock(ctx, tx, principal.FacilityID)
+	if err != nil {
 		return review, err
 	}
-	if o.Document, err = document.Load(ctx, tx, principal.FacilityID, review.Summary.ID); err != nil {
-		return review, err
-	}
-	if o.Document.UnmappedLineCount > 0 {
-		return review, nil
-	}
-	counts, err := buildStocktake(ctx, tx, o.Document)
-	if err != nil || len(counts) == 0 {
-		return review, err
-	}
-	sales, err := o.splitPostedSales(ctx, counts, counts)
+	sales, err := splitPostedSales(ctx, tx, writer, principal.FacilityID, principal.LocationID, change)
 	if err != nil || len(sales) == 0 {
 		return review, err
 	}
-	if _, err := o.writer.Apply(ctx, sales...); err != nil {
+	if _, err := writer.Apply(ctx, sales...); err != nil {
 		return review, err
 	}
 	return stocktake.Review(ctx, tx, principal, id)

@@ -69,26 +69,23 @@ func loadCards(ctx context.Context, db database.Querier, facilityID uuid.UUID, i
 // what production has put in stock, because its ingredients have left already; the remainder is
 // expanded through its card. prepared is reduced by what was taken.
 func (book Book) Expand(demand, prepared Quantities) Quantities {
-	result := Quantities{}
-	var expand func(itemID uuid.UUID, qty decimal.Decimal, path []uuid.UUID)
-	expand = func(itemID uuid.UUID, qty decimal.Decimal, path []uuid.UUID) {
-		card, hasCard := book[itemID]
-		// Cards that an outside system supplied are not checked for cycles.
-		if !hasCard || slices.Contains(path, itemID) {
-			result[itemID] = result[itemID].Add(qty)
-			return
-		}
-		if taken := decimal.Min(qty, prepared[itemID]); taken.IsPositive() {
-			result[itemID] = result[itemID].Add(taken)
-			prepared[itemID] = prepared[itemID].Sub(taken)
+	result, pending := Quantities{}, Quantities{}
+	maps.Copy(pending, demand)
+	// A card is expanded once, for the sum of what all its users need.
+	for _, card := range book.sortTopologically(demand) {
+		qty := pending[card.DishItemID]
+		delete(pending, card.DishItemID)
+		if taken := decimal.Min(qty, prepared[card.DishItemID]); taken.IsPositive() {
+			result[card.DishItemID] = taken
+			prepared[card.DishItemID] = prepared[card.DishItemID].Sub(taken)
 			qty = qty.Sub(taken)
 		}
 		for _, line := range card.Lines {
-			expand(line.ItemID, line.GrossQty.Mul(qty).Div(card.OutputQty), append(path, itemID))
+			pending[line.ItemID] = pending[line.ItemID].Add(line.GrossQty.Mul(qty).Div(card.OutputQty))
 		}
 	}
-	for itemID, qty := range demand {
-		expand(itemID, qty, nil)
+	for itemID, qty := range pending {
+		result[itemID] = result[itemID].Add(qty)
 	}
 
 	for itemID, qty := range result {
@@ -98,11 +95,34 @@ func (book Book) Expand(demand, prepared Quantities) Quantities {
 	return result
 }
 
+// sortTopologically returns the cards that demand reaches, each before the cards of its ingredients.
+func (book Book) sortTopologically(demand Quantities) []Card {
+	var cards []Card
+	visited := map[uuid.UUID]bool{}
+	var visitItem func(itemID uuid.UUID)
+	visitItem = func(itemID uuid.UUID) {
+		card, hasCard := book[itemID]
+		if !hasCard || visited[itemID] {
+			return
+		}
+		visited[itemID] = true
+		for _, line := range card.Lines {
+			visitItem(line.ItemID)
+		}
+		cards = append(cards, card)
+	}
+	for itemID := range demand {
+		visitItem(itemID)
+	}
+	slices.Reverse(cards)
+	return cards
+}
+
 // findCycle returns the item ids from card's dish back to itself if card were active, or nil.
 func (book Book) findCycle(card Card) []uuid.UUID {
 	visited := map[uuid.UUID]bool{}
-	var search func(lines []api.RecipeLineInput, path []uuid.UUID) []uuid.UUID
-	search = func(lines []api.RecipeLineInput, path []uuid.UUID) []uuid.UUID {
+	var searchLines func(lines []api.RecipeLineInput, path []uuid.UUID) []uuid.UUID
+	searchLines = func(lines []api.RecipeLineInput, path []uuid.UUID) []uuid.UUID {
 		for _, line := range lines {
 			if line.ItemID == card.DishItemID {
 				return append(path, line.ItemID)
@@ -111,11 +131,11 @@ func (book Book) findCycle(card Card) []uuid.UUID {
 				continue
 			}
 			visited[line.ItemID] = true
-			if cycle := search(book[line.ItemID].Lines, append(path, line.ItemID)); cycle != nil {
+			if cycle := searchLines(book[line.ItemID].Lines, append(path, line.ItemID)); cycle != nil {
 				return cycle
 			}
 		}
 		return nil
 	}
-	return search(card.Lines, []uuid.UUID{card.DishItemID})
+	return searchLines(card.Lines, []uuid.UUID{card.DishItemID})
 }

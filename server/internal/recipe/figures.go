@@ -88,7 +88,7 @@ func (c *calculator) getFigures(itemID uuid.UUID) figures {
 	if result, ok := c.computed[itemID]; ok {
 		return result
 	}
-	// Storing the item's own figures first ends a cycle among cards of an outside system.
+	// Storing the item's own figures first ends the recursion even if the cards had a cycle.
 	c.computed[itemID] = c.computeItem(c.items[itemID])
 	if card, ok := c.book[itemID]; ok {
 		c.computed[itemID] = c.computeCard(card)

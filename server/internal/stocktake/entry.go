@@ -2,7 +2,6 @@ package stocktake
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -22,6 +21,8 @@ const (
 	maxClockLead = 24 * time.Hour
 	// A smaller offset may be network latency, and correcting it would reorder one phone's entries.
 	minClockOffset = 5 * time.Second
+	// An earlier counted_at comes from a clock that was reset.
+	minCountYear = 2000
 )
 
 // ErrEntryChanged refuses a different entry under a used id.
@@ -30,46 +31,43 @@ var ErrEntryChanged = problem.Conflict("count_entry_changed", "entry_id is store
 // SaveEntry adds an entry to the count documentID. Repeating it, also after its undo, changes
 // nothing. After Post the entry is stored as late; repeating a late entry counts it if the
 // document is a draft again, because the inventory control system refused the Post.
-func SaveEntry(ctx context.Context, db database.Querier, principal auth.Principal, documentID, entryID uuid.UUID, input api.CountEntryInput) (entry api.CountEntry, err error) {
+func SaveEntry(ctx context.Context, db database.Querier, principal auth.Principal, documentID, entryID uuid.UUID, input api.CountEntryInput) (_ api.CountEntry, err error) {
 	input.Qty = amount.RoundQty(input.Qty)
 	if !amount.IsInRange(&input.Qty) {
-		return entry, problem.InvalidField("qty", "range")
+		return api.CountEntry{}, problem.InvalidField("qty", "range")
 	}
 	if input.CountedAt, err = correctClock(input, time.Now()); err != nil {
-		return entry, err
+		return api.CountEntry{}, err
 	}
-	err = changeCount(ctx, db, principal, documentID, func(c *change) error {
-		itemIDs, err := c.resolveItems(ctx, input.ItemID)
-		if err != nil {
-			return err
-		}
-		stored, err := c.findEntry(ctx, entryID)
+	if input.CountedAt.Year() < minCountYear {
+		return api.CountEntry{}, problem.InvalidField("counted_at", "range")
+	}
+
+	reads := &pgx.Batch{}
+	items := catalog.QueueResolveItems(reads, principal.FacilityID, []uuid.UUID{input.ItemID})
+	entry := queueEntryRead(reads, principal.FacilityID, documentID, entryID)
+	err = changeCount(ctx, db, principal, documentID, reads, func(c *lockedCount) error {
+		item, err := items.Get(input.ItemID)
 		if err != nil {
 			return err
 		}
 		isLate := document.CheckDraft(c.document) != nil
-		if stored != nil && !stored.IsUndone && (stored.ItemID != itemIDs[0] || !stored.Qty.Equal(input.Qty)) {
+		if entry.exists && !entry.IsUndone && (entry.ItemID != item.ID || !entry.Qty.Equal(input.Qty)) {
 			return ErrEntryChanged
 		}
-		if stored != nil && (stored.IsUndone || !stored.IsLate || isLate) {
-			entry = *stored
+		if entry.exists && (entry.IsUndone || !entry.IsLate || isLate) {
 			return nil
 		}
 
-		err = c.write(ctx, itemIDs, `
+		batch := c.buildWrite([]uuid.UUID{item.ID}, `
 			INSERT INTO count_entries (facility_id, document_id, version, id, item_id, qty, qty_expr, counted_at, created_by, is_late)
 			VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
 			ON CONFLICT (document_id, id) DO UPDATE SET is_late = false, version = $3`,
-			entryID, itemIDs[0], input.Qty, input.QtyExpr, input.CountedAt, database.ToNullableID(principal.EmployeeID), isLate)
-		if err != nil {
-			return err
-		}
-		if stored, err = c.findEntry(ctx, entryID); err == nil {
-			entry = *stored
-		}
-		return err
+			entryID, item.ID, input.Qty, input.QtyExpr, input.CountedAt, database.ToNullableID(principal.EmployeeID), isLate)
+		entry = queueEntryRead(batch, principal.FacilityID, documentID, entryID)
+		return c.sendWrite(ctx, batch)
 	})
-	return entry, err
+	return entry.CountEntry, err
 }
 
 // correctClock returns input.CountedAt on the server's clock.
@@ -93,67 +91,65 @@ func correctClock(input api.CountEntryInput, now time.Time) (time.Time, error) {
 // UndoEntry leaves a tombstone for entryID, which need not have arrived. An entry that Post
 // counted cannot be undone; a late one can.
 func UndoEntry(ctx context.Context, db database.Querier, principal auth.Principal, documentID, entryID uuid.UUID) error {
-	return changeCount(ctx, db, principal, documentID, func(c *change) error {
-		stored, err := c.findEntry(ctx, entryID)
-		if err != nil || (stored != nil && stored.IsUndone) {
-			return err
+	reads := &pgx.Batch{}
+	entry := queueEntryRead(reads, principal.FacilityID, documentID, entryID)
+	return changeCount(ctx, db, principal, documentID, reads, func(c *lockedCount) error {
+		if entry.IsUndone {
+			return nil
 		}
 		var itemIDs []uuid.UUID
-		if stored != nil && !stored.IsLate {
+		if entry.exists && !entry.IsLate {
 			if err := document.CheckDraft(c.document); err != nil {
 				return err
 			}
-			itemIDs = append(itemIDs, stored.ItemID)
+			itemIDs = append(itemIDs, entry.ItemID)
 		}
-		return c.write(ctx, itemIDs, `
+		return c.sendWrite(ctx, c.buildWrite(itemIDs, `
 			INSERT INTO count_entries (facility_id, document_id, version, id, is_undone) VALUES ($1, $2, $3, $4, true)
-			ON CONFLICT (document_id, id) DO UPDATE SET is_undone = true, version = $3`, entryID)
+			ON CONFLICT (document_id, id) DO UPDATE SET is_undone = true, version = $3`, entryID))
 	})
 }
 
-// ZeroItems counts each of itemIDs as zero now, unless someone has counted it meanwhile.
-func ZeroItems(ctx context.Context, db database.Querier, principal auth.Principal, documentID uuid.UUID, itemIDs []uuid.UUID) error {
-	return changeCount(ctx, db, principal, documentID, func(c *change) error {
+// ZeroItems counts each of requestedIDs as zero now, unless someone has counted it meanwhile.
+func ZeroItems(ctx context.Context, db database.Querier, principal auth.Principal, documentID uuid.UUID, requestedIDs []uuid.UUID) error {
+	reads := &pgx.Batch{}
+	items := catalog.QueueResolveItems(reads, principal.FacilityID, requestedIDs)
+	return changeCount(ctx, db, principal, documentID, reads, func(c *lockedCount) error {
 		if err := document.CheckDraft(c.document); err != nil {
 			return err
 		}
-		itemIDs, err := c.resolveItems(ctx, itemIDs...)
-		if err != nil {
-			return err
+		itemIDs := make([]uuid.UUID, len(requestedIDs))
+		for index, requestedID := range requestedIDs {
+			item, err := items.Get(requestedID)
+			if err != nil {
+				return err
+			}
+			itemIDs[index] = item.ID
 		}
-		return c.write(ctx, itemIDs, `
+		return c.sendWrite(ctx, c.buildWrite(itemIDs, `
 			INSERT INTO count_entries (facility_id, document_id, version, id, item_id, qty, counted_at, created_by)
 			SELECT $1, $2, $3, gen_random_uuid(), item_id, 0, $5, $6 FROM (
 				SELECT unnest($4::uuid[]) AS item_id
 				EXCEPT SELECT item_id FROM count_entries WHERE facility_id = $1 AND document_id = $2 AND NOT is_undone AND NOT is_late
-			) uncounted`, itemIDs, time.Now(), database.ToNullableID(principal.EmployeeID))
+			) uncounted`, itemIDs, time.Now(), database.ToNullableID(principal.EmployeeID)))
 	})
 }
 
-func (c *change) resolveItems(ctx context.Context, requestedIDs ...uuid.UUID) ([]uuid.UUID, error) {
-	items, err := catalog.ResolveItems(ctx, c.tx, c.document.FacilityID, requestedIDs)
-	if err != nil {
-		return nil, err
-	}
-	itemIDs := make([]uuid.UUID, len(requestedIDs))
-	for index, requestedID := range requestedIDs {
-		item, err := items.Get(requestedID)
-		if err != nil {
-			return nil, err
-		}
-		itemIDs[index] = item.ID
-	}
-	return itemIDs, nil
+// storedEntry is the result of queueEntryRead. CountEntry is the zero value unless exists.
+type storedEntry struct {
+	api.CountEntry
+	exists bool
 }
 
-func (c *change) findEntry(ctx context.Context, entryID uuid.UUID) (*api.CountEntry, error) {
-	rows, _ := c.tx.Query(ctx, selectEntries+` AND e.id = $3 ORDER BY e.is_line LIMIT 1`, c.document.FacilityID, c.document.ID, entryID)
-	entries, err := pgx.CollectRows(rows, pgx.RowToAddrOfStructByName[api.CountEntry])
-	if err != nil {
-		return nil, fmt.Errorf("read count entry %s: %w", entryID, err)
-	}
-	if len(entries) == 0 {
-		return nil, nil
-	}
-	return entries[0], nil
+// queueEntryRead returns a result that is filled when batch runs.
+func queueEntryRead(batch *pgx.Batch, facilityID, documentID, entryID uuid.UUID) *storedEntry {
+	stored := &storedEntry{}
+	batch.Queue(selectEntries+` AND e.id = $3 ORDER BY e.is_line LIMIT 1`, facilityID, documentID, entryID).Query(func(rows pgx.Rows) error {
+		entries, err := pgx.CollectRows(rows, pgx.RowToStructByName[api.CountEntry])
+		if len(entries) > 0 {
+			stored.CountEntry, stored.exists = entries[0], true
+		}
+		return err
+	})
+	return stored
 }

@@ -1,6 +1,7 @@
 package stocktake
 
 import (
+	"bytes"
 	"cmp"
 	"context"
 	"slices"
@@ -78,6 +79,8 @@ func listUncounted(ctx context.Context, db database.Querier, facilityID uuid.UUI
 			uncounted = append(uncounted, balance)
 		}
 	}
-	slices.SortStableFunc(uncounted, func(a, b api.StockBalance) int { return b.StockValue.Abs().Cmp(a.StockValue.Abs()) })
+	slices.SortFunc(uncounted, func(a, b api.StockBalance) int {
+		return cmp.Or(b.StockValue.Abs().Cmp(a.StockValue.Abs()), bytes.Compare(a.ItemID[:], b.ItemID[:]))
+	})
 	return uncounted, nil
 }

@@ -30,7 +30,7 @@ func Open(ctx context.Context, db database.Querier, principal auth.Principal, in
 			id = &input.ID
 			_, err = document.Save(ctx, tx, principal, input.ID, newDraftInput(principal, input.StoreID, api.DocumentSourceManual))
 		} else if *id != input.ID {
-			_, err = tx.Exec(ctx, `INSERT INTO stocktake_aliases VALUES ($1, $2, $3) ON CONFLICT DO NOTHING`, principal.FacilityID, input.ID, id)
+			_, err = tx.Exec(ctx, `INSERT INTO stocktake_aliases (facility_id, id, document_id) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING`, principal.FacilityID, input.ID, id)
 		}
 		if err != nil {
 			return fmt.Errorf("open count %s of store %s: %w", input.ID, input.StoreID, err)
