@@ -11,6 +11,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/amount"
+	"zapas/internal/testassert"
 )
 
 //go:embed testdata/vectors.json
@@ -44,7 +45,7 @@ type vectors struct {
 	}
 }
 
-func decode[Value any](t rapid.TB, encoded []byte) (value Value) {
+func decodeJSON[Value any](t rapid.TB, encoded []byte) (value Value) {
 	if err := json.Unmarshal(encoded, &value); err != nil {
 		t.Fatal(err)
 	}
@@ -56,20 +57,18 @@ func toFields(t rapid.TB, value any) fields {
 	if err != nil {
 		t.Fatal(err)
 	}
-	return decode[fields](t, encoded)
+	return decodeJSON[fields](t, encoded)
 }
 
 func expectFields(t *testing.T, name string, actual, expected fields) {
 	t.Helper()
 	for field, value := range expected {
-		if !cmp.Equal(actual[field], value) {
-			t.Errorf("%s: %s = %v, expected %v", name, field, actual[field], value)
-		}
+		testassert.ExpectEqual(t, name+": "+field, actual[field], value)
 	}
 }
 
 func TestParseVectors(t *testing.T) {
-	for _, vector := range decode[vectors](t, vectorFile).Parse {
+	for _, vector := range decodeJSON[vectors](t, vectorFile).Parse {
 		actual, err := amount.Parse(vector.Text)
 
 		if isRefused := err != nil; isRefused != (vector.Expected == nil) || !isRefused && !actual.Equal(*vector.Expected) {
@@ -79,7 +78,7 @@ func TestParseVectors(t *testing.T) {
 }
 
 func TestLineVectors(t *testing.T) {
-	for _, vector := range decode[vectors](t, vectorFile).Lines {
+	for _, vector := range decodeJSON[vectors](t, vectorFile).Lines {
 		lines := []api.DocumentLine{vector.Line}
 
 		amount.ComputeDocument(lines, nil, nil)
@@ -89,7 +88,7 @@ func TestLineVectors(t *testing.T) {
 }
 
 func TestDocumentVectors(t *testing.T) {
-	for _, vector := range decode[vectors](t, vectorFile).Documents {
+	for _, vector := range decodeJSON[vectors](t, vectorFile).Documents {
 		actual := toFields(t, amount.ComputeDocument(vector.Lines, vector.PrintedTotal, vector.PrintedVAT))
 
 		var amounts, vats []any
@@ -102,7 +101,7 @@ func TestDocumentVectors(t *testing.T) {
 }
 
 func TestProductionVectors(t *testing.T) {
-	for _, vector := range decode[vectors](t, vectorFile).Production {
+	for _, vector := range decodeJSON[vectors](t, vectorFile).Production {
 		ingredientQty, trimLossQty := amount.ScaleIngredient(vector.GrossQty, vector.NetQty, vector.Portions, vector.OutputQty)
 
 		expectFields(t, vector.Name, fields{"ingredient_qty": ingredientQty.String(), "trim_loss_qty": trimLossQty.String()}, vector.Expected)

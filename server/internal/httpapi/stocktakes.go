@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"cmp"
 	"context"
 
 	"zapas/api"
@@ -19,10 +20,7 @@ func (s *Server) OpenStocktake(ctx context.Context, request api.OpenStocktakeReq
 }
 
 func (s *Server) GetStocktake(ctx context.Context, request api.GetStocktakeRequestObject) (api.GetStocktakeResponseObject, error) {
-	afterVersion := 0
-	if request.Params.AfterVersion != nil {
-		afterVersion = *request.Params.AfterVersion
-	}
+	afterVersion := *cmp.Or(request.Params.AfterVersion, new(0))
 	found, err := stocktake.Get(ctx, s.pool, getPrincipal(ctx), request.ID, afterVersion)
 	return api.GetStocktake200JSONResponse(found), err
 }

@@ -11,6 +11,7 @@ import (
 	"github.com/shopspring/decimal"
 
 	"zapas/internal/ledger"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
@@ -34,17 +35,10 @@ func newFixtureIn(t *testing.T, pool *pgxpool.Pool) *fixture {
 	return f
 }
 
-func (f *fixture) requireNoError(err error) {
-	f.t.Helper()
-	if err != nil {
-		f.t.Fatal(err)
-	}
-}
-
 func (f *fixture) createItem() uuid.UUID {
 	id := uuid.New()
 	_, err := f.pool.Exec(f.t.Context(), `INSERT INTO items (id, facility_id, name, name_key, unit) VALUES ($1, $2, $3, $3, 'kg')`, id, f.ID, id.String())
-	f.requireNoError(err)
+	testassert.RequireNoError(f.t, err)
 	return id
 }
 
@@ -86,7 +80,7 @@ func newCancellation(posting ledger.Posting) ledger.Posting {
 	return posting
 }
 
-func (f *fixture) write(change func(*ledger.Writer) error) error {
+func (f *fixture) runWithWriter(change func(*ledger.Writer) error) error {
 	return pgx.BeginFunc(f.t.Context(), f.pool, func(tx pgx.Tx) error {
 		writer, err := ledger.Lock(f.t.Context(), tx, f.ID)
 		if err != nil {
@@ -97,7 +91,7 @@ func (f *fixture) write(change func(*ledger.Writer) error) error {
 }
 
 func (f *fixture) tryApply(postings ...ledger.Posting) (deficits []ledger.Deficit, err error) {
-	err = f.write(func(writer *ledger.Writer) error {
+	err = f.runWithWriter(func(writer *ledger.Writer) error {
 		deficits, err = writer.Apply(f.t.Context(), postings...)
 		return err
 	})
@@ -110,7 +104,7 @@ func (f *fixture) apply(postings ...ledger.Posting) (deficits []ledger.Deficit) 
 	for _, posting := range postings {
 		var err error
 		deficits, err = f.tryApply(posting)
-		f.requireNoError(err)
+		testassert.RequireNoError(f.t, err)
 	}
 	return deficits
 }
@@ -121,13 +115,13 @@ func (f *fixture) setLockDay(day int) {
 	if day > 0 {
 		lockDate = new(getNoon(day))
 	}
-	f.requireNoError(ledger.SetLockDate(f.t.Context(), f.pool, f.Accountant, lockDate))
+	testassert.RequireNoError(f.t, ledger.SetLockDate(f.t.Context(), f.pool, f.Accountant, lockDate))
 }
 
 // describeBalances returns "qty worth value" of the non-zero balances at the instant at, or now if it is nil.
 func (f *fixture) describeBalances(at *time.Time) map[ledger.Key]string {
 	balances, err := ledger.ListBalances(f.t.Context(), f.pool, f.ID, ledger.BalanceFilter{At: at})
-	f.requireNoError(err)
+	testassert.RequireNoError(f.t, err)
 	descriptions := map[ledger.Key]string{}
 	for _, balance := range balances {
 		if !balance.Qty.IsZero() || !balance.StockValue.IsZero() {

@@ -8,11 +8,11 @@ import (
 	"slices"
 	"testing"
 
-	"github.com/google/go-cmp/cmp"
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
 	"zapas/internal/ledger"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
@@ -50,11 +50,6 @@ func TestLedgerEqualsReplay(t *testing.T) {
 				h.runOperation()
 				h.expectInvariant()
 			}
-
-			messages, err := ledger.Verify(t.Context(), pool, f.ID)
-			if len(messages) > 0 || err != nil {
-				t.Errorf("Verify = %q, %v, expected no difference", messages, err)
-			}
 		})
 	}
 }
@@ -69,48 +64,76 @@ func (h *history) runOperation() {
 	case choice < 7 && len(h.posted) > 0:
 		index := h.random.IntN(len(h.posted))
 		if h.posted[index].Movements == nil {
-			h.change(index, h.documents[index])
+			h.applyPostings(index, h.documents[index])
 		} else {
-			h.change(index, newCancellation(h.documents[index]))
+			h.applyPostings(index, newCancellation(h.documents[index]))
 		}
+	case choice < 9 && len(h.posted) > 0:
+		h.replaceDocument(h.random.IntN(len(h.posted)))
 	default:
-		document := h.drawDocument(h.lockDay + 1 + h.random.IntN(dayCount-h.lockDay))
-		h.documents, h.posted = append(h.documents, document), append(h.posted, newCancellation(document))
-		h.change(len(h.posted)-1, document)
+		firstIndex := len(h.documents)
+		for range 1 + h.random.IntN(2) {
+			document := h.drawDocument(h.drawOpenDay())
+			h.documents, h.posted = append(h.documents, document), append(h.posted, newCancellation(document))
+		}
+		h.applyPostings(firstIndex, h.documents[firstIndex:]...)
 	}
 }
 
-func (h *history) change(index int, posting ledger.Posting) {
-	deficits, err := h.tryApply(posting)
-	if !h.documents[index].Movements[0].OccurredAt.After(getNoon(h.lockDay)) {
+func (h *history) drawOpenDay() int {
+	return h.lockDay + 1 + h.random.IntN(dayCount-h.lockDay)
+}
+
+func (h *history) isLocked(index int) bool {
+	return !h.documents[index].Movements[0].OccurredAt.After(getNoon(h.lockDay))
+}
+
+// replaceDocument posts other movements at the same ledger positions, as a sync or a split of sales does.
+func (h *history) replaceDocument(index int) {
+	if !h.isLocked(index) {
+		h.documents[index].Movements = h.drawDocument(h.documents[index].Movements[0].OccurredAt.Day()).Movements
+		h.applyPostings(index, h.documents[index])
+	}
+}
+
+// applyPostings applies, in one call, the postings of the documents from firstIndex on.
+func (h *history) applyPostings(firstIndex int, postings ...ledger.Posting) {
+	deficits, err := h.tryApply(postings...)
+	if h.isLocked(firstIndex) {
 		if !errors.Is(err, ledger.ErrPeriodLocked) {
 			h.t.Fatalf("error = %v, expected period_locked", err)
 		}
 		return
 	}
-	h.requireNoError(err)
+	testassert.RequireNoError(h.t, err)
 
 	before := slices.Clone(h.posted)
-	h.posted[index] = posting
+	copy(h.posted[firstIndex:], postings)
 	actual := map[ledger.Key]string{}
 	for _, deficit := range deficits {
 		actual[deficit.Key] = deficit.Qty.String()
 	}
-	h.expectEqual("deficits", findModelDeficits(before, h.posted), actual)
+	h.requireEqual("deficits", actual, findModelDeficits(before, h.posted))
 }
 
 func (h *history) expectInvariant() {
-	h.expectEqual("balances", replayModel(h.posted, getNoon(dayCount)), h.describeBalances(nil))
-	openNoon := getNoon(h.lockDay + 1 + h.random.IntN(dayCount-h.lockDay))
-	h.expectEqual("balances on an open day", replayModel(h.posted, openNoon), h.describeBalances(&openNoon))
+	h.requireEqual("balances", h.describeBalances(nil), replayModel(h.posted, getNoon(dayCount)))
+	openNoon := getNoon(h.drawOpenDay())
+	h.requireEqual("balances on an open day", h.describeBalances(&openNoon), replayModel(h.posted, openNoon))
 	if h.lockDay > 0 {
-		h.expectEqual("balances on the lock date", h.lockedBalances, h.describeBalances(new(getNoon(h.lockDay))))
+		h.requireEqual("balances on the lock date", h.describeBalances(new(getNoon(h.lockDay))), h.lockedBalances)
+	}
+	messages, err := ledger.Verify(h.t.Context(), h.pool, h.ID)
+	if len(messages) > 0 || err != nil {
+		h.t.Fatalf("Verify after %d documents = %q, %v, expected no difference", len(h.documents), messages, err)
 	}
 }
 
-func (h *history) expectEqual(subject string, expected, actual map[ledger.Key]string) {
-	if difference := cmp.Diff(expected, actual); difference != "" {
-		h.t.Fatalf("%s after %d documents (-expected +actual):\n%s", subject, len(h.documents), difference)
+// requireEqual ends the test at the first difference, since the later ones follow from it.
+func (h *history) requireEqual(name string, actual, expected map[ledger.Key]string) {
+	testassert.ExpectEqual(h.t, fmt.Sprintf("%s after %d documents", name, len(h.documents)), actual, expected)
+	if h.t.Failed() {
+		h.t.FailNow()
 	}
 }
 

@@ -10,6 +10,7 @@ import (
 
 	"zapas/internal/ledger"
 	"zapas/internal/problem"
+	"zapas/internal/testassert"
 )
 
 func TestBackdatedReceiptRevaluesTransferredStock(t *testing.T) {
@@ -45,7 +46,7 @@ func TestSurplusOfItemNeverReceivedHasNoCost(t *testing.T) {
 
 	balances, err := ledger.ListBalances(t.Context(), f.pool, f.ID, ledger.BalanceFilter{})
 
-	f.requireNoError(err)
+	testassert.RequireNoError(t, err)
 	if len(balances) != 1 || !balances[0].HasNoCost {
 		t.Errorf("balances = %+v, expected one without a cost", balances)
 	}
@@ -67,7 +68,7 @@ func TestPreviewLeavesLedgerUnchanged(t *testing.T) {
 	f.apply(newReceipt(f.kitchen, 1, 5, 500))
 
 	var deficits []ledger.Deficit
-	f.requireNoError(f.write(func(writer *ledger.Writer) (err error) {
+	testassert.RequireNoError(t, f.runWithWriter(func(writer *ledger.Writer) (err error) {
 		deficits, err = writer.Preview(t.Context(), newIssue(f.kitchen, 2, 7))
 		return err
 	}))
@@ -88,7 +89,7 @@ func TestBackdatingBeforeCountChangesVarianceNotBalance(t *testing.T) {
 
 	f.expectBalance(f.kitchen, nil, "14 worth 1400")
 	variances, err := ledger.ComputeVariances(t.Context(), f.pool, f.ID, f.KitchenID, *stocktake.DocumentID, counts)
-	f.requireNoError(err)
+	testassert.RequireNoError(t, err)
 	if actual := fmt.Sprint(variances[0].Qty, variances[0].Value); actual != "-2 -200" {
 		t.Errorf("variance = %s, expected -2 -200", actual)
 	}
@@ -103,7 +104,7 @@ func TestVarianceUsesBookAtLastEntryAndFlagsMovement(t *testing.T) {
 	variances, err := ledger.ComputeVariances(t.Context(), f.pool, f.ID, f.KitchenID, *stocktake.DocumentID, []ledger.Count{count})
 	f.apply(stocktake)
 
-	f.requireNoError(err)
+	testassert.RequireNoError(t, err)
 	if actual := variances[0]; actual.Qty.String() != "-3" || actual.Value.String() != "-300" || !actual.HasMoved {
 		t.Errorf("variance = %+v, expected -3 worth -300 with HasMoved", actual)
 	}
@@ -136,6 +137,19 @@ func TestCostThatArrivesAfterLockIsBookedOnFirstOpenDay(t *testing.T) {
 	f.expectBalance(f.bar, new(getNoon(6)), "3 worth 300")
 }
 
+func TestOpeningDaysBooksDifferenceThatLockedInflowHadAbsorbed(t *testing.T) {
+	f := newFixture(t)
+	snapshot := newReceipt(f.kitchen, 1, 10, 1000)
+	snapshot.Movements[0].Kind = ledger.KindSnapshot
+	f.apply(snapshot, newIssue(f.bar, 1, 2), newTransfer(f.kitchen, f.bar, 4, 5))
+	f.setLockDay(4)
+	f.apply(newReceipt(f.kitchen, 9, 1, 300))
+
+	f.setLockDay(2)
+
+	f.expectBalance(f.bar, new(getNoon(3)), "-2 worth -600")
+}
+
 func TestImportBooksLockedMovementOnFirstOpenDay(t *testing.T) {
 	f := newFixture(t)
 	stored := ledger.Posting{ExternalID: "invoice 1", Movements: newReceipt(f.kitchen, 1, 5, 500).Movements}
@@ -143,20 +157,41 @@ func TestImportBooksLockedMovementOnFirstOpenDay(t *testing.T) {
 	f.apply(stored)
 	f.setLockDay(5)
 
-	f.requireNoError(f.write(func(writer *ledger.Writer) error { return writer.Import(t.Context(), stored, late) }))
+	testassert.RequireNoError(t, f.runWithWriter(func(writer *ledger.Writer) error { return writer.Import(t.Context(), stored, late) }))
 
 	f.expectBalance(f.kitchen, new(getNoon(5)), "5 worth 500")
 	f.expectBalance(f.kitchen, new(getNoon(6)), "6 worth 600")
 }
 
-func TestSetLockDateRefusals(t *testing.T) {
+func TestMerchandiserCannotSetLockDate(t *testing.T) {
 	f := newFixture(t)
 
-	merchandiserErr := ledger.SetLockDate(t.Context(), f.pool, f.Merchandiser, new(getNoon(1)))
-	futureErr := ledger.SetLockDate(t.Context(), f.pool, f.Manager, new(time.Now().AddDate(0, 0, 2)))
+	err := ledger.SetLockDate(t.Context(), f.pool, f.Merchandiser, new(getNoon(1)))
 
-	if !errors.Is(merchandiserErr, problem.ErrForbidden) || !errors.Is(futureErr, ledger.ErrLockDateInFuture) {
-		t.Errorf("errors = %v and %v, expected forbidden and lock_date_in_future", merchandiserErr, futureErr)
+	if !errors.Is(err, problem.ErrForbidden) {
+		t.Errorf("error = %v, expected %v", err, problem.ErrForbidden)
+	}
+}
+
+func TestLockDateCannotBeInFuture(t *testing.T) {
+	f := newFixture(t)
+
+	err := ledger.SetLockDate(t.Context(), f.pool, f.Manager, new(time.Now().AddDate(0, 0, 2)))
+
+	if !errors.Is(err, ledger.ErrLockDateInFuture) {
+		t.Errorf("error = %v, expected %v", err, ledger.ErrLockDateInFuture)
+	}
+}
+
+func TestNegativeFilterOmitsOtherBalances(t *testing.T) {
+	f := newFixture(t)
+	f.apply(newReceipt(f.kitchen, 1, 5, 500), newIssue(f.bar, 2, 1))
+
+	balances, err := ledger.ListBalances(t.Context(), f.pool, f.ID, ledger.BalanceFilter{IsNegative: true})
+
+	testassert.RequireNoError(t, err)
+	if len(balances) != 1 || balances[0].StoreID != f.BarID {
+		t.Errorf("balances = %+v, expected only that of the bar", balances)
 	}
 }
 
@@ -166,7 +201,7 @@ func TestTurnoverSeparatesInflowsFromOutflows(t *testing.T) {
 
 	turnovers, err := ledger.ListTurnovers(t.Context(), f.pool, f.ID, ledger.BalanceFilter{}, getNoon(3), getNoon(6))
 
-	f.requireNoError(err)
+	testassert.RequireNoError(t, err)
 	row := turnovers[0]
 	actual := fmt.Sprint(row.OpeningQty, row.OpeningValue, row.InQty, row.InValue, row.OutQty, row.OutValue, row.ClosingQty, row.ClosingValue)
 	if expected := "10 1000 10 2000 5 750 15 2250"; actual != expected {
@@ -178,11 +213,11 @@ func TestVerifyReportsAlteredFigures(t *testing.T) {
 	f := newFixture(t)
 	f.apply(newReceipt(f.kitchen, 1, 10, 1000), newTransfer(f.kitchen, f.bar, 2, 4))
 	_, err := f.pool.Exec(t.Context(), `UPDATE balances SET qty = 7 WHERE qty = 6; UPDATE movements SET value = 401 WHERE kind = 'transfer_in'`)
-	f.requireNoError(err)
+	testassert.RequireNoError(t, err)
 
 	messages, err := ledger.Verify(t.Context(), f.pool, f.ID)
 
-	f.requireNoError(err)
+	testassert.RequireNoError(t, err)
 	if len(messages) != 2 {
 		t.Errorf("messages = %q, expected one for each store", messages)
 	}

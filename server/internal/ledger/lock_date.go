@@ -58,7 +58,7 @@ func SetLockDate(ctx context.Context, querier database.Querier, principal auth.P
 			return fmt.Errorf("set lock date of facility %s: %w", w.facilityID, err)
 		}
 		if w.lockedUntil.Before(previousLockedUntil) {
-			return w.rebookOpenedDays(ctx)
+			return w.rebookOpenedDays(ctx, previousLockedUntil)
 		}
 		return w.checkNoPendingPosting(ctx)
 	})
@@ -100,13 +100,18 @@ func (w *Writer) queueLockDateRead(batch *pgx.Batch) {
 		})
 }
 
-// rebookOpenedDays replays the balances that have a deferred difference on an open day.
-func (w *Writer) rebookOpenedDays(ctx context.Context) error {
+// rebookOpenedDays replays the balances that have a deferred difference on a day that
+// was locked until previousLockedUntil, or at the end of the days that stay locked.
+func (w *Writer) rebookOpenedDays(ctx context.Context, previousLockedUntil time.Time) error {
 	starts := startTimes[int64]{}
 	rows, _ := w.tx.Query(ctx, `
-		SELECT DISTINCT balance_id, $2::timestamptz FROM movements
-		WHERE facility_id = $1 AND occurred_at >= $2
-			AND (kind = 'revaluation' OR deferred_value <> 0 OR deferred_balance_value <> 0)`, w.facilityID, w.lockedUntil)
+		SELECT balance_id, $2::timestamptz FROM movements
+		WHERE facility_id = $1 AND occurred_at BETWEEN $2 AND $3
+			AND (kind = 'revaluation' OR deferred_value <> 0 OR deferred_balance_value <> 0)
+		UNION
+		SELECT id, $2 FROM balances b WHERE facility_id = $1 AND (
+			SELECT deferred_balance_value <> 0 FROM movements WHERE balance_id = b.id AND occurred_at < $2
+			ORDER BY `+reverseLedgerOrder+` LIMIT 1)`, w.facilityID, w.lockedUntil, previousLockedUntil)
 	if err := collectStartTimes(rows, starts); err != nil {
 		return fmt.Errorf("find deferred differences: %w", err)
 	}

@@ -45,7 +45,7 @@ func findModelPrice(movements []modelMovement, index int) decimal.Decimal {
 	return decimal.Zero
 }
 
-func (b *modelBalance) add(qty, value decimal.Decimal, isPurchase bool) {
+func (b *modelBalance) receiveStock(qty, value decimal.Decimal, isPurchase bool) {
 	total := b.qty.Add(qty)
 	cost := value.DivRound(qty, 4)
 	switch {
@@ -63,7 +63,7 @@ func (b *modelBalance) add(qty, value decimal.Decimal, isPurchase bool) {
 	}
 }
 
-func (b *modelBalance) take(qty, cost decimal.Decimal) decimal.Decimal {
+func (b *modelBalance) issueStock(qty, cost decimal.Decimal) decimal.Decimal {
 	var value decimal.Decimal
 	switch {
 	case qty.LessThanOrEqual(b.qty):
@@ -95,19 +95,19 @@ func replayModel(postings []ledger.Posting, at time.Time) map[ledger.Key]string 
 		case m.Kind == ledger.KindSnapshot:
 			b = modelBalance{m.Qty, m.Value.Decimal, new(m.Value.Decimal.DivRound(m.Qty, 4))}
 		case m.Kind == ledger.KindReceipt:
-			b.add(m.Qty, m.Value.Decimal, true)
+			b.receiveStock(m.Qty, m.Value.Decimal, true)
 		case m.Kind == ledger.KindCount && m.Qty.GreaterThan(b.qty):
-			b.add(m.Qty.Sub(b.qty), m.Qty.Sub(b.qty).Mul(cost).Round(2), false)
+			b.receiveStock(m.Qty.Sub(b.qty), m.Qty.Sub(b.qty).Mul(cost).Round(2), false)
 		case m.Kind == ledger.KindCount && m.Qty.LessThan(b.qty):
-			b.take(b.qty.Sub(m.Qty), cost)
+			b.issueStock(b.qty.Sub(m.Qty), cost)
 		case m.Kind == ledger.KindCount:
 		case m.Qty.IsPositive():
-			b.add(m.Qty, carried[[2]int{m.postingIndex, m.lineIndex}], false)
+			b.receiveStock(m.Qty, carried[[2]int{m.postingIndex, m.lineIndex}], false)
 		case m.TargetIndex != nil:
 			target := [2]int{m.postingIndex, *m.TargetIndex}
-			carried[target] = carried[target].Add(b.take(m.Qty.Neg(), cost))
+			carried[target] = carried[target].Add(b.issueStock(m.Qty.Neg(), cost))
 		default:
-			b.take(m.Qty.Neg(), cost)
+			b.issueStock(m.Qty.Neg(), cost)
 		}
 		balances[m.Key] = b
 	}

@@ -44,12 +44,12 @@ func getTime(day, hour int) time.Time {
 	return time.Date(2026, time.March, day, hour-3, 0, 0, 0, time.UTC)
 }
 
-func toDecimal(text string) *decimal.Decimal {
+func parseDecimal(text string) *decimal.Decimal {
 	return new(decimal.RequireFromString(text))
 }
 
 func (f *fixture) newLine(qty string) api.DocumentLine {
-	return api.DocumentLine{ID: uuid.New(), ItemID: &f.itemID, Qty: *toDecimal(qty)}
+	return api.DocumentLine{ID: uuid.New(), ItemID: &f.itemID, Qty: *parseDecimal(qty)}
 }
 
 // newInput returns a document with a line of the item per quantity. Goods
@@ -67,7 +67,7 @@ func (f *fixture) newInput(documentType api.DocumentType, at time.Time, quantiti
 
 func (f *fixture) newReceipt(at time.Time, qty, price string) api.DocumentInput {
 	input := f.newInput(api.DocumentTypeReceipt, at, qty)
-	input.Lines[0].Price = toDecimal(price)
+	input.Lines[0].Price = parseDecimal(price)
 	return input
 }
 
@@ -137,4 +137,8 @@ func (f *fixture) expectDeficit(err error, expectedQty string) {
 	if len(deficits) != 1 || deficits[0].DeficitQty.String() != expectedQty || deficits[0].ItemName != "Halibut" {
 		f.T.Errorf("deficits = %+v, expected %s of Halibut", deficits, expectedQty)
 	}
+}
+
+func (f *fixture) postCount(day, hour int, qty string) uuid.UUID {
+	return f.post(f.newInput(api.DocumentTypeStocktake, getTime(day, hour), qty))
 }

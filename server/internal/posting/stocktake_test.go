@@ -13,6 +13,7 @@ import (
 	"zapas/internal/auth"
 	"zapas/internal/document"
 	"zapas/internal/posting"
+	"zapas/internal/problem"
 	"zapas/internal/stocktake"
 )
 
@@ -23,7 +24,7 @@ func (f *fixture) openCount(employee auth.Principal) uuid.UUID {
 }
 
 func (f *fixture) saveEntry(employee auth.Principal, countID, entryID uuid.UUID, qty string, at time.Time) (api.CountEntry, error) {
-	input := api.CountEntryInput{ItemID: f.itemID, Qty: *toDecimal(qty), CountedAt: at}
+	input := api.CountEntryInput{ItemID: f.itemID, Qty: *parseDecimal(qty), CountedAt: at}
 	return stocktake.SaveEntry(f.T.Context(), f.Pool, employee, countID, entryID, input)
 }
 
@@ -67,7 +68,7 @@ func (f *fixture) expectCountLines(countID uuid.UUID, expected string) {
 	}
 }
 
-func TestCountWhileStockMoves(t *testing.T) {
+func TestCountOfMovingItemUsesBookAtLastEntry(t *testing.T) {
 	f := newFixture(t)
 	f.post(f.newReceipt(getTime(1, 8), "20", "100"))
 	countID := f.openCount(f.Manager)
@@ -178,6 +179,14 @@ func TestEntryTimeIsCorrectedForPhoneClock(t *testing.T) {
 	}
 }
 
+func TestEntryFromResetClockIsRefused(t *testing.T) {
+	f := newFixture(t)
+
+	_, err := f.saveEntry(f.Manager, f.openCount(f.Manager), uuid.New(), "3", time.Unix(0, 0))
+
+	f.ExpectError(err, problem.InvalidField("counted_at", "range"))
+}
+
 func TestEntryAfterPostIsKeptButNotCounted(t *testing.T) {
 	f := newFixture(t)
 	f.post(f.newReceipt(getTime(1, 8), "10", "100"))
@@ -242,7 +251,7 @@ func TestUncountedItem(t *testing.T) {
 
 func TestEntriesAddToRowsOfCountSheet(t *testing.T) {
 	f := newFixture(t)
-	rows := []api.DocumentLine{{RawText: "halibut", Qty: *toDecimal("1500"), Unit: "g"}}
+	rows := []api.DocumentLine{{RawText: "halibut", Qty: *parseDecimal("1500"), Unit: "g"}}
 	draft, err := stocktake.CreateDraft(t.Context(), f.Pool, f.Manager, uuid.New(), f.KitchenID, api.DocumentSourceAssistant, rows)
 	f.RequireNoError(err)
 

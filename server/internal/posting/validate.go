@@ -97,10 +97,10 @@ func validateLines(d api.Document) error {
 	return nil
 }
 
-func findLineIDs(d api.Document, matches func(api.DocumentLine) bool) []uuid.UUID {
+func findLineIDs(d api.Document, isMatch func(api.DocumentLine) bool) []uuid.UUID {
 	var lineIDs []uuid.UUID
 	for _, line := range d.Lines {
-		if matches(line) {
+		if isMatch(line) {
 			lineIDs = append(lineIDs, line.ID)
 		}
 	}

@@ -35,11 +35,11 @@ func Verify(ctx context.Context, pool *pgxpool.Pool, facilityID uuid.UUID) (mess
 			return fmt.Errorf("list documents of facility %s: %w", facilityID, err)
 		}
 		for _, id := range ids {
-			matches, err := matchesLedger(ctx, tx, principal, id)
+			isConsistent, err := matchesLedger(ctx, tx, principal, id)
 			if err != nil {
 				return err
 			}
-			if !matches {
+			if !isConsistent {
 				messages = append(messages, fmt.Sprintf("document %s: its movements differ from its state and lines", id))
 			}
 		}

@@ -6,7 +6,6 @@ import (
 	"slices"
 	"testing"
 
-	"github.com/google/go-cmp/cmp"
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
@@ -16,6 +15,7 @@ import (
 	"zapas/internal/posting"
 	"zapas/internal/problem"
 	"zapas/internal/recipe"
+	"zapas/internal/testassert"
 	"zapas/internal/testrecords"
 )
 
@@ -85,9 +85,7 @@ func TestProductionTakesNetAndTrimLossAndReceivesTheirCost(t *testing.T) {
 	for _, line := range draft.Lines {
 		actual = append(actual, fmt.Sprint(line.Kind, " ", line.Qty))
 	}
-	if expected := []string{"output 50", "ingredient 7.5", "trim_loss 2.5"}; !slices.Equal(actual, expected) {
-		t.Errorf("lines = %v, expected %v", actual, expected)
-	}
+	testassert.ExpectEqual(t, "lines", actual, []string{"output 50", "ingredient 7.5", "trim_loss 2.5"})
 	balances, err := ledger.ListBalances(t.Context(), f.Pool, f.ID, ledger.BalanceFilter{ItemID: draft.Lines[0].ItemID})
 	if err != nil || balances[0].StockValue.String() != "500" {
 		t.Errorf("balances = %+v, %v; expected the cost of 10 kg, 500", balances, err)
@@ -154,10 +152,25 @@ func TestExpandTakesPreparedStockBeforeItsIngredients(t *testing.T) {
 		"0.5": {sauceID: parseDecimal("0.5"), tomatoID: parseDecimal("3.25")},
 		"9":   {sauceID: parseDecimal("2"), tomatoID: parseDecimal("1")},
 	} {
-		if actual := book.Expand(demand, recipe.Quantities{sauceID: parseDecimal(preparedQty)}); !cmp.Equal(actual, expected) {
-			t.Errorf("with %s of sauce: Expand = %v, expected %v", preparedQty, actual, expected)
-		}
+		actual := book.Expand(demand, recipe.Quantities{sauceID: parseDecimal(preparedQty)})
+
+		testassert.ExpectEqual(t, "quantities with "+preparedQty+" of sauce", actual, expected)
 	}
+}
+
+func TestExpandSumsTheUsesOfDeeplySharedCards(t *testing.T) {
+	// Each card uses the next one twice, so 2^60 paths lead to the flour.
+	book, flourID := recipe.Book{}, uuid.New()
+	itemID := flourID
+	for range 60 {
+		half := api.RecipeLineInput{ItemID: itemID, GrossQty: parseDecimal("0.5")}
+		itemID = uuid.New()
+		book[itemID] = recipe.Card{DishItemID: itemID, OutputQty: parseDecimal("1"), Lines: []api.RecipeLineInput{half, half}}
+	}
+
+	actual := book.Expand(recipe.Quantities{itemID: parseDecimal("3")}, nil)
+
+	testassert.ExpectEqual(t, "quantities", actual, recipe.Quantities{flourID: parseDecimal("3")})
 }
 
 func TestProposalIsUnusedUntilApprovedAndThenReplacesTheCard(t *testing.T) {
@@ -170,7 +183,6 @@ func TestProposalIsUnusedUntilApprovedAndThenReplacesTheCard(t *testing.T) {
 	}
 	proposalID, err := recipe.Propose(t.Context(), f.Pool, f.Merchandiser, f.buildInput("Mash", "2", f.buildLine("Potatoes", "1", "1")))
 	f.RequireNoError(err)
-	f.ExpectError(recipe.Approve(t.Context(), f.Pool, f.Merchandiser, proposalID), problem.ErrForbidden)
 	idBefore := getActiveID()
 
 	f.RequireNoError(recipe.Approve(t.Context(), f.Pool, f.Manager, proposalID))
@@ -180,16 +192,38 @@ func TestProposalIsUnusedUntilApprovedAndThenReplacesTheCard(t *testing.T) {
 	}
 }
 
-func TestSaveRefusals(t *testing.T) {
+func TestOnlyCatalogSectionApprovesProposal(t *testing.T) {
 	f := createFixture(t)
-	id := f.saveCard("Mash", "1", f.buildLine("Potatoes", "1", "1"))
-	save := func(id uuid.UUID, outputQty, netQty string) error {
-		return recipe.Save(t.Context(), f.Pool, f.Manager, id, f.buildInput("Mash", outputQty, f.buildLine("Potatoes", "1", netQty)))
-	}
+	proposalID, err := recipe.Propose(t.Context(), f.Pool, f.Merchandiser, f.buildInput("Mash", "2", f.buildLine("Potatoes", "1", "1")))
+	f.RequireNoError(err)
 
-	f.ExpectError(save(id, "1", "1"), nil)
-	f.ExpectError(save(id, "2", "1"), recipe.ErrVersionConflict)
-	f.ExpectError(save(uuid.New(), "2", "1"), recipe.ErrCardExists)
-	f.ExpectError(save(id, "0", "1"), problem.InvalidField("output_qty", "range"))
-	f.ExpectError(save(id, "1", "1.1"), problem.InvalidField("lines.0.net_qty", "range"))
+	err = recipe.Approve(t.Context(), f.Pool, f.Merchandiser, proposalID)
+
+	f.ExpectError(err, problem.ErrForbidden)
+}
+
+func TestSaveWithoutVersion(t *testing.T) {
+	f := createFixture(t)
+	storedID := f.saveCard("Mash", "1", f.buildLine("Potatoes", "1", "1"))
+	for name, test := range map[string]struct {
+		id                uuid.UUID
+		outputQty, netQty string
+		expected          error
+	}{
+		"accepts the stored content":      {storedID, "1", "1", nil},
+		"refuses other content":           {storedID, "2", "1", recipe.ErrVersionConflict},
+		"refuses a second card of a dish": {uuid.New(), "2", "1", recipe.ErrCardExists},
+		"refuses a zero output":           {storedID, "0", "1", problem.InvalidField("output_qty", "range")},
+		"refuses net above gross":         {storedID, "1", "1.1", problem.InvalidField("lines.0.net_qty", "range")},
+	} {
+		t.Run(name, func(t *testing.T) {
+			input := f.buildInput("Mash", test.outputQty, f.buildLine("Potatoes", "1", test.netQty))
+
+			err := recipe.Save(t.Context(), f.Pool, f.Manager, test.id, input)
+
+			if !errors.Is(err, test.expected) {
+				t.Errorf("error = %v, expected %v", err, test.expected)
+			}
+		})
+	}
 }
