@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { callServer, expect, readSharedFile, test } from "./support";
 import { openPasswordReset, submitAccessCode, submitPasswordCode } from "./support/accounts";
-import { getButton, getTopButton } from "./support/locators";
+import { getButton, getExactText, getTopButton } from "./support/locators";
 
 test("a forgotten password is replaced with a mailed code", async ({ facility, openPhone }) => {
 	const { email } = facility.accountant;
@@ -93,7 +93,7 @@ test.describe("with a tax service", () => {
 		await getButton(page, "Save").click();
 		await getButton(page, "Test connection").click();
 
-		await expect(page.getByText("Last error")).toBeVisible();
+		await expect(getExactText(page, "Last error")).toBeVisible();
 		await expect(page.getByText("Last call failed")).toBeVisible();
 	});
 });

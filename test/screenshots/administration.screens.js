@@ -3,6 +3,7 @@ import {
 	createFacility,
 	expect,
 	getButton,
+	getExactText,
 	getTopButton,
 	scrollContent,
 	setOffline,
@@ -105,7 +106,7 @@ test("connections", async ({ ownFacility, openPhone, capture, pressButton, t }) 
 	await connectApi(ownFacility.manager).put("/connections/tax_service", { values });
 	const page = await openPhone(ownFacility.manager, "/connections/tax_service");
 	await pressButton(page, "connections.test");
-	await expect(page.getByText(t("administration:connections.lastError"))).toBeVisible();
+	await expect(getExactText(page, t("administration:connections.lastError"))).toBeVisible();
 	await capture(page, "connection-failing");
 
 	await page.goto("/connections/edi");
