@@ -74,7 +74,7 @@ test("without a cloud key a document is cancelled in iiko, or on a manager's wor
 	const page = await openPhone(facility.manager, `/documents/${id}`);
 
 	await cancelDocument(page);
-	await expect(page.getByText(`Un-post document ${external_id} in iiko`)).toBeVisible();
+	await expect(page.getByText(`Unpost document ${external_id} in iiko`)).toBeVisible();
 	await controlIiko(facility, { unpost_number: external_id });
 	await getExactButton(page, "Sync now").click();
 	await expect(getExactButton(page, "Post again")).toBeVisible();

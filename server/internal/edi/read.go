@@ -25,8 +25,10 @@ const isSuperseded = `EXISTS (
 	SELECT FROM edi_documents other
 	WHERE ` + isSameDelivery + ` AND other.revision_number > d.revision_number AND NOT other.is_revoked AND other.signature <> 'rejected')`
 
-// deliveryIDs are the documents whose receipts describe the row d: itself and, for a waybill, those that it carries.
-const deliveryIDs = `d.id || ARRAY(SELECT linked_id FROM edi_links WHERE document_id = d.id)`
+// deliveryReceipts yields each uncancelled receipt r that describes the row d: its own and, for a waybill,
+// those of the documents that it carries. The subquery keeps the planner from scanning edi_documents.
+const deliveryReceipts = `unnest(d.id || ARRAY(SELECT linked_id FROM edi_links WHERE document_id = d.id)) delivery_id
+	JOIN documents r ON r.id = (SELECT receipt_id FROM edi_documents WHERE id = delivery_id) AND r.state <> 'cancelled'`
 
 // selectSummaries yields an EdiDocumentSummary for each row d of the facility @facility_id.
 const selectSummaries = `
@@ -48,10 +50,8 @@ const selectSummaries = `
 		)) AS supplier_id,
 		d.check_due_at <= now() AND EXISTS (SELECT FROM connections WHERE facility_id = d.facility_id AND kind = 'marking') AS is_checking,
 		EXISTS (
-			SELECT FROM edi_documents delivery
-			JOIN documents r ON r.id = delivery.receipt_id AND r.state <> 'cancelled'
+			SELECT FROM ` + deliveryReceipts + `
 			JOIN document_lines line ON line.document_id = r.id AND line.accepted_qty < line.qty
-			WHERE delivery.id = ANY (` + deliveryIDs + `)
 		) AS has_short_delivery
 	) summary
 	WHERE d.facility_id = @facility_id`

@@ -192,9 +192,7 @@ func (s *Service) createSignedTitle(ctx context.Context, system auth.Principal, 
 	var acceptedAt time.Time
 	err = s.pool.QueryRow(ctx, `
 		SELECT d.content, coalesce((
-			SELECT max(receipt.occurred_at) FROM edi_documents delivery
-			JOIN documents receipt ON receipt.id = delivery.receipt_id AND receipt.state <> 'cancelled'
-			WHERE delivery.id = ANY (`+deliveryIDs+`)), $3)
+			SELECT max(r.occurred_at) FROM `+deliveryReceipts+`), $3)
 		FROM edi_documents d WHERE d.facility_id = $1 AND d.id = $2`, system.FacilityID, due.DocumentID, due.RequestedAt).Scan(&content, &acceptedAt)
 	if err != nil {
 		return nil, nil, fmt.Errorf("read document %s for signing: %w", due.DocumentID, err)
