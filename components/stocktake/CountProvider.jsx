@@ -3,8 +3,8 @@ import { createContext, useContext, useMemo } from "react";
 const CountContext = createContext(null);
 
 /**
- * Returns what an entry changes: `lines`, `linesByItemId`, `uncountedItems`, `lastOwnEntryId` and
- * `participantCount`. Only the components that call it render again with each entry.
+ * Returns what an entry changes: `lines`, `linesByItemId`, `uncountedItems`, `expectedCount`,
+ * `lastOwnEntryId` and `participantCount`. Only its callers render again with each entry.
  */
 export function useCountFigures() {
 	return useContext(CountContext);
@@ -17,7 +17,15 @@ export default function CountProvider({ count, stockedItems, children }) {
 		const linesByItemId = new Map();
 		for (const line of lines) linesByItemId.set(line.id, line);
 		const uncountedItems = stockedItems.filter(({ id }) => !linesByItemId.has(id));
-		return { lines, linesByItemId, uncountedItems, lastOwnEntryId, participantCount };
+		const expectedCount = lines.length + uncountedItems.length;
+		return {
+			lines,
+			linesByItemId,
+			uncountedItems,
+			expectedCount,
+			lastOwnEntryId,
+			participantCount,
+		};
 	}, [lines, lastOwnEntryId, participantCount, stockedItems]);
 	return <CountContext value={figures}>{children}</CountContext>;
 }

@@ -150,7 +150,7 @@ export default memo(function CountWorkspace({
 			headerRight={<FinishButton id={id} unresolved={unresolved} />}
 			toolbar={
 				<>
-					<CountProgressBar />
+					<CountProgressBar label={t("title")} />
 					<CountSyncBanner stocktakeId={id} />
 					<ModeTabs modes={MODES} value={mode} onChange={changeMode} />
 				</>

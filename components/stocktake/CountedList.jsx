@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef } from "react";
+import { memo, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
@@ -8,8 +8,10 @@ import { useCountFigures } from "./CountProvider";
 import CountRow from "./CountRow";
 
 const EMPTY_ICONS = { voice: "mic-outline", scanner: "barcode-outline" };
-/** In viewport heights. Every entry moves all mounted rows, so few are kept outside the viewport. */
-const WINDOW_SIZE = 3;
+// In viewport heights. Every entry moves all mounted rows, so none waits outside the viewport
+// until the user scrolls.
+const WINDOW_SIZE_AT_TOP = 1;
+const WINDOW_SIZE_WHEN_SCROLLED = 7;
 
 const getLineId = ({ id }) => id;
 
@@ -26,6 +28,7 @@ export default memo(function CountedList({ mode, itemsById, header, onOpenItem, 
 	const { t } = useTranslation("stocktake");
 	const { lines, lastOwnEntryId } = useCountFigures();
 	const listRef = useRef(null);
+	const [isScrolled, setIsScrolled] = useState(false);
 	const hasHeader = Boolean(header);
 
 	useEffect(() => {
@@ -52,7 +55,8 @@ export default memo(function CountedList({ mode, itemsById, header, onOpenItem, 
 			data={lines}
 			renderItem={renderLine}
 			keyExtractor={getLineId}
-			windowSize={WINDOW_SIZE}
+			windowSize={isScrolled ? WINDOW_SIZE_WHEN_SCROLLED : WINDOW_SIZE_AT_TOP}
+			onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
 			style={styles.list}
 			contentContainerStyle={styles.content}
 			ListHeaderComponent={header}
