@@ -125,10 +125,15 @@ type CountTime struct {
 
 // ListCountTimes returns the posted counts, in [from, until), of the balances that movements change.
 func ListCountTimes(ctx context.Context, querier database.Querier, facilityID uuid.UUID, movements []Movement, from, until time.Time) ([]CountTime, error) {
+	// EXISTS answers for a day without counts. Otherwise only the requested balances are read, however large the count.
 	rows, _ := querier.Query(ctx, `
-		SELECT DISTINCT store_id, item_id, document_id, occurred_at AS counted_at FROM movements
-		WHERE facility_id = $1 AND kind = 'count' AND occurred_at >= $2 AND occurred_at < $3 AND document_id IS NOT NULL
-			AND (store_id, item_id) IN (SELECT * FROM unnest($4::uuid[], $5::uuid[]))`,
+		SELECT DISTINCT u.store_id, u.item_id, m.document_id, m.occurred_at AS counted_at
+		FROM unnest($4::uuid[], $5::uuid[]) AS u (store_id, item_id), LATERAL (
+			SELECT document_id, occurred_at, kind FROM movements
+			WHERE balance_id = (SELECT id FROM balances WHERE store_id = u.store_id AND item_id = u.item_id AND facility_id = $1)
+				AND occurred_at >= $2 AND occurred_at < $3 OFFSET 0) m
+		WHERE m.kind = 'count' AND m.document_id IS NOT NULL
+			AND EXISTS (SELECT FROM movements WHERE facility_id = $1 AND kind = 'count' AND occurred_at >= $2 AND occurred_at < $3)`,
 		facilityID, from, until,
 		mapSlice(movements, func(movement Movement) uuid.UUID { return movement.StoreID }),
 		mapSlice(movements, func(movement Movement) uuid.UUID { return movement.ItemID }))
