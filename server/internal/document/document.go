@@ -42,8 +42,6 @@ const lineColumns = `id, kind, item_id, raw_text, qty, qty_expr, unit, factor, p
 	accepted_qty, shortage_reason, article, gtin, confidence, is_verified, region, suggested_item_ids,
 	vat, stock_qty, stock_amount, stock_vat, claim_amount`
 
-const rowLockClause = ` FOR NO KEY UPDATE OF d`
-
 // Get returns the document id if principal may read it.
 func Get(ctx context.Context, db database.Querier, principal auth.Principal, id uuid.UUID) (api.Document, error) {
 	document, err := Load(ctx, db, principal.FacilityID, id)
@@ -72,18 +70,17 @@ func Lock(ctx context.Context, tx database.Querier, facilityID, id uuid.UUID) (a
 	return runRead(ctx, tx, batch, QueueLock(batch, facilityID, id))
 }
 
-// LockHeader is Lock without the lines.
-func LockHeader(ctx context.Context, tx database.Querier, facilityID, id uuid.UUID) (api.Document, error) {
-	batch := &pgx.Batch{}
-	return runRead(ctx, tx, batch, queueHeader(batch, facilityID, id, rowLockClause))
-}
-
 // QueueLock is Lock as statements of batch. The result is filled when batch runs; its ID stays
 // uuid.Nil if the document does not exist.
 func QueueLock(batch *pgx.Batch, facilityID, id uuid.UUID) *api.Document {
-	document := queueHeader(batch, facilityID, id, rowLockClause)
+	document := QueueLockHeader(batch, facilityID, id)
 	queueLines(batch, facilityID, id, document)
 	return document
+}
+
+// QueueLockHeader is QueueLock without the lines.
+func QueueLockHeader(batch *pgx.Batch, facilityID, id uuid.UUID) *api.Document {
+	return queueHeader(batch, facilityID, id, ` FOR NO KEY UPDATE OF d`)
 }
 
 // runRead sends batch, which fills document.

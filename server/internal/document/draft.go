@@ -129,14 +129,18 @@ func mergeIDs(ids, additions []uuid.UUID) []uuid.UUID {
 	return merged
 }
 
+// IsYearInRange reports whether a document may have the date or time value.
+func IsYearInRange(value time.Time) bool {
+	return value.Year() >= minYear && value.Year() <= maxYear
+}
+
 func validateHeader(documentType api.DocumentType, input api.DocumentInput) error {
-	isYearInRange := func(value time.Time) bool { return value.Year() >= minYear && value.Year() <= maxYear }
 	switch {
 	case input.Type != documentType:
 		return problem.InvalidField("type", "immutable")
-	case !isYearInRange(input.Date.Time):
+	case !IsYearInRange(input.Date.Time):
 		return problem.InvalidField("date", "range")
-	case input.OccurredAt != nil && !isYearInRange(*input.OccurredAt):
+	case input.OccurredAt != nil && !IsYearInRange(*input.OccurredAt):
 		return problem.InvalidField("occurred_at", "range")
 	case !amount.IsInRange(input.Portions):
 		return problem.InvalidField("portions", "range")

@@ -64,6 +64,14 @@ func TestEachFilterSelectsItsDocument(t *testing.T) {
 	}
 }
 
+func TestStateFilterSelectsItsDocument(t *testing.T) {
+	f := createFixture(t)
+	f.Save(f.BuildReceipt())
+	posted := postReceipt(f)
+
+	testassert.ExpectEqual(t, "ids", listIDs(f, f.Manager, document.Filter{State: &posted.State}), []uuid.UUID{posted.ID})
+}
+
 // saveDaily saves inputs on consecutive days that go back in time, and so returns their ids in list order.
 func saveDaily(f *testrecords.Fixture, inputs ...api.DocumentInput) (ids []uuid.UUID) {
 	for index, input := range inputs {
@@ -135,27 +143,27 @@ func TestItemListFollowsAChangeOfTime(t *testing.T) {
 
 func TestEmployeeReadsOnlyTheirSections(t *testing.T) {
 	f := createFixture(t)
-	counter := f.Merchandiser
-	counter.Sections = []api.Section{api.SectionStocktake}
+	employee := f.Merchandiser
+	employee.Sections = []api.Section{api.SectionStocktake}
 	receipt, stocktake := f.Save(f.BuildReceipt()), f.Save(api.DocumentInput{Type: api.DocumentTypeStocktake, Date: testrecords.Date})
 
-	_, err := document.Get(t.Context(), f.Pool, counter, receipt.ID)
+	_, err := document.Get(t.Context(), f.Pool, employee, receipt.ID)
 
 	f.ExpectError(err, problem.ErrForbidden)
-	if actual := listIDs(f, counter, document.Filter{}); !slices.Equal(actual, []uuid.UUID{stocktake.ID}) {
+	if actual := listIDs(f, employee, document.Filter{}); !slices.Equal(actual, []uuid.UUID{stocktake.ID}) {
 		t.Errorf("ids = %v, expected only the stocktake", actual)
 	}
 }
 
 func TestDeviceSeesOnlyItsLocation(t *testing.T) {
 	f := createFixture(t)
-	visitor := testdb.CreateLocation(t, f.Pool, f.ID).Manager
+	otherManager := testdb.CreateLocation(t, f.Pool, f.ID).Manager
 	draft := f.Save(f.BuildReceipt())
 
-	_, err := document.Get(t.Context(), f.Pool, visitor, draft.ID)
+	_, err := document.Get(t.Context(), f.Pool, otherManager, draft.ID)
 
 	f.ExpectError(err, problem.ErrNotFound)
-	if actual := listIDs(f, visitor, document.Filter{}); actual != nil {
+	if actual := listIDs(f, otherManager, document.Filter{}); actual != nil {
 		t.Errorf("ids = %v, expected none", actual)
 	}
 }

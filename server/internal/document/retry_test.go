@@ -76,19 +76,30 @@ func TestRepeatedOperationReturnsItsFirstResult(t *testing.T) {
 	}
 }
 
-func TestPostedDocumentCannotBeEditedOrDeleted(t *testing.T) {
-	f := createFixture(t)
+func postReceipt(f *testrecords.Fixture) api.Document {
 	draft := f.Save(f.BuildReceipt(testrecords.BuildLine(f.CreateItem("Salt", api.UnitKg), "1", "30")))
-	posted, err := posting.Post(t.Context(), f.Pool, f.Manager, draft.ID, api.PostingRequest{})
+	posted, err := posting.Post(f.T.Context(), f.Pool, f.Manager, draft.ID, api.PostingRequest{})
 	f.RequireNoError(err)
-
-	_, err = editComment(f, posted, "late")
-
-	f.ExpectError(err, document.ErrInvalidState)
-	f.ExpectError(document.Delete(t.Context(), f.Pool, f.Manager, draft.ID, nil), document.ErrInvalidState)
+	return posted
 }
 
-func TestDraftIsFrozenWhileItsPostIsUnsettled(t *testing.T) {
+func TestPostedDocumentCannotBeEdited(t *testing.T) {
+	f := createFixture(t)
+
+	_, err := editComment(f, postReceipt(f), "late")
+
+	f.ExpectError(err, document.ErrInvalidState)
+}
+
+func TestPostedDocumentCannotBeDeleted(t *testing.T) {
+	f := createFixture(t)
+
+	err := document.Delete(t.Context(), f.Pool, f.Manager, postReceipt(f).ID, nil)
+
+	f.ExpectError(err, document.ErrInvalidState)
+}
+
+func TestDraftIsReadOnlyWhileItsPostIsInProgress(t *testing.T) {
 	f := createFixture(t)
 	draft := f.Save(f.BuildReceipt())
 	_, err := f.Pool.Exec(t.Context(), `UPDATE documents SET posting_status = 'unknown'`)
@@ -107,6 +118,13 @@ func TestReplayCannotRestoreADeletedDraft(t *testing.T) {
 	_, err := f.TrySave(f.Manager, draft.ID, f.BuildReceipt())
 
 	f.ExpectError(err, document.ErrDeleted)
+}
+
+func TestRepeatedDeleteSucceeds(t *testing.T) {
+	f := createFixture(t)
+	draft := f.Save(f.BuildReceipt())
+	f.RequireNoError(document.Delete(t.Context(), f.Pool, f.Manager, draft.ID, &draft.Version))
+
 	f.RequireNoError(document.Delete(t.Context(), f.Pool, f.Manager, draft.ID, &draft.Version))
 }
 

@@ -90,19 +90,19 @@ func TestIdleStockNeeds30DaysInStockWithoutOutflow(t *testing.T) {
 	f := testposting.Create(t)
 	threshold, longAgo := time.Now().AddDate(0, 0, -30), f.GetTime(60, 9)
 	before, after := threshold.Add(-time.Hour), threshold.Add(time.Hour)
-	receive := func(name string, at time.Time) api.Item {
+	receiveItem := func(name string, at time.Time) api.Item {
 		item := f.CreateItem(name, api.UnitL)
 		f.Receive(at, item, "2", "500")
 		return item
 	}
-	receive("Received before", before)
-	receive("Received after", after)
-	f.Consume(before, receive("Used before", longAgo), "1")
-	f.Consume(after, receive("Used after", longAgo), "1")
-	f.Consume(before, receive("Used up", longAgo), "2")
-	f.Consume(before, receive("Restocked", longAgo), "2")
-	receive("Restocked", after)
-	f.Count(after, receive("Counted short", longAgo), "1.9")
+	receiveItem("Received before", before)
+	receiveItem("Received after", after)
+	f.Consume(before, receiveItem("Used before", longAgo), "1")
+	f.Consume(after, receiveItem("Used after", longAgo), "1")
+	f.Consume(before, receiveItem("Used up", longAgo), "2")
+	f.Consume(before, receiveItem("Restocked", longAgo), "2")
+	receiveItem("Restocked", after)
+	f.Count(after, receiveItem("Counted short", longAgo), "1.9")
 
 	findings := expectFindings(f, api.FindingKindIdleStock, "Counted short", "Received before", "Used before")
 
@@ -276,14 +276,14 @@ func TestRefreshLeavesAnUnchangedFindingUnwritten(t *testing.T) {
 	f := testposting.Create(t)
 	receiveTwice(f, "Cod", "110")
 	now := time.Now()
-	refresh := func() (transactionID string) {
+	refreshFindings := func() (transactionID string) {
 		f.RequireNoError(finding.Refresh(t.Context(), f.Pool, f.ID, now))
 		f.RequireNoError(f.Pool.QueryRow(t.Context(), `SELECT xmin::text FROM findings`).Scan(&transactionID))
 		return transactionID
 	}
-	expected := refresh()
+	expected := refreshFindings()
 
-	testassert.ExpectEqual(t, "writing transaction", refresh(), expected)
+	testassert.ExpectEqual(t, "writing transaction", refreshFindings(), expected)
 }
 
 func TestJobsComputeFindings(t *testing.T) {

@@ -92,9 +92,9 @@ func findUsingStores(ctx context.Context, db database.Querier, principal auth.Pr
 		ORDER BY m.item_id, m.qty, s.id`, pgx.QueryExecModeCacheDescribe, principal.FacilityID, principal.LocationID, since)
 	storesByItem := map[uuid.UUID]store{}
 	var itemID uuid.UUID
-	var user store
-	_, err := pgx.ForEachRow(rows, []any{&itemID, &user.id, &user.name}, func() error {
-		storesByItem[itemID] = user
+	var usingStore store
+	_, err := pgx.ForEachRow(rows, []any{&itemID, &usingStore.id, &usingStore.name}, func() error {
+		storesByItem[itemID] = usingStore
 		return nil
 	})
 	if err != nil {

@@ -11,15 +11,15 @@ import (
 )
 
 func init() {
-	scoped := func(path string) accessCase {
+	createScopedCase := func(path string) accessCase {
 		return func(*testServer) accessRequest { return accessRequest{path: path, isCallerScoped: true} }
 	}
 	registerAccessCases(map[string]accessCase{
 		"getReport": func(s *testServer) accessRequest {
 			return accessRequest{path: "/reports/purchases_by_item", privateText: postPriceRise(s).String()}
 		},
-		"getReorderList": scoped("/reorder-list"),
-		"getMonthEnd":    scoped("/month-end?date=2026-03-31"),
+		"getReorderList": createScopedCase("/reorder-list"),
+		"getMonthEnd":    createScopedCase("/month-end?date=2026-03-31"),
 		"listAveragePrices": func(s *testServer) accessRequest {
 			return accessRequest{path: "/average-prices", privateText: postPriceRise(s).String()}
 		},

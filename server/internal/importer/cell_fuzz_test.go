@@ -4,6 +4,7 @@ import (
 	"testing"
 
 	"zapas/internal/amount"
+	"zapas/internal/document"
 )
 
 func FuzzParseCell(f *testing.F) {
@@ -14,8 +15,8 @@ func FuzzParseCell(f *testing.F) {
 		if value, code := (numberParser{isWorkbook: isWorkbook}).parse(cell); code == "" && !amount.IsInRange(new(value.Abs())) {
 			t.Errorf("number of %q = %s, expected a problem or a value in range", cell, value)
 		}
-		if date, code := (dateParser{hasEpoch1904: isWorkbook}).parse(cell); code == "" && (date.Year() < 1900 || date.Year() > 2199) {
-			t.Errorf("date of %q = %s, expected a problem or a year from 1900 to 2199", cell, date)
+		if date, code := (dateParser{hasEpoch1904: isWorkbook}).parse(cell); code == "" && !document.IsYearInRange(date) {
+			t.Errorf("date of %q = %s, expected a problem or a year in range", cell, date)
 		}
 	})
 }

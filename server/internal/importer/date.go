@@ -10,13 +10,11 @@ import (
 	"github.com/xuri/excelize/v2"
 
 	"zapas/api"
+	"zapas/internal/document"
 )
 
-// Dates outside these years are typing mistakes.
-const (
-	minYear = 2000
-	maxYear = 2100
-)
+// century completes a year of two digits.
+const century = 2000
 
 var (
 	// dateSuffixPattern matches a time of day, or the "г." after a Russian year.
@@ -96,10 +94,10 @@ func (p dateParser) parse(cell string) (date time.Time, code string) {
 func buildDate(yearText string, month, day int) (date time.Time, code string) {
 	year := parseDigits(yearText)
 	if len(yearText) == 2 {
-		year += minYear
+		year += century
 	}
 	date = time.Date(year, time.Month(month), day, 0, 0, 0, 0, time.UTC)
-	if year < minYear || year > maxYear || int(date.Month()) != month || date.Day() != day {
+	if !document.IsYearInRange(date) || int(date.Month()) != month || date.Day() != day {
 		return time.Time{}, "invalid_date"
 	}
 	return date, ""

@@ -14,6 +14,7 @@ import (
 
 	"zapas/api"
 	"zapas/internal/importer"
+	"zapas/internal/testassert"
 	"zapas/internal/testposting"
 )
 
@@ -105,22 +106,27 @@ func TestSpellingsOfAFileGiveTheSameSales(t *testing.T) {
 	}
 }
 
-func TestAmbiguousValuesAreNamedUntilAnswered(t *testing.T) {
+const ambiguousSales = "Date;Dish;Qty;Revenue\n03/02/2026;Борщ;2;1,250"
+
+func TestAmbiguousValuesAreProblems(t *testing.T) {
 	t.Parallel()
 	f := createMenu(t)
-	const content = "Date;Dish;Qty;Revenue\n03/02/2026;Борщ;2;1,250"
 
-	unanswered, err := previewSales(f, content, api.ImportSalesParams{})
-	f.RequireNoError(err)
-	answered, err := previewSales(f, content, api.ImportSalesParams{DateOrder: api.DateOrderMonthFirst, DecimalMark: api.DecimalMarkPoint})
+	result, err := previewSales(f, ambiguousSales, api.ImportSalesParams{})
 	f.RequireNoError(err)
 
-	if actual, expected := listProblems(unanswered), []string{"2 date ambiguous_date", "2 revenue ambiguous_number"}; !slices.Equal(actual, expected) {
-		t.Errorf("problems = %v, expected %v", actual, expected)
-	}
-	if answered.From.String() != "2026-03-02" || answered.Amount.String() != "1250" {
-		t.Errorf("answered = %s on %s, expected 1250 on 2026-03-02", answered.Amount, answered.From)
-	}
+	testassert.ExpectEqual(t, "problems", listProblems(result), []string{"2 date ambiguous_date", "2 revenue ambiguous_number"})
+}
+
+func TestAnswersDecideAmbiguousValues(t *testing.T) {
+	t.Parallel()
+	f := createMenu(t)
+
+	result, err := previewSales(f, ambiguousSales, api.ImportSalesParams{DateOrder: api.DateOrderMonthFirst, DecimalMark: api.DecimalMarkPoint})
+	f.RequireNoError(err)
+
+	testassert.ExpectEqual(t, "first day", result.From.String(), "2026-03-02")
+	f.ExpectDecimal("amount", &result.Amount, "1250")
 }
 
 func TestPreviewNamesEachBadRow(t *testing.T) {

@@ -14,6 +14,7 @@ import (
 	"zapas/internal/ledger"
 	"zapas/internal/posting"
 	"zapas/internal/problem"
+	"zapas/internal/testassert"
 	"zapas/internal/testposting"
 )
 
@@ -40,7 +41,7 @@ func importItems(f testposting.Fixture, content string, params api.ImportItemsPa
 	return result
 }
 
-func expectBooks(f testposting.Fixture, item api.Item, expectedQty, expectedRevenue string) {
+func expectStockAndRevenue(f testposting.Fixture, item api.Item, expectedQty, expectedRevenue string) {
 	f.T.Helper()
 	f.ExpectDecimal("stock", f.ComputeReport(api.ReportKindStockBalance, api.ReportFilters{ItemID: &item.ID}).Totals.ClosingQty, expectedQty)
 	f.ExpectDecimal("revenue", f.ComputeReport(api.ReportKindSales, api.ReportFilters{}).Totals.Revenue, expectedRevenue)
@@ -52,7 +53,7 @@ func TestSalesConsumeGrossQuantitiesNetOfRefunds(t *testing.T) {
 
 	f.ImportSales(2, "Burger;6;3600", "burger;5;3000", "Burger;-1;-600")
 
-	expectBooks(f, beef, "8", "6000")
+	expectStockAndRevenue(f, beef, "8", "6000")
 }
 
 func TestImportingADayAgainReplacesOnlyThatDay(t *testing.T) {
@@ -63,7 +64,7 @@ func TestImportingADayAgainReplacesOnlyThatDay(t *testing.T) {
 
 	f.ImportSales(2, "Burger;20;12000")
 
-	expectBooks(f, beef, "5", "15000")
+	expectStockAndRevenue(f, beef, "5", "15000")
 }
 
 func TestConcurrentImportsOfADayConsumeOnce(t *testing.T) {
@@ -78,7 +79,7 @@ func TestConcurrentImportsOfADayConsumeOnce(t *testing.T) {
 	group.Wait()
 
 	f.RequireNoError(errors.Join(errs...))
-	expectBooks(f, beef, "8", "6000")
+	expectStockAndRevenue(f, beef, "8", "6000")
 }
 
 func TestCancellingTheConsumptionWithdrawsItsSales(t *testing.T) {
@@ -88,20 +89,29 @@ func TestCancellingTheConsumptionWithdrawsItsSales(t *testing.T) {
 
 	f.Cancel(*f.ComputeReport(api.ReportKindProductMovement, api.ReportFilters{ItemID: &beef.ID}).Entries[0].DocumentID)
 
-	expectBooks(f, beef, "10", "0")
+	expectStockAndRevenue(f, beef, "10", "0")
 }
 
 func TestBadRowSavesNothingUnlessSkipped(t *testing.T) {
 	t.Parallel()
-	f, beef := createKitchen(t)
-	rows := f.GetDate(2) + ";Burger;10;6000\n" + f.GetDate(2) + ";Delivery fee;1;300"
+	for name, test := range map[string]struct {
+		params                       api.ImportSalesParams
+		expectedError                error
+		expectedQty, expectedRevenue string
+	}{
+		"preview":     {api.ImportSalesParams{IsPreview: true, SkipInvalidRows: true}, nil, "10", "0"},
+		"not skipped": {api.ImportSalesParams{}, importer.ErrHasProblems, "10", "0"},
+		"skipped":     {api.ImportSalesParams{SkipInvalidRows: true}, nil, "8", "6000"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			f, beef := createKitchen(t)
 
-	f.RequireNoError(importSales(f, rows, api.ImportSalesParams{IsPreview: true, SkipInvalidRows: true}))
-	f.ExpectError(importSales(f, rows, api.ImportSalesParams{}), importer.ErrHasProblems)
-	expectBooks(f, beef, "10", "0")
+			err := importSales(f, f.GetDate(2)+";Burger;10;6000\n"+f.GetDate(2)+";Delivery fee;1;300", test.params)
 
-	f.RequireNoError(importSales(f, rows, api.ImportSalesParams{SkipInvalidRows: true}))
-	expectBooks(f, beef, "8", "6000")
+			f.ExpectError(err, test.expectedError)
+			expectStockAndRevenue(f, beef, test.expectedQty, test.expectedRevenue)
+		})
+	}
 }
 
 func TestNegativeStockOfAllDaysIsConfirmedOnce(t *testing.T) {
@@ -112,10 +122,10 @@ func TestNegativeStockOfAllDaysIsConfirmedOnce(t *testing.T) {
 	refusal, _ := errors.AsType[*problem.Error](importSales(f, rows, api.ImportSalesParams{}))
 	f.ExpectError(refusal, posting.ErrNegativeStock)
 	f.ExpectDecimal("deficit", &refusal.Params["deficits"].([]api.StockDeficit)[0].DeficitQty, "3")
-	expectBooks(f, beef, "10", "0")
+	expectStockAndRevenue(f, beef, "10", "0")
 
 	f.RequireNoError(importSales(f, rows, api.ImportSalesParams{ConfirmNegativeStock: true}))
-	expectBooks(f, beef, "-3", "2")
+	expectStockAndRevenue(f, beef, "-3", "2")
 }
 
 func TestDaysOfOneFileShareThePreparedStock(t *testing.T) {
@@ -134,7 +144,7 @@ func TestDaysOfOneFileShareThePreparedStock(t *testing.T) {
 
 			f.RequireNoError(importSales(f, f.GetDate(3)+";Burger;6;1\n"+f.GetDate(2)+";Burger;6;1", api.ImportSalesParams{}))
 
-			expectBooks(f, beef, test.expectedBeefQty, "2")
+			expectStockAndRevenue(f, beef, test.expectedBeefQty, "2")
 		})
 	}
 }
@@ -160,7 +170,7 @@ func TestCountDuringTradingHoursSplitsTheDaysSales(t *testing.T) {
 
 	f.ImportSales(2, "Burger;13;7800")
 
-	expectBooks(f, beef, "7.4", "7800")
+	expectStockAndRevenue(f, beef, "7.4", "7800")
 }
 
 const openingBalances = `Остатки на 1 марта
@@ -189,7 +199,7 @@ func TestItemsGetTheirOpeningBalancesOnce(t *testing.T) {
 	}
 }
 
-func TestOpeningBalancesCanBeBackdatedAndAreNotPurchases(t *testing.T) {
+func TestOpeningBalancesCanBeBackdated(t *testing.T) {
 	t.Parallel()
 	f := testposting.Create(t)
 
@@ -197,10 +207,18 @@ func TestOpeningBalancesCanBeBackdatedAndAreNotPurchases(t *testing.T) {
 
 	yesterday := api.ReportFilters{To: &openapi.Date{Time: f.GetTime(1, 0)}}
 	f.ExpectDecimal("yesterday's stock", f.ComputeReport(api.ReportKindStockBalance, yesterday).Totals.ClosingValue, "17248")
-	f.ExpectDecimal("purchases", f.ComputeReport(api.ReportKindPurchasesByItem, yesterday).Totals.Amount, "0")
 }
 
-func TestItemPreviewNamesEachBadRowAndSavesNothing(t *testing.T) {
+func TestOpeningBalancesAreNotPurchases(t *testing.T) {
+	t.Parallel()
+	f := testposting.Create(t)
+
+	importItems(f, openingBalances, api.ImportItemsParams{})
+
+	f.ExpectDecimal("purchases", f.ComputeReport(api.ReportKindPurchasesByItem, api.ReportFilters{}).Totals.Amount, "0")
+}
+
+func TestItemPreviewNamesEachBadRow(t *testing.T) {
 	t.Parallel()
 	f := testposting.Create(t)
 
@@ -209,9 +227,15 @@ func TestItemPreviewNamesEachBadRowAndSavesNothing(t *testing.T) {
 	expected := []string{
 		"3 name duplicate_row", "4 unit unit_conflict", "5 unit unknown_unit", "6 qty negative_number", "7 name missing_value", "8 qty amount_without_qty",
 	}
-	if actual := listProblems(result); !slices.Equal(actual, expected) {
-		t.Errorf("problems = %v, expected %v", actual, expected)
-	}
+	testassert.ExpectEqual(t, "problems", listProblems(result), expected)
+}
+
+func TestItemPreviewSavesNothing(t *testing.T) {
+	t.Parallel()
+	f := testposting.Create(t)
+
+	importItems(f, openingBalances, api.ImportItemsParams{IsPreview: true})
+
 	if items, err := catalog.ListAllItems(t.Context(), f.Pool, f.ID); err != nil || len(items) > 0 {
 		t.Errorf("items = %v with error %v, expected none", items, err)
 	}

@@ -97,7 +97,7 @@ func ImportItems(ctx context.Context, db database.Querier, principal auth.Princi
 	if err != nil {
 		return api.ImportResult{}, err
 	}
-	c := itemChecker{base, map[string][]api.Unit{}, map[balanceKey]bool{}, map[string]bool{}}
+	c := itemChecker{checker: base, unitsByName: map[string][]api.Unit{}, isListed: map[balanceKey]bool{}, isCounted: map[string]bool{}}
 	for _, item := range items {
 		key := catalog.GetNameKey(item.Name)
 		c.unitsByName[key] = append(c.unitsByName[key], item.Unit)

@@ -82,7 +82,7 @@ func findTable(sheets []spreadsheet.Sheet, columns []column) (table, error) {
 	var sheetNames []string
 	missingFields := listMissingFields(nil, columns)
 	for _, sheet := range sheets {
-		for position, header := range sheet.Rows[:min(len(sheet.Rows), spreadsheet.MaxHeaderIndex+1)] {
+		for headerIndex, header := range sheet.Rows[:min(len(sheet.Rows), spreadsheet.MaxHeaderIndex+1)] {
 			indexes, duplicate := matchHeader(header, columns)
 			missing := listMissingFields(indexes, columns)
 			if len(missing) > 0 {
@@ -94,8 +94,8 @@ func findTable(sheets []spreadsheet.Sheet, columns []column) (table, error) {
 			if duplicate != "" {
 				return table{}, ErrDuplicateColumn.With("header", duplicate)
 			}
-			found := table{Sheet: sheet, indexes: indexes, width: len(header.Cells), header: header, titleRows: sheet.Rows[:position]}
-			found.Rows = slices.DeleteFunc(sheet.Rows[position+1:], func(row spreadsheet.Row) bool {
+			found := table{Sheet: sheet, indexes: indexes, width: len(header.Cells), header: header, titleRows: sheet.Rows[:headerIndex]}
+			found.Rows = slices.DeleteFunc(slices.Clone(sheet.Rows[headerIndex+1:]), func(row spreadsheet.Row) bool {
 				return slices.Equal(row.Cells, header.Cells) || found.isTotal(row, columns[:2])
 			})
 			tables, sheetNames = append(tables, found), append(sheetNames, sheet.Name)

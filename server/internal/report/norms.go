@@ -82,7 +82,10 @@ func ListConsumption(ctx context.Context, db database.Querier, principal auth.Pr
 			cost = actual.Value.Div(actual.Qty)
 		}
 		excessValue := amount.RoundMoney(actual.Qty.Sub(norm).Mul(cost))
-		result = append(result, Consumption{itemID, label.name, label.unit, norm, actual.Qty, excessValue, actual.DocumentIDs})
+		result = append(result, Consumption{
+			ItemID: itemID, Name: label.name, Unit: label.unit,
+			NormQty: norm, ActualQty: actual.Qty, ExcessValue: excessValue, DocumentIDs: actual.DocumentIDs,
+		})
 	}
 	slices.SortFunc(result, func(a, b Consumption) int {
 		return cmp.Or(b.ExcessValue.Abs().Cmp(a.ExcessValue.Abs()), cmp.Compare(a.Name, b.Name))

@@ -94,7 +94,9 @@ func (s *scope) fillDeliveries(ctx context.Context, report *api.Report) ([]api.R
 
 // add must be called in the order of time.
 func (total supplierTotal) add(qty, value decimal.Decimal) supplierTotal {
-	return supplierTotal{total.qty.Add(qty), total.amount.Add(value), qty, value, total.documentCount + 1}
+	return supplierTotal{
+		qty: total.qty.Add(qty), amount: total.amount.Add(value), lastQty: qty, lastAmount: value, documentCount: total.documentCount + 1,
+	}
 }
 
 func (s *scope) createPurchaseRow(total supplierTotal) api.ReportRow {

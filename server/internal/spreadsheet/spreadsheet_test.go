@@ -8,25 +8,21 @@ import (
 	"testing"
 	"unicode/utf8"
 
-	"github.com/google/go-cmp/cmp"
 	"github.com/xuri/excelize/v2"
 
 	"zapas/internal/problem"
 	"zapas/internal/spreadsheet"
+	"zapas/internal/testassert"
 )
 
 // createWorkbook returns an xlsx file with values at the cells that their keys name.
 func createWorkbook(t testing.TB, values map[string]any) []byte {
 	workbook := excelize.NewFile()
 	for cell, value := range values {
-		if err := workbook.SetCellValue("Sheet1", cell, value); err != nil {
-			t.Fatal(err)
-		}
+		testassert.RequireNoError(t, workbook.SetCellValue("Sheet1", cell, value))
 	}
 	buffer, err := workbook.WriteToBuffer()
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 	return buffer.Bytes()
 }
 
@@ -35,9 +31,7 @@ func createOversizedArchive(t testing.TB) []byte {
 	var buffer bytes.Buffer
 	archive := zip.NewWriter(&buffer)
 	_, err := archive.CreateRaw(&zip.FileHeader{Name: "xl/sharedStrings.xml", Method: zip.Deflate, UncompressedSize64: 1 << 30})
-	if err := errors.Join(err, archive.Close()); err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, errors.Join(err, archive.Close()))
 	return buffer.Bytes()
 }
 
@@ -52,9 +46,7 @@ func TestRowsKeepTheirNumbers(t *testing.T) {
 			t.Fatalf("%s: %v", name, err)
 		}
 
-		if difference := cmp.Diff(expected, sheets[0].Rows); difference != "" {
-			t.Errorf("%s rows (-expected +actual):\n%s", name, difference)
-		}
+		testassert.ExpectEqual(t, name+" rows", sheets[0].Rows, expected)
 	}
 }
 
@@ -102,9 +94,7 @@ func FuzzRead(f *testing.F) {
 func FuzzReadSheet(f *testing.F) {
 	template := createWorkbook(f, map[string]any{"A1": "Milk"})
 	source, err := zip.NewReader(bytes.NewReader(template), int64(len(template)))
-	if err != nil {
-		f.Fatal(err)
-	}
+	testassert.RequireNoError(f, err)
 	f.Add(`<row r="1"><c r="A1" t="s"><v>0</v></c><c r="B1" s="1"><f>1+1</f><v>2</v></c></row><row><c t="inlineStr"><is><t>a_x0041_</t></is></c></row>`)
 	f.Add(`<row r="-5"><c t="s"><v>-1</v></c><c t="s"><v>99</v></c></row><row r="99999999999"/>`)
 	f.Add(`<row><c t="inlineStr"><is><t>_x0000__xD800_</t></is></c></row>`)
@@ -121,9 +111,7 @@ func FuzzReadSheet(f *testing.F) {
 				err = errors.Join(err, archive.Copy(entry))
 			}
 		}
-		if err := errors.Join(err, archive.Close()); err != nil {
-			t.Fatal(err)
-		}
+		testassert.RequireNoError(t, errors.Join(err, archive.Close()))
 		checkRead(t, buffer.Bytes())
 	})
 }
