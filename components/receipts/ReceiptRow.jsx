@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { isFetchingReceipt } from "../../services/cache/receivingQueries";
 import { getErrorMessage } from "../../src/i18n";
 import { useFormat } from "../../src/i18n/useFormat";
-import { IconButton, Pill, Row, Spinner, Text } from "../ui";
+import { Pill, Row, Spinner, Text } from "../ui";
 import { isUnconnected } from "./receiptRules";
 
 const STATUS_STYLES = {
@@ -19,7 +20,7 @@ export function formatReceiptTitle(receipt, t) {
 	return receipt.seller_name || t("cashReceipts:numberedTitle", { number: receipt.number });
 }
 
-export default function ReceiptRow({ receipt, personalCount, onPress, onRetry }) {
+export default function ReceiptRow({ receipt, personalCount, onPress }) {
 	const { t } = useTranslation("cashReceipts");
 	const { formatDateTime, formatMoney } = useFormat();
 	const details = [
@@ -27,15 +28,11 @@ export default function ReceiptRow({ receipt, personalCount, onPress, onRetry })
 		receipt.lines.length > 0 && t("documents:lineCount", { count: receipt.lines.length }),
 	];
 	const hasCause = Boolean(receipt.error) && !isUnconnected(receipt) && receipt.status !== "unsent";
-	const retryButton = (
-		<IconButton icon="refresh" color="accent" label={t("actions.retry")} onPress={onRetry} />
-	);
 	return (
 		<Row
 			title={formatReceiptTitle(receipt, t)}
 			subtitle={details.filter(Boolean).join(" · ")}
 			value={formatMoney(receipt.sum)}
-			accessory={hasCause && receipt.can_retry && retryButton}
 			onPress={onPress}
 		>
 			{!receipt.document_id && (
@@ -44,7 +41,7 @@ export default function ReceiptRow({ receipt, personalCount, onPress, onRetry })
 					{isFetchingReceipt(receipt) && <Spinner size={14} color="info" />}
 					{personalCount > 0 && <Pill label={t("personalCount", { count: personalCount })} />}
 					{hasCause && (
-						<Text variant="caption" color="secondary" style={{ width: "100%" }}>
+						<Text variant="caption" color="secondary" style={styles.cause}>
 							{getErrorMessage(receipt.error)}
 						</Text>
 					)}
@@ -53,3 +50,5 @@ export default function ReceiptRow({ receipt, personalCount, onPress, onRetry })
 		</Row>
 	);
 }
+
+const styles = StyleSheet.create({ cause: { width: "100%" } });

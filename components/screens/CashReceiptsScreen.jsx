@@ -143,7 +143,6 @@ export default function CashReceiptsScreen({ navigation }) {
 				receipt={item}
 				personalCount={personalLines[item.id]?.length}
 				onPress={() => (item.document_id ? openDocument(item.document_id) : setOpenSheet(item.id))}
-				onRetry={() => actions.retryReceipt(item)}
 			/>
 		);
 	}
