@@ -5,11 +5,10 @@ import { Row } from "../ui";
 
 export default function RecipeRow({ recipe, onPress }) {
 	const { t } = useTranslation("recipes");
-	const { formatCurrency, formatNumber } = useFormat();
+	const { formatCurrency, formatQuantity } = useFormat();
 	const { dish_name, unit, lines, kcal, cost_per_portion, items_without_cost } = recipe;
 	const details = [t("documents:picker.ingredientCount", { count: lines.length })];
-	if (kcal !== null)
-		details.push(`${formatNumber(kcal, { digits: 0 })} ${t("catalog:measures.kcal")}`);
+	if (kcal !== null) details.push(formatQuantity(kcal, t("catalog:measures.kcal"), { digits: 0 }));
 	const hasCost = Number(cost_per_portion) > 0;
 	return (
 		<Row
