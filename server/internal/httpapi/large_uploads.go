@@ -12,21 +12,19 @@ import (
 	"golang.org/x/sync/semaphore"
 )
 
-// The weight of a file is its size and what it unpacks to. Parsing takes up to five times that.
-// Small and large files have separate capacities, so that a photo never waits for an import.
+// The weight of a file is its size and what it unpacks to. Parsing takes up to twelve times that.
 const (
 	maxSmallUploadWeight = 4 << 20
-	smallUploadCapacity  = 16 << 20
-	// largeUploadCapacity admits one file of the largest size at a time.
-	largeUploadCapacity = 25 << 20
+	smallUploadCapacity  = 8 << 20
 )
 
 // uploadLimiter bounds the uploaded bytes that a process holds in memory at once. A request waits
-// with its file on disk, so a slow client holds no share of the limit.
+// with its file on disk, so a slow client holds no share of the limit. Large files go one at a time,
+// and apart from small ones, so that a photo never waits for a large import.
 type uploadLimiter struct{ small, large *semaphore.Weighted }
 
 func newUploadLimiter() *uploadLimiter {
-	return &uploadLimiter{small: semaphore.NewWeighted(smallUploadCapacity), large: semaphore.NewWeighted(largeUploadCapacity)}
+	return &uploadLimiter{small: semaphore.NewWeighted(smallUploadCapacity), large: semaphore.NewWeighted(1)}
 }
 
 // wrapHandler delays handler until the process has the memory for the request's file.
@@ -60,37 +58,28 @@ func (l *uploadLimiter) admitFile(ctx context.Context, body io.Reader, use func(
 
 	capacity, weight := l.small, measureUploadWeight(file, size)
 	if weight > maxSmallUploadWeight {
-		capacity = l.large
+		capacity, weight = l.large, 1
 	}
 	if err := capacity.Acquire(ctx, weight); err != nil {
-		return fmt.Errorf("wait for capacity of %d bytes: %w", weight, err)
+		return fmt.Errorf("wait for admission of a file of %d bytes: %w", size, err)
 	}
 	defer capacity.Release(weight)
 	use(io.NewSectionReader(file, 0, size))
 	return nil
 }
 
-// measureUploadWeight returns at most largeUploadCapacity. archive/zip refuses an entry that is larger than its
-// directory declares.
+// measureUploadWeight is exact only up to maxSmallUploadWeight. archive/zip refuses an entry that is
+// larger than its directory declares.
 func measureUploadWeight(file io.ReaderAt, size int64) int64 {
-	// The directory of an archive takes several times its size in memory, so only a small one is read.
+	// The directory of a large archive would itself take much memory.
 	if size > maxSmallUploadWeight {
-		if hasZIPSignature(file) {
-			return largeUploadCapacity
-		}
-		return min(size, largeUploadCapacity)
+		return size
 	}
 	weight := size
 	if archive, err := zip.NewReader(file, size); err == nil {
 		for _, entry := range archive.File {
-			weight += int64(min(entry.UncompressedSize64, largeUploadCapacity))
+			weight += int64(min(entry.UncompressedSize64, maxSmallUploadWeight))
 		}
 	}
-	return min(weight, largeUploadCapacity)
-}
-
-func hasZIPSignature(file io.ReaderAt) bool {
-	var signature [2]byte
-	_, err := file.ReadAt(signature[:], 0)
-	return err == nil && string(signature[:]) == "PK"
+	return weight
 }

@@ -44,7 +44,7 @@ func TestOnlyLargeFilesWaitForALargeFile(t *testing.T) {
 				limiter := newUploadLimiter()
 				var actual error
 
-				err := limiter.admitFile(t.Context(), bytes.NewReader(createArchive(t, largeUploadCapacity)), func(io.Reader) {
+				err := limiter.admitFile(t.Context(), bytes.NewReader(createArchive(t, maxSmallUploadWeight)), func(io.Reader) {
 					actual = admitWithTimeout(t, limiter, test.content)
 				})
 
@@ -59,7 +59,7 @@ func TestOnlyLargeFilesWaitForALargeFile(t *testing.T) {
 
 func TestFinishedFileFreesItsCapacity(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
-		limiter, archive := newUploadLimiter(), createArchive(t, largeUploadCapacity)
+		limiter, archive := newUploadLimiter(), createArchive(t, maxSmallUploadWeight)
 		testassert.RequireNoError(t, admitWithTimeout(t, limiter, archive))
 
 		testassert.RequireNoError(t, admitWithTimeout(t, limiter, archive))
