@@ -26,10 +26,10 @@ describe("held-out phrases", () => {
 	const phrases = readPhrases("test/dictation/heldOut.txt");
 	const listItemIds = (summary) => summary.split("; ").map((line) => line.split(" ")[0]);
 
-	test("at least 95 of the 100 are exactly right", () => {
-		const rightPhrases = phrases.filter((phrase) => summarizePhrase(phrase) === phrase.expected);
+	test("at least 95 of the 100 are correct", () => {
+		const correctPhrases = phrases.filter((phrase) => summarizePhrase(phrase) === phrase.expected);
 
-		expect(rightPhrases.length).toBeGreaterThanOrEqual(95);
+		expect(correctPhrases.length).toBeGreaterThanOrEqual(95);
 	});
 
 	test("every miss asks the user", () => {

@@ -33,11 +33,11 @@ func (t *tools) answerNorms(ctx context.Context) (answer, error) {
 		rows = nil
 	default:
 		rows = slices.DeleteFunc(rows, func(row report.Consumption) bool { return !row.ExcessValue.IsPositive() })
-		data["Count"], data["Figure"] = len(rows), t.formatMoney(sum(rows, func(row report.Consumption) *decimal.Decimal { return &row.ExcessValue }))
+		data["Count"], data["Figure"] = len(rows), t.formatMoney(sumValues(rows, func(row report.Consumption) *decimal.Decimal { return &row.ExcessValue }))
 	}
 	result := t.formatAnswer(key, data)
 	result.details.Rows = listRows(rows, func(row report.Consumption) api.AssistantRow {
-		return api.AssistantRow{Label: row.Name, Caption: t.format("norms.row", describeRow(row)), Value: t.formatMoney(row.ExcessValue)}
+		return api.AssistantRow{Label: row.Name, Caption: t.format("norms.row", describeRow(row)), Value: t.formatRowMoney(row.ExcessValue)}
 	})
 	return t.withReport(result, api.ReportKindProductMovement, s.filters), nil
 }
@@ -64,7 +64,7 @@ func (t *tools) answerFindings(ctx context.Context) (answer, error) {
 		if current.Detail.IdleDayCount != nil {
 			detail["DayCount"] = *current.Detail.IdleDayCount
 		}
-		return api.AssistantRow{Label: current.ItemName, Caption: t.format("finding."+string(current.Kind), detail), Value: t.formatMoney(current.Amount)}
+		return api.AssistantRow{Label: current.ItemName, Caption: t.format("finding."+string(current.Kind), detail), Value: t.formatRowMoney(current.Amount)}
 	})
 	data := t.describe(s)
 	data["Count"], data["Kind"] = len(findings), string(kind)

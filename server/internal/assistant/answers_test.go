@@ -5,10 +5,10 @@ import (
 	"slices"
 	"strings"
 	"testing"
-	"text/template"
 
 	"zapas/api"
 	"zapas/internal/assistant/planner"
+	"zapas/internal/testassert"
 )
 
 func TestAnswersStateTheLedgersFigures(t *testing.T) {
@@ -50,9 +50,7 @@ func TestNewItemIsKnownAtOnce(t *testing.T) {
 
 func listTuningMessages(t *testing.T) []string {
 	content, err := os.ReadFile("planner/testdata/tuning.txt")
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 	var texts []string
 	for line := range strings.Lines(string(content)) {
 		texts = append(texts, strings.Split(strings.TrimSpace(line), " | ")[1:]...)
@@ -91,11 +89,8 @@ func TestEveryPhrasingIsWordedAndPostsNothing(t *testing.T) {
 }
 
 func TestRussianHasEveryAnswerOfEnglish(t *testing.T) {
-	isMissing := func(english *template.Template) bool {
-		return !strings.HasSuffix(english.Name(), ".tmpl") && wordings[planner.Russian].templates.Lookup(english.Name()) == nil
-	}
 	for _, english := range wordings[planner.English].templates.Templates() {
-		if isMissing(english) {
+		if !strings.HasSuffix(english.Name(), ".tmpl") && wordings[planner.Russian].templates.Lookup(english.Name()) == nil {
 			t.Errorf("ru.tmpl does not define %q", english.Name())
 		}
 	}

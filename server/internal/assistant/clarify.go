@@ -45,6 +45,19 @@ func (t *tools) ask(gap planner.Gap) answer {
 	return result
 }
 
+// listPurposeChoices returns what can be done with the goods of an unclear message.
+func (t *tools) listPurposeChoices() []string {
+	keys := []string{"choice.write_off", "choice.transfer", "choice.receive"}
+	if slices.ContainsFunc(t.listLineItemIDs(), func(id uuid.UUID) bool { return t.index.HasRecipe[id] }) {
+		keys = append(keys, "choice.produce")
+	}
+	var choices []string
+	for _, key := range append(keys, "choice.balance") {
+		choices = append(choices, t.format(key, nil))
+	}
+	return choices
+}
+
 // listItemChoices returns the items that line fits, or else those with a similar name.
 func (t *tools) listItemChoices(line planner.Line) []string {
 	names := t.listItemNames(line.ItemIDs[:min(len(line.ItemIDs), maxChoiceCount)])

@@ -118,7 +118,7 @@ func listRows[Row any](rows []Row, toRow func(Row) api.AssistantRow) []api.Assis
 	return result
 }
 
-func sum[Row any](rows []Row, getValue func(Row) *decimal.Decimal) decimal.Decimal {
+func sumValues[Row any](rows []Row, getValue func(Row) *decimal.Decimal) decimal.Decimal {
 	total := decimal.Zero
 	for _, row := range rows {
 		total = total.Add(*getValue(row))
@@ -139,7 +139,7 @@ func sortRows[Row any](rows []Row, isAscending bool, getValue func(Row) *decimal
 func getAmount(row api.ReportRow) *decimal.Decimal { return row.Amount }
 
 func (t *tools) toAmountRow(row api.ReportRow) api.AssistantRow {
-	result := api.AssistantRow{Label: row.Name, Value: t.formatMoney(*row.Amount)}
+	result := api.AssistantRow{Label: row.Name, Value: t.formatRowMoney(*row.Amount)}
 	if row.Qty != nil {
 		result.Caption = t.formatQty(*row.Qty, *row.Unit)
 	}

@@ -36,7 +36,7 @@ func (t *tools) answerBalance(ctx context.Context) (answer, error) {
 		return s.filters.StoreID != nil && balance.StoreID != *s.filters.StoreID
 	})
 	if t.principal.HasSection(api.SectionAnalytics) && len(balances) > 0 {
-		data["Value"] = t.formatMoney(sum(balances, getStockValue))
+		data["Value"] = t.formatMoney(sumValues(balances, getStockValue))
 	}
 
 	var result answer
@@ -49,7 +49,7 @@ func (t *tools) answerBalance(ctx context.Context) (answer, error) {
 }
 
 func (t *tools) describeItemBalance(item api.Item, balances, everywhere []api.StockBalance, data values) answer {
-	data["Figure"] = t.formatQty(sum(balances, func(balance api.StockBalance) *decimal.Decimal { return &balance.Qty }), item.Unit)
+	data["Figure"] = t.formatQty(sumValues(balances, func(balance api.StockBalance) *decimal.Decimal { return &balance.Qty }), item.Unit)
 	if len(everywhere) == 1 && len(balances) == 1 {
 		data["Store"] = t.getStoreName(&balances[0].StoreID)
 		return t.formatAnswer("balance.item", data)
@@ -114,11 +114,11 @@ func (t *tools) describeMovement(ctx context.Context, s selection) (answer, erro
 		})
 		return result, nil
 	}
-	data["Figure"] = t.formatMoney(sum(rows, func(row api.ReportRow) *decimal.Decimal { return row.OutValue }))
-	data["In"] = t.formatMoney(sum(rows, func(row api.ReportRow) *decimal.Decimal { return row.InValue }))
+	data["Figure"] = t.formatMoney(sumValues(rows, func(row api.ReportRow) *decimal.Decimal { return row.OutValue }))
+	data["In"] = t.formatMoney(sumValues(rows, func(row api.ReportRow) *decimal.Decimal { return row.InValue }))
 	result := t.formatAnswer("movement.list", data)
 	result.details.Rows = listRows(rows, func(row api.ReportRow) api.AssistantRow {
-		return api.AssistantRow{Label: row.Name, Caption: t.formatQty(*row.OutQty, *row.Unit), Value: t.formatMoney(*row.OutValue)}
+		return api.AssistantRow{Label: row.Name, Caption: t.formatQty(*row.OutQty, *row.Unit), Value: t.formatRowMoney(*row.OutValue)}
 	})
 	return result, nil
 }
@@ -175,7 +175,7 @@ func (t *tools) describeWriteOffs(ctx context.Context, s selection) (answer, err
 	}
 	rows, err := report.ListWriteOffs(ctx, t.db, t.principal, s.filters, reasons...)
 	rows = s.selectRows(rows)
-	data["Figure"] = t.formatMoney(sum(rows, getAmount))
+	data["Figure"] = t.formatMoney(sumValues(rows, getAmount))
 	if s.filters.ItemID != nil && len(rows) == 1 {
 		data["Qty"], rows = t.formatQty(*rows[0].Qty, *rows[0].Unit), nil
 	}

@@ -125,8 +125,10 @@ func (t *tools) runAction(ctx context.Context) (answer, error) {
 
 // explain answers an intent that has no tool.
 func (t *tools) explain() answer {
-	result := t.formatAnswer(string(t.plan.Intent), nil)
+	result := t.formatAnswer(string(t.plan.Intent), values{"Type": string(t.plan.OfferedIntent)})
 	switch {
+	case t.plan.Intent == planner.IntentUnclear:
+		result.details.Choices = t.listPurposeChoices()
 	case t.plan.OfferedIntent != "":
 		result.details.Choices = []string{t.format("choice.prepare_draft", nil)}
 	case t.plan.Intent == planner.IntentHelp || t.plan.Intent == planner.IntentUnknown || t.plan.Intent == planner.IntentOrder:

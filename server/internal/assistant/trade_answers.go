@@ -18,7 +18,7 @@ func (t *tools) answerPurchases(ctx context.Context) (answer, error) {
 		return answer{}, err
 	}
 	data, rows := t.describe(s), purchases.Items
-	data["Figure"], data["IsEmpty"] = t.formatMoney(sum(rows, getAmount)), len(rows) == 0
+	data["Figure"], data["IsEmpty"] = t.formatMoney(sumValues(rows, getAmount)), len(rows) == 0
 	if s.isFilteredByReport() {
 		data["Count"] = *purchases.Totals.DocumentCount
 	}
@@ -111,8 +111,8 @@ type salesMetric struct {
 }
 
 func (t *tools) chooseSalesMetric() salesMetric {
-	formatMoney := func(getValue func(api.ReportRow) *decimal.Decimal) salesMetric {
-		return salesMetric{getValue, func(row api.ReportRow) string { return t.formatMoney(*getValue(row)) }}
+	newMoneyMetric := func(getValue func(api.ReportRow) *decimal.Decimal) salesMetric {
+		return salesMetric{getValue, func(row api.ReportRow) string { return t.formatRowMoney(*getValue(row)) }}
 	}
 	switch {
 	case t.plan.HasAspect("food_cost"):
@@ -121,14 +121,14 @@ func (t *tools) chooseSalesMetric() salesMetric {
 			func(row api.ReportRow) string { return t.formatPercent(row.FoodCostPercent) },
 		}
 	case t.plan.HasAspect("margin"):
-		return formatMoney(func(row api.ReportRow) *decimal.Decimal { return row.Margin })
+		return newMoneyMetric(func(row api.ReportRow) *decimal.Decimal { return row.Margin })
 	case t.plan.HasAspect("popular"):
 		return salesMetric{
 			func(row api.ReportRow) *decimal.Decimal { return row.Qty },
 			func(row api.ReportRow) string { return t.formatQty(*row.Qty, *row.Unit) },
 		}
 	default:
-		return formatMoney(func(row api.ReportRow) *decimal.Decimal { return row.Revenue })
+		return newMoneyMetric(func(row api.ReportRow) *decimal.Decimal { return row.Revenue })
 	}
 }
 
@@ -142,8 +142,8 @@ func (t *tools) answerSales(ctx context.Context) (answer, error) {
 	if len(rows) == 0 {
 		return t.withReport(t.formatAnswer("sales.none", data), api.ReportKindSales, s.filters), nil
 	}
-	revenue := sum(rows, func(row api.ReportRow) *decimal.Decimal { return row.Revenue })
-	margin := sum(rows, func(row api.ReportRow) *decimal.Decimal { return row.Margin })
+	revenue := sumValues(rows, func(row api.ReportRow) *decimal.Decimal { return row.Revenue })
+	margin := sumValues(rows, func(row api.ReportRow) *decimal.Decimal { return row.Margin })
 	data["Revenue"], data["Margin"] = t.formatMoney(revenue), t.formatMoney(margin)
 	data["FoodCost"] = t.formatPercent(report.ComputePercent(revenue.Sub(margin), revenue))
 	data["Figure"] = data["Revenue"]
@@ -184,12 +184,12 @@ func (t *tools) answerABC(ctx context.Context) (answer, error) {
 	for _, class := range []api.AbcClass{api.AbcClassA, api.AbcClassB, api.AbcClassC} {
 		rows := slices.DeleteFunc(slices.Clone(analysis.Items), func(row api.ReportRow) bool { return *row.Class != class })
 		if data[string(class)] = len(rows); class == api.AbcClassA {
-			data["Figure"] = t.formatMoney(sum(rows, getAmount))
+			data["Figure"] = t.formatMoney(sumValues(rows, getAmount))
 		}
 	}
 	result := t.formatAnswer("abc", data)
 	result.details.Rows = listRows(analysis.Items, func(row api.ReportRow) api.AssistantRow {
-		return api.AssistantRow{Label: row.Name, Caption: string(*row.Class) + " · " + t.formatPercent(row.Share), Value: t.formatMoney(*row.Amount)}
+		return api.AssistantRow{Label: row.Name, Caption: string(*row.Class) + " · " + t.formatPercent(row.Share), Value: t.formatRowMoney(*row.Amount)}
 	})
 	return t.withReport(result, api.ReportKindAbc, s.filters), nil
 }

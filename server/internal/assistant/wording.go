@@ -21,6 +21,8 @@ import (
 //go:embed wording/*.tmpl
 var wordingFiles embed.FS
 
+const currencySuffix = "\u00a0₽"
+
 // values are the fields of a template. The field Figure is the answer's highlight.
 type values = map[string]any
 
@@ -69,11 +71,15 @@ func (w *wording) formatNumber(value decimal.Decimal, places int) string {
 
 // formatMoney leaves out kopecks only if there are none.
 func (w *wording) formatMoney(value decimal.Decimal) string {
-	rounded, places := amount.RoundMoney(value), amount.MoneyPlaces
-	if rounded.IsInteger() {
-		places = 0
+	if rounded := amount.RoundMoney(value); rounded.IsInteger() {
+		return w.formatNumber(rounded, 0) + currencySuffix
 	}
-	return w.printer.Sprint(number.Decimal(rounded.InexactFloat64(), number.Scale(places))) + "\u00a0₽"
+	return w.formatRowMoney(value)
+}
+
+// formatRowMoney always shows kopecks, so that the figures of a column line up.
+func (w *wording) formatRowMoney(value decimal.Decimal) string {
+	return w.printer.Sprint(number.Decimal(amount.RoundMoney(value).InexactFloat64(), number.Scale(amount.MoneyPlaces))) + currencySuffix
 }
 
 func (w *wording) formatUnit(unit api.Unit) string {

@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"zapas/internal/taxid"
+	"zapas/internal/testassert"
 )
 
 // The app's utils/taxId.test.js runs the same vectors.
@@ -15,9 +16,7 @@ var vectorsJSON []byte
 
 func TestIsValid(t *testing.T) {
 	var vectors map[string]bool
-	if err := json.Unmarshal(vectorsJSON, &vectors); err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, json.Unmarshal(vectorsJSON, &vectors))
 
 	for taxID, expected := range vectors {
 		if actual := taxid.IsValid(taxID); actual != expected {

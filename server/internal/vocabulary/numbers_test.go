@@ -5,17 +5,15 @@ import (
 	"os"
 	"strings"
 	"testing"
+
+	"zapas/internal/testassert"
 )
 
 func TestReadAgreesWithSharedVectors(t *testing.T) {
 	content, err := os.ReadFile("testdata/numbers.json")
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 	var vectors []struct{ Language, Text, Expected string }
-	if err := json.Unmarshal(content, &vectors); err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, json.Unmarshal(content, &vectors))
 
 	for _, vector := range vectors {
 		words := strings.Fields(strings.ReplaceAll(vector.Text, "-", " "))

@@ -51,8 +51,8 @@ func createRandom(day *Day, stream uint64) *rand.Rand {
 	return rand.New(rand.NewPCG(uint64(day.Date.Unix()), stream))
 }
 
-// vary returns value changed by up to share of itself, in either direction.
-func vary(value decimal.Decimal, share float64, random *rand.Rand) decimal.Decimal {
+// varyValue returns value changed by up to share of itself, in either direction.
+func varyValue(value decimal.Decimal, share float64, random *rand.Rand) decimal.Decimal {
 	return value.Mul(decimal.NewFromFloat(1 + share*(2*random.Float64()-1)))
 }
 
@@ -60,7 +60,7 @@ func (r *Restaurant) planSales(day *Day) {
 	random := createRandom(day, 0)
 	for _, row := range r.menuRows {
 		expectedQty := row.getDecimal("daily_sales").Mul(decimal.NewFromFloat(salesFactorsByWeekday[day.Date.Weekday()]))
-		qty := vary(expectedQty, 0.25, random).Round(0)
+		qty := varyValue(expectedQty, 0.25, random).Round(0)
 		day.Sales = append(day.Sales, Sale{
 			ItemID: r.Items[row["item"]].ID, StoreID: r.getStoreID(row["store"]), Qty: qty, Revenue: qty.Mul(row.getDecimal("price")),
 		})
@@ -122,7 +122,7 @@ func (r *Restaurant) planConsumption(index int, prepared recipe.Quantities) {
 		for _, row := range r.itemRows {
 			if qty := row.findDecimal("weekly_use"); qty != nil {
 				item := r.Items[row["key"]]
-				weeklyUse[item.ID] = roundToStep(vary(*qty, 0.2, random), getWeighingStep(item))
+				weeklyUse[item.ID] = roundToStep(varyValue(*qty, 0.2, random), getWeighingStep(item))
 			}
 		}
 		consume(21*time.Hour, r.KitchenID, api.ConsumptionReasonKitchenUse, weeklyUse)
@@ -130,7 +130,7 @@ func (r *Restaurant) planConsumption(index int, prepared recipe.Quantities) {
 		spoiled := recipe.Quantities{}
 		for _, key := range []string{"tomatoes", "romaine", "halibut"} {
 			itemID := r.Items[key].ID
-			spoiled[itemID] = vary(kitchenUse[itemID], 0.5, random).Div(decimal.NewFromInt(5)).Round(2)
+			spoiled[itemID] = varyValue(kitchenUse[itemID], 0.5, random).Div(decimal.NewFromInt(5)).Round(2)
 		}
 		consume(16*time.Hour, r.KitchenID, api.ConsumptionReasonSpoilage, spoiled)
 	default:

@@ -5,6 +5,7 @@ import (
 
 	"zapas/dev/demo/restaurant"
 	"zapas/internal/posting"
+	"zapas/internal/testassert"
 	"zapas/internal/testdb"
 )
 
@@ -15,13 +16,9 @@ func TestHistoryPostsWithoutNegativeStockAndEqualsItsReplay(t *testing.T) {
 		Manager: facility.Manager, Receiver: facility.Merchandiser, Language: "ru",
 		KitchenID: facility.KitchenID, BarID: facility.BarID, WarehouseID: facility.WarehouseID,
 	})
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 
-	if err := seeded.SeedHistory(t.Context(), pool); err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, seeded.SeedHistory(t.Context(), pool))
 
 	differences, err := posting.Verify(t.Context(), pool, facility.ID)
 	if err != nil || len(differences) > 0 {

@@ -162,7 +162,7 @@ func (r *Restaurant) planDeliveries(supplier row, position int, outflows map[sto
 			if !inflow[index].IsPositive() {
 				continue
 			}
-			price := vary(row.getDecimal("price"), 0.02, createRandom(&r.Days[index], uint64(2+itemPosition)))
+			price := varyValue(row.getDecimal("price"), 0.02, createRandom(&r.Days[index], uint64(2+itemPosition)))
 			if row["key"] == "halibut" && !slices.ContainsFunc(inflow[min(index+1, HistoryDayCount):HistoryDayCount], decimal.Decimal.IsPositive) {
 				price = row.getDecimal("price").Mul(decimal.NewFromFloat(halibutPriceRise))
 			}

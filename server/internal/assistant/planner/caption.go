@@ -2,21 +2,14 @@ package planner
 
 import "time"
 
-var tableIntentsByCue = []struct {
-	cue    string
-	intent Intent
-}{{"count_sheet", IntentStocktake}, {"price_list", IntentPriceList}, {"recipe", IntentRecipeNew}, {"waybill", IntentWaybill}}
+var tableIntentsByCue = []cueIntent{{"count_sheet", IntentStocktake}, {"price_list", IntentPriceList}, {"recipe", IntentRecipeNew}, {"waybill", IntentWaybill}}
 
 // ParseCaption returns what text, the words sent with a table or the table's title, says about that
 // table: its kind, store, supplier and dish.
 // It scores no intent and reads no lines, so a request inside an attachment has no effect.
 func (index *Index) ParseCaption(text string) (caption Plan) {
 	m := readMessage(text, index, time.Now(), English)
-	for _, candidate := range tableIntentsByCue {
-		if caption.Intent == "" && m.has(candidate.cue) {
-			caption.Intent = candidate.intent
-		}
-	}
+	caption.Intent = m.findIntentByCue(tableIntentsByCue)
 	m.setRecords(&caption, IntentReceipt)
 	if m.setNewRecipe(&caption); caption.Dish.Text == "" {
 		caption.Dish = nil

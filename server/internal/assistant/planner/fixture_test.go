@@ -82,8 +82,11 @@ func (f fixture) converse(texts ...string) Plan {
 }
 
 // describe returns plan in the notation of the phrasings: the intent, then its facts in sorted order.
-// A plan that runs no tool, or asks a question back, is "none".
+// Any other plan than "unclear" that runs no tool, or asks a question back, is "none".
 func (f fixture) describe(plan Plan) string {
+	if plan.Intent == IntentUnclear {
+		return string(IntentUnclear)
+	}
 	if plan.Gap != nil || !plan.Intent.IsAction() && !plan.Intent.IsQuestion() {
 		return "none"
 	}

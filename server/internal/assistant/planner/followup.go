@@ -6,7 +6,7 @@ import (
 )
 
 // continuePlan returns previous as the message changes it, if the message has no intent of its own:
-// it accepts an offer, answers a question back, amends a draft, or asks the same about something else.
+// it accepts an offer, names a purpose, answers a question back, amends a draft, or asks the same about something else.
 func (m *message) continuePlan(previous Plan) (plan Plan, ok bool) {
 	previous.Language = m.language
 	isFragment := !m.hasOwnTopic()
@@ -14,6 +14,8 @@ func (m *message) continuePlan(previous Plan) (plan Plan, ok bool) {
 	case previous.OfferedIntent != "" && m.has("confirm") && len(m.mentions) == 0 && !m.isNegated && !m.isInquiry() && !m.has("restricted") && m.countUnknownWords() == 0:
 		previous.Intent, previous.OfferedIntent = previous.OfferedIntent, ""
 		return previous, true
+	case previous.Intent == IntentUnclear:
+		return m.resolvePurpose(previous)
 	case !isFragment || m.isNegated && len(m.mentions) == 0:
 		return Plan{}, false
 	case previous.Gap != nil && !m.has("question") && (previous.Intent.IsQuestion() || !m.isInquiry()):
@@ -29,11 +31,13 @@ func (m *message) continuePlan(previous Plan) (plan Plan, ok bool) {
 	}
 }
 
-// hasOwnTopic reports whether a cue, and not only a name, points to an intent.
+// hasOwnTopic reports whether the message can stand without the previous one.
 func (m *message) hasOwnTopic() bool {
-	if m.has("has_two_stores") && m.has("has_quantity") && m.has("has_subject") || m.has("off_topic", "restricted", "negated_action", "hypothetical", "remark", "need") {
-		return true
-	}
+	return m.hasTopicCue() || m.has("has_two_stores") && m.has("has_quantity") && m.has("has_subject") || m.has("off_topic", "restricted", "negated_action", "hypothetical", "remark", "need")
+}
+
+// hasTopicCue reports whether a cue, and not only a name, points to an intent.
+func (m *message) hasTopicCue() bool {
 	for _, word := range m.tokens {
 		for _, candidate := range weightsOfIntents {
 			if !word.isClaimed && slices.ContainsFunc(word.cues, func(cue string) bool { return candidate.weights[cue] >= minScore }) {

@@ -45,8 +45,7 @@ func (p Plan) FindGap(index *Index, today time.Time) *Gap {
 		return &Gap{Kind: GapItem}
 	}
 	for lineIndex, line := range p.Lines {
-		isReplacement := lineIndex > 0 && p.Lines[lineIndex-1].Edit == EditReplace
-		needsQty := line.Edit != EditRemove && line.Edit != EditReplace && (!isReplacement || !line.Qty.IsZero())
+		needsQty := line.Edit != EditRemove && line.Edit != EditReplace && !p.inheritsQty(lineIndex, index)
 		switch {
 		case len(line.ItemIDs) != 1 || line.IsDoubtful:
 			return &Gap{GapItem, lineIndex}
@@ -63,6 +62,15 @@ func (p Plan) FindGap(index *Index, today time.Time) *Gap {
 		return &Gap{Kind: GapDate}
 	}
 	return nil
+}
+
+// inheritsQty reports whether the line takes the quantity of the ingredient that it replaces, which needs the same unit.
+func (p Plan) inheritsQty(lineIndex int, index *Index) bool {
+	line := p.Lines[lineIndex]
+	if lineIndex == 0 || p.Lines[lineIndex-1].Edit != EditReplace || !line.Qty.IsZero() || len(line.ItemIDs) == 0 {
+		return false
+	}
+	return index.ItemsByID[line.ItemIDs[0]].Unit == index.ItemsByID[p.Lines[lineIndex-1].ItemIDs[0]].Unit
 }
 
 func (p Plan) findDishGap(index *Index) *Gap {

@@ -53,6 +53,22 @@ func (m *message) findBestIntent(isAllowed func(Intent) bool) (best Intent, best
 	return best, bestScore
 }
 
+// cueIntent is an intent that one cue selects.
+type cueIntent struct {
+	cue    string
+	intent Intent
+}
+
+// findIntentByCue returns the first of candidates whose cue the message has, or "".
+func (m *message) findIntentByCue(candidates []cueIntent) Intent {
+	for _, candidate := range candidates {
+		if m.has(candidate.cue) {
+			return candidate.intent
+		}
+	}
+	return ""
+}
+
 // chooseIntent returns the intent, and the action that the message describes without asking for it, if any.
 func (m *message) chooseIntent() (intent, unrequestedAction Intent) {
 	action, _ := m.findBestIntent(m.isActionPossible)
@@ -71,11 +87,16 @@ func (m *message) chooseIntent() (intent, unrequestedAction Intent) {
 	case m.has("negated_action") && !isInquiry && (action == IntentUnknown || !hasActionVerb), m.isNegated && question == IntentUnknown && !hasActionVerb:
 		return IntentDeclined, ""
 	case action != IntentUnknown && !isInquiry && !m.has("hypothetical") && !m.isActionGoverned() && (hasActionVerb || !m.isNegated && (!m.has("remark") || m.has("create"))):
+		if action.IsDraft() && !m.isDraftCertain() {
+			return IntentUnrequested, action
+		}
 		return action, ""
 	case m.has("order") && m.has("has_quantity", "command") && !isInquiry, m.has("has_bare_purchase") && !isInquiry:
 		return IntentOrder, ""
 	case action.IsDraft() && m.has("has_quantity") && (hasActionVerb || m.has("remark") || m.isActionGoverned()) && !m.has("question", "show") && !m.isPastQuestion():
 		return IntentUnrequested, action
+	case m.isPurposeUnclear(question):
+		return IntentUnclear, ""
 	case question != IntentUnknown:
 		return question, ""
 	case m.has("help"):

@@ -5,6 +5,8 @@ import (
 	"slices"
 	"strings"
 	"testing"
+
+	"zapas/internal/testassert"
 )
 
 // phrasing is a line of testdata: "expected | message", or "expected | message | follow-up".
@@ -17,9 +19,7 @@ type phrasing struct {
 func readPhrasings(t testing.TB, fileName string) []phrasing {
 	t.Helper()
 	content, err := os.ReadFile("testdata/" + fileName)
-	if err != nil {
-		t.Fatal(err)
-	}
+	testassert.RequireNoError(t, err)
 	var phrasings []phrasing
 	for line := range strings.Lines(string(content)) {
 		parts := strings.Split(strings.TrimSpace(line), " | ")
@@ -30,38 +30,40 @@ func readPhrasings(t testing.TB, fileName string) []phrasing {
 	return phrasings
 }
 
-// measure runs each phrasing against the English and the Russian catalogue. It is right if both plans are.
-func measure(t *testing.T, fileName string) (rightCount, totalCount int) {
+// measureAccuracy runs each phrasing against the English and the Russian catalogue. It is correct if both plans are.
+func measureAccuracy(t *testing.T, fileName string) (correctCount, totalCount int) {
 	t.Helper()
 	fixtures := []fixture{newFixture(t, English), newFixture(t, Russian)}
 	for _, current := range readPhrasings(t, fileName) {
-		isRight := true
+		isCorrect := true
 		for _, f := range fixtures {
 			plan := f.converse(current.texts...)
 			actual, createsRecord := f.describe(plan), plan.Intent.IsAction() && plan.Gap == nil
 			if createsRecord && !Intent(strings.Fields(current.expected)[0]).IsAction() {
 				t.Errorf("unrequested draft from %q: %s", current.texts, actual)
 			}
-			if isRight && actual != current.expected && (current.expected != "nodraft" || createsRecord) {
+			if isCorrect && actual != current.expected && (current.expected != "nodraft" || createsRecord) {
 				t.Logf("%q with store %s: %s (%s), expected %s", current.texts, f.index.Stores[0].Name, actual, plan.Intent, current.expected)
-				isRight = false
+				isCorrect = false
 			}
 		}
-		rightCount, totalCount = rightCount+boolToInt(isRight), totalCount+1
+		correctCount, totalCount = correctCount+boolToInt(isCorrect), totalCount+1
 	}
-	t.Logf("%s: %d of %d right", fileName, rightCount, totalCount)
-	return rightCount, totalCount
+	t.Logf("%s: %d of %d correct", fileName, correctCount, totalCount)
+	return correctCount, totalCount
 }
 
-func TestTuningPhrasingsAreAllRight(t *testing.T) {
-	if rightCount, totalCount := measure(t, "tuning.txt"); rightCount != totalCount {
-		t.Errorf("right phrasings = %d, expected %d", rightCount, totalCount)
+func TestTuningPhrasingsAreAllCorrect(t *testing.T) {
+	if correctCount, totalCount := measureAccuracy(t, "tuning.txt"); correctCount != totalCount {
+		t.Errorf("correct phrasings = %d, expected %d", correctCount, totalCount)
 	}
 }
 
-func TestHeldOutPhrasingsAreNinetyPercentRight(t *testing.T) {
-	if rightCount, totalCount := measure(t, "held_out.txt"); rightCount*10 < totalCount*9 {
-		t.Errorf("right phrasings = %d of %d, expected at least 90%%", rightCount, totalCount)
+func TestUntunedPhrasingsAreNinetyPercentCorrect(t *testing.T) {
+	for _, fileName := range []string{"everyday.txt", "held_out.txt"} {
+		if correctCount, totalCount := measureAccuracy(t, fileName); correctCount*10 < totalCount*9 {
+			t.Errorf("correct phrasings of %s = %d of %d, expected at least 90%%", fileName, correctCount, totalCount)
+		}
 	}
 }
 

@@ -64,8 +64,10 @@ const (
 	IntentRestricted Intent = "restricted"
 	// IntentOrder asks to order goods from a supplier.
 	IntentOrder Intent = "order"
-	// IntentUnrequested describes an action as a question or a hypothesis.
+	// IntentUnrequested describes an action as a question, a hypothesis or a remark, or in unknown words.
 	IntentUnrequested Intent = "unrequested"
+	// IntentUnclear names goods without saying what to do with them.
+	IntentUnclear Intent = "unclear"
 	// IntentDeclined negates or withdraws an action.
 	IntentDeclined Intent = "declined"
 	IntentHelp     Intent = "help"
@@ -97,6 +99,8 @@ type Plan struct {
 	Language Language `json:"language"`
 	// OfferedIntent is the draft that a "yes" would create.
 	OfferedIntent Intent `json:"offered_intent,omitempty"`
+	// Text is the message of IntentUnclear, which is read again once its purpose is known.
+	Text string `json:"text,omitempty"`
 	// Gap is what the answer asked for, if it was a question back.
 	Gap *Gap `json:"gap,omitempty"`
 	// DocumentID is the draft that the plan led to. IsAmendment means that Lines change that draft.
@@ -161,6 +165,9 @@ func (m *message) buildPlan(intent, offeredIntent Intent) Plan {
 	switch {
 	case intent.IsDraft():
 		plan.Lines, plan.DocumentNumber = m.listLines(m.mentions, intent), m.documentNumber
+	case intent == IntentUnclear:
+		plan.Text = joinSources(m.tokens)
+		m.setSubject(&plan)
 	case intent == IntentRecipeNew:
 		m.setNewRecipe(&plan)
 	case intent == IntentRecipeChange || intent == IntentRecipeInfo:

@@ -2,6 +2,7 @@ package planner
 
 import (
 	"regexp"
+	"slices"
 
 	"github.com/shopspring/decimal"
 
@@ -40,6 +41,7 @@ func (m *message) findNumbers() {
 		switch {
 		case wordCount == 0:
 			m.findSingleUnit(position)
+		case m.addFraction(mention{start: position, end: end, value: value}):
 		case m.getToken(end).text == "%" || m.isCue(end, "clock") || m.isCue(position-1, "most", "least"):
 			position = end
 		case m.isCue(position-1, "number_sign") && m.tokens[position].isNumeral() && !isUnitWord(m.getToken(end).text):
@@ -49,6 +51,24 @@ func (m *message) findNumbers() {
 			m.addNumber(mention{start: position, end: end, value: value})
 		}
 	}
+}
+
+// addFraction reports whether it added fraction to the quantity before it: "a kilo and a half", «2 кг с половиной».
+func (m *message) addFraction(fraction mention) bool {
+	last := len(m.mentions) - 1
+	isFraction := m.numbers.IsDenominator(m.tokens[fraction.end-1].text) && slices.Contains(m.numbers.FractionJoiners, m.getToken(fraction.start-1).text)
+	if !isFraction || last < 0 || m.mentions[last].kind != kindQuantity || m.mentions[last].end != fraction.start-1 || m.isBeforeUnit(fraction.end) {
+		return false
+	}
+	quantity := &m.mentions[last]
+	quantity.value, quantity.end = quantity.value.Add(fraction.value), fraction.end
+	m.claim(quantity.start, quantity.end)
+	return true
+}
+
+// isBeforeUnit recognises the "kilo" of "half kilo" and "half a kilo".
+func (m *message) isBeforeUnit(position int) bool {
+	return isUnitWord(m.getToken(position + boolToInt(m.isCue(position, "article"))).text)
 }
 
 // findSingleUnit reads "a kilo" and "ящик" as one of that unit.

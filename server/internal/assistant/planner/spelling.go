@@ -9,6 +9,9 @@ import (
 	"zapas/internal/vocabulary"
 )
 
+// minDistinctiveLength is the length from which a word is rarely one letter away from another real word.
+const minDistinctiveLength = 8
+
 // dictionary holds known words by their first letter. An entry that ends in * is a prefix.
 type dictionary map[rune][]string
 
@@ -54,7 +57,9 @@ func (index *Index) correctSpelling(tokens []token) {
 	for position := range tokens {
 		current := &tokens[position]
 		if current.isWord() && len([]rune(current.text)) >= 3 && !index.isKnownWord(current.text) {
+			typed := []rune(current.text)
 			current.text = findNearestWord(current.text, index.words, baseDictionary)
+			current.isGuessed = current.text != string(typed) && len(typed) < minDistinctiveLength && !isTransposition(typed, []rune(current.text))
 		}
 	}
 }

@@ -18,6 +18,8 @@ type token struct {
 	isSpaced bool
 	// isOrdinal marks a numeral that was typed as "5th" or "5-го".
 	isOrdinal bool
+	// isGuessed marks a corrected word that may instead be a real word that the vocabulary lacks.
+	isGuessed bool
 
 	stem  string
 	sound string
