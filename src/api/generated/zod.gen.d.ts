@@ -428,7 +428,7 @@ export declare const zItemInput: z.ZodObject<{
 }, z.core.$strip>;
 /**
  * `unit_weight` is kilograms per litre or piece, for nutrition. An item with an `external_id`
- * belongs to the inventory control system, which owns its name, unit, category and packs.
+ * belongs to the inventory control system, which owns its name, unit and packs.
  *
  */
 export declare const zItem: z.ZodObject<{

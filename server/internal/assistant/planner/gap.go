@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"zapas/api"
 	"zapas/internal/amount"
 )
 
@@ -64,13 +65,15 @@ func (p Plan) FindGap(index *Index, today time.Time) *Gap {
 	return nil
 }
 
-// inheritsQty reports whether the line takes the quantity of the ingredient that it replaces, which needs the same unit.
+// inheritsQty reports whether the line takes the quantity of the ingredient that it replaces.
+// A number of pieces does not stand for a weight or a volume.
 func (p Plan) inheritsQty(lineIndex int, index *Index) bool {
 	line := p.Lines[lineIndex]
 	if lineIndex == 0 || p.Lines[lineIndex-1].Edit != EditReplace || !line.Qty.IsZero() || len(line.ItemIDs) == 0 {
 		return false
 	}
-	return index.ItemsByID[line.ItemIDs[0]].Unit == index.ItemsByID[p.Lines[lineIndex-1].ItemIDs[0]].Unit
+	isCounted := func(line Line) bool { return index.ItemsByID[line.ItemIDs[0]].Unit == api.UnitPcs }
+	return isCounted(line) == isCounted(p.Lines[lineIndex-1])
 }
 
 func (p Plan) findDishGap(index *Index) *Gap {
