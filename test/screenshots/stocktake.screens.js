@@ -32,6 +32,8 @@ const PHRASES = {
 const BUTTER_BARCODE = "4600000001036";
 const UNKNOWN_BARCODE = "4600000000015";
 
+test.use({ facilityOptions: async ({ locale }, use) => use({ language: locale }) });
+
 const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 async function listCounts(demo) {
