@@ -66,12 +66,17 @@ function createNumberFormatters({ language, t }) {
 function createDateFormatters({ language, timeZone, t }) {
 	const options = { locale: DATE_LOCALES[language] };
 
+	// Rows of a list or an export repeat few calendar days.
+	const getDayFormatter = memoize((pattern) =>
+		memoize((day) => format(parseISO(day), pattern, options)),
+	);
+
 	function formatWithPattern(value, pattern) {
 		if (!value) {
 			return MISSING_VALUE;
 		}
 		return isCalendarDay(value)
-			? format(parseISO(value), pattern, options)
+			? getDayFormatter(pattern)(value)
 			: formatInTimeZone(new Date(value), timeZone, pattern, options);
 	}
 
