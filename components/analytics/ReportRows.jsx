@@ -46,6 +46,12 @@ function describeCaption(row, field, context) {
 	return field === "margin" ? context.t("report.margin", { amount: text }) : text;
 }
 
+/** Entries with a price are all purchases, and their caption needs the icon's width. */
+function getIconProps({ kind, type, price }, isMovement) {
+	if (price && !isMovement) return null;
+	return kind === "sale" ? SALE_ICON : (DOCUMENT_ICONS[type] ?? EXTERNAL_ICON);
+}
+
 /** A document of a report. `isMovement` leads with its signed quantity instead of its amount. */
 export function EntryRow({ entry, unit, isMovement, onPress }) {
 	const context = useReportContext();
@@ -62,7 +68,7 @@ export function EntryRow({ entry, unit, isMovement, onPress }) {
 			};
 	return (
 		<Row
-			{...(entry.kind === "sale" ? SALE_ICON : (DOCUMENT_ICONS[entry.type] ?? EXTERNAL_ICON))}
+			{...getIconProps(entry, isMovement)}
 			title={describeEntryTitle(entry, context)}
 			subtitle={[format.formatRelativeDay(entry.occurred_at), details].filter(Boolean).join(" · ")}
 			onPress={onPress}

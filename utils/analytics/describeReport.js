@@ -57,7 +57,8 @@ export function describeEntryType({ type, kind }, { t }) {
 /** Returns the type and number of a ReportEntry or of a finding's document. */
 export function describeEntryTitle(entry, context) {
 	const type = describeEntryType(entry, context);
-	return entry.number ? context.t("report.numbered", { type, number: entry.number }) : type;
+	if (!entry.number) return type;
+	return context.t("documents:numberedTitle", { context: entry.type, type, number: entry.number });
 }
 
 /** Returns the stores of a transfer, or else the counterpart, the reason or the store. */

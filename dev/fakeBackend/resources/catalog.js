@@ -20,17 +20,6 @@ export function createSupplier(fields) {
 	return { id: randomUUID(), tax_id: "", is_archived: false, external_id: null, ...fields };
 }
 
-export function createBalance(store, item, qty) {
-	return {
-		store_id: store.id,
-		item_id: item.id,
-		qty,
-		avg_cost: "0",
-		stock_value: "0",
-		has_no_cost: false,
-	};
-}
-
 export function createState() {
 	const createStore = (name) => ({
 		id: randomUUID(),
