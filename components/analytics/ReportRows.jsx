@@ -7,9 +7,9 @@ import {
 	formatField,
 	getRowName,
 } from "../../utils/analytics/describeReport";
-import { CLASS_TONES, getFieldType, REPORT_KINDS } from "../../utils/analytics/reportKinds";
+import { getClassColor, getFieldType, REPORT_KINDS } from "../../utils/analytics/reportKinds";
 import { DOCUMENT_ICONS } from "../documents/documentStyle";
-import { Pill, Row } from "../ui";
+import { Row, Text } from "../ui";
 
 const EXTERNAL_ICON = { icon: "sync-outline", tone: "neutral" };
 const SALE_ICON = { icon: "cash-outline", tone: "success" };
@@ -24,7 +24,13 @@ export function ReportRow({ kind, row, sortField, onPress }) {
 			: mainField;
 	return (
 		<Row
-			leading={row.class && <Pill tone={CLASS_TONES[row.class]} label={row.class} />}
+			leading={
+				row.class && (
+					<Text variant="subheading" color={getClassColor(row.class)}>
+						{row.class}
+					</Text>
+				)
+			}
 			title={getRowName(row, context)}
 			subtitle={describeRow(kind, row, context)}
 			value={formatField(row, field, context, { isShort: !field.endsWith("price") })}
@@ -46,7 +52,7 @@ function describeCaption(row, field, context) {
 	return field === "margin" ? context.t("report.margin", { amount: text }) : text;
 }
 
-/** Entries with a price are all purchases, and their caption needs the icon's width. */
+/** A caption with a price needs the width that the icon would take. */
 function getIconProps({ kind, type, price }, isMovement) {
 	if (price && !isMovement) return null;
 	return kind === "sale" ? SALE_ICON : (DOCUMENT_ICONS[type] ?? EXTERNAL_ICON);

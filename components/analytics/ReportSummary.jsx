@@ -13,6 +13,7 @@ import { formatPeriod } from "../../utils/analytics/period";
 import {
 	CLASS_TONES,
 	computeChange,
+	getClassColor,
 	getFieldType,
 	REPORT_KINDS,
 } from "../../utils/analytics/reportKinds";
@@ -116,10 +117,10 @@ function Headline({ report }) {
 function listStats({ kind, items, totals }, context) {
 	const { t, format } = context;
 	if (kind === "abc") {
-		return Object.entries(CLASS_TONES).map(([name, tone]) => ({
+		return Object.keys(CLASS_TONES).map((name) => ({
 			label: t("report.class", { name }),
 			value: format.formatNumber(items.filter((row) => row.class === name).length),
-			color: tone === "neutral" ? "text" : tone,
+			color: getClassColor(name),
 		}));
 	}
 	const { statFields, itemStatFields = statFields } = REPORT_KINDS[kind];

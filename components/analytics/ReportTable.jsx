@@ -78,6 +78,7 @@ export default function ReportTable({ report, filters, onRefresh }) {
 			sections={sections}
 			renderItem={renderItem}
 			ListHeaderComponent={header}
+			initialNumToRender={5}
 			onRefresh={onRefresh}
 		/>
 	);

@@ -32,6 +32,8 @@ export default function MessageList({ chat }) {
 			data={messages}
 			keyExtractor={(message) => message.id}
 			renderItem={renderMessage}
+			initialNumToRender={6}
+			windowSize={7}
 			onEndReached={chat.fetchNextPage}
 			ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
 			keyboardShouldPersistTaps="handled"

@@ -15,7 +15,7 @@ function ScannerView({ onScan, style }) {
 		<View style={[style, styles.view]}>
 			<TextInput
 				aria-label="Simulated camera"
-				placeholder="Type a code, press Enter"
+				placeholder="Code, then Enter"
 				placeholderTextColor="#B6C2D2"
 				value={text}
 				onChangeText={setText}

@@ -3,7 +3,7 @@ import { getSnackbarMargin } from "../../services/device/snackbarMargin";
 
 const DURATION_MS = 4000;
 const ELEMENT_ID = "snackbar";
-const { colors } = DARK_THEME;
+const { colors, tones } = DARK_THEME;
 
 function createActionButton({ label, onPress }, bar) {
 	const button = document.createElement("button");
@@ -24,7 +24,7 @@ export const snackbar = {
 		bar.style.cssText = `position: fixed; inset: auto 16px ${getSnackbarMargin(barHeight)}px;
 			z-index: 10000; display: flex;
 			justify-content: space-between; gap: 12px; padding: 14px 16px; border-radius: 14px;
-			pointer-events: none; background: ${colors.elevated}; color: ${colors.text};
+			pointer-events: none; background: ${tones.neutral.fill}; color: ${colors.text};
 			font: 15px ${FONTS.regular}`;
 		bar.append(text, action ? createActionButton(action, bar) : "");
 		document.body.append(bar);

@@ -14,14 +14,14 @@ function getBottomMargin(barHeight) {
 
 export const snackbar = {
 	show({ text, action, barHeight }) {
-		const { colors } = DARK_THEME;
+		const { colors, tones } = DARK_THEME;
 		Snackbar.show({
 			text,
 			duration: action ? ACTION_DURATION_MS : Snackbar.LENGTH_LONG,
 			numberOfLines: 4,
 			marginBottom: getBottomMargin(barHeight),
 			textColor: colors.text,
-			backgroundColor: colors.elevated,
+			backgroundColor: tones.neutral.fill,
 			action: action && {
 				text: action.label,
 				textColor: colors.accent,

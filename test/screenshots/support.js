@@ -43,14 +43,27 @@ export async function scrollContent(page, distance = 10_000) {
  * the tab bar stop at 110%.
  */
 function applyFontScale(fontScale) {
+	const maxScale = 1.1;
 	const styleSheet = new CSSStyleSheet();
 	styleSheet.replaceSync(`
 		body { text-size-adjust: ${fontScale * 100}% }
 		[style*="font-family: ionicons"] { text-size-adjust: 100% }
-		h1[style*="font-size: 24px"],
-		[role="tab"] > [style*="font-size: 11px"] { text-size-adjust: ${Math.min(fontScale, 1.1) * 100}% }
 	`);
 	document.adoptedStyleSheets.push(styleSheet);
+	if (fontScale <= maxScale) return;
+
+	function limitScale(selector, fontSize) {
+		for (const element of document.querySelectorAll(selector)) {
+			const scaledSize = parseFloat(getComputedStyle(element).fontSize);
+			if (Math.round(scaledSize / fontScale) === fontSize) {
+				element.style.textSizeAdjust = `${maxScale * 100}%`;
+			}
+		}
+	}
+	new MutationObserver(() => {
+		limitScale("h1:not([style*=text-size-adjust])", 24);
+		limitScale("[role=tab] > [dir]:not([style*=text-size-adjust])", 11);
+	}).observe(document, { childList: true, subtree: true });
 }
 
 export const test = base.extend({

@@ -66,6 +66,11 @@ export const REPORT_KINDS = {
 
 export const CLASS_TONES = { A: "success", B: "accent", C: "neutral" };
 
+/** Returns the key of the theme's colour for text about the ABC class `name`. */
+export function getClassColor(name) {
+	return CLASS_TONES[name] === "neutral" ? "text" : CLASS_TONES[name];
+}
+
 const FIELDS_BY_TYPE = {
 	quantity: ["qty", ...TURNOVER_QUANTITIES],
 	money: ["amount", "price", "last_price", "revenue", "cost", "margin", ...TURNOVER_VALUES],
