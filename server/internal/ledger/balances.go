@@ -18,6 +18,7 @@ type BalanceFilter struct {
 	LocationID uuid.UUID
 	StoreIDs   []uuid.UUID
 	ItemID     *uuid.UUID
+	ItemIDs    []uuid.UUID
 	// At counts only the movements up to and including this instant.
 	At *time.Time
 	// IsNegative keeps only balances below zero. ListTurnovers ignores it.
@@ -32,7 +33,7 @@ type BalanceFilter struct {
 func (filter BalanceFilter) buildQuery(facilityID uuid.UUID) (string, pgx.NamedArgs) {
 	arguments := pgx.NamedArgs{
 		"facility_id": facilityID, "location_id": filter.LocationID, "store_ids": filter.StoreIDs,
-		"item_id": filter.ItemID, "after_store_id": filter.After.StoreID, "after_item_id": filter.After.ItemID,
+		"item_id": filter.ItemID, "item_ids": filter.ItemIDs, "after_store_id": filter.After.StoreID, "after_item_id": filter.After.ItemID,
 	}
 	stores := `SELECT id FROM stores WHERE facility_id = @facility_id`
 	if filter.LocationID != uuid.Nil {
@@ -44,6 +45,9 @@ func (filter BalanceFilter) buildQuery(facilityID uuid.UUID) (string, pgx.NamedA
 	query := `SELECT * FROM balances WHERE store_id = ANY (ARRAY(` + stores + `))`
 	if filter.ItemID != nil {
 		query += ` AND item_id = @item_id`
+	}
+	if filter.ItemIDs != nil {
+		query += ` AND item_id = ANY (@item_ids)`
 	}
 	if filter.After != (Key{}) {
 		query += ` AND (store_id, item_id) > (@after_store_id, @after_item_id)`

@@ -3,6 +3,7 @@ package recipe
 import (
 	"cmp"
 	"context"
+	"maps"
 	"slices"
 
 	"github.com/google/uuid"
@@ -19,7 +20,11 @@ import (
 // List returns the facility's cards in order of dish name, with the costs of principal's location.
 // status may be nil.
 func List(ctx context.Context, db database.Querier, principal auth.Principal, status *api.RecipeStatus) ([]api.Recipe, error) {
-	cards, calculator, err := loadCalculator(ctx, db, principal)
+	cards, err := loadCards(ctx, db, principal.FacilityID, nil)
+	if err != nil {
+		return nil, err
+	}
+	calculator, err := loadCalculator(ctx, db, principal, cards)
 	if err != nil {
 		return nil, err
 	}
@@ -37,13 +42,21 @@ func List(ctx context.Context, db database.Querier, principal auth.Principal, st
 
 // Get returns the card id with the costs of principal's location, or problem.ErrNotFound.
 func Get(ctx context.Context, db database.Querier, principal auth.Principal, id uuid.UUID) (api.Recipe, error) {
-	cards, calculator, err := loadCalculator(ctx, db, principal)
+	cards, err := loadCards(ctx, db, principal.FacilityID, nil)
 	if err != nil {
 		return api.Recipe{}, err
 	}
 	card, ok := findCard(cards, id)
 	if !ok {
 		return api.Recipe{}, problem.ErrNotFound
+	}
+	ingredients := Quantities{}
+	for _, line := range card.Lines {
+		ingredients[line.ItemID] = line.GrossQty
+	}
+	calculator, err := loadCalculator(ctx, db, principal, append(newBook(cards).sortTopologically(ingredients), card))
+	if err != nil {
+		return api.Recipe{}, err
 	}
 	return calculator.describeCard(card), nil
 }
@@ -56,38 +69,30 @@ func findCard(cards []Card, id uuid.UUID) (Card, bool) {
 	return cards[index], true
 }
 
-func loadCalculator(ctx context.Context, db database.Querier, principal auth.Principal) ([]Card, *calculator, error) {
-	cards, err := loadCards(ctx, db, principal.FacilityID, nil)
+// loadCalculator can describe cards, which must include every active card that they reach.
+func loadCalculator(ctx context.Context, db database.Querier, principal auth.Principal, cards []Card) (*calculator, error) {
+	itemIDs := listItemIDs(cards)
+	items, err := catalog.ResolveItems(ctx, db, principal.FacilityID, itemIDs)
 	if err != nil {
-		return nil, nil, err
+		return nil, err
 	}
-	items, err := loadItems(ctx, db, principal.FacilityID, cards)
+	balances, err := ledger.ListBalances(ctx, db, principal.FacilityID, ledger.BalanceFilter{LocationID: principal.LocationID, ItemIDs: itemIDs})
 	if err != nil {
-		return nil, nil, err
+		return nil, err
 	}
-	balances, err := ledger.ListBalances(ctx, db, principal.FacilityID, ledger.BalanceFilter{LocationID: principal.LocationID})
-	if err != nil {
-		return nil, nil, err
-	}
-	return cards, &calculator{book: newBook(cards), items: items, unitCosts: computeUnitCosts(balances), computed: map[uuid.UUID]figures{}}, nil
+	return &calculator{book: newBook(cards), items: items, unitCosts: computeUnitCosts(balances), computed: map[uuid.UUID]figures{}}, nil
 }
 
-func loadItems(ctx context.Context, db database.Querier, facilityID uuid.UUID, cards []Card) (catalog.Items, error) {
-	var ids []uuid.UUID
-	isListed := map[uuid.UUID]bool{}
-	addID := func(id uuid.UUID) {
-		if !isListed[id] {
-			isListed[id] = true
-			ids = append(ids, id)
-		}
-	}
+// listItemIDs returns each dish and ingredient of cards once.
+func listItemIDs(cards []Card) []uuid.UUID {
+	ids := map[uuid.UUID]bool{}
 	for _, card := range cards {
-		addID(card.DishItemID)
+		ids[card.DishItemID] = true
 		for _, line := range card.Lines {
-			addID(line.ItemID)
+			ids[line.ItemID] = true
 		}
 	}
-	return catalog.ResolveItems(ctx, db, facilityID, ids)
+	return slices.AppendSeq([]uuid.UUID{}, maps.Keys(ids))
 }
 
 // computeUnitCosts averages over the stores that hold an item. An item that no store holds has the

@@ -156,7 +156,7 @@ func applyInput(ctx context.Context, db database.Querier, facilityID uuid.UUID, 
 	if len(card.Lines) == 0 {
 		return card, problem.InvalidField("lines", "required")
 	}
-	items, err := loadItems(ctx, db, facilityID, []Card{card})
+	items, err := catalog.ResolveItems(ctx, db, facilityID, listItemIDs([]Card{card}))
 	if err != nil {
 		return card, err
 	}
