@@ -13,16 +13,15 @@ export default function DocumentRow({ document, names, onPress }) {
 	const title = formatDocumentTitle(document, t);
 	const details = names.supplier ? [title, names.route] : [names.subject, names.route];
 	const hasTotal = isPurchase(document) || Number(document.total) > 0;
+	const lineCount = !hasTotal && t("lineCount", { count: document.line_count });
 	return (
 		<Row
 			{...DOCUMENT_ICONS[document.type]}
 			title={names.supplier?.name ?? title}
 			titleLineCount={3}
-			subtitle={details.filter(Boolean).join(" · ")}
-			value={
-				hasTotal ? formatMoney(document.total) : t("lineCount", { count: document.line_count })
-			}
-			valueColor={hasTotal && document.state !== "cancelled" ? "text" : "secondary"}
+			subtitle={[...details, lineCount].filter(Boolean).join(" · ")}
+			value={hasTotal ? formatMoney(document.total) : undefined}
+			valueColor={document.state === "cancelled" ? "secondary" : "text"}
 			onPress={onPress}
 		>
 			<DocumentPills document={document} t={t} />
