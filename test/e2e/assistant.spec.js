@@ -1,6 +1,6 @@
 import { chooseFiles, createCsvFile, createFacility, expect, setOffline, test } from "./support";
 import { getExactButton } from "./support/locators";
-import { say } from "./support/devices";
+import { dictatePhrase } from "./support/devices";
 
 async function sendMessage(page, text) {
 	await page.getByRole("textbox", { name: "Message" }).fill(text);
@@ -47,7 +47,7 @@ test("a dictated question is answered, and Open report carries its filters", asy
 	const page = await openPhone(facility.manager, "/assistant");
 
 	await getExactButton(page, "Dictate").click();
-	await say(page, "how much did we spend on milk");
+	await dictatePhrase(page, "how much did we spend on milk");
 	await getExactButton(page, "Stop dictation").click();
 	await getExactButton(page, "Send").click();
 	await getExactButton(page, "Open report").click();

@@ -1,5 +1,5 @@
 import { chooseFiles, createFacility, expect, setOffline, test } from "./support";
-import { scan } from "./support/devices";
+import { scanCode } from "./support/devices";
 import { getExactButton, getExactText } from "./support/locators";
 import { addReceipt, buildReceiptCode, fetchReceiptsPdf } from "./support/paper";
 
@@ -31,7 +31,7 @@ test("a code scanned offline is fetched later", async ({ facility, openPhone }) 
 	const page = await openPhone(facility.merchandiser, "/cash-receipts");
 	await getExactButton(page, "Scan").click();
 	await setOffline(page, true);
-	await scan(page, buildReceiptCode(1));
+	await scanCode(page, buildReceiptCode(1));
 	await expect(page.getByText("Saved on this phone", { exact: true })).toBeVisible();
 
 	await setOffline(page, false);

@@ -1,5 +1,5 @@
 import { chooseFiles, expect, test } from "./support";
-import { scan } from "./support/devices";
+import { scanCode } from "./support/devices";
 import { createTransferFile } from "./support/edi";
 import { getButton } from "./support/locators";
 
@@ -108,7 +108,7 @@ test.describe("connected to the simulators", () => {
 		await expect(page.getByText("Withdrawn before signing", { exact: true })).toBeVisible();
 
 		await getButton(page, "Scan a package").click();
-		await scan(page, `]d2${withdrawn.code}93Xy1z`);
+		await scanCode(page, `]d2${withdrawn.code}93Xy1z`);
 		await expect(page.getByText("In this document", { exact: true })).toBeVisible();
 	});
 });

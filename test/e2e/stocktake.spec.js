@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, setOffline, test } from "./support";
-import { say, scan } from "./support/devices";
+import { dictatePhrase, scanCode } from "./support/devices";
 import { getButton } from "./support/locators";
 
 const DAIRY = [
@@ -53,7 +53,7 @@ test("acceptance 7: a dictated line has its quantity, amount and price", async (
 	const page = await openPhone(facility.merchandiser, "/direct-note");
 
 	await getButton(page, "Start listening").click({ delay: 700 });
-	await say(page, "tomatoes five kilos two thousand one hundred fifteen");
+	await dictatePhrase(page, "tomatoes five kilos two thousand one hundred fifteen");
 
 	await expect(getButton(page, /^Tomatoes/)).toHaveText(/5\skg × 423\.00.*2,115\.00/);
 	await getButton(page, "Save draft").click();
@@ -71,7 +71,7 @@ test("acceptance 8: a spoken sum shows its expression and transcript", async ({
 	const page = await openPhone(facility.merchandiser, "/stocktakes");
 	await startListeningInKitchen(page);
 
-	await say(page, "milk 10 plus 2 plus 3");
+	await dictatePhrase(page, "milk 10 plus 2 plus 3");
 
 	await expect(getButton(page, /^Milk/)).toHaveText(/10\+2\+3 = 15.*15\sL/);
 	await expect(page.getByText("“milk 10 plus 2 plus 3”")).toBeVisible();
@@ -87,11 +87,11 @@ test("acceptance 9: a barcode linked on one phone is recognised on another", asy
 	const second = await openPhone(facility.merchandiser, "/direct-note");
 	await second.getByRole("tab", { name: "Scanner" }).click();
 	await openScannerInKitchen(first);
-	await scan(first, "041273005187");
+	await scanCode(first, "041273005187");
 	await linkScannedCode(first, /^Milk/);
 	await expect.poll(async () => (await api.get("/barcode-links")).items).toHaveLength(1);
 
-	await scan(second, "0041273005187");
+	await scanCode(second, "0041273005187");
 
 	await expect(getButton(second, /^Milk · \+1\sL/)).toBeVisible();
 });
@@ -107,10 +107,10 @@ test("weight barcodes scanned offline share one link and add up", async ({
 	await expect(page.getByText("0 of 1 item")).toBeVisible();
 	await setOffline(page, true);
 
-	await scan(page, "2200417012506");
+	await scanCode(page, "2200417012506");
 	await linkScannedCode(page, /^Cheese/);
 	await expect(page.getByRole("dialog")).toHaveCount(0);
-	await scan(page, "2200417008400");
+	await scanCode(page, "2200417008400");
 
 	await expect(page.getByText("1.25+0.84 = 2.09")).toBeVisible();
 	await setOffline(page, false);
@@ -151,11 +151,11 @@ test("two phones, one offline, count one store while the kitchen works", async (
 	await setOffline(offline, true);
 
 	await startListeningInKitchen(offline);
-	await say(offline, "milk ten");
+	await dictatePhrase(offline, "milk ten");
 	await expect(offline.getByText("Offline. 1 entry is saved on this phone.")).toBeVisible();
 	await consumeMilk("2");
 	await startListeningInKitchen(online);
-	await say(online, "milk five");
+	await dictatePhrase(online, "milk five");
 	await expect(getButton(online, /^Milk/)).toHaveText(/5\sL/);
 	await consumeMilk("1");
 	await setOffline(offline, false);

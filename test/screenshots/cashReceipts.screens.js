@@ -1,4 +1,4 @@
-import { scan } from "../e2e/support/devices";
+import { scanCode } from "../e2e/support/devices";
 import {
 	addReceipt,
 	BLANK_PHOTO,
@@ -59,7 +59,7 @@ test("adding receipts", async ({ facility, openPhone, capture, t }) => {
 
 	await setOffline(page, true);
 	await getAction("cashReceipts:sources.scan").click();
-	await scan(page, buildReceiptCode(8));
+	await scanCode(page, buildReceiptCode(8));
 	await capture(page, "scanning-offline");
 
 	await getAction("cashReceipts:sources.type").click();

@@ -1,4 +1,4 @@
-import { scan } from "../e2e/support/devices";
+import { scanCode } from "../e2e/support/devices";
 import { saveDraft } from "../e2e/support/documents";
 import { createTransferFile } from "../e2e/support/edi";
 import {
@@ -74,7 +74,7 @@ test("documents and their codes", async ({ locale, openPhone, capture, t }) => {
 	await capture(page, "codes");
 
 	await getButton(page, t("edi:scan.title")).click();
-	await scan(page, "4600990100689");
+	await scanCode(page, "4600990100689");
 	await expect(page.getByText(t("edi:scan.counted.title"))).toBeVisible();
 	await capture(page, "scan");
 

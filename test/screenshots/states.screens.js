@@ -1,4 +1,4 @@
-import { scan } from "../e2e/support/devices";
+import { scanCode } from "../e2e/support/devices";
 import { getDay, postDocument, saveDraft } from "../e2e/support/documents";
 import { connectApi, expect, getButton, scrollContent, setOffline, test } from "./support";
 
@@ -135,7 +135,7 @@ test("a barcode that a colleague linked first", async ({ facility, openPhone, ca
 	const otherItem = await api.post("/items", { name: "Сливки 20%", unit: "l" });
 	const page = await openPhone(facility.merchandiser, "/direct-note");
 	await page.getByRole("tab", { name: t("stocktake:modes.scanner") }).click();
-	await scan(page, barcode);
+	await scanCode(page, barcode);
 	await page.getByText("Сливки 33%").click();
 	await setOffline(page, true);
 	await getButton(page, t("barcodes:link.save")).click();

@@ -1,4 +1,4 @@
-import { say, scan } from "../e2e/support/devices";
+import { dictatePhrase, scanCode } from "../e2e/support/devices";
 import { connectApi, expect, setOffline, test } from "./support";
 
 const PHRASES = {
@@ -50,21 +50,21 @@ test("counting", async ({ demo, openPhone, capture, t, locale }) => {
 	await getButton(page, t("stocktake:speech.start")).click();
 	await setOffline(page, true);
 	for (const phrase of PHRASES[locale].count) {
-		await say(page, phrase);
+		await dictatePhrase(page, phrase);
 	}
 	await expect(page.getByText("10+2+3 = 15")).toBeVisible();
 	await capture(page, "voice-offline");
 
 	await setOffline(page, false);
-	await say(page, PHRASES[locale].unclear);
+	await dictatePhrase(page, PHRASES[locale].unclear);
 	await capture(page, "voice-question");
 
 	await getButton(page, t("stocktake:unresolved.dismiss")).click();
 	await openMode("scanner");
-	await scan(page, BUTTER_BARCODE);
+	await scanCode(page, BUTTER_BARCODE);
 	await capture(page, "scanner");
 
-	await scan(page, UNKNOWN_BARCODE);
+	await scanCode(page, UNKNOWN_BARCODE);
 	await expect(page.getByRole("dialog")).toBeVisible();
 	await capture(page, "link-item");
 
@@ -140,13 +140,13 @@ test("direct note", async ({ demo, openPhone, capture, t, locale }) => {
 
 	await getButton(page, t("stocktake:speech.start")).click();
 	for (const phrase of PHRASES[locale].note) {
-		await say(page, phrase);
+		await dictatePhrase(page, phrase);
 	}
 	await capture(page, "note-voice");
 
-	await say(page, PHRASES[locale].unclearNote);
+	await dictatePhrase(page, PHRASES[locale].unclearNote);
 	await page.getByRole("tab", { name: t("stocktake:modes.scanner") }).click();
-	await scan(page, BUTTER_BARCODE);
+	await scanCode(page, BUTTER_BARCODE);
 	await capture(page, "note-scanner");
 });
 

@@ -1,4 +1,4 @@
-import { say, scan } from "../e2e/support/devices";
+import { dictatePhrase, scanCode } from "../e2e/support/devices";
 import { buildReceiptCode, fetchWaybillPhoto } from "../e2e/support/paper";
 import {
 	test as base,
@@ -88,7 +88,7 @@ test("an electronic document", async ({ startJob, capture }) => {
 test("a cash receipt", async ({ startJob, capture, t }) => {
 	const job = await startJob("merchandiser");
 	await job.tap("home:CashReceipts.title", "cashReceipts:sources.scan");
-	await scan(job.page, buildReceiptCode(101));
+	await scanCode(job.page, buildReceiptCode(101));
 	const row = job.page.getByRole("button", { name: /2026/ });
 	await expect(row).toContainText(t("cashReceipts:status.fetched"), BACKGROUND_JOB);
 	await job.tap(row, "cashReceipts:sheet.confirm");
@@ -102,7 +102,7 @@ test("a cash receipt", async ({ startJob, capture, t }) => {
 test("a dictated delivery", async ({ startJob, capture }) => {
 	const job = await startJob("merchandiser");
 	await job.tap("home:DirectNote.title", "stocktake:speech.start");
-	await say(job.page, "томаты пять кило по 400");
+	await dictatePhrase(job.page, "томаты пять кило по 400");
 	await job.tap("stocktake:note.save");
 	await capture(job.page, "voice-draft");
 	await job.post();
@@ -139,14 +139,14 @@ test("a count on two phones, one offline", async ({ restaurant, startJob, captur
 	const { name } = stores.find(({ id }) => id === restaurant.stores.warehouse);
 	const firstPhone = await startJob("manager");
 	await firstPhone.tap("home:Stocktakes.title", name, "stocktake:speech.start");
-	await say(firstPhone.page, COUNTED_PHRASE);
+	await dictatePhrase(firstPhone.page, COUNTED_PHRASE);
 
 	const secondPhone = await startJob("merchandiser");
 	await secondPhone.tap("home:Stocktakes.title");
 	const openCount = secondPhone.page.getByText(t("stocktake:participants", { count: 1 }));
 	await secondPhone.tap(openCount, "stocktake:speech.start");
 	await setOffline(secondPhone.page, true);
-	await say(secondPhone.page, COUNTED_PHRASE);
+	await dictatePhrase(secondPhone.page, COUNTED_PHRASE);
 	await capture(secondPhone.page, "count-offline");
 	await setOffline(secondPhone.page, false);
 

@@ -36,6 +36,10 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	if !strings.Contains(databaseURL, "pool_max_conns") {
 		config.MaxConns = defaultMaxConnections
 	}
+	// A new connection plans every statement again, so connections that opened together must not expire together.
+	if config.MaxConnLifetimeJitter == 0 {
+		config.MaxConnLifetimeJitter = config.MaxConnLifetime
+	}
 	// JIT compilation takes longer than any query of this application runs.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {

@@ -4,7 +4,7 @@ async function typeIntoStandIn(page, label, text) {
 }
 
 /** Speaks one phrase to the stand-in recognizer, which must be listening. */
-export const say = (page, text) => typeIntoStandIn(page, "Simulated speech", text);
+export const dictatePhrase = (page, text) => typeIntoStandIn(page, "Simulated speech", text);
 
 /** Shows a code to the stand-in camera. */
-export const scan = (page, code) => typeIntoStandIn(page, "Simulated camera", code);
+export const scanCode = (page, code) => typeIntoStandIn(page, "Simulated camera", code);
