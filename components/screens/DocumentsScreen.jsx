@@ -30,7 +30,6 @@ import {
 
 const SEARCH_DELAY_MS = 250;
 const NEW_BUTTON_SIZE = 56;
-const INITIAL_ROW_COUNT = 8;
 
 function getDocumentRoute({ type, state }, canOpenCount) {
 	if (state !== "draft") return ROUTES.documentDetail;
@@ -139,7 +138,6 @@ export default function DocumentsScreen({ route, navigation }) {
 					<GroupedList
 						sections={sections}
 						renderItem={renderDocument}
-						initialNumToRender={INITIAL_ROW_COUNT}
 						onRefresh={query.refetch}
 						onEndReached={fetchNextPage}
 						ListFooterComponent={

@@ -25,7 +25,6 @@ import {
 	useSnackbar,
 } from "../ui";
 
-const INITIAL_ROW_COUNT = 8;
 const NO_FILTERS = { kind: undefined, signature: undefined, has_marked: undefined };
 
 /** Params `kind`, `signature` and `has_marked` are the filters, so other screens and links can set them. */
@@ -183,7 +182,6 @@ export default function EdiInboxScreen({ route, navigation }) {
 					<GroupedList
 						sections={sections}
 						renderItem={isSelecting ? renderCheckbox : renderDocument}
-						initialNumToRender={INITIAL_ROW_COUNT}
 						onRefresh={() => {
 							sync();
 							return query.refetch();

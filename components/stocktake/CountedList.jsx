@@ -1,9 +1,9 @@
-import { memo, useEffect, useRef, useState } from "react";
+import { memo, useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
 import { SPACING } from "../../constants/theme";
-import { EmptyState, GroupCell } from "../ui";
+import { EmptyState, GroupCell, INITIAL_ROW_COUNT } from "../ui";
 import { useCountFigures } from "./CountProvider";
 import CountRow from "./CountRow";
 
@@ -31,9 +31,10 @@ export default memo(function CountedList({ mode, itemsById, header, onOpenItem, 
 	const [isScrolled, setIsScrolled] = useState(false);
 	const hasHeader = Boolean(header);
 
-	useEffect(() => {
-		listRef.current?.scrollToOffset({ offset: 0, animated: true });
-	}, [lastOwnEntryId, hasHeader]);
+	const scrollToTop = useEffectEvent(() => {
+		if (isScrolled) listRef.current.scrollToOffset({ offset: 0, animated: true });
+	});
+	useEffect(() => scrollToTop(), [lastOwnEntryId, hasHeader]);
 
 	function renderLine({ item: line, index }) {
 		return (
@@ -55,6 +56,7 @@ export default memo(function CountedList({ mode, itemsById, header, onOpenItem, 
 			data={lines}
 			renderItem={renderLine}
 			keyExtractor={getLineId}
+			initialNumToRender={INITIAL_ROW_COUNT}
 			windowSize={isScrolled ? WINDOW_SIZE_WHEN_SCROLLED : WINDOW_SIZE_AT_TOP}
 			onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
 			style={styles.list}

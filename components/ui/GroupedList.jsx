@@ -6,6 +6,8 @@ import { useRefreshControl } from "./useRefreshControl";
 
 /** In viewport heights: the visible one, and three above and below it. */
 const WINDOW_SIZE = 7;
+/** The rows of the first frame. The others follow while the screen is still sliding in. */
+export const INITIAL_ROW_COUNT = 6;
 
 function getItemKey(item, index) {
 	return item.id ?? index;
@@ -65,6 +67,7 @@ export function GroupedList({
 				keyExtractor={({ sectionIndex, title, item, index }) =>
 					title ? `${sectionIndex}` : `${sectionIndex}:${keyExtractor(item, index)}`
 				}
+				initialNumToRender={INITIAL_ROW_COUNT}
 				windowSize={WINDOW_SIZE}
 				// On Android, clipping detaches a focused field that scrolls out of view.
 				removeClippedSubviews={false}

@@ -12,7 +12,7 @@ export {
 	SelectField,
 	TextField,
 } from "./Field";
-export { GroupedList } from "./GroupedList";
+export { GroupedList, INITIAL_ROW_COUNT } from "./GroupedList";
 export { Icon, IconTile } from "./Icon";
 export { Divider, GradientFill, Inline, Stack } from "./Layout";
 export { ActionSheet, OptionSheet } from "./OptionSheet";
